@@ -1,0 +1,64 @@
+/** For each directory of src/, the directories that it must not import. */
+const FORBIDDEN_IMPORTS_BY_LAYER = {
+    utils: ['domain', 'store', 'services', 'hooks', 'components', 'screens', 'adapters'],
+    domain: ['store', 'services', 'hooks', 'components', 'screens', 'adapters'],
+    store: ['services', 'hooks', 'components', 'screens', 'adapters'],
+    services: ['hooks', 'components', 'screens', 'navigation', 'adapters'],
+    hooks: ['services', 'screens', 'adapters'],
+    components: ['services', 'screens', 'adapters'],
+    screens: ['services', 'adapters'],
+    adapters: ['store', 'services', 'hooks', 'components', 'screens'],
+};
+
+const ADAPTER_ONLY_PACKAGES = [
+    'firebase',
+    'firebase/*',
+    '@sentry/*',
+    '@bam.tech/*',
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    'react-native-background-fetch',
+    'react-native-biometrics',
+    'react-native-blob-util',
+    'react-native-config',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-notify-kit',
+    'react-native-permissions',
+    'react-native-signature-canvas',
+    'react-native-vision-camera*',
+];
+
+const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
+    target: `./src/${layer}`,
+    from: forbiddenLayers.map((forbiddenLayer) => `./src/${forbiddenLayer}`),
+}));
+const releaseZone = { target: ['./src', './functions', './index.js'], from: ['./dev', './tests'] };
+
+module.exports = {
+    root: true,
+    extends: ['eslint:recommended', '@react-native'],
+    plugins: ['import'],
+    env: { es2022: true },
+    ignorePatterns: ['android/', 'ios/', 'build/', '.dev-data/', '!.*.js'],
+    overrides: [
+        {
+            files: ['src/**/*.js', 'functions/**/*.js', 'index.js'],
+            excludedFiles: ['*.test.js'],
+            rules: {
+                'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
+            },
+        },
+        {
+            files: ['src/**/*.js'],
+            excludedFiles: ['src/adapters/**', '*.test.js'],
+            rules: { 'no-restricted-imports': ['error', { patterns: ADAPTER_ONLY_PACKAGES }] },
+        },
+        {
+            files: ['{benchmarks,dev,functions,scripts,tests}/**/*.js'],
+            env: { node: true },
+        },
+        { files: ['tests/**/*.js'], env: { jest: true } },
+        { files: ['{dev/preview,dev/screenshots,tests/browser}/**/*.js'], env: { browser: true } },
+    ],
+};
