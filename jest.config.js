@@ -48,7 +48,10 @@ module.exports = {
             nativeProject
         ),
         defineProject('rules', ['tests/rules'], nodeProject),
-        defineProject('integration', ['tests/{integration,faults}'], { ...nodeProject, ...cmmsHooks }),
+        defineProject('integration', ['tests/{integration,faults}'], {
+            ...nodeProject,
+            ...cmmsHooks,
+        }),
         defineProject('acceptance', ['tests/acceptance'], { ...nativeProject, ...cmmsHooks }),
         defineProject('browser', ['tests/browser'], { ...nodeProject, ...cmmsHooks }),
     ],

@@ -36,7 +36,9 @@ export const uploadTasksSchema = z.object({
                 kind: z.enum([SubmissionKind.COMPLETION, SubmissionKind.ENTRIES_ONLY]),
                 /** The device's calendar date, which dates the asset history item. */
                 date: dateSchema,
-                entryIds: z.array(idSchema).max(MAX_ENTRIES_PER_SUBMISSION, ErrorCode.LIMIT_EXCEEDED),
+                entryIds: z
+                    .array(idSchema)
+                    .max(MAX_ENTRIES_PER_SUBMISSION, ErrorCode.LIMIT_EXCEEDED),
             })
         )
         .min(1)
