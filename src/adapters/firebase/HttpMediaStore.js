@@ -1,0 +1,111 @@
+import { FunctionName, MEDIA_FORMAT_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/constants';
+import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { attempt } from 'es-toolkit';
+
+/**
+ * Streams a file to or from a URL. Each request has `url`, `headers` and an abort `signal`. Both
+ * methods resolve to `{ status, bodyText }` and reject with an AppError: NETWORK_UNREACHABLE when
+ * no response arrives, which includes an abort.
+ *
+ * @typedef {object} FileTransfer
+ * @property {Function} uploadFile Sends the file at `localUri` with PUT. Rejects with
+ *     MEDIA_FILE_MISSING when there is none.
+ * @property {Function} downloadFile Writes the body to `path`, only when the status is 200.
+ */
+
+/** Enough for a 500 kB photo at 40 kbit/s. */
+const DEFAULT_TIMEOUT_MS = 120_000;
+
+const TRANSIENT_SERVER_CODES = [
+    ErrorCode.CMMS_UNAVAILABLE,
+    ErrorCode.SERVER_UNAVAILABLE,
+    ErrorCode.TASK_LOCKED,
+];
+
+/** Local URIs and remote keys both end in `<entryId>.<extension>`. */
+function getEntryId(uriOrKey) {
+    return uriOrKey.slice(uriOrKey.lastIndexOf('/') + 1, uriOrKey.lastIndexOf('.'));
+}
+
+/** Returns an empty object for a body that is not JSON, such as a gateway's error page. */
+function parseResponseBody({ bodyText }) {
+    const [, body] = attempt(() => JSON.parse(bodyText));
+    return body ?? {};
+}
+
+function buildResponseError(response, entryId) {
+    const { code, details } = parseResponseBody(response);
+    const isDefinite =
+        Object.values(ErrorCode).includes(code) && !TRANSIENT_SERVER_CODES.includes(code);
+    return new AppError(
+        isDefinite ? code : ErrorCode.MEDIA_TRANSFER_FAILED,
+        `Media transfer for entry ${entryId} failed with HTTP status ${response.status}`,
+        { details }
+    );
+}
+
+async function sendDeleteRequest({ url, headers, signal }) {
+    try {
+        const response = await fetch(url, { method: 'DELETE', headers, signal });
+        return { status: response.status, bodyText: await response.text() };
+    } catch (cause) {
+        throw new AppError(ErrorCode.NETWORK_UNREACHABLE, `DELETE ${url} failed`, { cause });
+    }
+}
+
+/**
+ * The MediaStore of release builds. The `transferMedia` function passes each file to or from the
+ * CMMS's attachments. A failure that is worth retrying is NETWORK_UNREACHABLE or
+ * MEDIA_TRANSFER_FAILED; any other has the server's code.
+ */
+export class HttpMediaStore {
+    constructor({ backend, fileTransfer, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+        this.backend = backend;
+        this.fileTransfer = fileTransfer;
+        this.timeoutMs = timeoutMs;
+    }
+
+    async put(localUri, kind) {
+        const entryId = getEntryId(localUri);
+        const { contentType } = MEDIA_FORMAT_BY_ENTRY_TYPE[kind];
+        const response = await this.sendRequest(entryId, (request) =>
+            this.fileTransfer.uploadFile({
+                ...request,
+                headers: { ...request.headers, 'Content-Type': contentType },
+                localUri,
+            })
+        );
+        const { remoteKey } = parseResponseBody(response);
+        if (typeof remoteKey !== 'string') {
+            throw buildResponseError(response, entryId);
+        }
+        return remoteKey;
+    }
+
+    async remove(remoteKey) {
+        await this.sendRequest(getEntryId(remoteKey), sendDeleteRequest);
+    }
+
+    async downloadFile(remoteKey, path) {
+        await this.sendRequest(getEntryId(remoteKey), (request) =>
+            this.fileTransfer.downloadFile({ ...request, path })
+        );
+    }
+
+    /** Calls `transport` with an authorized request, and returns its response if that is a 2xx. */
+    async sendRequest(entryId, transport) {
+        const idToken = await this.backend.getIdToken();
+        const functionUrl = this.backend.getFunctionUrl(FunctionName.TRANSFER_MEDIA);
+        const abortController = new AbortController();
+        const timeoutId = setTimeout(() => abortController.abort(), this.timeoutMs);
+        const response = await transport({
+            url: `${functionUrl}?entryId=${encodeURIComponent(entryId)}`,
+            headers: { Authorization: `Bearer ${idToken}` },
+            signal: abortController.signal,
+        }).finally(() => clearTimeout(timeoutId));
+        if (response.status >= 200 && response.status < 300) {
+            return response;
+        }
+        throw buildResponseError(response, entryId);
+    }
+}
