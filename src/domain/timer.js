@@ -1,0 +1,58 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+/**
+ * @typedef {object} ActiveTimer
+ * @property {string} taskId
+ * @property {number} startedAt
+ * @property {string} workDate The day of `startedAt`.
+ * @property {number} resumedAt The start of the latest running interval.
+ * @property {number|null} pausedAt Null while the timer runs.
+ * @property {number} accumulatedMs The sum of the finished intervals.
+ * @property {boolean} hasNegativeInterval The clock was set back during a finished interval.
+ */
+
+const MAX_PLAUSIBLE_DURATION_MS = 12 * millisecondsInHour;
+
+function getRunningIntervalMs(timer, now) {
+    return timer.pausedAt === null ? now - timer.resumedAt : 0;
+}
+
+export function buildRunningTimer({ taskId, workDate, now }) {
+    return {
+        taskId,
+        startedAt: now,
+        workDate,
+        resumedAt: now,
+        pausedAt: null,
+        accumulatedMs: 0,
+        hasNegativeInterval: false,
+    };
+}
+
+export function getElapsedMs(timer, now) {
+    return timer.accumulatedMs + Math.max(0, getRunningIntervalMs(timer, now));
+}
+
+/** Returns the minutes that stopping the timer at `now` would log. */
+export function getElapsedMinutes(timer, now) {
+    return Math.max(1, Math.ceil(getElapsedMs(timer, now) / millisecondsInMinute));
+}
+
+export function buildPausedTimer(timer, now) {
+    return {
+        ...timer,
+        pausedAt: timer.pausedAt ?? now,
+        accumulatedMs: getElapsedMs(timer, now),
+        hasNegativeInterval: timer.hasNegativeInterval || getRunningIntervalMs(timer, now) < 0,
+    };
+}
+
+export function buildResumedTimer(timer, now) {
+    return timer.pausedAt === null ? timer : { ...timer, resumedAt: now, pausedAt: null };
+}
+
+/** False for a forgotten timer or a clock set back. The user then supplies the duration. */
+export function isDurationPlausible(timer, now) {
+    const { hasNegativeInterval, accumulatedMs } = buildPausedTimer(timer, now);
+    return !hasNegativeInterval && accumulatedMs <= MAX_PLAUSIBLE_DURATION_MS;
+}

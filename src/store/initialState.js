@@ -1,0 +1,100 @@
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { isTaskOpen } from '../domain/task';
+import { RecordTable } from './RecordTable';
+
+/**
+ * @typedef {object} Profile
+ * @property {string} id
+ * @property {string} username
+ * @property {string} displayName
+ * @property {string} role
+ * @property {string} siteId
+ * @property {string} siteName
+ * @property {number} signInServerTime By the server's clock. Change feeds start from it.
+ * @property {number} sessionExpiresAt By the device's clock.
+ */
+
+/** The tables that exist only on the device. Every other table is named after its Collection. */
+export const LocalTable = Object.freeze({
+    /** OutboxItem, in sequence order. */
+    OUTBOX: 'outbox',
+    /** `{ id, request, taskTitle, workOrderNumber, receipt, resolvedAt }`; see UploadService. */
+    UPLOADS: 'uploads',
+    /** `{ id, values }`: the input of an unsaved form. */
+    DRAFTS: 'drafts',
+    /** `{ id, code, isSeen, createdAt }`: why the user lost, or could not assign, task `id`. */
+    NOTICES: 'notices',
+    /** `{ id, taskId, startedAt, stoppedAt, workDate, isDeferred }`: an implausible timer. */
+    DURATION_QUESTIONS: 'durationQuestions',
+    /** `{ id, savedAt, hasOlderHistory }`: asset `id` has its history and meters in the catalog. */
+    ASSET_DOWNLOADS: 'assetDownloads',
+});
+
+/** The collections that outbox items change. */
+export const WRITABLE_COLLECTIONS = [
+    Collection.TASKS,
+    Collection.TASK_ENTRIES,
+    Collection.PROBLEM_REPORTS,
+];
+
+export function buildInitialState({ profile, today }) {
+    const indexOpenTasksBy = (field) => (task) => (isTaskOpen(task) ? task[field] : undefined);
+    return {
+        profile,
+        today,
+
+        // Server snapshots with the outbox applied.
+        tasks: RecordTable.create({
+            assigneeId: indexOpenTasksBy('assigneeId'),
+            assetId: indexOpenTasksBy('assetId'),
+            workOrderId: indexOpenTasksBy('workOrderId'),
+        }),
+        taskEntries: RecordTable.create({
+            parentId: (entry) => entry.taskId ?? entry.reportId,
+            authorId: (entry) => entry.authorId,
+        }),
+        problemReports: RecordTable.create(),
+        workOrders: RecordTable.create(),
+        assets: RecordTable.create(),
+        parts: RecordTable.create(),
+        users: RecordTable.create(),
+        assetHistory: RecordTable.create({ assetId: (item) => item.assetId }),
+        meterReadings: RecordTable.create({ assetId: (reading) => reading.assetId }),
+        assetDownloads: RecordTable.create(),
+
+        // Stored in the user's database.
+        outbox: RecordTable.create({
+            entityId: (item) => item.entityId,
+            taskId: (item) => item.taskId,
+        }),
+        uploads: RecordTable.create({ taskId: (upload) => upload.request.taskId }),
+        drafts: RecordTable.create(),
+        notices: RecordTable.create(),
+        durationQuestions: RecordTable.create({ taskId: (question) => question.taskId }),
+        /** `{ id, sequenceNumber }`, created with the first outbox item. */
+        device: null,
+        /** An ActiveTimer. */
+        timer: null,
+        preferences: {},
+        /** The `signInServerTime` of the session that last downloaded the user's own tasks. */
+        workingSetTime: null,
+        /** The ChangeFeed of the user's own entries. */
+        entryFeed: null,
+        hasStartedWorking: false,
+
+        // In memory only.
+        connection: { isConnected: true, offlineSince: null, sessionErrorCode: null },
+        lastSyncedAt: null,
+        /** The failure of the latest sync, unless `connection` already describes it. */
+        syncError: null,
+        isCatalogLoaded: false,
+        /** `{ loadedCount, totalCount, isComplete }` for each collection of the catalog. */
+        downloadProgress: {},
+        /** `{ taskIds, resultsByTaskId, isRunning }` of the latest "Upload all". */
+        uploadRun: null,
+        unreadableRecordCount: 0,
+        lock: { isLocked: false, isCovered: false, failedAttemptCount: 0 },
+        /** The data of a pressed notification, until the navigator has opened it. */
+        pressedNotification: null,
+    };
+}
