@@ -1,0 +1,79 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStyles, useTheme } from '../../theme';
+import ActionButton from './ActionButton';
+import AppText from './AppText';
+import FooterActions from './FooterActions';
+import ModalPortal from './ModalPortal';
+
+const ConfirmDialog = ({
+    isVisible = true,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    isDestructive = false,
+    isBusy = false,
+    onConfirm,
+    onCancel,
+    children,
+}) => {
+    const { sizes, spacing } = useTheme();
+    const styles = useStyles(createStyles);
+    const windowWidth = useWindowDimensions().width;
+    useAnnouncement(isVisible ? title : null);
+
+    if (!isVisible) {
+        return null;
+    }
+    const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * spacing.xl);
+    return (
+        <ModalPortal>
+            <Dialog
+                visible
+                dismissable={!isBusy}
+                onDismiss={onCancel}
+                style={[styles.dialog, { width }]}
+            >
+                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+                    <AppText variant="title" role="heading">
+                        {title}
+                    </AppText>
+                    {message ? <AppText tone="secondary">{message}</AppText> : null}
+                    {children}
+                </ScrollView>
+                <View style={styles.actions}>
+                    <FooterActions>
+                        <ActionButton
+                            label={cancelLabel}
+                            variant="secondary"
+                            isDisabled={isBusy}
+                            onPress={onCancel}
+                        />
+                        <ActionButton
+                            label={confirmLabel}
+                            variant={isDestructive ? 'danger' : 'primary'}
+                            isBusy={isBusy}
+                            onPress={onConfirm}
+                        />
+                    </FooterActions>
+                </View>
+            </Dialog>
+        </ModalPortal>
+    );
+};
+
+const createStyles = ({ radii, spacing }) => ({
+    dialog: {
+        alignSelf: 'center',
+        maxHeight: '90%',
+        marginHorizontal: 0,
+        borderRadius: radii.sheet,
+    },
+    body: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+    actions: { padding: spacing.xl },
+});
+
+export default ConfirmDialog;

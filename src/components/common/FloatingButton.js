@@ -1,0 +1,21 @@
+import { useStyles } from '../../theme';
+import ActionButton from './ActionButton';
+
+/** Content that scrolls under it needs `sizes.floatingButtonClearance` of bottom padding. */
+const FloatingButton = ({ style, ...buttonProps }) => {
+    const styles = useStyles(createStyles);
+    return <ActionButton style={[styles.button, style]} {...buttonProps} />;
+};
+
+const createStyles = ({ radii, shadows, spacing }) => ({
+    button: {
+        position: 'absolute',
+        right: spacing.lg,
+        bottom: spacing.lg,
+        minHeight: 56,
+        borderRadius: radii.sheet,
+        boxShadow: shadows.floating,
+    },
+});
+
+export default FloatingButton;

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import AppText from './AppText';
+import Panel from './Panel';
+
+/** `metrics` is `[{ label, value, tone }]`. They wrap onto further lines at large text sizes. */
+const MetricBar = ({ metrics, style }) => {
+    const styles = useStyles(createStyles);
+    return (
+        <Panel isPadded={false} style={style}>
+            <View style={styles.metrics}>
+                {metrics.map(({ label, value, tone }) => (
+                    <View
+                        key={label}
+                        accessible
+                        aria-label={`${label}: ${value}`}
+                        style={styles.metric}
+                    >
+                        <AppText variant="metric" tone={tone} isCentered>
+                            {value}
+                        </AppText>
+                        <AppText variant="caption" isCentered>
+                            {label}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </Panel>
+    );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+    metrics: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        rowGap: spacing.md,
+        // The panel clips the divider of the first metric on each line.
+        marginLeft: -1,
+        paddingVertical: 10,
+    },
+    metric: {
+        flexGrow: 1,
+        maxWidth: '100%',
+        paddingHorizontal: spacing.sm,
+        borderLeftWidth: 1,
+        borderColor: colors.border,
+    },
+});
+
+export default MetricBar;

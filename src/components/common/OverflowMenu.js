@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { Menu } from 'react-native-paper';
+
+import { ThemeProvider, useStyles, useTheme, getPaperTheme } from '../../theme';
+import IconButton from './IconButton';
+import ListRow from './ListRow';
+
+/** `items` is `[{ label, icon, onPress, tone, hint, isDisabled }]`. Falsy items are skipped. */
+const OverflowMenu = ({ items, label = 'More actions' }) => {
+    const theme = useTheme();
+    const styles = useStyles(createStyles);
+    const [isOpen, setIsOpen] = useState(false);
+
+    const selectItem = (item) => {
+        setIsOpen(false);
+        item.onPress();
+    };
+
+    return (
+        <Menu
+            visible={isOpen}
+            onDismiss={() => setIsOpen(false)}
+            anchor={
+                <IconButton
+                    icon="dots-vertical"
+                    label={label}
+                    tone="primary"
+                    aria-expanded={isOpen}
+                    onPress={() => setIsOpen(true)}
+                />
+            }
+            anchorPosition="bottom"
+            theme={getPaperTheme(theme)}
+            contentStyle={styles.menu}
+        >
+            <ThemeProvider colorScheme={theme.colorScheme}>
+                {items.filter(Boolean).map((item) => (
+                    <ListRow
+                        key={item.label}
+                        role="menuitem"
+                        title={item.label}
+                        subtitle={item.hint}
+                        icon={item.icon}
+                        tone={item.tone}
+                        isDisabled={item.isDisabled}
+                        hasChevron={false}
+                        onPress={() => selectItem(item)}
+                    />
+                ))}
+            </ThemeProvider>
+        </Menu>
+    );
+};
+
+const createStyles = ({ colors, radii }) => ({
+    menu: { width: 272, borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border },
+});
+
+export default OverflowMenu;

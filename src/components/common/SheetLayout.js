@@ -1,0 +1,144 @@
+import { Keyboard, Pressable, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useSheetMotion } from '../../hooks/useSheetMotion';
+import { DURATIONS_MS, useStyles } from '../../theme';
+import AppText from './AppText';
+import FormScrollView from './FormScrollView';
+import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
+
+const BACKDROP_EXIT = FadeOut.duration(DURATIONS_MS.exit);
+const SHEET_EXIT = SlideOutDown.duration(DURATIONS_MS.exit);
+
+/** The content of BottomSheet. Without `isScrollable` it is full height, for a virtualized list. */
+const SheetLayout = ({
+    title,
+    subtitle,
+    headerAction,
+    footer,
+    isScrollable = true,
+    onClose,
+    children,
+}) => {
+    const styles = useStyles(createStyles);
+    const { top, right, bottom, left } = useSafeAreaInsets();
+    const { dragGesture, backdropStyle, sheetStyle } = useSheetMotion(onClose);
+    useBackHandler(onClose);
+    useAnnouncement(title);
+
+    // A press that is meant to dismiss the keyboard must not discard the typed text.
+    const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
+    return (
+        <>
+            <Animated.View exiting={BACKDROP_EXIT} style={styles.backdrop}>
+                <Animated.View style={[styles.scrim, backdropStyle]} />
+                <Pressable
+                    role="button"
+                    aria-label="Close sheet"
+                    onPress={handleBackdropPress}
+                    style={styles.backdrop}
+                />
+            </Animated.View>
+            <KeyboardAvoidingContainer bottomInset={bottom}>
+                <View
+                    style={[
+                        styles.viewport,
+                        { marginTop: top, marginLeft: left, marginRight: right },
+                    ]}
+                >
+                    <Animated.View
+                        role="dialog"
+                        aria-label={title}
+                        onAccessibilityEscape={onClose}
+                        exiting={SHEET_EXIT}
+                        style={[
+                            styles.sheet,
+                            !isScrollable && styles.fill,
+                            { paddingBottom: bottom },
+                            sheetStyle,
+                        ]}
+                    >
+                        <GestureDetector gesture={dragGesture}>
+                            <View collapsable={false} style={styles.header}>
+                                <View style={styles.handle} />
+                                <View style={styles.titleRow}>
+                                    <View style={styles.fill}>
+                                        <AppText variant="title" role="heading" numberOfLines={3}>
+                                            {title}
+                                        </AppText>
+                                        {subtitle ? (
+                                            <AppText variant="secondary" numberOfLines={4}>
+                                                {subtitle}
+                                            </AppText>
+                                        ) : null}
+                                    </View>
+                                    {headerAction}
+                                </View>
+                            </View>
+                        </GestureDetector>
+                        {isScrollable ? (
+                            <FormScrollView
+                                alwaysBounceVertical={false}
+                                contentContainerStyle={styles.body}
+                            >
+                                {children}
+                            </FormScrollView>
+                        ) : (
+                            <View style={styles.fill}>{children}</View>
+                        )}
+                        {footer ? <View style={styles.body}>{footer}</View> : null}
+                    </Animated.View>
+                </View>
+            </KeyboardAvoidingContainer>
+        </>
+    );
+};
+
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+    fill: { flex: 1 },
+    backdrop: { position: 'absolute', inset: 0 },
+    scrim: { flex: 1, backgroundColor: colors.backdrop },
+    viewport: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        overflow: 'hidden',
+        paddingTop: spacing.xl,
+        pointerEvents: 'box-none',
+    },
+    sheet: {
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: sizes.maxSheetWidth,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+        backgroundColor: colors.surface,
+    },
+    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+    handle: {
+        alignSelf: 'center',
+        width: 36,
+        height: 4,
+        borderRadius: radii.pill,
+        backgroundColor: colors.controlBorder,
+    },
+    titleRow: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        minHeight: sizes.touchTarget,
+    },
+    body: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.md,
+    },
+});
+
+export default SheetLayout;

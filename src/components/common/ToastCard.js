@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { THEMES, useStyles } from '../../theme';
+import AppIcon from './AppIcon';
+import AppText from './AppText';
+import TextLink from './TextLink';
+import { dismissToast } from './toast';
+import { ICON_BY_TONE } from './toneIcons';
+import Touchable from './Touchable';
+
+const ToastCard = ({ message, tone, actionLabel, onAction }) => {
+    const styles = useStyles(createStyles);
+    // The card is dark in both themes.
+    const iconColor = THEMES.dark.textColors[tone];
+
+    const handleAction = () => {
+        dismissToast();
+        onAction();
+    };
+
+    return (
+        <View style={styles.card}>
+            <Touchable
+                role="alert"
+                accessibilityHint="Dismisses this message"
+                onPress={dismissToast}
+                style={styles.body}
+            >
+                <AppIcon name={ICON_BY_TONE[tone]} size={20} color={iconColor} />
+                <AppText variant="bodyStrong" tone="onInverse" style={styles.message}>
+                    {message}
+                </AppText>
+            </Touchable>
+            {actionLabel ? (
+                <TextLink
+                    label={actionLabel}
+                    variant="button"
+                    tone="onInverseAccent"
+                    onPress={handleAction}
+                    style={styles.action}
+                />
+            ) : null}
+        </View>
+    );
+};
+
+const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
+    card: {
+        flexDirection: 'row',
+        width: '92%',
+        maxWidth: sizes.maxSheetWidth,
+        borderRadius: radii.panel,
+        backgroundColor: colors.inverseSurface,
+        boxShadow: shadows.floating,
+    },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
+    message: { flex: 1 },
+    action: { maxWidth: '40%', paddingHorizontal: spacing.lg },
+});
+
+export default ToastCard;
