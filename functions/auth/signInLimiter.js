@@ -1,0 +1,107 @@
+// A sliding-window limit on failed sign-ins. A bucket is one document of recent attempt times.
+import { createHash, randomUUID } from 'node:crypto';
+import { mapValues, pickBy } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
+import { CredentialOutcome } from '../cmms/responseSchemas.js';
+import { getReference, readDocuments, ServerCollection } from '../database/documents.js';
+import {
+    MAX_FAILURES_PER_ADDRESS,
+    MAX_FAILURES_PER_KNOWN_INSTALLATION,
+    MAX_FAILURES_PER_USERNAME,
+    MAX_FAILURES_PER_USERNAME_AND_ADDRESS,
+    SIGN_IN_WINDOW_MS,
+} from '../serverLimits.js';
+import { AppError, ErrorCode } from '../shared/errors.js';
+
+/** Keys are hashed, since people sometimes type their password as the username. */
+function hashKey(key) {
+    return createHash('sha256').update(JSON.stringify(key)).digest('hex');
+}
+
+/** A known installation shares no bucket, so nobody else can use up its attempts. */
+function selectBuckets({ username, installationId, address }, isKnownInstallation) {
+    if (isKnownInstallation) {
+        const id = hashKey({ username, installationId });
+        return [{ id, limit: MAX_FAILURES_PER_KNOWN_INSTALLATION }];
+    }
+    return [
+        { id: hashKey({ username, address }), limit: MAX_FAILURES_PER_USERNAME_AND_ADDRESS },
+        { id: hashKey({ username }), limit: MAX_FAILURES_PER_USERNAME },
+        { id: hashKey({ address }), limit: MAX_FAILURES_PER_ADDRESS },
+    ];
+}
+
+function isExpired(attemptTime) {
+    return attemptTime <= Date.now() - SIGN_IN_WINDOW_MS;
+}
+
+async function loadAttempts(buckets) {
+    const bucketIds = buckets.map((bucket) => bucket.id);
+    const documentsById = await readDocuments(ServerCollection.SIGN_IN_ATTEMPTS, bucketIds);
+    return buckets.map((bucket) => ({
+        ...bucket,
+        timeByAttemptId: documentsById.get(bucket.id)?.timeByAttemptId ?? {},
+    }));
+}
+
+function assertBelowLimits(buckets, attemptId) {
+    for (const { limit, timeByAttemptId } of buckets) {
+        const otherAttempts = Object.entries(timeByAttemptId).filter(
+            ([id, time]) => id !== attemptId && !isExpired(time)
+        );
+        if (otherAttempts.length >= limit) {
+            throw new AppError(
+                ErrorCode.TOO_MANY_ATTEMPTS,
+                `Sign-in failed ${limit} times within ${SIGN_IN_WINDOW_MS} ms`,
+                { details: { retryAfterMs: SIGN_IN_WINDOW_MS } }
+            );
+        }
+    }
+}
+
+/** Sets or deletes one attempt in each bucket, and deletes the bucket's expired attempts. */
+function writeAttempt(buckets, attemptId, value) {
+    const expiresAt = new Date(Date.now() + SIGN_IN_WINDOW_MS);
+    return Promise.all(
+        buckets.map(({ id, timeByAttemptId }) => {
+            const expiredAttempts = pickBy(timeByAttemptId, isExpired);
+            const deletions = mapValues(expiredAttempts, () => FieldValue.delete());
+            return getReference(ServerCollection.SIGN_IN_ATTEMPTS, id).set(
+                { timeByAttemptId: { ...deletions, [attemptId]: value }, expiresAt },
+                { merge: true }
+            );
+        })
+    );
+}
+
+/**
+ * Returns the result of `checkCredentials`, or throws TOO_MANY_ATTEMPTS without calling it.
+ *
+ * @param {{username: string, installationId: string, address: string}} source
+ * @param {function(): Promise<{outcome: string}>} checkCredentials
+ */
+export async function limitSignInAttempts(source, checkCredentials) {
+    const { username, installationId } = source;
+    const installationKey = hashKey({ username, installationId });
+    const installation = getReference(ServerCollection.KNOWN_INSTALLATIONS, installationKey);
+    const isKnownInstallation = (await installation.get()).exists;
+    const buckets = await loadAttempts(selectBuckets(source, isKnownInstallation));
+    const attemptId = randomUUID();
+    assertBelowLimits(buckets, attemptId);
+
+    // The attempt counts as failed until its result is known, so parallel guesses share the limit.
+    await writeAttempt(buckets, attemptId, Date.now());
+    let result = null;
+    try {
+        assertBelowLimits(await loadAttempts(buckets), attemptId);
+        result = await checkCredentials();
+    } finally {
+        if (result === null || result.outcome === CredentialOutcome.VALID) {
+            await writeAttempt(buckets, attemptId, FieldValue.delete());
+        }
+    }
+    if (result.outcome === CredentialOutcome.VALID && !isKnownInstallation) {
+        await installation.set({ createdAt: Date.now() });
+    }
+    return result;
+}
