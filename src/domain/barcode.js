@@ -1,0 +1,131 @@
+import { attempt, last, uniq } from 'es-toolkit';
+import { weakMapMemoize } from 'reselect';
+import { listGtinForms, parseGtins } from '../utils/gtin';
+
+/** The capacity of the largest QR code. */
+const MAX_SCAN_LENGTH = 7089;
+const GROUP_SEPARATOR = '\u001d';
+
+/** Spaces, control characters, zero-width characters and the byte order mark. */
+const INVISIBLE_PATTERN = /[^!-~\u00a1-\u1fff\u2010-\ufefe\uff00-\uffff]/g;
+const CONTROL_PATTERN = /[^ -~\u00a0-\uffff]/g;
+/** A scanner can prefix its data with an AIM symbology identifier, such as "]C1". */
+const AIM_PREFIX_PATTERN = /^\][A-Z][0-9A-Z]/i;
+/** Skips the GS1 elements of fixed length, then captures element 01 or 02. */
+const GS1_GTIN_PATTERN = /^(?:00\d{18}|1[1-7]\d{6}|20\d{2}|3[1-6]\d{8}|41\d{14})*0[12](\d{14})/;
+/** Captures a GS1 asset identifier (8004) or part number (240, 241). */
+const GS1_CODE_PATTERN = /^(?:8004|24[01])(.+)/;
+const GS1_MARKER_PATTERN = /^(?:\](?:C1|D2|Q3)|\(\d{2,4}\))/;
+const URL_PATTERN = /^[A-Z][A-Z0-9+.-]*:\/\/[^/?#]*(.*)/;
+const DIGITAL_LINK_PATTERN = /\/(?:01|GTIN)\/(\d{8,14})(?:[/?#]|$)/;
+const CODE_PARAMETER_PATTERN =
+    /^(?:ASSET|EQUIPMENT|ITEM|PART)?[_-]?(?:BARCODE|CODE|ID|NUM|NUMBER|SKU|TAG)?=(.+)/;
+
+/** Returns `scannedText` for display, without what the scanner added around it. */
+export function cleanScannedText(scannedText) {
+    return scannedText.replace(CONTROL_PATTERN, '').trim().replace(AIM_PREFIX_PATTERN, '');
+}
+
+function normalizeCode(code) {
+    return code.replace(INVISIBLE_PATTERN, '').toUpperCase();
+}
+
+function listCaptures(texts, pattern) {
+    return texts.map((text) => pattern.exec(text)?.[1]).filter(Boolean);
+}
+
+function listEquivalentCodes(code) {
+    return [code, ...parseGtins(code).flatMap(listGtinForms)];
+}
+
+function extractGs1Codes(scannedText) {
+    const fields = scannedText
+        .replace(/\((\d{2,4})\)/g, `${GROUP_SEPARATOR}$1`)
+        .split(GROUP_SEPARATOR)
+        .map((field) => normalizeCode(cleanScannedText(field)));
+    const gtins = listCaptures(fields, GS1_GTIN_PATTERN).flatMap(parseGtins);
+    // Only a GTIN has a check digit. Without a marker, 240123 is an internal code and not 123.
+    const isMarkedAsGs1 = GS1_MARKER_PATTERN.test(normalizeCode(scannedText));
+    const otherCodes = isMarkedAsGs1 ? listCaptures(fields, GS1_CODE_PATTERN) : [];
+    return [...gtins.flatMap(listGtinForms), ...otherCodes];
+}
+
+/** A component with a malformed escape sequence is compared as it is. */
+function decodeUrlComponent(component) {
+    const [, decodedComponent] = attempt(() => decodeURIComponent(component));
+    return normalizeCode(decodedComponent ?? component);
+}
+
+/** `resource` is the part of a URL after its host. */
+function extractUrlCodes(resource) {
+    if (DIGITAL_LINK_PATTERN.test(resource)) {
+        return listCaptures([resource], DIGITAL_LINK_PATTERN);
+    }
+    const components = resource.split(/[/?&#;]/).filter(Boolean);
+    const segments = components.filter((component) => !component.includes('='));
+    // The code can precede the name of a view, as in /assets/P-101/details.
+    const lastNumberedSegment = last(segments.slice(-2).filter((segment) => /\d/.test(segment)));
+    const parameterValues = listCaptures(components, CODE_PARAMETER_PATTERN);
+    const otherCodes = parameterValues.length > 0 ? parameterValues : [lastNumberedSegment];
+    return [last(segments), ...otherCodes].filter(Boolean).map(decodeUrlComponent);
+}
+
+function extractEmbeddedCodes(scannedText, code) {
+    const [resource] = listCaptures([code], URL_PATTERN);
+    if (resource !== undefined) {
+        return extractUrlCodes(resource).flatMap(listEquivalentCodes);
+    }
+    // Some scanners transmit the asterisks that delimit a Code 39 symbol.
+    return [...extractGs1Codes(scannedText), ...listCaptures([code], /^\*(.+)\*$/)];
+}
+
+const getStoredCodes = weakMapMemoize((records, getCode) =>
+    records.map((record) => normalizeCode(getCode(record) ?? ''))
+);
+
+function findIndexes(storedCodes, codes) {
+    const indexes = [];
+    for (const code of uniq(codes)) {
+        let index = storedCodes.indexOf(code);
+        while (index !== -1) {
+            indexes.push(index);
+            index = storedCodes.indexOf(code, index + 1);
+        }
+    }
+    return indexes.sort((first, second) => first - second);
+}
+
+/**
+ * Returns the records whose code equals `scannedText` or encodes the same GTIN. If there are none,
+ * it returns those whose code is embedded in it, as GS1 data or in a URL. Case, spaces and control
+ * characters are ignored. Leading zeros are significant except in a valid GTIN.
+ *
+ * The normalized codes are cached by the identity of `records` and `getCode`.
+ */
+export function findBarcodeMatches(scannedText, records, getCode) {
+    if (scannedText.length > MAX_SCAN_LENGTH) {
+        return [];
+    }
+    const code = normalizeCode(cleanScannedText(scannedText));
+    if (code === '') {
+        return [];
+    }
+    const storedCodes = getStoredCodes(records, getCode);
+    const findRecords = (codes) => findIndexes(storedCodes, codes).map((index) => records[index]);
+    const matches = findRecords(listEquivalentCodes(code));
+    return matches.length > 0 ? matches : findRecords(extractEmbeddedCodes(scannedText, code));
+}
+
+const getAssetCode = (asset) => asset.code;
+const getPartBarcode = (part) => part.barcode;
+const getPartNumber = (part) => part.partNumber;
+
+export function findScannedAssets(scannedText, assets) {
+    return findBarcodeMatches(scannedText, assets, getAssetCode);
+}
+
+/** Falls back to the part number, which is what many bin labels encode. */
+export function findScannedParts(scannedText, parts) {
+    const matches = findBarcodeMatches(scannedText, parts, getPartBarcode);
+    return matches.length > 0 ? matches : findBarcodeMatches(scannedText, parts, getPartNumber);
+}
