@@ -1,0 +1,14 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** Listens on `host`:`port` and forwards each TCP connection to 127.0.0.1:`targetPort`. */
+export async function startPortRelay({ host, port, targetPort }) {
+    const server = createServer((clientSocket) => {
+        const targetSocket = connect(targetPort, '127.0.0.1');
+        // The app handles a closed connection as it does any network failure.
+        pipeline(clientSocket, targetSocket, clientSocket, () => targetSocket.destroy());
+    });
+    await once(server.listen(port, host), 'listening');
+    return server;
+}
