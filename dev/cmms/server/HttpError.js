@@ -1,0 +1,9 @@
+/** An error that the server answers with `status` and the body `{ code, message }`. */
+export class HttpError extends Error {
+    constructor(status, code, message) {
+        super(message);
+        this.name = 'HttpError';
+        this.status = status;
+        this.code = code;
+    }
+}
