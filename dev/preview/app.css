@@ -1,0 +1,22 @@
+/* Makes the browser lay out and paint the app as a phone does. */
+
+* {
+    scrollbar-width: none;
+}
+
+#root :is(input, textarea) {
+    outline: none;
+}
+
+/* A covered screen keeps its size. Under `display: none`, FlashList measures every row as empty
+   and mounts hundreds of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+    opacity: 0;
+}
+
+/* React Navigation asks for `system-ui`, which differs between desktops. */
+[style*='font-family: system-ui'] {
+    font-family: Roboto, sans-serif !important;
+}

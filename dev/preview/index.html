@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
+        <title>ShiftWrench</title>
+    </head>
+    <body>
+        <div id="root"></div>
+        <div id="system-ui"></div>
+        <script type="module" src="./main.js"></script>
+    </body>
+</html>

@@ -1,0 +1,18 @@
+import { TEST_LOGINS, TEST_PASSWORD } from '../../cmms/testLogins.js';
+import { getAppControl } from './appFrame.js';
+import CommandButton from './CommandButton.js';
+import Section from './Section.js';
+
+const LoginsSection = () => (
+    <Section icon="account-key-outline" title="Test logins" detail={`Password: ${TEST_PASSWORD}`}>
+        <div className="button-group">
+            {TEST_LOGINS.map((login) => (
+                <CommandButton key={login.username} onRun={() => getAppControl().signIn(login)}>
+                    {login.username} <small>{login.label}</small>
+                </CommandButton>
+            ))}
+        </div>
+    </Section>
+);
+
+export default LoginsSection;
