@@ -1,16 +1,17 @@
-import { createContext, useImperativeHandle, useRef } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 /** Space under the focused input for its hint or error. */
 const INPUT_CLEARANCE = 40;
 
-/** A ref in which AppTextInput stores its instance while it has focus. */
-export const FocusedInputContext = createContext(null);
+/** A function that AppTextInput calls with its ref on focus, and with null on blur. */
+export const FocusedInputContext = createContext(noop);
 
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
 const FormScrollView = ({ ref, ...scrollViewProps }) => {
     const scrollViewRef = useRef(null);
-    const focusedInputRef = useRef(null);
+    const [focusedInputRef, setFocusedInputRef] = useState(null);
     const scrollOffsetRef = useRef(0);
     useImperativeHandle(ref, () => scrollViewRef.current);
 
@@ -21,7 +22,7 @@ const FormScrollView = ({ ref, ...scrollViewProps }) => {
     const scrollToFocusedInput = (event) => {
         const viewportHeight = event.nativeEvent.layout.height;
         const scrollView = scrollViewRef.current;
-        if (!scrollView || !focusedInputRef.current) {
+        if (!scrollView || !focusedInputRef?.current) {
             return;
         }
         focusedInputRef.current.measureLayout(
@@ -36,7 +37,7 @@ const FormScrollView = ({ ref, ...scrollViewProps }) => {
     };
 
     return (
-        <FocusedInputContext value={focusedInputRef}>
+        <FocusedInputContext value={setFocusedInputRef}>
             <ScrollView
                 ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"

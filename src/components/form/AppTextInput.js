@@ -1,0 +1,61 @@
+import { useContext, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { MAX_FONT_SCALE, useStyles, useTheme } from '../../theme';
+import { FocusedInputContext } from '../common/FormScrollView';
+
+/** A themed TextInput without a frame or label. */
+const AppTextInput = ({ ref, value, onChangeText, onFocus, onBlur, style, ...inputProps }) => {
+    const { colors, colorScheme } = useTheme();
+    const styles = useStyles(createStyles);
+    const inputRef = useRef(null);
+    const setFocusedInput = useContext(FocusedInputContext);
+    useImperativeHandle(ref, () => inputRef.current);
+
+    // Inside a Portal, the new `value` arrives one commit after the change. Without the pending
+    // text, TextInput would restore the old value during that commit and move the cursor.
+    const [pendingText, setPendingText] = useState(null);
+    useLayoutEffect(() => setPendingText(null), [pendingText]);
+
+    const handleChangeText = (text) => {
+        setPendingText(text);
+        onChangeText(text);
+    };
+    const handleFocus = (event) => {
+        setFocusedInput(inputRef);
+        onFocus?.(event);
+    };
+    const handleBlur = (event) => {
+        setFocusedInput(null);
+        onBlur?.(event);
+    };
+
+    return (
+        <TextInput
+            ref={inputRef}
+            value={pendingText ?? value}
+            onChangeText={handleChangeText}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            placeholderTextColor={colors.textTertiary}
+            cursorColor={colors.accent}
+            keyboardAppearance={colorScheme}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            disableFullscreenUI
+            style={[styles.input, style]}
+            {...inputProps}
+        />
+    );
+};
+
+const createStyles = ({ colors, sizes, typography }) => ({
+    input: {
+        minWidth: 0,
+        minHeight: sizes.touchTarget,
+        padding: 0,
+        color: colors.textPrimary,
+        fontSize: typography.body.fontSize,
+    },
+});
+
+export default AppTextInput;

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { AppIcon, IconButton } from '../common';
+import AppTextInput from './AppTextInput';
+
+const SearchBar = ({ value, onChangeText, placeholder, style, ...inputProps }) => {
+    const styles = useStyles(createStyles);
+    return (
+        <View style={[styles.bar, style]}>
+            <AppIcon name="magnify" />
+            <AppTextInput
+                role="searchbox"
+                aria-label={placeholder}
+                placeholder={placeholder}
+                value={value}
+                onChangeText={onChangeText}
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="search"
+                style={styles.input}
+                {...inputProps}
+            />
+            {value ? (
+                <IconButton
+                    icon="close-circle"
+                    iconSize={20}
+                    label="Clear search"
+                    onPress={() => onChangeText('')}
+                />
+            ) : null}
+        </View>
+    );
+};
+
+const createStyles = ({ colors, radii, spacing }) => ({
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: spacing.md,
+        borderRadius: radii.control,
+        backgroundColor: colors.mutedFill,
+    },
+    input: { flex: 1, paddingHorizontal: spacing.sm },
+});
+
+export default SearchBar;
