@@ -1,22 +1,32 @@
 // Declares the Cloud Functions and connects each handler to its transport and configuration.
 import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
-import { authorizeCaller } from './auth/authorizeCaller.js';
+import { authorizeCaller, readBearerClaims } from './auth/authorizeCaller.js';
 import { exchangeCredentials as handleExchangeCredentials } from './auth/exchangeCredentials.js';
 import { CmmsClient } from './cmms/CmmsClient.js';
 import { cmmsApiKey, cmmsBaseUrl, importApiKey, sessionDurationHours } from './config.js';
+import { ServerCollection } from './database/documents.js';
 import { buildHttpsError, getHttpStatus, reportError } from './http/errorResponses.js';
 import { assertBodySize, getClientAddress } from './http/requests.js';
 import {
     buildImportErrorBody,
     importRecords as handleImportRecords,
 } from './imports/importRecords.js';
+import { transferMedia as handleTransferMedia } from './media/transferMedia.js';
+import { notifyAssignee as handleAssignmentEvent } from './notifications/notifyAssignee.js';
+import { dismissProblemReport as handleDismissProblemReport } from './reports/dismissProblemReport.js';
 import { MAX_CALLABLE_BODY_BYTES, MAX_SIGN_IN_BODY_BYTES } from './serverLimits.js';
 import { parseInput } from './shared/fieldSchemas.js';
 import * as schemas from './shared/requestSchemas.js';
 import { releaseTask as handleReleaseTask } from './submissions/releaseTask.js';
 import { uploadTasks as handleUploadTasks } from './submissions/uploadTasks.js';
+import { assignTask as handleAssignTask } from './tasks/assignTask.js';
+import { createWorkOrderTask as handleCreateWorkOrderTask } from './tasks/createWorkOrderTask.js';
+
+/** Requests per instance for the functions that hold bodies of several megabytes in memory. */
+const LARGE_BODY_CONCURRENCY = 8;
 
 initializeApp();
 setGlobalOptions({
@@ -69,7 +79,7 @@ export const exchangeCredentials = defineCallable(MAX_SIGN_IN_BODY_BYTES, ({ dat
 );
 
 export const importRecords = defineHttpFunction(
-    { secrets: [importApiKey], concurrency: 8 },
+    { secrets: [importApiKey], concurrency: LARGE_BODY_CONCURRENCY },
     buildImportErrorBody,
     async (request, response) => {
         response.json(await handleImportRecords(request, importApiKey.value()));
@@ -79,3 +89,29 @@ export const importRecords = defineHttpFunction(
 export const uploadTasks = defineSignedInCallable(schemas.uploadTasksSchema, handleUploadTasks);
 
 export const releaseTask = defineSignedInCallable(schemas.releaseTaskSchema, handleReleaseTask);
+
+export const createWorkOrderTask = defineSignedInCallable(
+    schemas.createWorkOrderTaskSchema,
+    handleCreateWorkOrderTask
+);
+
+export const assignTask = defineSignedInCallable(schemas.assignTaskSchema, handleAssignTask);
+
+export const dismissProblemReport = defineSignedInCallable(
+    schemas.dismissProblemReportSchema,
+    handleDismissProblemReport
+);
+
+export const transferMedia = defineHttpFunction(
+    { secrets: [cmmsApiKey], concurrency: LARGE_BODY_CONCURRENCY, cors: true },
+    ({ code, details }) => ({ code, details }),
+    async (request, response) => {
+        const caller = await authorizeCaller(await readBearerClaims(request));
+        await handleTransferMedia(request, response, { caller, cmms: createCmmsClient() });
+    }
+);
+
+export const notifyAssignee = onDocumentCreated(
+    { document: `${ServerCollection.ASSIGNMENT_EVENTS}/{eventId}`, retry: true },
+    (event) => handleAssignmentEvent(event.params.eventId)
+);

@@ -59,6 +59,13 @@ function writeMerge(transaction, { collection, previous, changes, document }) {
     }
 }
 
+/** Nobody is notified of a task that they created for themselves. */
+function shouldNotify({ previous, changes, document }) {
+    return previous === null
+        ? document.assigneeId !== document.createdBy
+        : 'assignmentVersion' in changes;
+}
+
 /**
  * Merges CMMS records into Firestore in one transaction, so that a concurrent claim or status
  * change is either seen by the merge or applied after it.
@@ -85,7 +92,7 @@ export function storeRecords(siteId, recordsByCollection, assignedBy = null) {
         const allMerges = Object.values(mergesByCollection).flat();
         allMerges.forEach((merge) => writeMerge(transaction, merge));
         const reassignedTasks = mergesByCollection.tasks
-            .filter(({ changes }) => 'assignmentVersion' in changes)
+            .filter(shouldNotify)
             .map(({ document }) => document);
         writeAssignmentEvent(transaction, reassignedTasks, assignedBy);
 

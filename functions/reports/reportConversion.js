@@ -1,0 +1,37 @@
+import { sortBy } from 'es-toolkit';
+import { addUpdatedAt, findDocuments, getReference, readDocument } from '../database/documents.js';
+import { Collection, ReportStatus } from '../shared/constants.js';
+
+export function markReportConverted(transaction, reportId, { taskId, createdBy }) {
+    transaction.update(
+        getReference(Collection.PROBLEM_REPORTS, reportId),
+        addUpdatedAt({
+            status: ReportStatus.CONVERTED,
+            resolvedBy: createdBy,
+            resolvedAt: Date.now(),
+            convertedTaskId: taskId,
+        })
+    );
+}
+
+export function reopenReport(transaction, reportId) {
+    transaction.update(
+        getReference(Collection.PROBLEM_REPORTS, reportId),
+        addUpdatedAt({
+            status: ReportStatus.OPEN,
+            resolvedBy: null,
+            resolvedAt: null,
+            convertedTaskId: null,
+        })
+    );
+}
+
+/** Returns the remote keys of the photos that the report's author has sent so far. */
+export async function findReportAttachmentKeys(reportId) {
+    const { siteId, authorId } = await readDocument(Collection.PROBLEM_REPORTS, reportId);
+    const filters = { siteId, reportId, authorId, isDeleted: false };
+    const photos = await findDocuments(Collection.TASK_ENTRIES, filters);
+    return sortBy(photos, ['createdAt'])
+        .map((photo) => photo.remoteKey)
+        .filter((remoteKey) => remoteKey !== null);
+}

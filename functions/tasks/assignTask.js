@@ -1,0 +1,68 @@
+import { assertManager } from '../auth/authorizeCaller.js';
+import { addUpdatedAt, getReference, readDocument, runTransaction } from '../database/documents.js';
+import { isLiveOnSite } from '../database/documentState.js';
+import { writeAssignmentEvent } from '../notifications/assignmentEvents.js';
+import { Collection } from '../shared/constants.js';
+import { AppError, ErrorCode } from '../shared/errors.js';
+import { buildAssignmentFields } from '../shared/taskDocument.js';
+import { finishSubmission } from '../submissions/processSubmission.js';
+import { assertAssigneeAvailable, assertTaskOpen, assertTaskUnfinished } from './taskChecks.js';
+
+function buildLockedError(task) {
+    return new AppError(
+        ErrorCode.TASK_LOCKED,
+        `Task ${task.id} is locked by submission ${task.submissionId}`
+    );
+}
+
+/** The device that locked the task may never call again, so the manager's call resumes for it. */
+async function finishLockingSubmission(taskId, { caller, cmms }) {
+    const task = await readDocument(Collection.TASKS, taskId);
+    if (!isLiveOnSite(task, caller.siteId) || task.submissionId === null) {
+        return;
+    }
+    try {
+        await finishSubmission(await readDocument(Collection.SUBMISSIONS, task.submissionId), cmms);
+    } catch (error) {
+        throw error.code === ErrorCode.CMMS_UNAVAILABLE ? buildLockedError(task) : error;
+    }
+}
+
+function assertAssignable(task, assignmentVersion) {
+    if (task.assignmentVersion !== assignmentVersion) {
+        throw new AppError(
+            ErrorCode.ASSIGNMENT_CHANGED,
+            `Task ${task.id} has assignmentVersion ${task.assignmentVersion}, not ${assignmentVersion}`
+        );
+    }
+    assertTaskUnfinished(task);
+    if (task.submissionId !== null) {
+        throw buildLockedError(task);
+    }
+}
+
+/** Gives the task to `assigneeId`, or queues it, unless its assignee has changed meanwhile. */
+export async function assignTask({ taskId, assigneeId, assignmentVersion }, { caller, cmms }) {
+    assertManager(caller);
+    await finishLockingSubmission(taskId, { caller, cmms });
+    await runTransaction(async (transaction) => {
+        const task = await readDocument(Collection.TASKS, taskId, transaction);
+        const fields = buildAssignmentFields(assigneeId, assignmentVersion);
+        const isApplied =
+            task?.siteId === caller.siteId &&
+            task.assigneeId === assigneeId &&
+            [assignmentVersion, fields.assignmentVersion].includes(task.assignmentVersion);
+        if (isApplied) {
+            return;
+        }
+        assertTaskOpen(task, taskId, caller.siteId);
+        assertAssignable(task, assignmentVersion);
+        if (assigneeId !== null) {
+            const assignee = await readDocument(Collection.USERS, assigneeId, transaction);
+            assertAssigneeAvailable(assignee, assigneeId, caller.siteId);
+        }
+        transaction.update(getReference(Collection.TASKS, taskId), addUpdatedAt(fields));
+        writeAssignmentEvent(transaction, [{ ...task, ...fields }], caller.id);
+    });
+    return {};
+}

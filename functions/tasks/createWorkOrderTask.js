@@ -1,0 +1,96 @@
+// A validated request is stored until the CMMS has answered it. A retry sends the stored request
+// without validating it again, because the CMMS may already have created the task.
+import { omit } from 'es-toolkit';
+import {
+    addUpdatedAt,
+    getReference,
+    readDocument,
+    runTransaction,
+    ServerCollection,
+} from '../database/documents.js';
+import { storeRecords } from '../imports/storeRecords.js';
+import {
+    findReportAttachmentKeys,
+    markReportConverted,
+    reopenReport,
+} from '../reports/reportConversion.js';
+import { Collection } from '../shared/constants.js';
+import { AppError, ErrorCode } from '../shared/errors.js';
+import { MAX_NAME_LENGTH } from '../shared/limits.js';
+import { getTaskTitle } from '../shared/taskDocument.js';
+import { truncateText } from '../truncateText.js';
+import { validateTaskCreation } from './validateTaskCreation.js';
+
+const { TASK_CREATIONS } = ServerCollection;
+
+/** Returns the request to send to the CMMS, or null when the task has already been created. */
+function startCreation(input, caller) {
+    const { taskId, problemReportId } = input;
+    return runTransaction(async (transaction) => {
+        const startedCreation = await readDocument(TASK_CREATIONS, taskId, transaction);
+        const task = await readDocument(Collection.TASKS, taskId, transaction);
+        const existing = startedCreation ?? task;
+        if (existing !== null && existing.createdBy !== caller.id) {
+            throw new AppError(ErrorCode.INVALID_INPUT, `Task id ${taskId} is already in use`);
+        }
+        if (existing !== null) {
+            return startedCreation;
+        }
+
+        const { isNewWorkOrder } = await validateTaskCreation(transaction, input, caller);
+        const creation = { ...input, isNewWorkOrder, siteId: caller.siteId, createdBy: caller.id };
+        transaction.create(getReference(TASK_CREATIONS, taskId), creation);
+        // Converting before the CMMS call keeps a second manager's task from reaching the CMMS.
+        if (problemReportId !== null) {
+            markReportConverted(transaction, problemReportId, creation);
+        }
+        return creation;
+    });
+}
+
+function cancelCreation(taskId) {
+    return runTransaction(async (transaction) => {
+        const creation = await readDocument(TASK_CREATIONS, taskId, transaction);
+        transaction.delete(getReference(TASK_CREATIONS, taskId));
+        if (creation?.problemReportId) {
+            reopenReport(transaction, creation.problemReportId);
+        }
+    });
+}
+
+async function sendCreation(creation, cmms) {
+    const { taskId, problemReportId } = creation;
+    const attachmentKeys = problemReportId ? await findReportAttachmentKeys(problemReportId) : [];
+    try {
+        return await cmms.putTask(taskId, {
+            ...omit(creation, ['id', 'taskId', 'problemReportId']),
+            workOrderTitle: truncateText(getTaskTitle(creation), MAX_NAME_LENGTH),
+            attachmentKeys,
+        });
+    } catch (error) {
+        if (error.code === ErrorCode.CMMS_REFUSED) {
+            await cancelCreation(taskId);
+        }
+        throw error;
+    }
+}
+
+async function finishCreation(creation, { task, workOrder }) {
+    const { siteId, taskId, createdBy, problemReportId } = creation;
+    await storeRecords(siteId, { workOrders: [workOrder], tasks: [task] }, createdBy);
+    // A separate write, since an import can store the task first and knows neither field.
+    await runTransaction(async (transaction) => {
+        const fields = addUpdatedAt({ createdBy, problemReportId });
+        transaction.update(getReference(Collection.TASKS, taskId), fields);
+        transaction.delete(getReference(TASK_CREATIONS, taskId));
+    });
+}
+
+/** Creates a task, and its work order if that is new, in the CMMS and then in Firestore. */
+export async function createWorkOrderTask(input, { caller, cmms }) {
+    const creation = await startCreation(input, caller);
+    if (creation !== null) {
+        await finishCreation(creation, await sendCreation(creation, cmms));
+    }
+    return {};
+}
