@@ -1,6 +1,7 @@
 // Every collection, operation and kind of caller.
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { limit, where } from 'firebase/firestore';
+import { ServerCollection } from '../../functions/database/documents';
 import {
     COLLEAGUE,
     DISABLED_USER,
@@ -57,7 +58,7 @@ const ACCESS_BY_COLLECTION = {
     [Collection.ASSET_HISTORY]: { read: SITE_MEMBERS },
     [Collection.METER_READINGS]: { read: SITE_MEMBERS },
     [Collection.SUBMISSIONS]: {},
-    assignmentEvents: {},
+    ...Object.fromEntries(Object.values(ServerCollection).map((name) => [name, {}])),
     unknownCollection: {},
 };
 
