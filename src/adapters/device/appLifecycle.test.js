@@ -1,0 +1,18 @@
+import { AppState } from 'react-native';
+import { appLifecycle } from './appLifecycle';
+
+test('reports the unknown launch state as inactive', () => {
+    AppState.currentState = 'unknown';
+
+    expect(appLifecycle.getState()).toBe('inactive');
+});
+
+test('tells a subscriber about a state change', () => {
+    const listener = jest.fn();
+    appLifecycle.subscribe(listener);
+    const [, emitChange] = AppState.addEventListener.mock.lastCall;
+
+    emitChange('background');
+
+    expect(listener).toHaveBeenCalledWith('background');
+});
