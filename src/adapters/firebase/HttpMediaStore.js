@@ -1,6 +1,7 @@
 import { FunctionName, MEDIA_FORMAT_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { attempt } from 'es-toolkit';
+import { isRefusal, isSessionError } from '../../domain/failures';
 
 /**
  * Streams a file to or from a URL. Each request has `url`, `headers` and an abort `signal`. Both
@@ -16,12 +17,6 @@ import { attempt } from 'es-toolkit';
 /** Enough for a 500 kB photo at 40 kbit/s. */
 const DEFAULT_TIMEOUT_MS = 120_000;
 
-const TRANSIENT_SERVER_CODES = [
-    ErrorCode.CMMS_UNAVAILABLE,
-    ErrorCode.SERVER_UNAVAILABLE,
-    ErrorCode.TASK_LOCKED,
-];
-
 /** Local URIs and remote keys both end in `<entryId>.<extension>`. */
 function getEntryId(uriOrKey) {
     return uriOrKey.slice(uriOrKey.lastIndexOf('/') + 1, uriOrKey.lastIndexOf('.'));
@@ -35,13 +30,13 @@ function parseResponseBody({ bodyText }) {
 
 function buildResponseError(response, entryId) {
     const { code, details } = parseResponseBody(response);
-    const isDefinite =
-        Object.values(ErrorCode).includes(code) && !TRANSIENT_SERVER_CODES.includes(code);
-    return new AppError(
-        isDefinite ? code : ErrorCode.MEDIA_TRANSFER_FAILED,
-        `Media transfer for entry ${entryId} failed with HTTP status ${response.status}`,
-        { details }
-    );
+    const message = `Media transfer for entry ${entryId} failed with HTTP status ${response.status}`;
+    const serverError = new AppError(ErrorCode[code] ?? ErrorCode.SERVER_UNAVAILABLE, message, {
+        details,
+    });
+    return isRefusal(serverError) || isSessionError(serverError)
+        ? serverError
+        : new AppError(ErrorCode.MEDIA_TRANSFER_FAILED, message, { cause: serverError });
 }
 
 async function sendDeleteRequest({ url, headers, signal }) {

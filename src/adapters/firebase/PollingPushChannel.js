@@ -1,21 +1,23 @@
-import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { AppError } from '@shiftwrench/functions/shared/errors';
 import { Mutex, pick } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { buildLatestNotificationQuery, buildNotificationsQuery } from '../../domain/queries';
+import {
+    buildLatestNotificationQuery,
+    buildNotificationsQuery,
+    getCursor,
+} from '../../domain/queries';
 
 /**
- * What is stored for a registered user.
+ * What is stored for each user.
  *
- * @typedef {object} Registration
- * @property {string} deviceToken
- * @property {boolean} hasBaseline Whether `cursor` has been moved past the notifications that
- *     existed before registration.
- * @property {{ updatedAtMicros: number, id: string }|null} cursor Each poll reads from here.
+ * @typedef {object} PollState
+ * @property {import('../../domain/queries').Cursor|null} cursor Each poll reads from here.
  * @property {string[]} deliveredIds The delivered notifications after `cursor`.
  * @property {number} lastDeliveredAt Device time.
  */
 
 const DATABASE_NAME = 'push-channel';
+const DEVICE_TOKEN_KEY = 'deviceToken';
 
 /**
  * Timestamps can commit out of order, so the cursor stays before a delivered notification for
@@ -23,11 +25,12 @@ const DATABASE_NAME = 'push-channel';
  */
 const COMMIT_WINDOW_MS = 120_000;
 
-const TRANSIENT_CODES = [ErrorCode.NETWORK_UNREACHABLE, ErrorCode.SERVER_UNAVAILABLE];
 const ASSIGNMENT_FIELDS = ['id', 'taskId', 'taskTitle', 'workOrderNumber', 'assetName'];
 
-function getCursor(notification) {
-    return notification ? pick(notification, ['updatedAtMicros', 'id']) : null;
+/** Returns a PollState that skips `notification`, if there is one, and everything before it. */
+function buildStateAfter(notification) {
+    const cursor = notification ? getCursor(notification) : null;
+    return { cursor, deliveredIds: [], lastDeliveredAt: 0 };
 }
 
 /**
@@ -42,19 +45,31 @@ export class PollingPushChannel {
         this.getTime = getTime;
         this.handlers = new Set();
         this.mutex = new Mutex();
-        /** Incremented by `unregister`, which invalidates every operation that is in progress. */
+        /** Incremented by `unregister`, which discards the result of a poll in progress. */
         this.generation = 0;
     }
 
+    /** Works offline. The registration is stored and lasts until `unregister`. */
     async register() {
         if ((await this.permissions.checkPermission('notifications')) !== 'granted') {
             await this.unregister();
             return null;
         }
-        const result = await this.updateRegistration(async (user, storedRegistration) => ({
-            registration: storedRegistration ?? (await this.createRegistration(user)),
-        }));
-        return result?.registration.deviceToken ?? null;
+        const storedToken = await this.readValue(DEVICE_TOKEN_KEY);
+        if (storedToken) {
+            return storedToken;
+        }
+        const deviceToken = createUuid();
+        await this.writeValue(DEVICE_TOKEN_KEY, deviceToken);
+        try {
+            await this.fetchMessages();
+        } catch (error) {
+            // A failed request is repeated by the next sync, which also reports it.
+            if (!(error instanceof AppError)) {
+                throw error;
+            }
+        }
+        return deviceToken;
     }
 
     onMessage(handler) {
@@ -68,101 +83,80 @@ export class PollingPushChannel {
     }
 
     async fetchMessages() {
-        const result = await this.updateRegistration(
-            (user, registration) => registration && this.pollNotifications(user, registration)
-        );
-        if (result?.message) {
-            this.handlers.forEach((handler) => handler(result.message));
-        }
-    }
-
-    /**
-     * Calls `operation` with the signed-in user and their Registration, one call at a time, and
-     * stores the `registration` of its result. Returns that result, or null when it is obsolete.
-     */
-    async updateRegistration(operation) {
-        const { generation } = this;
         await this.mutex.acquire();
         try {
-            const user = await this.backend.getSignedInUser();
-            if (!user) {
-                return null;
-            }
-            const { [user.userId]: json } = await this.database.getMany([user.userId]);
-            const result = await operation(user, json ? JSON.parse(json) : null);
-            if (generation !== this.generation) {
-                return null;
-            }
-            if (result?.registration) {
-                await this.database.setMany({ [user.userId]: JSON.stringify(result.registration) });
-            }
-            return result;
+            await this.deliverNewNotifications();
         } finally {
             this.mutex.release();
         }
     }
 
-    async createRegistration(user) {
-        const registration = {
-            deviceToken: createUuid(),
-            hasBaseline: false,
-            cursor: null,
-            deliveredIds: [],
-            lastDeliveredAt: 0,
-        };
-        try {
-            return await this.addBaseline(user, registration);
-        } catch (error) {
-            if (!TRANSIENT_CODES.includes(error.code)) {
-                throw error;
-            }
-            // The first poll that reaches the server adds the baseline.
-            return registration;
+    async deliverNewNotifications() {
+        const { generation } = this;
+        if (!(await this.readValue(DEVICE_TOKEN_KEY))) {
+            return;
+        }
+        const user = await this.backend.getSignedInUser();
+        const stateKey = `pollState/${user.userId}`;
+        const storedState = await this.readValue(stateKey);
+        const { state, assignments } = storedState
+            ? await this.pollNotifications(user, storedState)
+            : await this.skipExistingNotifications(user);
+        if (generation !== this.generation || state === storedState) {
+            return;
+        }
+        await this.writeValue(stateKey, state);
+        if (assignments.length > 0) {
+            this.handlers.forEach((handler) => handler({ userId: user.userId, assignments }));
         }
     }
 
-    async addBaseline(user, registration) {
+    /** The first poll after registration delivers nothing, however long the user's history is. */
+    async skipExistingNotifications(user) {
         const query = buildLatestNotificationQuery(user);
         const [latestNotification] = await this.backend.queryDocuments(user.userId, query);
-        return { ...registration, hasBaseline: true, cursor: getCursor(latestNotification) };
+        return { state: buildStateAfter(latestNotification), assignments: [] };
     }
 
-    /** Returns the changed `registration` and the `message` to deliver, each only if there is one. */
-    async pollNotifications(user, registration) {
-        if (!registration.hasBaseline) {
-            return { registration: await this.addBaseline(user, registration) };
-        }
+    async pollNotifications(user, state) {
         // The absolute value covers a device clock that was set backwards.
-        const idleMs = Math.abs(this.getTime() - registration.lastDeliveredAt);
-        const notifications = await this.readNotifications(user, registration.cursor);
-        const deliveredIds = new Set(registration.deliveredIds);
+        const idleMs = Math.abs(this.getTime() - state.lastDeliveredAt);
+        const notifications = await this.readNotifications(user, state.cursor);
+        const deliveredIds = new Set(state.deliveredIds);
         const assignments = notifications
             .filter(({ id }) => !deliveredIds.has(id))
             .map((notification) => pick(notification, ASSIGNMENT_FIELDS));
 
         if (assignments.length > 0) {
-            return {
-                registration: {
-                    ...registration,
-                    deliveredIds: notifications.map(({ id }) => id),
-                    lastDeliveredAt: this.getTime(),
-                },
-                message: { userId: user.userId, assignments },
+            const nextState = {
+                cursor: state.cursor,
+                deliveredIds: notifications.map(({ id }) => id),
+                lastDeliveredAt: this.getTime(),
             };
+            return { state: nextState, assignments };
         }
-        if (notifications.length > 0 && idleMs >= COMMIT_WINDOW_MS) {
-            const cursor = getCursor(notifications.at(-1));
-            return { registration: { ...registration, cursor, deliveredIds: [] } };
-        }
-        return {};
+        const canAdvanceCursor = notifications.length > 0 && idleMs >= COMMIT_WINDOW_MS;
+        return {
+            state: canAdvanceCursor ? buildStateAfter(notifications.at(-1)) : state,
+            assignments,
+        };
     }
 
     async readNotifications(user, cursor) {
-        const query = buildNotificationsQuery({ ...user, cursor });
+        const query = { ...buildNotificationsQuery(user), startAfter: cursor };
         const page = await this.backend.queryDocuments(user.userId, query);
         if (page.length < query.limit) {
             return page;
         }
         return [...page, ...(await this.readNotifications(user, getCursor(page.at(-1))))];
+    }
+
+    async readValue(key) {
+        const { [key]: json } = await this.database.getMany([key]);
+        return json ? JSON.parse(json) : null;
+    }
+
+    writeValue(key, value) {
+        return this.database.setMany({ [key]: JSON.stringify(value) });
     }
 }

@@ -1,0 +1,25 @@
+// The entry point of debug builds: the real device adapters against the Firebase emulators.
+import 'react-native-get-random-values';
+import Config from 'react-native-config';
+import { createPhoneAdapters } from '../src/adapters/device/createPhoneAdapters';
+import { launchApp } from '../src/launchApp';
+import { EMULATOR_PORTS, FIREBASE_OPTIONS } from './devConfig';
+import { FakeMediaStore } from './FakeMediaStore';
+import { FakePushChannel } from './FakePushChannel';
+import { addDevMenuItems } from './phone/addDevMenuItems';
+
+const adapters = createPhoneAdapters({
+    backendOptions: {
+        firebaseOptions: FIREBASE_OPTIONS,
+        emulator: { host: Config.DEV_BACKEND_HOST || '127.0.0.1', ports: EMULATOR_PORTS },
+    },
+    crashReporter: { reportError: (error) => console.error(error) },
+});
+
+if (Config.DEV_USE_RELEASE_ADAPTERS !== 'true') {
+    adapters.mediaStore = new FakeMediaStore({ files: adapters.files });
+    adapters.pushChannel = new FakePushChannel({ permissions: adapters.permissions });
+    addDevMenuItems(adapters);
+}
+
+launchApp(adapters);
