@@ -1,4 +1,4 @@
-// Usage: npm run dev [-- --large] [-- --reset]
+// Usage: npm run dev -- [--large] [--reset]
 // Runs the Firebase emulators, the stand-in CMMS and the browser preview until Ctrl-C.
 import { once } from 'node:events';
 import path from 'node:path';

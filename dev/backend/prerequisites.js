@@ -26,8 +26,9 @@ export function checkPrerequisites(environment, nodeVersion = process.versions.n
     }
     for (const { command, versionFlag, message } of REQUIRED_COMMANDS) {
         // The command is run, not just located: macOS has a `java` stub that fails without a JDK.
-        const { status } = spawnSync(command, [versionFlag], { env: environment, stdio: 'ignore' });
-        if (status !== 0) {
+        const result = spawnSync(command, [versionFlag], { env: environment, stdio: 'ignore' });
+        const wasInterrupted = result.signal === 'SIGINT';
+        if (result.status !== 0 && !wasInterrupted) {
             throw new SetupError(message);
         }
     }

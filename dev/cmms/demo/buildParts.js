@@ -80,7 +80,7 @@ function buildSparePart(index, random) {
     };
 }
 
-/** Returns the fields of the demo plant's 300 parts. */
+/** Returns the fields of the demo plant's parts, about 300. */
 export function buildDemoParts(random) {
     const namedParts = PART_ROWS.map(
         ([partNumber, description, unit, qtyOnHand, binLocation, barcode]) => ({

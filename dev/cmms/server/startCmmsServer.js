@@ -32,7 +32,7 @@ export async function startCmmsServer({ database, importRecords, port = CMMS_POR
     app.use(sendError);
 
     const server = app.listen(port, LOOPBACK_HOST);
-    // Closing an idle connection races with a client that reuses it, which would be an unplanned fault.
+    // Closing an idle connection races with a client that reuses it, so none is closed.
     server.keepAliveTimeout = 0;
     await once(server, 'listening');
 
