@@ -1,9 +1,10 @@
 import { AppError } from '@shiftwrench/functions/shared/errors';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { displayToast } from '../components/common/toast';
 import { getUserMessage } from '../config/userMessages';
 import { useServices } from '../context/ServicesContext';
+import { useLatestRef } from './useLatestRef';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -23,13 +24,9 @@ export function useAsyncAction(
     const { clock, crashReporter } = useServices();
     const [isRunning, setIsRunning] = useState(false);
     const [error, setError] = useState(null);
-    const actionRef = useRef(action);
+    const actionRef = useLatestRef(action);
     const isRunningRef = useRef(false);
     const succeededAtRef = useRef(-Infinity);
-
-    useLayoutEffect(() => {
-        actionRef.current = action;
-    });
 
     const runAction = useCallback(
         async (...args) => {
@@ -59,7 +56,7 @@ export function useAsyncAction(
                 setIsRunning(false);
             }
         },
-        [clock, crashReporter, isErrorInline, repeatIntervalMs]
+        [actionRef, clock, crashReporter, isErrorInline, repeatIntervalMs]
     );
     const clearError = useCallback(() => setError(null), []);
 

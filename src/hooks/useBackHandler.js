@@ -1,19 +1,21 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+import { useLatestRef } from './useLatestRef';
 
 /** Calls `onBack` instead of Android's back action. The most recently enabled handler wins. */
 export function useBackHandler(onBack, isEnabled = true) {
     // Subscribing again for each new `onBack` would move this handler ahead of later ones.
-    const handleBack = useEffectEvent(() => {
-        onBack();
-        return true;
-    });
+    const onBackRef = useLatestRef(onBack);
 
     useEffect(() => {
         if (!isEnabled || Platform.OS !== 'android') {
             return undefined;
         }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onBackRef.current();
+            return true;
+        });
         return () => subscription.remove();
-    }, [isEnabled]);
+    }, [isEnabled, onBackRef]);
 }

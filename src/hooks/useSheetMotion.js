@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+    Easing,
+    useAnimatedStyle,
+    useSharedValue,
+    withDelay,
+    withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DURATIONS_MS } from '../theme';
@@ -31,9 +37,11 @@ export function useSheetMotion(onClose) {
             'worklet';
             if (!canceled && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY)) {
                 scheduleOnRN(onClose);
+                // `onClose` may keep the sheet open to ask about unsaved input.
+                dragDistance.set(withDelay(DURATIONS_MS.exit, withTiming(0)));
+            } else {
+                dragDistance.set(withTiming(0));
             }
-            // `onClose` may keep the sheet open to ask about unsaved input.
-            dragDistance.set(withTiming(0));
         },
     });
 

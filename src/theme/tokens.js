@@ -104,4 +104,4 @@ export const SHADOWS = {
     floating: '0 6px 16px rgba(16, 24, 40, 0.24)',
 };
 
-export const DURATIONS_MS = { enter: 220, exit: 160 };
+export const DURATIONS_MS = { enter: 220, exit: 160, toggle: 140 };

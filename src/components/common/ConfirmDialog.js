@@ -65,12 +65,14 @@ const ConfirmDialog = ({
     );
 };
 
-const createStyles = ({ radii, spacing }) => ({
+const createStyles = ({ colors, radii, spacing }) => ({
     dialog: {
         alignSelf: 'center',
         maxHeight: '90%',
         marginHorizontal: 0,
         borderRadius: radii.sheet,
+        borderWidth: 1,
+        borderColor: colors.border,
     },
     body: { gap: spacing.sm, paddingHorizontal: spacing.xl },
     actions: { padding: spacing.xl },

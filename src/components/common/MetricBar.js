@@ -1,28 +1,31 @@
+import { chunk } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 import Panel from './Panel';
 
-/** `metrics` is `[{ label, value, tone }]`. They wrap onto further lines at large text sizes. */
+/** `metrics` is `[{ label, value, tone }]`. They wrap in pairs at large text sizes. */
 const MetricBar = ({ metrics, style }) => {
     const styles = useStyles(createStyles);
+
+    const renderMetric = ({ label, value, tone }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.metric}>
+            <AppText variant="metric" tone={tone} isCentered>
+                {value}
+            </AppText>
+            <AppText variant="caption" isCentered>
+                {label}
+            </AppText>
+        </View>
+    );
+
     return (
         <Panel isPadded={false} style={style}>
             <View style={styles.metrics}>
-                {metrics.map(({ label, value, tone }) => (
-                    <View
-                        key={label}
-                        accessible
-                        aria-label={`${label}: ${value}`}
-                        style={styles.metric}
-                    >
-                        <AppText variant="metric" tone={tone} isCentered>
-                            {value}
-                        </AppText>
-                        <AppText variant="caption" isCentered>
-                            {label}
-                        </AppText>
+                {chunk(metrics, 2).map((pair) => (
+                    <View key={pair[0].label} style={[styles.pair, { flexGrow: pair.length }]}>
+                        {pair.map(renderMetric)}
                     </View>
                 ))}
             </View>
@@ -39,9 +42,10 @@ const createStyles = ({ colors, spacing }) => ({
         marginLeft: -1,
         paddingVertical: 10,
     },
+    pair: { flexDirection: 'row', maxWidth: '100%' },
     metric: {
         flexGrow: 1,
-        maxWidth: '100%',
+        flexShrink: 1,
         paddingHorizontal: spacing.sm,
         borderLeftWidth: 1,
         borderColor: colors.border,

@@ -1,34 +1,40 @@
 import { useState } from 'react';
 import { Menu } from 'react-native-paper';
 
-import { ThemeProvider, useStyles, useTheme, getPaperTheme } from '../../theme';
+import { getPaperTheme, ThemeProvider, useStyles, useTheme } from '../../theme';
 import IconButton from './IconButton';
 import ListRow from './ListRow';
+import { useOverlayRegistration } from './OverlayContext';
 
 /** `items` is `[{ label, icon, onPress, tone, hint, isDisabled }]`. Falsy items are skipped. */
 const OverflowMenu = ({ items, label = 'More actions' }) => {
     const theme = useTheme();
     const styles = useStyles(createStyles);
     const [isOpen, setIsOpen] = useState(false);
+    useOverlayRegistration(isOpen);
 
     const selectItem = (item) => {
         setIsOpen(false);
         item.onPress();
     };
 
+    const button = (
+        <IconButton
+            icon="dots-vertical"
+            label={label}
+            tone="primary"
+            onPress={() => setIsOpen(true)}
+        />
+    );
+    // A Menu that mounts closed runs its exit animation, which cancels an opening during that time.
+    if (!isOpen) {
+        return button;
+    }
     return (
         <Menu
-            visible={isOpen}
+            visible
             onDismiss={() => setIsOpen(false)}
-            anchor={
-                <IconButton
-                    icon="dots-vertical"
-                    label={label}
-                    tone="primary"
-                    aria-expanded={isOpen}
-                    onPress={() => setIsOpen(true)}
-                />
-            }
+            anchor={button}
             anchorPosition="bottom"
             theme={getPaperTheme(theme)}
             contentStyle={styles.menu}

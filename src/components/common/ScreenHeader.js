@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import TextLink from './TextLink';
 
 /** The `header` of a ScreenContainer, which draws its background and applies the safe area. */
-const ScreenHeader = ({ title, onBack, onClose, actions }) => {
+const ScreenHeader = ({ title, onBack, onClose, actions, actionLabel, onAction }) => {
     const styles = useStyles(createStyles);
     // The leading side matches the width of the actions, which centers the title.
     const [actionsWidth, setActionsWidth] = useState(0);
@@ -34,6 +35,14 @@ const ScreenHeader = ({ title, onBack, onClose, actions }) => {
                 onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
             >
                 {actions}
+                {actionLabel ? (
+                    <TextLink
+                        label={actionLabel}
+                        variant="button"
+                        onPress={onAction}
+                        style={styles.textAction}
+                    />
+                ) : null}
             </View>
         </View>
     );
@@ -47,7 +56,8 @@ const createStyles = ({ sizes, spacing }) => ({
         paddingHorizontal: spacing.xs,
     },
     side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.xs },
+    textAction: { paddingHorizontal: spacing.md },
 });
 
 export default ScreenHeader;

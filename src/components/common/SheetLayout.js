@@ -45,7 +45,9 @@ const SheetLayout = ({
                 />
             </Animated.View>
             <KeyboardAvoidingContainer bottomInset={bottom}>
-                <View
+                <Animated.View
+                    exiting={SHEET_EXIT}
+                    pointerEvents="box-none"
                     style={[
                         styles.viewport,
                         { marginTop: top, marginLeft: left, marginRight: right },
@@ -55,7 +57,6 @@ const SheetLayout = ({
                         role="dialog"
                         aria-label={title}
                         onAccessibilityEscape={onClose}
-                        exiting={SHEET_EXIT}
                         style={[
                             styles.sheet,
                             !isScrollable && styles.fill,
@@ -91,9 +92,9 @@ const SheetLayout = ({
                         ) : (
                             <View style={styles.fill}>{children}</View>
                         )}
-                        {footer ? <View style={styles.body}>{footer}</View> : null}
+                        {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
                     </Animated.View>
-                </View>
+                </Animated.View>
             </KeyboardAvoidingContainer>
         </>
     );
@@ -108,8 +109,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
         alignItems: 'center',
         justifyContent: 'flex-end',
         overflow: 'hidden',
-        paddingTop: spacing.xl,
-        pointerEvents: 'box-none',
+        paddingTop: spacing.sm,
     },
     sheet: {
         flexShrink: 1,
@@ -137,8 +137,9 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.xs,
-        paddingBottom: spacing.md,
+        paddingBottom: spacing.sm,
     },
+    footer: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });
 
 export default SheetLayout;

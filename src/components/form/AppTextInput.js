@@ -41,7 +41,6 @@ const AppTextInput = ({ ref, value, onChangeText, onFocus, onBlur, style, ...inp
             cursorColor={colors.accent}
             keyboardAppearance={colorScheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            disableFullscreenUI
             style={[styles.input, style]}
             {...inputProps}
         />

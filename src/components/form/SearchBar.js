@@ -18,6 +18,7 @@ const SearchBar = ({ value, onChangeText, placeholder, style, ...inputProps }) =
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
+                disableFullscreenUI
                 style={styles.input}
                 {...inputProps}
             />
