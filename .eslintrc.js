@@ -40,7 +40,7 @@ module.exports = {
     extends: ['eslint:recommended', '@react-native'],
     plugins: ['import'],
     env: { es2022: true },
-    ignorePatterns: ['android/', 'ios/', 'build/', '.dev-data/', '!.*.js'],
+    ignorePatterns: ['android/', 'ios/', 'build/', 'vendor/', '.dev-data/', '!.*.js'],
     overrides: [
         {
             files: ['src/**/*.js', 'functions/**/*.js', 'index.js'],

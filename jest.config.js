@@ -44,8 +44,14 @@ module.exports = {
         ),
         defineProject(
             'components',
-            ['src/{adapters,components,hooks,navigation,screens,theme}', 'tests/{release,screens}'],
+            ['src/{adapters/firebase,components,hooks,navigation,screens,theme}', 'tests/screens'],
             nativeProject
+        ),
+        ...['ios', 'android'].map((platform) =>
+            defineProject(platform, ['src/adapters/device', 'tests/release'], {
+                ...nativeProject,
+                haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+            })
         ),
         defineProject('rules', ['tests/rules'], nodeProject),
         defineProject('integration', ['tests/{integration,faults}'], {

@@ -60,6 +60,8 @@
  * @property {(path: string) => Promise<string|null>} resolveImageUri A URI that Image can display,
  *     or null when the file does not exist.
  * @property {(sourceUri: string, path: string) => Promise<void>} moveFile Creates directories.
+ * @property {(sourceUri: string, path: string) => Promise<void>} copyFile Creates directories.
+ *     Rejects with MEDIA_FILE_MISSING when the source does not exist.
  * @property {(path: string, base64: string) => Promise<void>} writeBase64 Creates directories.
  * @property {(path: string) => Promise<void>} removeFile Succeeds when the file does not exist.
  * @property {(directory: string) => Promise<{ path: string, sizeBytes: number }[]>} listFiles

@@ -29,10 +29,17 @@ export function isSessionError(error) {
     return SESSION_CODES.includes(error.code);
 }
 
+/** Nothing can be sent until the network returns or the user signs in. It is no item's failure. */
+export function isSendingPaused(error) {
+    return isSessionError(error) || error.code === ErrorCode.CONNECTION_REQUIRED;
+}
+
 /** A refusal is definite: the request had no effect, and repeating it would not help. */
 export function isRefusal(error) {
     return (
-        error instanceof AppError && !isSessionError(error) && !TRANSIENT_CODES.includes(error.code)
+        error instanceof AppError &&
+        !isSendingPaused(error) &&
+        !TRANSIENT_CODES.includes(error.code)
     );
 }
 

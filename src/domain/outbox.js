@@ -29,6 +29,13 @@ export const Transport = Object.freeze({
 
 export const Operation = Object.freeze({ CREATE: 'create', UPDATE: 'update', DELETE: 'delete' });
 
+export const UNATTEMPTED_FIELDS = Object.freeze({
+    attempts: 0,
+    lastAttemptAt: null,
+    lastError: null,
+    isRefused: false,
+});
+
 /** Firestore rules may make 20 get() calls for a batch, and each write makes one. */
 const MAX_BATCH_SIZE = 20;
 
@@ -78,6 +85,7 @@ export function applyOutboxItems(snapshot, items, deviceId) {
  * Returns the items, oldest first, that are not refused and depend on no other item:
  * - Changes to one document go in order, and so do the transfers of one file.
  * - A file waits for its entry's creation, and everything on a task for the task's creation.
+ * - A file's removal waits for its entry's deletion, and a report's conversion for the report.
  * - A handover waits for all of the task's entries, because it submits them.
  */
 export function findSendableItems(items) {
@@ -94,6 +102,8 @@ export function findSendableItems(items) {
             busyIds.has(item.entityId) ||
             uncreatedIds.has(item.entityId) ||
             uncreatedIds.has(item.taskId) ||
+            uncreatedIds.has(item.payload.problemReportId) ||
+            (item.op === Operation.DELETE && busyDocumentIds.has(item.entityId)) ||
             (isReleaseItem(item) && taskIdsWithUnsentEntries.has(item.taskId));
         if (!isBlocked && !item.isRefused) {
             sendableItems.push(item);

@@ -77,6 +77,11 @@ export function buildNotificationsQuery({ siteId, userId }) {
     return buildSiteQuery(path, siteId, [], { orderBy: ORDER_BY_UPDATE });
 }
 
+export function buildLatestNotificationQuery({ siteId, userId }) {
+    const query = buildNotificationsQuery({ siteId, userId });
+    return { ...query, orderBy: [['updatedAt', 'desc']], limit: 1 };
+}
+
 export function buildOwnTasksQuery({ siteId, userId }) {
     return buildSiteQuery(Collection.TASKS, siteId, [
         IS_NOT_DELETED,

@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { Collection } from '@shiftwrench/functions/shared/constants';
-import { Transport } from '../domain/outbox';
+import { Transport, UNATTEMPTED_FIELDS } from '../domain/outbox';
 import { isNewerSnapshot, isOwnSnapshot } from '../domain/snapshots';
 import { LocalTable } from './initialState';
 import { buildStorageKey, VALUE_TABLE } from './storageKeys';
@@ -60,10 +60,7 @@ export class Transaction {
             transport: Transport.WRITE,
             payload: {},
             createdAt: this.now,
-            attempts: 0,
-            lastAttemptAt: null,
-            lastError: null,
-            isRefused: false,
+            ...UNATTEMPTED_FIELDS,
             ...fields,
         });
         if (!this.store.isStored(Collection.TASKS, fields.taskId)) {

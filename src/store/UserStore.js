@@ -158,6 +158,17 @@ export class UserStore {
         }
     }
 
+    updateStoredIds(storedValuesByKey) {
+        for (const key of Object.keys(storedValuesByKey)) {
+            const { tableName, id } = parseStorageKey(key);
+            if (storedValuesByKey[key] === null) {
+                this.getStoredIds(tableName).delete(id);
+            } else {
+                this.getStoredIds(tableName).add(id);
+            }
+        }
+    }
+
     /** Returns the collection's table with the outbox applied again to each of `ids`. */
     rebuildRecords(collection, ids, stateChanges) {
         const state = this.getState();

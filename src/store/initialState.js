@@ -18,7 +18,7 @@ import { RecordTable } from './RecordTable';
 export const LocalTable = Object.freeze({
     /** OutboxItem, in sequence order. */
     OUTBOX: 'outbox',
-    /** `{ id, request, taskTitle, workOrderNumber, receipt, resolvedAt }`; see UploadService. */
+    /** Upload. */
     UPLOADS: 'uploads',
     /** `{ id, values }`: the input of an unsaved form. */
     DRAFTS: 'drafts',
@@ -26,7 +26,7 @@ export const LocalTable = Object.freeze({
     NOTICES: 'notices',
     /** `{ id, taskId, startedAt, stoppedAt, workDate, isDeferred }`: an implausible timer. */
     DURATION_QUESTIONS: 'durationQuestions',
-    /** `{ id, savedAt, hasOlderHistory }`: asset `id` has its history and meters in the catalog. */
+    /** `{ id, savedAt, olderHistoryCursor }`: the catalog has the history and meters of asset `id`. */
     ASSET_DOWNLOADS: 'assetDownloads',
 });
 
@@ -35,6 +35,16 @@ export const WRITABLE_COLLECTIONS = [
     Collection.TASKS,
     Collection.TASK_ENTRIES,
     Collection.PROBLEM_REPORTS,
+];
+
+/** The collections that a device downloads for the whole site, in download order. */
+export const DOWNLOADED_COLLECTIONS = [
+    Collection.USERS,
+    Collection.WORK_ORDERS,
+    Collection.TASKS,
+    Collection.PROBLEM_REPORTS,
+    Collection.ASSETS,
+    Collection.PARTS,
 ];
 
 export function buildInitialState({ profile, today }) {

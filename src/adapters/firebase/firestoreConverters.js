@@ -63,5 +63,5 @@ export function convertWriteFields({ isCreation, fields, deviceId, sequenceNumbe
     const sequenceField = isCreation
         ? { sequenceNumberByDeviceId: { [deviceId]: sequenceNumber } }
         : { [`sequenceNumberByDeviceId.${deviceId}`]: sequenceNumber };
-    return { ...fields, ...sequenceField, updatedAt: serverTimestamp() };
+    return { ...fields, ...sequenceField, lastDeviceId: deviceId, updatedAt: serverTimestamp() };
 }

@@ -1,0 +1,145 @@
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { getDenialCode, isRefusal } from '../domain/failures';
+import { isItemDelivered, isReleaseItem, Operation, Transport } from '../domain/outbox';
+import { removeRemoteFile, updateEntry } from '../store/changes/entryChanges';
+import { LocalTable } from '../store/initialState';
+
+const DENIAL_CODES = [ErrorCode.PERMISSION_DENIED, ErrorCode.TASK_ALREADY_TAKEN];
+
+/** Moves a committed write from the outbox into its document's snapshot. */
+function acknowledgeWrite(transaction, item) {
+    const deviceId = transaction.state.device.id;
+    const emptySnapshot = { id: item.entityId, updatedAtMicros: 0 };
+    const snapshot =
+        transaction.getSnapshot(item.entity, item.entityId) ??
+        (item.op === Operation.CREATE ? emptySnapshot : undefined);
+    if (snapshot !== undefined && !isItemDelivered(item, snapshot, deviceId)) {
+        transaction.putRecord(item.entity, {
+            ...snapshot,
+            ...item.payload,
+            sequenceNumberByDeviceId: {
+                ...snapshot.sequenceNumberByDeviceId,
+                [deviceId]: item.sequenceNumber,
+            },
+        });
+    }
+    transaction.removeRecord(LocalTable.OUTBOX, item.id);
+}
+
+/** Makes one attempt to deliver outbox items, and removes them if it succeeds. */
+export class DeliveryService {
+    constructor({ store, serverService, snapshotService, mediaService }) {
+        this.store = store;
+        this.serverService = serverService;
+        this.snapshotService = snapshotService;
+        this.mediaService = mediaService;
+    }
+
+    /** `items` is one item, or several writes. */
+    deliverItems(items) {
+        const [item] = items;
+        if (items.length > 1) {
+            return this.commitWrites(items);
+        }
+        switch (item.transport) {
+            case Transport.FUNCTION:
+                return this.callFunction(item);
+            case Transport.MEDIA:
+                return item.op === Operation.CREATE ? this.sendFile(item) : this.removeFile(item);
+            default:
+                return this.commitWrites(items).catch((error) => this.resolveDenial(item, error));
+        }
+    }
+
+    async commitWrites(items) {
+        const writes = items.map((item) => this.buildWrite(item));
+        if (items[0].transport === Transport.CLAIM) {
+            await this.serverService.claimTask(writes[0]);
+        } else {
+            await this.serverService.commitWrites(writes);
+        }
+        await this.store.runTransaction((transaction) =>
+            items.forEach((item) => acknowledgeWrite(transaction, item))
+        );
+    }
+
+    buildWrite({ entity, entityId, op, payload, assignmentVersion, sequenceNumber }) {
+        const { device, profile } = this.store.getState();
+        const isCreation = op === Operation.CREATE;
+        return {
+            collection: entity,
+            id: entityId,
+            isCreation,
+            fields: {
+                ...(isCreation && { siteId: profile.siteId }),
+                ...(entity === Collection.TASKS && { assignmentVersion }),
+                ...payload,
+            },
+            deviceId: device.id,
+            sequenceNumber,
+        };
+    }
+
+    /** The rules give one denial for many causes, among them a write that was already delivered. */
+    async resolveDenial(item, error) {
+        if (!DENIAL_CODES.includes(error.code)) {
+            throw error;
+        }
+        const document = await this.snapshotService.pullDocument(item.entity, item.entityId);
+        const { device, profile } = this.store.getState();
+        const code = getDenialCode(item, document, { userId: profile.id, deviceId: device.id });
+        if (code !== null) {
+            throw new AppError(code, `The write to ${item.entity}/${item.entityId} was denied`);
+        }
+        await this.removeItem(item);
+    }
+
+    async callFunction(item) {
+        const { entity, entityId, call } = item;
+        try {
+            await this.serverService.callFunction(call.functionName, call.request);
+        } catch (error) {
+            if (isRefusal(error) && item.op !== Operation.CREATE) {
+                await this.snapshotService.pullDocument(entity, entityId);
+            }
+            throw error;
+        }
+        if (isReleaseItem(item)) {
+            await this.snapshotService.pullTaskEntries([entityId]);
+        }
+        if (call.request.isNewWorkOrder) {
+            await this.snapshotService.pullDocument(
+                Collection.WORK_ORDERS,
+                call.request.workOrderId
+            );
+        }
+        await this.snapshotService.pullDocument(entity, entityId);
+        await this.removeItem(item);
+    }
+
+    async sendFile(item) {
+        const getEntry = () => this.store.getState().taskEntries.get(item.entityId);
+        const remoteKey = await this.mediaService.sendFile(getEntry());
+        await this.store.runTransaction((transaction) => {
+            const entry = getEntry();
+            transaction.removeRecord(LocalTable.OUTBOX, item.id);
+            if (entry.isDeleted) {
+                removeRemoteFile(transaction, entry, remoteKey);
+            } else {
+                updateEntry(transaction, entry, { remoteKey });
+            }
+        });
+    }
+
+    async removeFile(item) {
+        await this.mediaService.removeRemoteFile(item.payload.remoteKey);
+        await this.removeItem(item);
+    }
+
+    removeItem(item) {
+        return this.snapshotService.applyServerChanges((transaction) =>
+            transaction.removeRecord(LocalTable.OUTBOX, item.id)
+        );
+    }
+}

@@ -1,0 +1,12 @@
+/** Stores the user's preferences on this device. They outlast sign-out. */
+export class PreferenceService {
+    constructor({ store }) {
+        this.store = store;
+    }
+
+    updatePreferences(changes) {
+        return this.store.runTransaction((transaction) =>
+            transaction.setValue('preferences', { ...transaction.state.preferences, ...changes })
+        );
+    }
+}

@@ -1,0 +1,84 @@
+import { Collection, FunctionName, ReportStatus } from '@shiftwrench/functions/shared/constants';
+import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
+import {
+    dismissProblemReportSchema,
+    problemReportSchema,
+} from '@shiftwrench/functions/shared/requestSchemas';
+import { Operation, Transport } from '../domain/outbox';
+import { buildReportPhotosQuery } from '../domain/queries';
+import { removeDraft } from '../store/changes/draftChanges';
+import { deleteEntry } from '../store/changes/entryChanges';
+import { selectEntries } from '../store/selectors/entries';
+import { selectQueryScope } from '../store/selectors/session';
+
+/** Problem reports. A manager converts one with AssignmentService.createTask. */
+export class ProblemReportService {
+    constructor({ store, snapshotService }) {
+        this.store = store;
+        this.snapshotService = snapshotService;
+    }
+
+    /** The form chooses `reportId`, because its photos are saved as entries before the report. */
+    createReport({ reportId, draftId, ...input }) {
+        return this.store.runTransaction((transaction) => {
+            const { state, now } = transaction;
+            removeDraft(transaction, draftId);
+            if (state.problemReports.get(reportId) !== undefined) {
+                return;
+            }
+            transaction.enqueueItem({
+                entity: Collection.PROBLEM_REPORTS,
+                entityId: reportId,
+                taskId: null,
+                op: Operation.CREATE,
+                payload: {
+                    ...parseInput(problemReportSchema, input),
+                    authorId: state.profile.id,
+                    createdAt: now,
+                    isDeleted: false,
+                    status: ReportStatus.OPEN,
+                    resolvedBy: null,
+                    resolvedAt: null,
+                    convertedTaskId: null,
+                    dismissalReason: '',
+                },
+            });
+        });
+    }
+
+    /** Deletes an unsent form's draft and photos. */
+    discardReportDraft({ reportId, draftId }) {
+        return this.store.runTransaction((transaction) => {
+            for (const photo of selectEntries(transaction.state, reportId)) {
+                deleteEntry(transaction, photo);
+            }
+            removeDraft(transaction, draftId);
+        });
+    }
+
+    dismissReport({ draftId, ...input }) {
+        return this.store.runTransaction((transaction) => {
+            const request = parseInput(dismissProblemReportSchema, input);
+            transaction.enqueueItem({
+                transport: Transport.FUNCTION,
+                call: { functionName: FunctionName.DISMISS_PROBLEM_REPORT, request },
+                entity: Collection.PROBLEM_REPORTS,
+                entityId: request.reportId,
+                taskId: null,
+                op: Operation.UPDATE,
+                payload: {
+                    status: ReportStatus.DISMISSED,
+                    dismissalReason: request.dismissalReason,
+                    resolvedBy: transaction.state.profile.id,
+                    resolvedAt: transaction.now,
+                },
+            });
+            removeDraft(transaction, draftId);
+        });
+    }
+
+    refreshReportPhotos(reportId) {
+        const scope = selectQueryScope(this.store.getState());
+        return this.snapshotService.pullDocuments(buildReportPhotosQuery({ ...scope, reportId }));
+    }
+}

@@ -1,0 +1,147 @@
+import { v4 as generateUuid } from 'uuid';
+import { EntryType, FunctionName, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
+import { holdSchema } from '@shiftwrench/functions/shared/requestSchemas';
+import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
+import { findOpenRequiredStep } from '../domain/checklist';
+import { Transport } from '../domain/outbox';
+import { isTaskClaimable } from '../domain/task';
+import { removeDraft } from '../store/changes/draftChanges';
+import { createEntry } from '../store/changes/entryChanges';
+import { acquireTask, changeTaskStatus, startTask, updateTask } from '../store/changes/taskChanges';
+import { stopTaskTimer } from '../store/changes/timerChanges';
+import { selectEntries, selectTimeEntries } from '../store/selectors/entries';
+import { selectOwnTasks, selectTask, selectTaskConflictCode } from '../store/selectors/tasks';
+import { toDateString } from '../utils/calendarDate';
+
+function assertRequiredStepsAnswered(state, task) {
+    const step = findOpenRequiredStep(task.checklist, selectEntries(state, task.id));
+    if (step) {
+        const message = `Required step ${step.id} of task ${task.id} has no answer`;
+        throw new AppError(ErrorCode.REQUIRED_STEP_OPEN, message, { details: { stepId: step.id } });
+    }
+}
+
+function assertTimeRecorded(state, taskId) {
+    const hasTime =
+        state.timer?.taskId === taskId ||
+        state.durationQuestions.getGroup('taskId', taskId).length > 0 ||
+        selectTimeEntries(state, taskId).some((entry) => entry.authorId === state.profile.id);
+    if (!hasTime) {
+        throw new AppError(
+            ErrorCode.TIME_CONFIRMATION_REQUIRED,
+            `Task ${taskId} has no time entry`
+        );
+    }
+}
+
+/** Stops work on the task and returns the validated hold fields. */
+function suspendWork(transaction, taskId, { holdReason = null, holdNote = '', draftId }) {
+    const holdFields = parseInput(holdSchema, { holdReason, holdNote });
+    stopTaskTimer(transaction, taskId);
+    // Resuming clears holdNote. As a comment, the note stays on the task and reaches the CMMS.
+    if (holdFields.holdNote !== '') {
+        const fields = { text: holdFields.holdNote };
+        createEntry(transaction, { type: EntryType.COMMENT, taskId, fields });
+    }
+    removeDraft(transaction, draftId);
+    return holdFields;
+}
+
+/** Changes a task that the user holds. Each method claims a queued task first. */
+export class TaskService {
+    constructor({ store }) {
+        this.store = store;
+    }
+
+    claimTask(taskId) {
+        return this.store.runTransaction((transaction) => {
+            const { state } = transaction;
+            const isTaken =
+                selectTaskConflictCode(state, taskId) === ErrorCode.TASK_REASSIGNED &&
+                !isTaskClaimable(selectTask(state, taskId));
+            if (isTaken) {
+                throw new AppError(ErrorCode.TASK_ALREADY_TAKEN, `Task ${taskId} has an assignee`);
+            }
+            acquireTask(transaction, taskId);
+        });
+    }
+
+    /** Starts an assigned task, resumes a held one or reopens a completed one, without a timer. */
+    startTask(taskId) {
+        return this.store.runTransaction((transaction) => startTask(transaction, taskId));
+    }
+
+    /** `hold` is `{ holdReason, holdNote, draftId }`, each optional. */
+    holdTask(taskId, hold = {}) {
+        return this.store.runTransaction((transaction) => {
+            const task = acquireTask(transaction, taskId);
+            const holdFields = suspendWork(transaction, taskId, hold);
+            changeTaskStatus(transaction, task, TaskStatus.ON_HOLD, holdFields);
+        });
+    }
+
+    /** Returns the task to the queue. The server submits the user's entries on it. */
+    releaseTask(taskId, hold = {}) {
+        return this.store.runTransaction((transaction) => {
+            const task = acquireTask(transaction, taskId);
+            const { assignmentVersion } = task;
+            const holdFields = suspendWork(transaction, taskId, hold);
+            const payload = {
+                ...buildAssignmentFields(null, assignmentVersion),
+                ...holdFields,
+                releasedBy: task.assigneeId,
+            };
+            const request = {
+                ...holdFields,
+                submissionId: generateUuid(),
+                taskId,
+                assignmentVersion,
+                date: toDateString(transaction.now),
+            };
+            updateTask(transaction, task, payload, {
+                transport: Transport.FUNCTION,
+                call: { functionName: FunctionName.RELEASE_TASK, request },
+            });
+        });
+    }
+
+    /**
+     * Rejects with REQUIRED_STEP_OPEN, or with TIME_CONFIRMATION_REQUIRED when the user has no time
+     * on the task and has not confirmed that.
+     */
+    completeTask(taskId, { isConfirmedWithoutTime = false } = {}) {
+        return this.store.runTransaction((transaction) => {
+            const { state, now } = transaction;
+            const task = acquireTask(transaction, taskId);
+            assertRequiredStepsAnswered(state, task);
+            if (!isConfirmedWithoutTime) {
+                assertTimeRecorded(state, taskId);
+            }
+            stopTaskTimer(transaction, taskId);
+            changeTaskStatus(transaction, task, TaskStatus.COMPLETED, { completedAt: now });
+        });
+    }
+
+    /** A newly pinned task goes after the others. */
+    setPinned(taskId, pinned) {
+        return this.store.runTransaction((transaction) => {
+            const pinOrders = selectOwnTasks(transaction.state).map((task) => task.pinOrder);
+            const pinOrder = pinned ? Math.max(0, ...pinOrders) + 1 : 0;
+            updateTask(transaction, acquireTask(transaction, taskId), { pinned, pinOrder });
+        });
+    }
+
+    /** `taskIds` lists all pinned tasks in their new order. */
+    reorderPinnedTasks(taskIds) {
+        return this.store.runTransaction((transaction) => {
+            for (const task of selectOwnTasks(transaction.state)) {
+                const pinOrder = taskIds.indexOf(task.id) + 1;
+                if (pinOrder > 0 && pinOrder !== task.pinOrder) {
+                    updateTask(transaction, task, { pinOrder });
+                }
+            }
+        });
+    }
+}

@@ -1,0 +1,33 @@
+import { Role } from '@shiftwrench/functions/shared/constants';
+
+const MICROS_PER_MILLISECOND = 1000;
+
+export function selectProfile(state) {
+    return state.profile;
+}
+
+export function selectToday(state) {
+    return state.today;
+}
+
+/** Follows a change of role that the CMMS made after sign-in. */
+export function selectIsManager({ profile, users }) {
+    const user = users.get(profile.id);
+    const isUserNewer = user?.updatedAtMicros > profile.signInServerTime * MICROS_PER_MILLISECOND;
+    return (isUserNewer ? user.role : profile.role) === Role.MANAGER;
+}
+
+/** False without a network, and also when the latest request got no answer. */
+export function selectIsOnline(state) {
+    return state.connection.offlineSince === null;
+}
+
+/** The ErrorCode that has paused sync until the next sign-in, or null. */
+export function selectSessionErrorCode(state) {
+    return state.connection.sessionErrorCode;
+}
+
+/** The arguments that most queries need. */
+export function selectQueryScope({ profile }) {
+    return { siteId: profile.siteId, userId: profile.id };
+}
