@@ -22,11 +22,12 @@ async function suspendApp(minutes) {
 }
 
 /** Returns the operations through which the panel, screenshots and tests drive the device. */
-export function createPreviewControl({ adapters, services }) {
+export function createPreviewControl({ adapters, services, navigationRef }) {
     const { backend, backgroundFetch, pushChannel } = adapters;
     return {
         adapters,
         services,
+        navigationRef,
         updateDeviceSettings,
         advanceClock,
         setAppState,
@@ -34,6 +35,23 @@ export function createPreviewControl({ adapters, services }) {
         scanBarcode,
         captureScene,
         runBackgroundFetch: backgroundFetch.runHandler,
+
+        /** The signed-in user's store and services, or null. */
+        get userServices() {
+            return services.sessionService.getUserServices();
+        },
+
+        async finishFirstDownload() {
+            const { store, syncService, workingSetService } = this.userServices;
+            await syncService.syncNow();
+            const { lastSyncedAt, syncError } = store.getState();
+            if (lastSyncedAt === null || syncError !== null) {
+                throw new Error(
+                    `The first sync failed: ${JSON.stringify({ lastSyncedAt, syncError })}`
+                );
+            }
+            await workingSetService.startWorking();
+        },
 
         async signIn({ username, password }) {
             await services.sessionService.signIn({ username, password });

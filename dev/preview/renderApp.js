@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { createRoot } from 'react-dom/client';
 import App from '../../src/App.js';
 import { createServices } from '../../src/createServices.js';
@@ -24,10 +25,13 @@ export async function renderApp() {
 
     const adapters = createPreviewAdapters();
     const services = createServices(adapters);
+    const navigationRef = createNavigationContainerRef();
     const startup = services.startApp();
-    createRoot(document.getElementById('root')).render(<App services={services} />);
+    createRoot(document.getElementById('root')).render(
+        <App services={services} navigationRef={navigationRef} />
+    );
     createRoot(document.getElementById('system-ui')).render(<SystemUi />);
 
     await startup;
-    window.previewControl = createPreviewControl({ adapters, services });
+    window.previewControl = createPreviewControl({ adapters, services, navigationRef });
 }

@@ -11,7 +11,7 @@ const EXTENSIONS = ['.web.js', '.js', '.mjs', '.json'];
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
 const WORKLET_PATTERN = /worklet|react-native-(reanimated|gesture-handler)/;
 
-// Vite reloads the page when it discovers a dependency late, so all of them are listed.
+// Vite reloads the page when it discovers a dependency late, so these are bundled at startup.
 const DEPENDENCIES = [
     '@react-native-picker/picker',
     '@react-native-vector-icons/material-design-icons/static',
@@ -25,7 +25,9 @@ const DEPENDENCIES = [
     'firebase/auth',
     'firebase/firestore/lite',
     'firebase/functions',
+    'idb',
     'react',
+    'react-dom',
     'react/jsx-runtime',
     'react-dom/client',
     'react-native',

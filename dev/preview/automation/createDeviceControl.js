@@ -4,7 +4,7 @@ const FORWARDED_METHOD_NAMES = [
     'captureScene',
     'emitPush',
     'expireSession',
-    'openRoute',
+    'finishFirstDownload',
     'runBackgroundFetch',
     'setAppState',
     'signIn',
@@ -36,6 +36,14 @@ export function createDeviceControl(page) {
         async runInApp(pageFunction, argument) {
             const controlHandle = await page.evaluateHandle(() => window.previewControl);
             return controlHandle.evaluate(pageFunction, argument);
+        },
+
+        async openRoute(routeName, routeParameters) {
+            await page.waitForFunction(() => window.previewControl.navigationRef.isReady());
+            await page.evaluate(
+                (route) => window.previewControl.navigationRef.navigate(...route),
+                [routeName, routeParameters]
+            );
         },
 
         async scanBarcode(text) {

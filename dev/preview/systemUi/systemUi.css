@@ -115,4 +115,8 @@
 
 .system-prompt {
     text-align: center;
+    & > :first-child {
+        align-self: center;
+        color: var(--accent);
+    }
 }
