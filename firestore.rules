@@ -336,8 +336,9 @@ service cloud.firestore {
       return value is string && value.replace('(?s).', '_').size() <= maxLength;
     }
 
+    // The pattern lists the characters that JavaScript's trim() removes.
     function isRequiredText(value, maxLength) {
-      return isText(value, maxLength) && !value.matches('[\\s\\p{Z}]*');
+      return isText(value, maxLength) && !value.matches('[\\s\\p{Z}\\x0B\\x{FEFF}]*');
     }
 
     function isUnit(value) {

@@ -49,7 +49,7 @@ const UNICODE_COMMENT_SAMPLES = {
     'emoji over the limit': '🔧'.repeat(MAX_COMMENT_LENGTH + 1),
     'several lines at the limit': 'a'.padEnd(MAX_COMMENT_LENGTH - 1, '\r\n') + 'a',
     'several lines over the limit': 'a'.padEnd(MAX_COMMENT_LENGTH, '\r\n') + 'a',
-    'only non-ASCII whitespace': '\u00a0\u3000\n',
+    'only Unicode whitespace': '\u00a0\u3000\ufeff\v\n',
     'only a control character': '\u001d',
 };
 

@@ -1,4 +1,4 @@
-// Works out which indexes Firestore requires for a query. The emulator requires none.
+// Derives the index that Firestore requires for a query. The emulator requires none.
 import { isEqual } from 'es-toolkit';
 import { DOCUMENT_ID } from '../../../src/domain/queries';
 
