@@ -1,7 +1,8 @@
 // Catalog search on a trigram index. The index maps the hash of every three consecutive characters
 // to its posting list: the indexes of the records that contain them. A query is tested only
 // against the shortest posting list of its trigrams, so a hash collision costs time and never
-// changes a result. utils/textSearch.js defines what matches.
+// changes a result. A query that is too short for a trigram scans the records until it has enough
+// matches. utils/textSearch.js defines what matches.
 import { maxBy, minBy } from 'es-toolkit';
 import { processInSlices } from '../utils/slicedIteration';
 import { listSpellingVariants } from '../utils/spelling';
@@ -13,21 +14,25 @@ const HASH_BASE = 37;
 /** With this modulus, the rolling hash depends on the last three characters only. */
 const HASH_COUNT = HASH_BASE ** 3;
 const SPACE_CODE = 32;
-const CHARACTERS_PER_SLICE = 6000;
+const CHARACTERS_PER_SLICE = 4000;
 /** Short words and numbers are never corrected: "bolt" is not "belt", and 6205 is not 6206. */
 const CORRECTABLE_TERM_PATTERN = /^[a-z]{5,20}$/;
 
 /** Skips spaces. The first two hashes cover fewer characters, so they mark the start of `text`. */
-function hashTrigrams(text) {
-    const hashes = [];
+function visitTrigrams(text, visitHash) {
     let hash = 0;
     for (let index = 0; index < text.length; index += 1) {
         const code = text.charCodeAt(index);
         if (code !== SPACE_CODE) {
             hash = (hash * HASH_BASE + code) % HASH_COUNT;
-            hashes.push(hash);
+            visitHash(hash);
         }
     }
+}
+
+function hashTrigrams(text) {
+    const hashes = [];
+    visitTrigrams(text, (hash) => hashes.push(hash));
     return hashes;
 }
 
@@ -42,10 +47,10 @@ export async function buildSearchIndex(records, getFields) {
     await processInSlices(records, CHARACTERS_PER_SLICE, (record, recordIndex) => {
         const searchText = buildSearchText(getFields(record));
         searchTexts.push(searchText);
-        for (const hash of hashTrigrams(searchText)) {
+        visitTrigrams(searchText, (hash) => {
             postingLists[hash] ??= [];
             postingLists[hash].push(recordIndex);
-        }
+        });
         return searchText.length;
     });
     const PackedArray = records.length <= 2 ** 16 ? Uint16Array : Uint32Array;

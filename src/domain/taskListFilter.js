@@ -64,14 +64,17 @@ export function countActiveFilters(filters) {
 export function filterTaskRows(rows, filters, today) {
     const { statuses, priorities, assetId, workOrderId } = filters;
     const [dueFrom, dueTo] = getDueRange(filters, today);
-    return rows.filter(
-        ({ task }) =>
-            (assetId === null || task.assetId === assetId) &&
-            (workOrderId === null || task.workOrderId === workOrderId) &&
-            (statuses.length === 0 || statuses.includes(task.status)) &&
-            (priorities.length === 0 || priorities.includes(task.priority)) &&
-            (dueFrom === null || task.dueDate >= dueFrom) &&
-            (dueTo === null || task.dueDate <= dueTo)
+    const activePredicates = [
+        assetId && (({ task }) => task.assetId === assetId),
+        workOrderId && (({ task }) => task.workOrderId === workOrderId),
+        statuses.length > 0 && (({ task }) => statuses.includes(task.status)),
+        priorities.length > 0 && (({ task }) => priorities.includes(task.priority)),
+        dueFrom && (({ task }) => task.dueDate >= dueFrom),
+        dueTo && (({ task }) => task.dueDate <= dueTo),
+    ].filter(Boolean);
+    return activePredicates.reduce(
+        (matchingRows, predicate) => matchingRows.filter(predicate),
+        rows
     );
 }
 

@@ -1,21 +1,17 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { isTaskOpen } from './task';
 
-/** An open task still needs work: it is queued, assigned, in progress or on hold. */
-export function isTaskOpen(task) {
-    return (
-        !task.isDeleted &&
-        !task.isWorkOrderClosed &&
-        task.status !== TaskStatus.COMPLETED &&
-        task.status !== TaskStatus.UPLOADED
-    );
+/** An unfinished task is queued, assigned, in progress or on hold. */
+export function isTaskUnfinished(task) {
+    return isTaskOpen(task) && task.status !== TaskStatus.COMPLETED;
 }
 
 export function isTaskOverdue(task, today) {
-    return task.dueDate < today && isTaskOpen(task);
+    return task.dueDate < today && isTaskUnfinished(task);
 }
 
 export function isHomeTask(task, userId, today) {
-    if (task.assigneeId !== userId || !isTaskOpen(task)) {
+    if (task.assigneeId !== userId || !isTaskUnfinished(task)) {
         return false;
     }
     return (
@@ -28,9 +24,9 @@ export function isHomeTask(task, userId, today) {
 }
 
 export function isUpcomingTask(task, userId, today) {
-    return task.assigneeId === userId && task.dueDate > today && isTaskOpen(task);
+    return task.assigneeId === userId && task.dueDate > today && isTaskUnfinished(task);
 }
 
 export function isQueueTask(task) {
-    return task.assigneeId === null && isTaskOpen(task);
+    return task.assigneeId === null && isTaskUnfinished(task);
 }
