@@ -1,39 +1,11 @@
 // A sliding-window limit on failed sign-ins. A bucket is one document of recent attempt times.
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mapValues, pickBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { CredentialOutcome } from '../cmms/responseSchemas.js';
 import { getReference, readDocuments, ServerCollection } from '../database/documents.js';
-import {
-    MAX_FAILURES_PER_ADDRESS,
-    MAX_FAILURES_PER_KNOWN_INSTALLATION,
-    MAX_FAILURES_PER_USERNAME,
-    MAX_FAILURES_PER_USERNAME_AND_ADDRESS,
-    SIGN_IN_WINDOW_MS,
-} from '../serverLimits.js';
-import { AppError, ErrorCode } from '../shared/errors.js';
-
-/** Keys are hashed, since people sometimes type their password as the username. */
-function hashKey(key) {
-    return createHash('sha256').update(JSON.stringify(key)).digest('hex');
-}
-
-/** A known installation shares no bucket, so nobody else can use up its attempts. */
-function selectBuckets({ username, installationId, address }, isKnownInstallation) {
-    if (isKnownInstallation) {
-        const id = hashKey({ username, installationId });
-        return [{ id, limit: MAX_FAILURES_PER_KNOWN_INSTALLATION }];
-    }
-    return [
-        { id: hashKey({ username, address }), limit: MAX_FAILURES_PER_USERNAME_AND_ADDRESS },
-        { id: hashKey({ username }), limit: MAX_FAILURES_PER_USERNAME },
-        { id: hashKey({ address }), limit: MAX_FAILURES_PER_ADDRESS },
-    ];
-}
-
-function isExpired(attemptTime) {
-    return attemptTime <= Date.now() - SIGN_IN_WINDOW_MS;
-}
+import { SIGN_IN_WINDOW_MS } from '../serverLimits.js';
+import { assertBelowLimits, hashKey, isExpired, selectBuckets } from './signInBuckets.js';
 
 async function loadAttempts(buckets) {
     const bucketIds = buckets.map((bucket) => bucket.id);
@@ -42,21 +14,6 @@ async function loadAttempts(buckets) {
         ...bucket,
         timeByAttemptId: documentsById.get(bucket.id)?.timeByAttemptId ?? {},
     }));
-}
-
-function assertBelowLimits(buckets, attemptId) {
-    for (const { limit, timeByAttemptId } of buckets) {
-        const otherAttempts = Object.entries(timeByAttemptId).filter(
-            ([id, time]) => id !== attemptId && !isExpired(time)
-        );
-        if (otherAttempts.length >= limit) {
-            throw new AppError(
-                ErrorCode.TOO_MANY_ATTEMPTS,
-                `Sign-in failed ${limit} times within ${SIGN_IN_WINDOW_MS} ms`,
-                { details: { retryAfterMs: SIGN_IN_WINDOW_MS } }
-            );
-        }
-    }
 }
 
 /** Sets or deletes one attempt in each bucket, and deletes the bucket's expired attempts. */

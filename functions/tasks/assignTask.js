@@ -61,7 +61,9 @@ export async function assignTask({ taskId, assigneeId, assignmentVersion }, { ca
             const assignee = await readDocument(Collection.USERS, assigneeId, transaction);
             assertAssigneeAvailable(assignee, assigneeId, caller.siteId);
         }
-        transaction.update(getReference(Collection.TASKS, taskId), addUpdatedAt(fields));
+        // This assignment is newer than one that an import deferred while the task was completed.
+        const changes = addUpdatedAt({ ...fields, hasPendingAssignment: false });
+        transaction.update(getReference(Collection.TASKS, taskId), changes);
         writeAssignmentEvent(transaction, [{ ...task, ...fields }], caller.id);
     });
     return {};
