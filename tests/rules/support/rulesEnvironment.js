@@ -5,12 +5,15 @@ import { resolve } from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { memoize } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
     collection,
+    connectFirestoreEmulator,
     deleteDoc,
     doc,
     getDocFromServer,
     getDocsFromServer,
+    getFirestore,
     query,
     setDoc,
     setLogLevel,
@@ -23,6 +26,18 @@ export const ALLOWED = 'allowed';
 export const DENIED = 'denied';
 
 let testEnvironment;
+let serverFirestore;
+
+/**
+ * The emulator's `owner` token bypasses the rules. withSecurityRulesDisabled sends the same token,
+ * but opens a new connection for each call.
+ */
+function connectServer({ projectId, emulators }) {
+    const firestore = getFirestore(initializeApp({ projectId }, 'server'));
+    const { host, port } = emulators.firestore;
+    connectFirestoreEmulator(firestore, host, port, { mockUserToken: 'owner' });
+    return firestore;
+}
 
 /** Registers the hooks that a test file needs before it sends a request. */
 export function setUpRulesEnvironment() {
@@ -34,9 +49,10 @@ export function setUpRulesEnvironment() {
             projectId: `demo-shiftwrench-rules-${process.env.JEST_WORKER_ID}`,
             firestore: { rules: RULES_SOURCE },
         });
+        serverFirestore = connectServer(testEnvironment);
     });
 
-    afterAll(() => testEnvironment.cleanup());
+    afterAll(() => Promise.all([testEnvironment.cleanup(), deleteApp(serverFirestore.app)]));
 }
 
 export function generateDocumentPath(collectionPath) {
@@ -45,9 +61,7 @@ export function generateDocumentPath(collectionPath) {
 
 /** Merges `fields` into a document with the rules bypassed, as a Cloud Function does. */
 export function writeAsServer(path, fields) {
-    return testEnvironment.withSecurityRulesDisabled((context) =>
-        setDoc(doc(context.firestore(), path), fields, { merge: true })
-    );
+    return setDoc(doc(serverFirestore, path), fields, { merge: true });
 }
 
 /** Stores `data` under a new id and returns the document's path. */
