@@ -1,4 +1,5 @@
 import { openDevice } from '../preview/automation/openDevice.js';
+import { createServerChanges } from './createServerChanges.js';
 import { interceptBackend } from './interceptBackend.js';
 import { buildStorageState } from './savedDevices.js';
 
@@ -8,13 +9,13 @@ const ANIMATION_DURATION_MS = 450;
 const SCREENSHOT_STYLE = '.preview-hint { display: none } * { outline: none !important }';
 
 /** Runs the scenario once and captures each theme. A failed scenario is captured as it stands. */
-export async function captureScenario(browser, { url, scenario, profileName, themes }) {
+export async function captureScenario(browser, { url, scenario, profileName, themes, scale }) {
     const { name, user, network = 'online', settings, prepareScreen } = scenario;
     const { context, page, control, consoleProblems } = await openDevice(browser, {
         url,
         profileName,
         colorScheme: themes[0],
-        deviceScaleFactor: 2,
+        deviceScaleFactor: scale,
         storageState: await buildStorageState(url, user, {
             isOffline: network === 'offline',
             ...settings,
@@ -43,7 +44,13 @@ export async function captureScenario(browser, { url, scenario, profileName, the
                 () => window.previewControl.userServices.store.getState().isCatalogLoaded
             );
         }
-        await prepareScreen(page, { ...control, ...backendControl, captureScreen, profileName });
+        await prepareScreen(page, {
+            ...control,
+            ...backendControl,
+            ...createServerChanges(control),
+            captureScreen,
+            profileName,
+        });
         await captureScreen(name);
         return { screenshots, consoleProblems };
     } catch (error) {

@@ -24,11 +24,13 @@ const { values: options } = parseArgs({
         only: { type: 'string' },
         devices: { type: 'string', default: 'phone' },
         themes: { type: 'string', default: 'light' },
+        scale: { type: 'string', default: '1' },
         'reuse-devices': { type: 'boolean', default: false },
     },
 });
 const profileNames = parseList('devices', options.devices, Object.keys(DEVICE_PROFILES));
 const themes = parseList('themes', options.themes, ['light', 'dark']);
+const scale = Number(options.scale);
 const scenarios = await loadScenarios(options.only?.split(','));
 
 const [{ url, stopServer }, browser] = await Promise.all([startPreviewServer(), launchBrowser()]);
@@ -41,7 +43,13 @@ try {
         for (const scenario of scenarios.filter(
             ({ devices }) => !devices || devices.includes(profileName)
         )) {
-            const result = await captureScenario(browser, { url, scenario, profileName, themes });
+            const result = await captureScenario(browser, {
+                url,
+                scenario,
+                profileName,
+                themes,
+                scale,
+            });
             console.log(`${result.error ? 'FAILED' : 'ok'} ${scenario.name} (${profileName})`);
             new Set(result.consoleProblems).forEach((problem) => console.log(`    ${problem}`));
             if (result.error) {

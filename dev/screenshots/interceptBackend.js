@@ -1,6 +1,18 @@
+import { buildDemoSite } from '../cmms/demo/buildDemoSite.js';
 import { CMMS_PORT, EMULATOR_PORTS } from '../devConfig.js';
 
 const RESPONSE_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+const SITE_ID = buildDemoSite().siteId;
+
+/** The app verifies its session by reading its user document. Other reads get no response. */
+function buildUserResponse({ documents: [name] }) {
+    if (!name.includes('/documents/users/')) {
+        return null;
+    }
+    const readTime = new Date().toISOString();
+    const fields = { siteId: { stringValue: SITE_ID }, updatedAt: { timestampValue: readTime } };
+    return [{ found: { name, fields, updateTime: readTime }, readTime }];
+}
 
 /**
  * Keeps every request of a scenario inside the browser, so that scenarios cannot affect each other.
@@ -12,6 +24,7 @@ const RESPONSE_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 export async function interceptBackend(context, initialNetwork) {
     let network = initialNetwork;
     const handlersByOperation = new Map([
+        ['batchGet', buildUserResponse],
         ['runQuery', () => [{ readTime: new Date().toISOString() }]],
     ]);
 
@@ -22,8 +35,8 @@ export async function interceptBackend(context, initialNetwork) {
         }
         const operation = new URL(request.url()).pathname.split(/[/:]/).at(-1);
         const buildResponse = handlersByOperation.get(operation);
-        if (network === 'online' && buildResponse) {
-            const json = await buildResponse(request.postDataJSON());
+        const json = network === 'online' ? await buildResponse?.(request.postDataJSON()) : null;
+        if (json) {
             await route.fulfill({ json, headers: RESPONSE_HEADERS });
         }
     }
