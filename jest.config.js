@@ -8,57 +8,46 @@ const ES_MODULE_PACKAGES = [
     'uuid',
 ];
 
-const nodeProject = {
-    testEnvironment: 'node',
-    transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
-    transformIgnorePatterns: ['node_modules/(?!uuid/)'],
-};
+const transform = { '\\.(js|mjs|ts|tsx)$': 'babel-jest' };
 
-/** Renders the native component tree, with the native modules mocked. */
-const nativeProject = {
-    preset: '@react-native/jest-preset',
-    resolver: 'react-native-reanimated/jest/resolver',
-    transform: nodeProject.transform,
-    transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
-};
-
-/** Starts the stand-in CMMS. The emulators are started by dev/runWithEmulators.js. */
-const cmmsHooks = {
-    globalSetup: '<rootDir>/tests/support/startTestCmms.js',
-    globalTeardown: '<rootDir>/tests/support/stopTestCmms.js',
-};
-
-function defineProject(displayName, directories, options) {
-    const testMatch = directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`);
-    return { displayName, testMatch, ...options };
+function buildTestMatch(directories) {
+    return directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`);
 }
 
+/** Renders the native component tree of `platform`, with the native modules mocked. */
+function defineNativeProject(platform, directories) {
+    return {
+        displayName: platform,
+        testMatch: buildTestMatch(directories),
+        preset: '@react-native/jest-preset',
+        haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+        resolver: 'react-native-reanimated/jest/resolver',
+        transform,
+        transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+        setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
+    };
+}
+
+// Each project has its own transform cache, so there are as few as the environments allow.
 module.exports = {
     testTimeout: 90_000,
+    globalSetup: '<rootDir>/tests/support/startTestCmms.js',
+    globalTeardown: '<rootDir>/tests/support/stopTestCmms.js',
     projects: [
-        defineProject(
-            'unit',
-            ['src/{config,domain,services,store,utils}', 'functions', 'dev', 'scripts'],
-            nodeProject
-        ),
-        defineProject(
-            'components',
-            ['src/{adapters/firebase,components,hooks,navigation,screens,theme}', 'tests/screens'],
-            nativeProject
-        ),
-        ...['ios', 'android'].map((platform) =>
-            defineProject(platform, ['src/adapters/device', 'tests/release'], {
-                ...nativeProject,
-                haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-            })
-        ),
-        defineProject('rules', ['tests/rules'], nodeProject),
-        defineProject('integration', ['tests/{integration,faults}'], {
-            ...nodeProject,
-            ...cmmsHooks,
-        }),
-        defineProject('acceptance', ['tests/acceptance'], { ...nativeProject, ...cmmsHooks }),
-        defineProject('browser', ['tests/browser'], { ...nodeProject, ...cmmsHooks }),
+        {
+            displayName: 'node',
+            testMatch: buildTestMatch([
+                'src/{config,domain,services,store,utils}',
+                '{benchmarks,dev,functions,scripts}',
+                'tests/{browser,faults,integration,rules}',
+            ]),
+            transform,
+            transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+        },
+        defineNativeProject('ios', [
+            'src/{adapters,components,hooks,navigation,screens,theme}',
+            'tests/{acceptance,release,screens}',
+        ]),
+        defineNativeProject('android', ['src/adapters/device', 'tests/release']),
     ],
 };

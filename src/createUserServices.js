@@ -8,7 +8,7 @@ import { DraftService } from './services/draft.service';
 import { EntryService } from './services/entry.service';
 import { LockService } from './services/lock.service';
 import { MediaService } from './services/media.service';
-import { NotificationService } from './services/notification.service';
+import { AlertService } from './services/alert.service';
 import { OutboxService } from './services/outbox.service';
 import { PreferenceService } from './services/preference.service';
 import { ProblemReportService } from './services/problemReport.service';
@@ -56,7 +56,7 @@ export function createUserServices(adapters, store) {
     services.uploadService = new UploadService(getDependencies());
 
     // Coordination.
-    services.notificationService = new NotificationService({
+    services.alertService = new AlertService({
         ...getDependencies(),
         onAssignment: () => services.syncService.runSync(),
     });
@@ -64,17 +64,17 @@ export function createUserServices(adapters, store) {
     services.syncService = new SyncService(getDependencies());
     services.schedulerService = new SchedulerService(getDependencies());
 
-    const { lockService, notificationService, schedulerService, catalogService } = services;
+    const { lockService, alertService, schedulerService, catalogService } = services;
     return {
         ...services,
         async startServices({ hasJustSignedIn }) {
             lockService.startService({ hasJustSignedIn });
-            notificationService.startService();
+            alertService.startService();
             await schedulerService.startService();
         },
         async stopServices() {
             lockService.stopService();
-            notificationService.stopService();
+            alertService.stopService();
             schedulerService.stopService();
             await store.close();
             // The next user of this site opens the same catalog.

@@ -37,7 +37,7 @@ export const UNATTEMPTED_FIELDS = Object.freeze({
 });
 
 /** Firestore rules may make 20 get() calls for a batch, and each write makes one. */
-const MAX_BATCH_SIZE = 20;
+export const MAX_BATCH_SIZE = 20;
 
 export function isMediaItem(item) {
     return item.transport === Transport.MEDIA;

@@ -89,7 +89,7 @@ export class SessionService {
             await this.closeSession();
             // The user is signed out now, and one failed step must not prevent the others.
             const outcomes = await Promise.allSettled([
-                userServices.notificationService.unregisterDevice(),
+                userServices.alertService.unregisterDevice(),
                 this.backend.signOut(),
                 this.deleteSentRecords(userServices),
             ]);

@@ -19,7 +19,7 @@ export class SyncService {
         this.pullService = dependencies.pullService;
         this.catalogService = dependencies.catalogService;
         this.assetService = dependencies.assetService;
-        this.notificationService = dependencies.notificationService;
+        this.alertService = dependencies.alertService;
         this.purgeService = dependencies.purgeService;
         this.requestExchange = coalesceCalls(() => this.runStep(() => this.exchangeChanges()));
         this.requestDownload = coalesceCalls(() => this.runStep(() => this.downloadOfflineData()));
@@ -63,7 +63,7 @@ export class SyncService {
         await this.workingSetService.downloadWorkingSet();
         await this.pullService.pullChanges();
         this.store.setState({ lastSyncedAt: this.clock.getTime(), syncError: null });
-        await this.runStep(() => this.notificationService.fetchNotifications());
+        await this.runStep(() => this.alertService.fetchNotifications());
         await this.runStep(() => this.uploadService.resolveUploads());
     }
 

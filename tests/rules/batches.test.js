@@ -1,4 +1,5 @@
 // A full outbox batch stays inside Firestore's limits on get() calls and evaluated expressions.
+import { MAX_BATCH_SIZE } from '../../src/domain/outbox';
 import { Collection, EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { range } from 'es-toolkit';
 import { doc, writeBatch } from 'firebase/firestore';
@@ -13,8 +14,6 @@ import {
     setUpRulesEnvironment,
 } from './support/rulesEnvironment';
 
-const BATCH_SIZE = 20;
-
 const NEW_DOCUMENT_CASES = [
     ...Object.values(EntryType).map((type) => [
         type,
@@ -25,7 +24,7 @@ const NEW_DOCUMENT_CASES = [
 ];
 
 function generateDocumentPaths(collectionName) {
-    return range(BATCH_SIZE).map(() => generateDocumentPath(collectionName));
+    return range(MAX_BATCH_SIZE).map(() => generateDocumentPath(collectionName));
 }
 
 /** Writes `data` to each of `paths` in one batch. `method` is 'set' or 'update'. */
@@ -55,7 +54,7 @@ describe.each(NEW_DOCUMENT_CASES)('a full batch of %s', (_type, collectionName, 
 });
 
 test('a full batch of task updates is allowed', async () => {
-    const paths = await Promise.all(range(BATCH_SIZE).map(() => seedTask()));
+    const paths = await Promise.all(range(MAX_BATCH_SIZE).map(() => seedTask()));
     const update = buildUpdate({ status: TaskStatus.IN_PROGRESS });
 
     expect(await attemptBatch('update', paths, update)).toBe(ALLOWED);

@@ -5,6 +5,10 @@ const path = require('node:path');
 const SCRIPT_PATH = path.join(__dirname, '../../dev/cmms/runTestCmms.js');
 
 module.exports = function startTestCmms() {
+    // Without the emulators, only the tests that need no server are running.
+    if (!process.env.FIRESTORE_EMULATOR_HOST) {
+        return undefined;
+    }
     const cmmsProcess = fork(SCRIPT_PATH, { execArgv: [] });
     global.testCmmsProcess = cmmsProcess;
     return new Promise((resolve, reject) => {

@@ -2,7 +2,7 @@
 const { once } = require('node:events');
 
 module.exports = async function stopTestCmms() {
-    const wasRunning = global.testCmmsProcess.kill();
+    const wasRunning = global.testCmmsProcess?.kill();
     if (wasRunning) {
         await once(global.testCmmsProcess, 'exit');
     }

@@ -23,7 +23,7 @@ function buildNotification({ userId, assignments }) {
 }
 
 /** Turns the push channel's messages into system notifications. */
-export class NotificationService {
+export class AlertService {
     constructor({ store, pushChannel, localNotifications, crashReporter, onAssignment }) {
         this.store = store;
         this.pushChannel = pushChannel;
