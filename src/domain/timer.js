@@ -17,6 +17,11 @@ function getRunningIntervalMs(timer, now) {
     return timer.pausedAt === null ? now - timer.resumedAt : 0;
 }
 
+/** `timer` may be null. */
+export function isTimerRunning(timer) {
+    return timer?.pausedAt === null;
+}
+
 export function buildRunningTimer({ taskId, workDate, now }) {
     return {
         taskId,
