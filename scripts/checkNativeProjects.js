@@ -13,7 +13,8 @@ function readPackageJson(directory) {
 }
 
 function listNativePackages() {
-    const { dependencies } = JSON.parse(runNodeScript(REACT_NATIVE_CLI_PATH, ['config']));
+    const configJson = runNodeScript(REACT_NATIVE_CLI_PATH, ['config'], { stdout: 'pipe' });
+    const { dependencies } = JSON.parse(configJson);
     return Object.keys(readPackageJson('.').dependencies)
         .filter((name) =>
             PLATFORMS.some((platform) => existsSync(`node_modules/${name}/${platform}`))

@@ -1,7 +1,7 @@
 // `npm run icons`: draws the native projects' icons from src/assets/logoPaths.js.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from 'playwright-core';
+import { launchBrowser } from '../dev/preview/automation/launchBrowser.js';
 import { buildSvg, buildVectorDrawable } from './iconMarkup.js';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -49,9 +49,7 @@ writeIconFile(
     buildSvg({ canvasSize: LAUNCH_LOGO.tile.size, ...LAUNCH_LOGO })
 );
 
-const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await launchBrowser();
 try {
     for (const [appearance, background] of Object.entries(IOS_BACKGROUNDS_BY_APPEARANCE)) {
         writeIconFile(
