@@ -34,7 +34,9 @@ const readingSchema = z.number().min(-MAX_READING_MAGNITUDE).max(MAX_READING_MAG
 export const versionSchema = z.int().nonnegative();
 
 /** ISO 8601 with a UTC offset, parsed to epoch milliseconds. */
-export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+export const instantSchema = z.iso
+    .datetime({ offset: true, error: 'Expected an instant such as 2027-03-10T09:00:00+01:00' })
+    .transform((text) => Date.parse(text));
 
 const recordSchema = z.object({
     id: idSchema,

@@ -7,6 +7,7 @@ import { Collection, MEDIA_FORMAT_BY_ENTRY_TYPE } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
 import { idSchema, parseInput } from '../shared/fieldSchemas.js';
 import { MAX_MEDIA_BYTES } from '../shared/limits.js';
+import { buildRemoteKey } from './remoteKey.js';
 
 const MAGIC_NUMBER_BY_CONTENT_TYPE = {
     'image/jpeg': Buffer.from('ffd8ff', 'hex'),
@@ -56,8 +57,8 @@ export async function transferMedia(request, response, { caller, cmms }) {
         entryId: request.query.entryId,
     });
     const entry = await readMediaEntry(entryId, caller.siteId);
-    const { extension, contentType } = MEDIA_FORMAT_BY_ENTRY_TYPE[entry.type];
-    const remoteKey = `${entry.siteId}/${entry.id}.${extension}`;
+    const { contentType } = MEDIA_FORMAT_BY_ENTRY_TYPE[entry.type];
+    const remoteKey = buildRemoteKey(entry);
 
     if (method === 'GET') {
         const bytes = entry.isDeleted ? null : await cmms.getAttachment(remoteKey);

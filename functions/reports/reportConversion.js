@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { addUpdatedAt, findDocuments, getReference, readDocument } from '../database/documents.js';
+import { buildRemoteKey } from '../media/remoteKey.js';
 import { Collection, ReportStatus } from '../shared/constants.js';
 
 export function markReportConverted(transaction, reportId, { taskId, createdBy }) {
@@ -32,6 +33,6 @@ export async function findReportAttachmentKeys(reportId) {
     const filters = { siteId, reportId, authorId, isDeleted: false };
     const photos = await findDocuments(Collection.TASK_ENTRIES, filters);
     return sortBy(photos, ['createdAt'])
-        .map((photo) => photo.remoteKey)
-        .filter((remoteKey) => remoteKey !== null);
+        .filter((photo) => photo.remoteKey !== null)
+        .map(buildRemoteKey);
 }

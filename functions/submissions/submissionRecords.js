@@ -1,5 +1,6 @@
 // What a submission becomes: the CMMS request, the receipt, asset history and the task's new state.
 import { mapValues, pick, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { buildRemoteKey } from '../media/remoteKey.js';
 import { EntryType, SubmissionKind, TaskStatus } from '../shared/constants.js';
 import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '../shared/entrySchemas.js';
 import { MAX_NOTE_LENGTH } from '../shared/limits.js';
@@ -21,6 +22,7 @@ function buildCmmsEntry(entry) {
     const fields = {
         ...pick(entry, ['id', 'type', 'createdAt']),
         ...FIELDS_SCHEMA_BY_ENTRY_TYPE[entry.type].parse(entry),
+        ...(entry.remoteKey && { remoteKey: buildRemoteKey(entry) }),
     };
     return mapValues(fields, (value, field) =>
         INSTANT_FIELDS.includes(field) && value !== null ? new Date(value).toJSON() : value

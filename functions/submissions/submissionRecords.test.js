@@ -21,6 +21,14 @@ test("sends an entry's own fields to the CMMS, with instants as ISO 8601", () =>
     ]);
 });
 
+test("sends a photo's own key, whatever key its author stored", () => {
+    const photo = { id: 'a', siteId: 'site-1', type: EntryType.PHOTO, caption: '', takenAt: 0 };
+
+    const { entries } = buildCmmsSubmission(COMPLETION, [{ ...photo, remoteKey: 'site-2/b.jpg' }]);
+
+    expect(entries).toMatchObject([{ remoteKey: 'site-1/a.jpg' }]);
+});
+
 test('counts a part that was added twice once on the receipt', () => {
     const partUsage = { type: EntryType.PART_USAGE, partId: 'part-1' };
 

@@ -259,13 +259,16 @@ describe('a problem report', () => {
 
     test('passes its sent photos to the CMMS', async () => {
         const reportId = problemReportId;
-        await addEntry(site, EntryType.REPORT_PHOTO, { reportId, remoteKey: 'site/leak.jpg' });
+        const entryId = await addEntry(site, EntryType.REPORT_PHOTO, {
+            reportId,
+            remoteKey: 'sent.jpg',
+        });
         await addEntry(site, EntryType.REPORT_PHOTO, { reportId, remoteKey: null });
 
         await createTask(manager, { problemReportId });
 
         expect(await getTasksCreatedInCmms()).toMatchObject([
-            { attachmentKeys: ['site/leak.jpg'] },
+            { attachmentKeys: [`${site.siteId}/${entryId}.jpg`] },
         ]);
     });
 
