@@ -9,7 +9,9 @@ const DATA_SET_TIMEOUT_MS = 3000;
 
 export async function eraseDeviceData() {
     const databases = await indexedDB.databases();
-    await Promise.all(databases.map(({ name }) => deleteDB(name)));
+    // Firebase never closes its heartbeat database, so deleting that one would not finish.
+    const appDatabases = databases.filter(({ name }) => !name.startsWith('firebase'));
+    await Promise.all(appDatabases.map(({ name }) => deleteDB(name)));
     localStorage.clear();
     const { usesReleaseAdapters } = getDeviceSettings();
     updateDeviceSettings({ ...DEFAULT_DEVICE_SETTINGS, usesReleaseAdapters });
