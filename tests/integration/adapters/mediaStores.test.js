@@ -8,9 +8,10 @@ import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { createFetchFileTransfer } from '../../../dev/createFetchFileTransfer';
 import { FakeMediaStore } from '../../../dev/FakeMediaStore';
 import { HttpMediaStore } from '../../../src/adapters/firebase/HttpMediaStore';
+import { MemoryFiles } from '../../support/MemoryFiles';
 import { createTestSite } from '../../support/testSite';
 import { addEntry, writeDocument } from '../functions/functionsClient';
-import { createMemoryFiles, createSignedInBackend } from './adapterDependencies';
+import { createSignedInBackend } from './createSignedInBackend';
 
 const MAGIC_NUMBER_BY_EXTENSION = { jpg: 'ffd8ff', png: '89504e470d0a1a0a' };
 const DOWNLOAD_PATH = 'downloads/file';
@@ -25,7 +26,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-    files = createMemoryFiles();
+    files = new MemoryFiles();
 });
 
 afterAll(() => backend.dispose());

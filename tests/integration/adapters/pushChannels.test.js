@@ -5,9 +5,10 @@ import { range } from 'es-toolkit';
 import { FakePushChannel } from '../../../dev/FakePushChannel';
 import { PollingPushChannel } from '../../../src/adapters/firebase/PollingPushChannel';
 import { buildNotificationsQuery } from '../../../src/domain/queries';
+import { MemoryStorage } from '../../support/MemoryStorage';
 import { createTestSite } from '../../support/testSite';
 import { waitForNotifications, writeDocument } from '../functions/functionsClient';
-import { createMemoryStorage, createSignedInBackend } from './adapterDependencies';
+import { createSignedInBackend } from './createSignedInBackend';
 
 const TASK_FIELDS = {
     taskTitle: 'Replace drive-end bearing',
@@ -26,7 +27,7 @@ let deviceTime;
 beforeEach(async () => {
     site = await createTestSite({ tasks: [{ assignee: null }] });
     backend = await createSignedInBackend(site.users.sam);
-    storage = createMemoryStorage();
+    storage = new MemoryStorage();
     permissions = { checkPermission: jest.fn(async () => 'granted') };
     handler = jest.fn();
     deviceTime = Date.now();
@@ -204,8 +205,9 @@ describe('PollingPushChannel', () => {
     test('delivers at the next poll when the state could not be stored', async () => {
         const channel = await startChannel();
         await addNotification('first');
-        jest.spyOn(channel.database, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
-        await expect(channel.fetchMessages()).rejects.toThrow('Disk full');
+        storage.isFull = true;
+        await expect(channel.fetchMessages()).rejects.toThrow('disk is full');
+        storage.isFull = false;
 
         await channel.fetchMessages();
 
