@@ -1,4 +1,5 @@
-import { selectPreferences } from '../store/selectors/preferences';
+import { selectPreference } from '../store/selectors/preferences';
+import { createSerialQueue } from '../utils/concurrency';
 
 const MAX_SUMMARY_TITLE_COUNT = 3;
 
@@ -24,13 +25,18 @@ function buildNotification({ userId, assignments }) {
 
 /** Turns the push channel's messages into system notifications. */
 export class AlertService {
-    constructor({ store, pushChannel, localNotifications, crashReporter, onAssignment }) {
-        this.store = store;
-        this.pushChannel = pushChannel;
-        this.localNotifications = localNotifications;
-        this.crashReporter = crashReporter;
-        this.onAssignment = onAssignment;
-        this.userId = store.getState().profile.id;
+    constructor(dependencies) {
+        this.store = dependencies.store;
+        this.pushChannel = dependencies.pushChannel;
+        this.localNotifications = dependencies.localNotifications;
+        this.permissions = dependencies.permissions;
+        this.crashReporter = dependencies.crashReporter;
+        this.preferenceService = dependencies.preferenceService;
+        this.onAssignment = dependencies.onAssignment;
+        this.userId = this.store.getState().profile.id;
+        /** Keeps a registration in progress from outlasting the sign-out that follows it. */
+        this.runOnChannel = createSerialQueue();
+        this.pendingDisplay = null;
         this.unsubscribeFunctions = [];
     }
 
@@ -49,35 +55,57 @@ export class AlertService {
         this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     }
 
-    /** Each sync calls this, so a change of the preference or the permission takes effect. */
-    async fetchNotifications() {
-        this.store.assertOpen();
-        if (!selectPreferences(this.store.getState()).areNotificationsEnabled) {
-            await this.pushChannel.unregister();
-        } else if ((await this.pushChannel.register()) !== null) {
-            await this.pushChannel.fetchMessages();
+    /** Stores the user's choice. Enabling also asks for the system's permission. */
+    async setNotificationsEnabled(areNotificationsEnabled) {
+        await this.preferenceService.updatePreferences({
+            areNotificationsEnabled,
+            hasAnsweredNotificationPrompt: true,
+        });
+        if (areNotificationsEnabled) {
+            await this.permissions.requestPermission('notifications');
         }
+    }
+
+    /** Each sync calls this, so a change of the preference or the permission takes effect. */
+    fetchNotifications() {
+        return this.runOnChannel(async () => {
+            this.store.assertOpen();
+            if (!this.isEnabled()) {
+                await this.pushChannel.unregister();
+            } else if ((await this.pushChannel.register()) !== null) {
+                await this.pushChannel.fetchMessages();
+                // The system may suspend the app as soon as a background sync resolves.
+                await this.pendingDisplay;
+            }
+        });
     }
 
     /** For sign-out: the next user must see none of this user's notifications. */
     async unregisterDevice() {
-        await this.pushChannel.unregister();
-        await this.localNotifications.cancelNotifications();
+        await this.pendingDisplay;
+        await Promise.all([
+            this.localNotifications.cancelNotifications(),
+            this.runOnChannel(() => this.pushChannel.unregister()),
+        ]);
     }
 
     clearPressedNotification() {
         this.store.setState({ pressedNotification: null });
     }
 
-    async handleMessage(message) {
+    handleMessage(message) {
         if (message.userId !== this.userId) {
             return;
         }
         this.onAssignment();
-        try {
-            await this.localNotifications.displayNotification(buildNotification(message));
-        } catch (error) {
-            this.crashReporter.reportError(error);
+        if (this.isEnabled()) {
+            this.pendingDisplay = this.localNotifications
+                .displayNotification(buildNotification(message))
+                .catch((error) => this.crashReporter.reportError(error));
         }
+    }
+
+    isEnabled() {
+        return selectPreference(this.store.getState(), 'areNotificationsEnabled');
     }
 }

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { hasDelayElapsed } from '../domain/retrySchedule';
-import { selectPreferences } from '../store/selectors/preferences';
+import { selectPreference } from '../store/selectors/preferences';
 
 const LOCK_TIMEOUT_MS = 5 * millisecondsInMinute;
 
@@ -14,14 +14,23 @@ export class LockService {
         this.privacyScreen = privacyScreen;
         this.preferenceService = preferenceService;
         this.backgroundedAt = null;
+        /**
+         * Each lock opens one prompt by itself. A prompt takes the app out of the foreground, so
+         * prompting on every return would loop.
+         */
+        this.isPromptDue = false;
+        this.isPromptOpen = false;
         this.unsubscribe = null;
     }
 
     /** A user who has just typed their password is not asked again. */
     startService({ hasJustSignedIn }) {
         this.privacyScreen.setEnabled(this.isEnabled());
-        this.updateLock({ isLocked: this.isEnabled() && !hasJustSignedIn });
+        if (!hasJustSignedIn) {
+            this.lockApp();
+        }
         this.unsubscribe = this.appLifecycle.subscribe((appState) => this.handleAppState(appState));
+        this.handleAppState(this.appLifecycle.getState());
     }
 
     stopService() {
@@ -33,39 +42,63 @@ export class LockService {
         return this.biometrics.checkIsEnrolled();
     }
 
+    /** Enabling takes one successful prompt, so that nobody sets a lock that they cannot open. */
     async setLockEnabled(lockEnabled) {
+        if (lockEnabled && !(await this.biometrics.authenticateUser('Turn on the app lock'))) {
+            return;
+        }
         await this.preferenceService.updatePreferences({ lockEnabled });
         this.privacyScreen.setEnabled(lockEnabled);
     }
 
     async unlockApp() {
+        this.isPromptDue = false;
+        if (this.isPromptOpen) {
+            return;
+        }
+        this.isPromptOpen = true;
         const isAuthenticated = await this.biometrics.authenticateUser('Unlock ShiftWrench');
-        const { failedAttemptCount } = this.store.getState().lock;
-        this.updateLock({
-            isLocked: !isAuthenticated,
-            failedAttemptCount: isAuthenticated ? 0 : failedAttemptCount + 1,
-        });
+        this.isPromptOpen = false;
+        if (isAuthenticated) {
+            // Android's passcode screen puts the app in the background. That time does not count.
+            this.backgroundedAt &&= this.clock.getTime();
+            this.updateLock({ isLocked: false, failedAttemptCount: 0 });
+        } else {
+            const { failedAttemptCount } = this.store.getState().lock;
+            this.updateLock({ failedAttemptCount: failedAttemptCount + 1 });
+        }
     }
 
     handleAppState(appState) {
         const now = this.clock.getTime();
+        if (appState === 'background') {
+            this.backgroundedAt ??= now;
+        }
         if (appState !== 'active') {
-            if (appState === 'background') {
-                this.backgroundedAt ??= now;
-            }
             this.updateLock({ isCovered: this.isEnabled() });
             return;
         }
-        const hasTimedOut =
-            this.backgroundedAt !== null &&
-            hasDelayElapsed(this.backgroundedAt, LOCK_TIMEOUT_MS, now);
+        const { backgroundedAt } = this;
         this.backgroundedAt = null;
-        const isLocked = this.store.getState().lock.isLocked || (hasTimedOut && this.isEnabled());
-        this.updateLock({ isLocked, isCovered: false });
+        // The lock precedes the removal of the cover, so no state in between shows the content.
+        if (backgroundedAt !== null && hasDelayElapsed(backgroundedAt, LOCK_TIMEOUT_MS, now)) {
+            this.lockApp();
+        }
+        this.updateLock({ isCovered: false });
+        if (this.isPromptDue) {
+            this.unlockApp();
+        }
+    }
+
+    lockApp() {
+        if (this.isEnabled()) {
+            this.isPromptDue = true;
+            this.updateLock({ isLocked: true });
+        }
     }
 
     isEnabled() {
-        return selectPreferences(this.store.getState()).lockEnabled;
+        return selectPreference(this.store.getState(), 'lockEnabled');
     }
 
     updateLock(changes) {

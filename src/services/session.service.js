@@ -36,15 +36,21 @@ export class SessionService {
         this.installationId = null;
     }
 
-    /** Opens the stored profile without the network. A failure becomes the FAILED status. */
+    /**
+     * Opens the stored profile without the network, in place of any open session. A failure becomes
+     * the FAILED status.
+     */
     restoreSession() {
         return this.runExclusive(async () => {
             try {
-                this.database = await VersionedDatabase.open(this.storage, DATABASE_NAME);
-                const values = await this.database.readValues(['profile', 'installationId']);
+                await this.closeSession(SessionStatus.LOADING);
+                const database = await VersionedDatabase.open(this.storage, DATABASE_NAME);
+                const values = await database.readValues(['profile', 'installationId']);
+                this.database = database;
                 this.installationId = values.get('installationId') ?? generateUuid();
                 if (values.has('profile')) {
-                    await this.openSession(values.get('profile'), { hasJustSignedIn: false });
+                    const store = await this.openStore(values.get('profile'));
+                    await this.startSession(store, { hasJustSignedIn: false });
                 } else {
                     this.sessionStore.setState({ status: SessionStatus.SIGNED_OUT });
                 }
@@ -65,33 +71,41 @@ export class SessionService {
                 installationId,
             });
             const profile = await this.requestProfile(credentials);
-            await this.database.writeValues({ profile, installationId });
             const previousProfile = this.getUserServices()?.store.getState().profile;
             if (previousProfile?.id === profile.id && previousProfile.siteId === profile.siteId) {
+                await this.database.writeValues({ profile });
                 this.getUserServices().serverService.renewSession(profile);
             } else {
                 await this.closeSession();
-                await this.openSession(profile, { hasJustSignedIn: true });
+                // In this order, a sign-in that fails is not restored by the next launch.
+                const store = await this.openStore(profile);
+                await this.database.writeValues({ profile, installationId });
+                await this.startSession(store, { hasJustSignedIn: true });
             }
             this.getUserServices().syncService.syncNow();
         });
     }
 
-    /** Keeps the user's records for their next sign-in if any work is unsent. */
+    /** False when the session database itself could not be read, so that nobody can sign in. */
+    canSignOut() {
+        return this.database !== null;
+    }
+
+    /**
+     * Keeps the user's records for their next sign-in if any work is unsent, or if their store could
+     * not be opened.
+     */
     signOut() {
         return this.runExclusive(async () => {
             const userServices = this.getUserServices();
-            if (userServices === null) {
-                return;
-            }
-            await userServices.timerService.stopTimer({ isQuestionDeferred: true });
+            await userServices?.timerService.stopTimer({ isQuestionDeferred: true });
             await this.database.removeKeys(['profile']);
             await this.closeSession();
             // The user is signed out now, and one failed step must not prevent the others.
             const outcomes = await Promise.allSettled([
-                userServices.alertService.unregisterDevice(),
+                userServices?.alertService.unregisterDevice(),
                 this.backend.signOut(),
-                this.deleteSentRecords(userServices),
+                userServices && this.deleteSentRecords(userServices),
             ]);
             outcomes
                 .filter((outcome) => outcome.status === 'rejected')
@@ -104,24 +118,25 @@ export class SessionService {
     }
 
     /** Stops the user's services and closes their store. The stored profile is unchanged. */
-    async closeSession() {
-        const userServices = this.getUserServices();
-        if (userServices !== null) {
-            await userServices.stopServices();
-            this.sessionStore.setState({ status: SessionStatus.SIGNED_OUT, userServices: null });
-        }
+    async closeSession(nextStatus = SessionStatus.SIGNED_OUT) {
+        await this.getUserServices()?.stopServices();
+        this.sessionStore.setState({ status: nextStatus, userServices: null, error: null });
     }
 
-    async openSession(profile, { hasJustSignedIn }) {
+    async openStore(profile) {
         const store = await UserStore.open({ storage: this.storage, clock: this.clock, profile });
         const { unreadableRecordCount } = store.getState();
         if (unreadableRecordCount > 0) {
             const message = `The user database has ${unreadableRecordCount} unreadable records`;
             this.crashReporter.reportError(new AppError(ErrorCode.STORAGE_UNREADABLE, message));
         }
+        return store;
+    }
+
+    async startSession(store, { hasJustSignedIn }) {
         const userServices = this.createUserServices(store);
         await userServices.startServices({ hasJustSignedIn });
-        this.sessionStore.setState({ status: SessionStatus.SIGNED_IN, userServices, error: null });
+        this.sessionStore.setState({ status: SessionStatus.SIGNED_IN, userServices });
     }
 
     async requestProfile(credentials) {

@@ -16,3 +16,7 @@ export const selectPreferences = createSelector([(state) => state.preferences], 
     ...DEFAULT_PREFERENCES,
     ...preferences,
 }));
+
+export function selectPreference(state, preferenceName) {
+    return selectPreferences(state)[preferenceName];
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useSelector } from '../hooks/useSelector';
+import SessionBanner from '../screens/technician/sync/SessionBanner';
+import TimerBar from '../screens/technician/time/TimerBar';
+import { useStyles, useTheme } from '../theme';
+import TabBar from './TabBar';
+import TopBar from './TopBar';
+
+/** Beside the rail no tab bar fills the bottom inset, so the timer bar's color extends into it. */
+const BottomInset = ({ height }) => {
+    const { colors } = useTheme();
+    const hasTimer = useSelector((state) => state.timer !== null);
+    const backgroundColor = hasTimer ? colors.inverseSurface : colors.surface;
+    return <View style={{ height, backgroundColor }} />;
+};
+
+/**
+ * The bars around the tab screens. It takes every safe-area inset. `children` keep their position
+ * in the tree in both layouts, so rotating the device remounts no screen.
+ */
+const TabsLayout = ({ tabState, navigation, children }) => {
+    const styles = useStyles(createStyles);
+    const insets = useSafeAreaInsets();
+    const isWideLayout = useIsWideLayout();
+    const sidePadding = { paddingLeft: isWideLayout ? 0 : insets.left, paddingRight: insets.right };
+    return (
+        <View style={styles.layout}>
+            <TopBar routeName={tabState.routes[tabState.index].name} />
+            <View style={styles.body}>
+                {isWideLayout ? (
+                    <TabBar tabState={tabState} navigation={navigation} isRail />
+                ) : null}
+                <View style={[styles.content, sidePadding]}>
+                    <SessionBanner />
+                    {children}
+                    <TimerBar />
+                    {isWideLayout ? <BottomInset height={insets.bottom} /> : null}
+                </View>
+            </View>
+            {isWideLayout ? null : <TabBar tabState={tabState} navigation={navigation} />}
+        </View>
+    );
+};
+
+const createStyles = ({ colors }) => ({
+    layout: { flex: 1, backgroundColor: colors.canvas },
+    body: { flex: 1, flexDirection: 'row' },
+    content: { flex: 1 },
+});
+
+export default TabsLayout;
