@@ -1,0 +1,161 @@
+const SEARCH_LABEL = 'Task, work order or asset';
+
+function pressControl(page, name, role = 'button') {
+    return page.getByRole(role, { name }).first().click();
+}
+
+function openTab(page, name) {
+    return pressControl(page, name, 'tab');
+}
+
+/** Two pinned tasks, one of them timed, and a held task with logged time. */
+function recordMorningWork(control) {
+    return control.runInApp(async ({ userServices, advanceClock }) => {
+        const { taskService, timerService } = userServices;
+        await advanceClock(9 * 60);
+        await timerService.startTimer('task-987-1');
+        await advanceClock(24);
+        await taskService.holdTask('task-987-1', {
+            holdReason: 'waiting_for_parts',
+            holdNote: 'New lacing arrives after lunch',
+        });
+        await taskService.setPinned('task-1042-1', true);
+        await taskService.setPinned('task-1058-1', true);
+        await timerService.startTimer('task-1042-1');
+        await advanceClock(42);
+    });
+}
+
+function setTaskDownload(control, download) {
+    return control.runInApp(({ userServices: { store } }, tasks) => {
+        store.setState({ downloadProgress: { ...store.getState().downloadProgress, tasks } });
+    }, download);
+}
+
+/** Removes the tasks of `assigneeId` from memory, except the completed ones. */
+function removeUnfinishedTasks(control, assigneeId) {
+    return control.runInApp(
+        ({ userServices }, key) =>
+            userServices.store.runTransaction((transaction) =>
+                transaction.state.tasks
+                    .getGroup('assigneeId', key)
+                    .filter((task) => task.status !== 'completed')
+                    .forEach((task) => transaction.setInMemory('tasks', task.id, null))
+            ),
+        assigneeId
+    );
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'home-filtered',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await recordMorningWork(control);
+            await control.captureScreen('home');
+            await pressControl(page, 'Search and filter');
+            await page.getByRole('searchbox', { name: SEARCH_LABEL }).fill('bearing');
+            await control.captureScreen('home-search');
+            await pressControl(page, 'Filters');
+            await pressControl(page, 'Urgent', 'checkbox');
+            await pressControl(page, /^Show \d/);
+            await pressControl(page, 'Done');
+        },
+    },
+    {
+        name: 'home-reordered',
+        user: 'sam',
+        network: 'offline',
+        devices: ['phone'],
+        async prepareScreen(page, control) {
+            await recordMorningWork(control);
+            const handle = page.getByRole('button', { name: 'Reorder Replace drive-end bearing' });
+            await handle.hover();
+            const { x, y } = await handle.boundingBox();
+            await page.mouse.down();
+            await control.captureScreen('home-dragging');
+            await page.mouse.move(x, y + 180, { steps: 20 });
+            await page.mouse.up();
+            await page.waitForFunction(() => {
+                const { tasks } = window.previewControl.userServices.store.getState();
+                return tasks.get('task-1042-1').pinOrder > tasks.get('task-1058-1').pinOrder;
+            });
+        },
+    },
+    {
+        name: 'home-rotated',
+        user: 'sam',
+        network: 'offline',
+        devices: ['tablet-landscape'],
+        async prepareScreen(page, control) {
+            await recordMorningWork(control);
+            await control.captureScreen('home-no-selection');
+            await page.getByTestId('task-card-title').first().click();
+            await control.captureScreen('home-two-panes');
+            const { width, height } = page.viewportSize();
+            await page.setViewportSize({ width: height, height: width });
+        },
+    },
+    {
+        name: 'queue-manager',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await control.captureScreen('home-manager');
+            await openTab(page, 'Queue');
+        },
+    },
+    {
+        name: 'queue-no-results',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.runInApp(({ userServices }) =>
+                userServices.taskService.releaseTask('task-987-1', {
+                    holdReason: 'end_of_shift',
+                    holdNote: 'Tension is set. It still drifts left at the tail pulley.',
+                })
+            );
+            await openTab(page, 'Upcoming');
+            await control.captureScreen('upcoming');
+            await openTab(page, 'Queue');
+            await control.captureScreen('queue');
+            await pressControl(page, 'Filters');
+            await pressControl(page, 'Urgent', 'checkbox');
+            await pressControl(page, 'High', 'checkbox');
+            await pressControl(page, 'Pick dates', 'radio');
+            await control.captureScreen('filter-sheet-dates');
+            await pressControl(page, 'Next 7 days', 'radio');
+            await control.captureScreen('filter-sheet');
+            await pressControl(page, /^Show \d/);
+            await control.captureScreen('queue-filtered');
+            await page.getByRole('searchbox', { name: SEARCH_LABEL }).fill('turbine');
+        },
+    },
+    {
+        name: 'queue-empty',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await recordMorningWork(control);
+            await control.runInApp(({ userServices }) =>
+                userServices.taskService.completeTask('task-1042-1')
+            );
+            await removeUnfinishedTasks(control, 'user-sam');
+            await control.captureScreen('home-empty');
+            await openTab(page, 'Upcoming');
+            await control.captureScreen('upcoming-empty');
+            await openTab(page, 'Queue');
+            await setTaskDownload(control, {
+                loadedCount: 500,
+                totalCount: 5000,
+                isComplete: false,
+            });
+            await control.captureScreen('queue-partial');
+            await removeUnfinishedTasks(control, null);
+            await control.captureScreen('queue-not-downloaded');
+            await setTaskDownload(control, { loadedCount: 0, totalCount: 0, isComplete: true });
+        },
+    },
+];

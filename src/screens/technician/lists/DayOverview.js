@@ -1,0 +1,69 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { getHours } from 'date-fns/getHours';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { MetricBar, PageHeading } from '../../../components/common';
+import { buildDayTimeline } from '../../../domain/dayTimeline';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
+import { selectOwnEntries } from '../../../store/selectors/entries';
+import { selectProfile, selectToday } from '../../../store/selectors/session';
+import { selectCompletionTimes, selectOwnTaskCounts } from '../../../store/selectors/taskLists';
+import { formatDateHeading } from '../../../utils/dateFormat';
+import { formatMinutes } from '../../../utils/durationFormat';
+
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 18;
+
+function getGreeting(now) {
+    const hour = getHours(now);
+    if (hour < AFTERNOON_START_HOUR) {
+        return 'Good morning';
+    }
+    return hour < EVENING_START_HOUR ? 'Good afternoon' : 'Good evening';
+}
+
+/** Accepts "Sam Rivera" and "Rivera, Sam", since a CMMS may store either. */
+function getFirstName(displayName) {
+    const [leadingName, nameAfterComma] = displayName.split(',').map((part) => part.trim());
+    const isFamilyNameFirst = nameAfterComma && !leadingName.includes(' ');
+    return (isFamilyNameFirst ? nameAfterComma : leadingName).split(' ')[0];
+}
+
+/** The greeting and the day's figures. As on Summary, a night shift counts as one day. */
+const DayOverview = () => {
+    const now = useCurrentTime(millisecondsInMinute);
+    const today = useSelector(selectToday);
+    const { displayName, siteName } = useSelector(selectProfile);
+    const { todoCount, overdueCount } = useShallowSelector(selectOwnTaskCounts);
+    const completionTimes = useShallowSelector(selectCompletionTimes);
+    const entries = useSelector(selectOwnEntries);
+    const runningTimer = useSelector((state) => state.timer);
+
+    const { segments, totalMinutes } = buildDayTimeline({ entries, runningTimer, now });
+    const shiftStart = Math.min(startOfDay(now).getTime(), segments[0]?.start ?? now);
+    const doneCount = completionTimes.filter((completedAt) => completedAt >= shiftStart).length;
+
+    return (
+        <>
+            <PageHeading
+                title={`${getGreeting(now)}, ${getFirstName(displayName)}`}
+                subtitle={`${formatDateHeading(today)} · ${siteName}`}
+            />
+            <MetricBar
+                metrics={[
+                    { label: 'To do', value: todoCount },
+                    {
+                        label: 'Overdue',
+                        value: overdueCount,
+                        tone: overdueCount > 0 ? 'danger' : undefined,
+                    },
+                    { label: 'Done', value: doneCount },
+                    { label: 'Logged', value: formatMinutes(totalMinutes) },
+                ]}
+            />
+        </>
+    );
+};
+
+export default DayOverview;

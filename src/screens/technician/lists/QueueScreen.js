@@ -1,0 +1,89 @@
+// The Queue tab: the site's unassigned tasks. They are part of the catalog, which loads after Home.
+import { ActionButton, EmptyView, InlineBanner, LoadingView } from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { TaskListName } from '../../../domain/taskList';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
+import { selectQueuedCount, selectTaskDownload } from '../../../store/selectors/taskLists';
+import { formatNumber } from '../../../utils/numberFormat';
+import ListDetailLayout from './ListDetailLayout';
+import TaskListPane from './TaskListPane';
+
+/** Returns why the device does not have the whole queue yet, or null if no download is due. */
+function selectDownloadMessage(state) {
+    const download = selectTaskDownload(state);
+    if (download?.isComplete) {
+        return null;
+    }
+    if (state.syncError !== null) {
+        return 'Loading stopped before the end. Pull down to try again.';
+    }
+    if (download === undefined) {
+        return null;
+    }
+    if (selectSessionErrorCode(state) !== null) {
+        return 'The download continues after you sign in again.';
+    }
+    if (!selectIsOnline(state)) {
+        return 'The download continues when you are back online.';
+    }
+    const { loadedCount, totalCount } = download;
+    return totalCount === null
+        ? 'Downloading the site’s tasks.'
+        : `Downloading the site’s tasks: ${formatNumber(loadedCount)} of ${formatNumber(totalCount)}.`;
+}
+
+const DownloadBanner = () => {
+    const message = useSelector(selectDownloadMessage);
+    const hasTasks = useSelector((state) => selectQueuedCount(state) > 0);
+    return message && hasTasks ? (
+        <InlineBanner
+            icon="cloud-download-outline"
+            title="This is only part of the queue"
+            message={message}
+        />
+    ) : null;
+};
+
+const QueueEmptyView = ({ onOpenToday }) => {
+    const message = useSelector(selectDownloadMessage);
+    const isLoading = useSelector((state) => selectTaskDownload(state) === undefined);
+    if (message) {
+        return (
+            <EmptyView
+                icon="cloud-download-outline"
+                title="Queue not downloaded yet"
+                message={message}
+            />
+        );
+    }
+    if (isLoading) {
+        return <LoadingView message="Loading the queue…" />;
+    }
+    return (
+        <EmptyView
+            icon="tray"
+            title="The queue is empty"
+            message="Every open task has someone on it. Pull down to check for new ones."
+        >
+            <ActionButton label="Back to today" variant="secondary" onPress={onOpenToday} />
+        </EmptyView>
+    );
+};
+
+const QueueScreen = ({ navigation }) => (
+    <ListDetailLayout
+        renderList={(selectionProps) => (
+            <TaskListPane
+                listName={TaskListName.QUEUE}
+                banner={<DownloadBanner />}
+                emptyView={
+                    <QueueEmptyView onOpenToday={() => navigation.navigate(RouteName.HOME)} />
+                }
+                {...selectionProps}
+            />
+        )}
+    />
+);
+
+export default QueueScreen;

@@ -1,0 +1,102 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ScreenContainer } from '../../../components/common';
+import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useStyles } from '../../../theme';
+import AssignTaskSheet from '../../manager/AssignTaskSheet';
+import ActiveFilterChips from './ActiveFilterChips';
+import FilterBar from './FilterBar';
+import FilterSheet from './FilterSheet';
+import ListSearchBar from './ListSearchBar';
+import NoResultsView from './NoResultsView';
+import TaskList from './TaskList';
+import { useCardActions } from './useCardActions';
+import { useTaskList } from './useTaskList';
+
+/** In a window of less height, in dp, the toolbar scrolls with the list to leave room for cards. */
+const MIN_FIXED_TOOLBAR_HEIGHT = 480;
+
+/**
+ * A task list with its search, filters and sheets. An `overview` node takes the place of the search
+ * toolbar until the user opens that. `banner` is a node above the cards, and `emptyView` is for a
+ * list that has no task even without filters.
+ */
+const TaskListPane = ({
+    listName,
+    selectedTaskId,
+    openTask,
+    overview,
+    banner,
+    emptyView,
+    floatingButton,
+}) => {
+    const styles = useStyles(createStyles);
+    const list = useTaskList(listName);
+    const [isSearchOpen, setIsSearchOpen] = useState(false);
+    const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+    const [assigningTaskId, setAssigningTaskId] = useState(null);
+    const actions = useCardActions({ openTask, openAssignSheet: setAssigningTaskId });
+
+    const openSearch = useCallback(() => setIsSearchOpen(true), []);
+    const closeSearch = () => {
+        list.setQuery('');
+        setIsSearchOpen(false);
+    };
+    useBackHandler(closeSearch, useIsFocused() && isSearchOpen);
+
+    const isOverviewVisible = Boolean(overview) && !isSearchOpen;
+    const isToolbarFixed =
+        useWindowDimensions().height >= MIN_FIXED_TOOLBAR_HEIGHT && !isOverviewVisible;
+    const hasCustomSettings = list.filterCount > 0 || list.settings.sort !== null;
+    const toolbar = (
+        <View style={isToolbarFixed ? styles.fixedToolbar : styles.toolbar}>
+            {isOverviewVisible ? (
+                overview
+            ) : (
+                <ListSearchBar list={list} onClose={isSearchOpen ? closeSearch : undefined} />
+            )}
+            {hasCustomSettings || !isOverviewVisible ? (
+                <FilterBar list={list} onOpenFilters={() => setIsFilterSheetOpen(true)} />
+            ) : null}
+        </View>
+    );
+
+    return (
+        <ScreenContainer edges={[]} isScrollable={false} overlay={floatingButton}>
+            {isToolbarFixed ? toolbar : null}
+            <TaskList
+                list={list}
+                actions={actions}
+                selectedTaskId={selectedTaskId}
+                header={
+                    <>
+                        {isToolbarFixed ? null : toolbar}
+                        {list.filterCount > 0 ? <ActiveFilterChips list={list} /> : null}
+                        {banner}
+                    </>
+                }
+                emptyView={list.totalCount === 0 ? emptyView : <NoResultsView list={list} />}
+                hasFloatingButton={Boolean(floatingButton)}
+                onOpenSearch={isOverviewVisible ? openSearch : undefined}
+            />
+            {isFilterSheetOpen ? (
+                <FilterSheet list={list} onClose={() => setIsFilterSheetOpen(false)} />
+            ) : null}
+            {assigningTaskId ? (
+                <AssignTaskSheet
+                    taskId={assigningTaskId}
+                    onClose={() => setAssigningTaskId(null)}
+                />
+            ) : null}
+        </ScreenContainer>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    toolbar: { gap: spacing.sm, paddingTop: spacing.md },
+    fixedToolbar: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+});
+
+export default TaskListPane;

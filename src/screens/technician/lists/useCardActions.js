@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import { displayToast } from '../../../components/common';
+import { useServices } from '../../../context/ServicesContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+
+/**
+ * Returns the actions that all cards of a list share. Claiming, pinning and starting a timer each
+ * move the card, so the second tap of a double tap lands on another task. Sharing one action, and
+ * with it one repeat interval, ignores that tap.
+ */
+export function useCardActions({ openTask, openAssignSheet }) {
+    const { taskService } = useServices();
+
+    const { runAction: claimTask } = useAsyncAction(async (taskId) => {
+        await taskService.claimTask(taskId);
+        displayToast({
+            message: 'Assigned to you and added to Today',
+            actionLabel: 'Open',
+            onAction: () => openTask(taskId),
+        });
+    });
+    const { runAction: setPinned } = useAsyncAction((taskId, isPinned) =>
+        taskService.setPinned(taskId, isPinned)
+    );
+    const { runAction: runTimerAction } = useAsyncAction((toggleTimer) => toggleTimer());
+
+    return useMemo(
+        () => ({ openTask, openAssignSheet, claimTask, setPinned, runTimerAction }),
+        [openTask, openAssignSheet, claimTask, setPinned, runTimerAction]
+    );
+}

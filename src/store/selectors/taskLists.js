@@ -1,0 +1,107 @@
+import { groupBy, mapValues } from 'es-toolkit';
+import { createSelector, createSelectorCreator, lruMemoize } from 'reselect';
+import { shallow } from 'zustand/vanilla/shallow';
+import { Collection, EntryType, SubmissionKind } from '@shiftwrench/functions/shared/constants';
+import { getChecklistProgress } from '../../domain/checklist';
+import { sumLoggedMinutes } from '../../domain/entries';
+import { EMPTY_TASK_FILTERS } from '../../domain/taskListFilter';
+import { isHomeTask, isTaskOverdue, isUpcomingTask } from '../../domain/taskListMembership';
+import { buildTaskRow } from '../../domain/taskListRow';
+import { selectEntries } from './entries';
+import { selectPreferences } from './preferences';
+import { selectCompletedTasks, selectOwnTasks, selectQueuedTasks, selectTask } from './tasks';
+
+/** A null `sort` is the list's default order. */
+export const DEFAULT_LIST_SETTINGS = Object.freeze({ sort: null, filters: EMPTY_TASK_FILTERS });
+
+/** Such a selector returns its previous array for as long as the elements are the same. */
+const createArraySelector = createSelectorCreator({
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallow },
+});
+
+const rowsByTask = new WeakMap();
+
+function getTaskRow(fields) {
+    const { task, workOrder, asset, loggedMinutes } = fields;
+    const row = rowsByTask.get(task);
+    if (
+        row?.loggedMinutes !== loggedMinutes ||
+        row.workOrder !== workOrder ||
+        row.asset !== asset
+    ) {
+        rowsByTask.set(task, buildTaskRow(fields));
+    }
+    return rowsByTask.get(task);
+}
+
+/** The selector does not recompute when a task of another assignee, or its entries, change. */
+function createRowsSelector(selectTasks, selectAssigneeId) {
+    const selectTimeEntries = createArraySelector(
+        [(state) => state.taskEntries, (state) => state.tasks, selectAssigneeId],
+        (entries, tasks, assigneeId) =>
+            entries
+                .getAll()
+                .filter((entry) => entry.type === EntryType.TIME_ENTRY)
+                .filter((entry) => tasks.get(entry.taskId)?.assigneeId === assigneeId)
+    );
+    return createArraySelector(
+        [selectTasks, selectTimeEntries, (state) => state.workOrders, (state) => state.assets],
+        (tasks, timeEntries, workOrders, assets) => {
+            const entriesByTaskId = groupBy(timeEntries, (entry) => entry.taskId);
+            const minutesByTaskId = mapValues(entriesByTaskId, sumLoggedMinutes);
+            return tasks.map((task) =>
+                getTaskRow({
+                    task,
+                    workOrder: workOrders.get(task.workOrderId),
+                    asset: assets.get(task.assetId),
+                    loggedMinutes: minutesByTaskId[task.id] ?? 0,
+                })
+            );
+        }
+    );
+}
+
+export const selectOwnTaskRows = createRowsSelector(selectOwnTasks, (state) => state.profile.id);
+
+export const selectQueuedTaskRows = createRowsSelector(selectQueuedTasks, () => null);
+
+export function selectListSettings(state, listName) {
+    return selectPreferences(state).listSettingsByName[listName] ?? DEFAULT_LIST_SETTINGS;
+}
+
+/** `(state, task)` */
+export const selectChecklistProgress = createSelector(
+    [(_state, task) => task.checklist, (state, task) => selectEntries(state, task.id)],
+    getChecklistProgress
+);
+
+/** The download progress of the site's tasks. Undefined until the stored ones are in memory. */
+export function selectTaskDownload(state) {
+    return state.downloadProgress[Collection.TASKS];
+}
+
+export function selectQueuedCount(state) {
+    return selectQueuedTasks(state).length;
+}
+
+/** A new object on each call. */
+export function selectOwnTaskCounts(state) {
+    const { profile, today } = state;
+    const countTasks = (predicate) => selectOwnTasks(state).filter(predicate).length;
+    return {
+        todoCount: countTasks((task) => isHomeTask(task, profile.id, today)),
+        overdueCount: countTasks((task) => isTaskOverdue(task, today)),
+        upcomingCount: countTasks((task) => isUpcomingTask(task, profile.id, today)),
+        completedCount: selectCompletedTasks(state).length,
+    };
+}
+
+/** When the user completed each task that awaits upload or has a receipt. A new array on each call. */
+export function selectCompletionTimes(state) {
+    const uploadedTaskTimes = state.uploads
+        .getAll()
+        .filter((upload) => upload.receipt?.kind === SubmissionKind.COMPLETION)
+        .map((upload) => selectTask(state, upload.request.taskId)?.completedAt ?? upload.createdAt);
+    return [...selectCompletedTasks(state).map((task) => task.completedAt), ...uploadedTaskTimes];
+}
