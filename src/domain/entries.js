@@ -1,5 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
-import { EntryType, MEDIA_FORMAT_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/constants';
+import {
+    EntryType,
+    MEDIA_FORMAT_BY_ENTRY_TYPE,
+    TimeSource,
+} from '@shiftwrench/functions/shared/constants';
 
 export function filterEntriesByType(entries, type) {
     return entries.filter((entry) => entry.type === type);
@@ -7,6 +12,20 @@ export function filterEntriesByType(entries, type) {
 
 export function sumLoggedMinutes(entries) {
     return sumBy(filterEntriesByType(entries, EntryType.TIME_ENTRY), (entry) => entry.minutes);
+}
+
+export function buildManualTimeFields({ minutes, workDate }) {
+    return { start: null, end: null, minutes, source: TimeSource.MANUAL, workDate };
+}
+
+/** A timed entry keeps its `start` unless `workDate` changes, and its `end` follows `minutes`. */
+export function buildEditedTimeFields(entry, { minutes, workDate }) {
+    if (entry.start === null || workDate !== entry.workDate) {
+        return buildManualTimeFields({ minutes, workDate });
+    }
+    const end =
+        minutes === entry.minutes ? entry.end : entry.start + minutes * millisecondsInMinute;
+    return { minutes, end };
 }
 
 /** Returns the figures that a receipt also has. `partCount` counts distinct parts. */

@@ -11,7 +11,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
  * @property {boolean} hasNegativeInterval The clock was set back during a finished interval.
  */
 
-const MAX_PLAUSIBLE_DURATION_MS = 12 * millisecondsInHour;
+export const MAX_PLAUSIBLE_DURATION_MS = 12 * millisecondsInHour;
 
 function getRunningIntervalMs(timer, now) {
     return timer.pausedAt === null ? now - timer.resumedAt : 0;
@@ -43,6 +43,11 @@ export function getElapsedMinutes(timer, now) {
     return Math.max(1, Math.ceil(getElapsedMs(timer, now) / millisecondsInMinute));
 }
 
+/** Returns the whole minutes that the timer displays, or 0 for a null `timer`. */
+export function getDisplayedMinutes(timer, now) {
+    return timer === null ? 0 : Math.floor(getElapsedMs(timer, now) / millisecondsInMinute);
+}
+
 export function buildPausedTimer(timer, now) {
     return {
         ...timer,
@@ -53,7 +58,12 @@ export function buildPausedTimer(timer, now) {
 }
 
 export function buildResumedTimer(timer, now) {
-    return timer.pausedAt === null ? timer : { ...timer, resumedAt: now, pausedAt: null };
+    if (isTimerRunning(timer)) {
+        return timer;
+    }
+    // If the clock was set back during the pause, this keeps the entry's start before its end.
+    const startedAt = Math.min(timer.startedAt, now - timer.accumulatedMs);
+    return { ...timer, startedAt, resumedAt: now, pausedAt: null };
 }
 
 /** False for a forgotten timer or a clock set back. The user then supplies the duration. */

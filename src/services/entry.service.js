@@ -1,7 +1,8 @@
 import { pickBy } from 'es-toolkit';
-import { EntryType, TimeSource } from '@shiftwrench/functions/shared/constants';
+import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/entrySchemas';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
+import { buildEditedTimeFields, buildManualTimeFields } from '../domain/entries';
 import { assertDailyMinutes, assertEntryCapacity } from '../domain/entryLimits';
 import { isTaskClaimable } from '../domain/task';
 import { removeDraft } from '../store/changes/draftChanges';
@@ -44,8 +45,14 @@ export class EntryService {
     }
 
     addManualTime({ taskId, minutes, workDate, draftId }) {
-        const fields = { start: null, end: null, minutes, source: TimeSource.MANUAL, workDate };
+        const fields = buildManualTimeFields({ minutes, workDate });
         return this.addEntry({ type: EntryType.TIME_ENTRY, taskId, fields, draftId });
+    }
+
+    async updateTimeEntry({ entryId, minutes, workDate, draftId }) {
+        const entry = getEditableEntry(this.store.getState(), entryId);
+        const fields = buildEditedTimeFields(entry, { minutes, workDate });
+        await this.updateEntry({ entryId, fields, draftId });
     }
 
     /** Sends only the `fields` that differ, so that edits from two devices merge by field. */

@@ -7,6 +7,7 @@ import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocumen
 import { findOpenRequiredStep } from '../domain/checklist';
 import { Transport } from '../domain/outbox';
 import { isTaskClaimable } from '../domain/task';
+import { isDurationPlausible } from '../domain/timer';
 import { removeDraft } from '../store/changes/draftChanges';
 import { createEntry } from '../store/changes/entryChanges';
 import { acquireTask, changeTaskStatus, startTask, updateTask } from '../store/changes/taskChanges';
@@ -36,20 +37,34 @@ function assertTimeRecorded(state, taskId) {
     }
 }
 
+/** A handover submits the user's time, so all of it must be known. */
+function assertReleasable({ state, now }, task) {
+    if (task.status === TaskStatus.COMPLETED) {
+        throw new AppError(ErrorCode.TASK_ALREADY_COMPLETED, `Task ${task.id} is completed`);
+    }
+    const hasUnknownDuration =
+        state.durationQuestions.getGroup('taskId', task.id).length > 0 ||
+        (state.timer?.taskId === task.id && !isDurationPlausible(state.timer, now));
+    if (hasUnknownDuration) {
+        const message = `Task ${task.id} has a timer of unknown duration`;
+        throw new AppError(ErrorCode.TIMER_DURATION_REQUIRED, message);
+    }
+}
+
 /** Stops work on the task and returns the validated hold fields. */
-function suspendWork(transaction, taskId, { holdReason = null, holdNote = '', draftId }) {
+function suspendWork(transaction, task, { holdReason = null, holdNote = '', draftId }) {
     const holdFields = parseInput(holdSchema, { holdReason, holdNote });
-    stopTaskTimer(transaction, taskId);
+    stopTaskTimer(transaction, task.id);
     // Resuming clears holdNote. As a comment, the note stays on the task and reaches the CMMS.
-    if (holdFields.holdNote !== '') {
+    if (holdFields.holdNote !== '' && holdFields.holdNote !== task.holdNote) {
         const fields = { text: holdFields.holdNote };
-        createEntry(transaction, { type: EntryType.COMMENT, taskId, fields });
+        createEntry(transaction, { type: EntryType.COMMENT, taskId: task.id, fields });
     }
     removeDraft(transaction, draftId);
     return holdFields;
 }
 
-/** Changes a task that the user holds. Each method claims a queued task first. */
+/** Changes a task that the user holds. Working on a queued task claims it first. */
 export class TaskService {
     constructor({ store }) {
         this.store = store;
@@ -77,7 +92,7 @@ export class TaskService {
     holdTask(taskId, hold = {}) {
         return this.store.runTransaction((transaction) => {
             const task = acquireTask(transaction, taskId);
-            const holdFields = suspendWork(transaction, taskId, hold);
+            const holdFields = suspendWork(transaction, task, hold);
             changeTaskStatus(transaction, task, TaskStatus.ON_HOLD, holdFields);
         });
     }
@@ -85,9 +100,13 @@ export class TaskService {
     /** Returns the task to the queue. The server submits the user's entries on it. */
     releaseTask(taskId, hold = {}) {
         return this.store.runTransaction((transaction) => {
+            if (isTaskClaimable(selectTask(transaction.state, taskId))) {
+                throw new AppError(ErrorCode.TASK_REASSIGNED, `Task ${taskId} is already queued`);
+            }
             const task = acquireTask(transaction, taskId);
+            assertReleasable(transaction, task);
             const { assignmentVersion } = task;
-            const holdFields = suspendWork(transaction, taskId, hold);
+            const holdFields = suspendWork(transaction, task, hold);
             const payload = {
                 ...buildAssignmentFields(null, assignmentVersion),
                 ...holdFields,
@@ -127,9 +146,13 @@ export class TaskService {
     /** A newly pinned task goes after the others. */
     setPinned(taskId, pinned) {
         return this.store.runTransaction((transaction) => {
-            const pinOrders = selectOwnTasks(transaction.state).map((task) => task.pinOrder);
+            const task = acquireTask(transaction, taskId);
+            if (task.pinned === pinned) {
+                return;
+            }
+            const pinOrders = selectOwnTasks(transaction.state).map((ownTask) => ownTask.pinOrder);
             const pinOrder = pinned ? Math.max(0, ...pinOrders) + 1 : 0;
-            updateTask(transaction, acquireTask(transaction, taskId), { pinned, pinOrder });
+            updateTask(transaction, task, { pinned, pinOrder });
         });
     }
 

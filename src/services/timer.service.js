@@ -1,11 +1,21 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { assertDailyMinutes } from '../domain/entryLimits';
-import { buildPausedTimer, buildResumedTimer, buildRunningTimer } from '../domain/timer';
+import {
+    buildPausedTimer,
+    buildResumedTimer,
+    buildRunningTimer,
+    isDurationPlausible,
+} from '../domain/timer';
+import { removeDraft } from '../store/changes/draftChanges';
 import { startTask } from '../store/changes/taskChanges';
 import { createTimerEntry, stopTimer } from '../store/changes/timerChanges';
 import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
 import { toDateString } from '../utils/calendarDate';
+
+function reopenQuestion(transaction, question) {
+    transaction.putRecord(LocalTable.DURATION_QUESTIONS, { ...question, isDeferred: false });
+}
 
 /** Runs the user's one timer. Its elapsed time is computed from stored instants. */
 export class TimerService {
@@ -44,13 +54,14 @@ export class TimerService {
         return this.store.runTransaction((transaction) => stopTimer(transaction, options));
     }
 
-    answerDurationQuestion(questionId, minutes) {
+    answerDurationQuestion(questionId, minutes, { draftId } = {}) {
         return this.updateDurationQuestion(questionId, (transaction, question) => {
             const { taskId, startedAt, workDate } = question;
             const end = startedAt + minutes * millisecondsInMinute;
             createTimerEntry(transaction, taskId, { start: startedAt, end, minutes, workDate });
             assertDailyMinutes(selectEntries(transaction.state, taskId), { minutes, workDate });
             transaction.removeRecord(LocalTable.DURATION_QUESTIONS, questionId);
+            removeDraft(transaction, draftId);
         });
     }
 
@@ -62,15 +73,27 @@ export class TimerService {
     }
 
     reopenDurationQuestion(questionId) {
-        return this.updateDurationQuestion(questionId, (transaction, question) =>
-            transaction.putRecord(LocalTable.DURATION_QUESTIONS, { ...question, isDeferred: false })
-        );
+        return this.updateDurationQuestion(questionId, reopenQuestion);
     }
 
-    discardDurationQuestion(questionId) {
-        return this.updateDurationQuestion(questionId, (transaction) =>
-            transaction.removeRecord(LocalTable.DURATION_QUESTIONS, questionId)
-        );
+    /** Asks now for each of the task's unknown durations, which stops an implausible timer. */
+    askDurationQuestions(taskId) {
+        return this.store.runTransaction((transaction) => {
+            const { timer, durationQuestions } = transaction.state;
+            if (timer?.taskId === taskId && !isDurationPlausible(timer, transaction.now)) {
+                stopTimer(transaction);
+            }
+            for (const question of durationQuestions.getGroup('taskId', taskId)) {
+                reopenQuestion(transaction, question);
+            }
+        });
+    }
+
+    discardDurationQuestion(questionId, { draftId } = {}) {
+        return this.updateDurationQuestion(questionId, (transaction) => {
+            transaction.removeRecord(LocalTable.DURATION_QUESTIONS, questionId);
+            removeDraft(transaction, draftId);
+        });
     }
 
     updateDurationQuestion(questionId, buildChanges) {

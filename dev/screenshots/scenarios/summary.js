@@ -1,0 +1,93 @@
+const COMPLETED_TASK_IDS = ['task-987-1', 'task-1051-1', 'task-1047-1'];
+
+function openSummary(control) {
+    return control.openRoute('MainTabs', { screen: 'Summary' });
+}
+
+async function completeTasks(control) {
+    await control.advanceClock(7 * 60);
+    await control.runInApp(async ({ userServices, advanceClock }, taskIds) => {
+        const { entryService, taskService, timerService } = userServices;
+        const fields = {
+            partId: 'part-6205-2RS',
+            partNumber: '6205-2RS',
+            unit: 'ea',
+            quantity: 1,
+            scanned: true,
+        };
+        for (const [index, taskId] of taskIds.entries()) {
+            await timerService.startTimer(taskId);
+            await advanceClock(100 - index * 20);
+            await entryService.addEntry({ type: 'partUsage', taskId, fields });
+            await taskService.completeTask(taskId);
+            await advanceClock(index * 25);
+        }
+        await timerService.startTimer('task-1042-1');
+        await advanceClock(42);
+    }, COMPLETED_TASK_IDS);
+}
+
+function buildResult({ submissionId, taskId, kind, entryIds }, index) {
+    if (index === 2) {
+        const error = { code: 'CMMS_REFUSED', details: { reason: 'The cost center is locked.' } };
+        return { submissionId, taskId, outcome: 'refused', error };
+    }
+    const receipt = {
+        submissionId,
+        kind,
+        entryIds,
+        receiptNumber: `R-2048${index}`,
+        acceptedAt: Date.now(),
+        laborMinutes: 101 - index * 20,
+        partCount: 1,
+        photoCount: 0,
+    };
+    return { submissionId, taskId, outcome: 'accepted', receipt };
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'summary-offline',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await openSummary(control);
+            await control.captureScreen('summary-empty');
+            await completeTasks(control);
+            await control.runInApp(({ userServices: { entryService, store } }, taskId) => {
+                const entries = store.getState().taskEntries.getGroup('parentId', taskId);
+                const { id, workDate } = entries.find((entry) => entry.type === 'timeEntry');
+                return entryService.updateTimeEntry({ entryId: id, minutes: 120, workDate });
+            }, COMPLETED_TASK_IDS[0]);
+        },
+    },
+    {
+        name: 'summary-receipts',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.acceptWrites();
+            await control.answerFunction('uploadTasks', ({ submissions }) => ({
+                results: submissions.map(buildResult),
+            }));
+            await completeTasks(control);
+            await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
+            await openSummary(control);
+            await control.captureScreen('summary-ready');
+            await page.getByRole('button', { name: 'Upload all' }).click();
+            await page.getByText('2 of 3 uploaded').first().waitFor();
+            await control.captureScreen('summary-upload-results');
+            await page.getByRole('button', { name: 'Done' }).click();
+            await page.getByRole('button', { name: /Receipts/ }).click();
+        },
+    },
+    {
+        name: 'summary-uploading',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await completeTasks(control);
+            await openSummary(control);
+            await page.getByRole('button', { name: 'Upload all' }).click();
+        },
+    },
+];

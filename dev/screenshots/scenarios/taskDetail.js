@@ -1,0 +1,109 @@
+const TASK_ID = 'task-1042-1';
+const CHECKLIST_TASK_ID = 'task-1058-1';
+const QUEUED_TASK_ID = 'task-998-1';
+
+function pressControl(page, name, role = 'button') {
+    return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+function dismissToast(page, text) {
+    return page.getByRole('alert').filter({ hasText: text }).click();
+}
+
+async function recordWork(control) {
+    await control.advanceClock(9 * 60);
+    await control.runInApp(async ({ userServices, advanceClock, captureScene }, taskId) => {
+        const { entryService, mediaService, store, taskService, timerService } = userServices;
+        await taskService.setPinned(taskId, true);
+        await entryService.addManualTime({ taskId, minutes: 30, workDate: store.getState().today });
+        await timerService.startTimer(taskId);
+        await mediaService.addPhoto({ taskId, uri: await captureScene(0) });
+        await entryService.addEntry({
+            type: 'comment',
+            taskId,
+            fields: { text: 'Outer race is pitted. Shaft measures fine.' },
+        });
+        await advanceClock(42);
+    }, TASK_ID);
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'task-on-hold',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await recordWork(control);
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await control.captureScreen('task-in-progress');
+            await pressControl(page, /Entered for today/);
+            await page.getByLabel('Time worked').fill('25h');
+            await pressControl(page, 'Save time');
+            await control.captureScreen('task-time-error');
+            await pressControl(page, '45m', 'radio');
+            await pressControl(page, 'Save time');
+            await control.captureScreen('task-sections');
+            await pressControl(page, 'Status: In progress');
+            await control.captureScreen('task-status-sheet');
+            await pressControl(page, /On hold/, 'radio');
+            await pressControl(page, /Waiting for parts/, 'radio');
+            await page.getByLabel('Note').fill('Old bearing is off. Pump is still locked out.');
+            await control.captureScreen('task-hold-sheet');
+            await pressControl(page, 'Put on hold');
+            await page
+                .getByRole('heading', { name: 'Replace drive-end bearing' })
+                .scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'task-required-step',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('TaskDetail', { taskId: 'task-not-downloaded' });
+            await control.captureScreen('task-not-downloaded');
+            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
+            await control.captureScreen('task-queued');
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await pressControl(page, 'Complete');
+            await control.captureScreen('task-without-time');
+            await pressControl(page, 'Complete anyway');
+            await dismissToast(page, 'Completed and moved');
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await control.captureScreen('task-completed');
+            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
+            await pressControl(page, 'Complete');
+        },
+    },
+    {
+        name: 'task-menu',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await recordWork(control);
+            await control.advanceClock(13 * 60);
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await pressControl(page, 'Stop timer');
+            await control.captureScreen('task-duration-question');
+            await pressControl(page, 'Later');
+            await control.reassignTask(TASK_ID, 'user-alex');
+            await control.captureScreen('task-needs-attention');
+            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
+            await pressControl(page, 'More actions');
+        },
+    },
+    {
+        name: 'task-pane',
+        user: 'sam',
+        network: 'offline',
+        devices: ['tablet-landscape'],
+        async prepareScreen(page, control) {
+            await recordWork(control);
+            await page
+                .getByText('Replace drive-end bearing', { exact: true })
+                .first()
+                .click({ force: true });
+        },
+    },
+];

@@ -1,0 +1,71 @@
+import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
+import { View } from 'react-native';
+
+import { Badge, ListRow } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTotals } from '../../../store/selectors/summary';
+import { selectTaskSyncState } from '../../../store/selectors/sync';
+import {
+    selectHasDurationQuestion,
+    selectWorkOrderLabel,
+} from '../../../store/selectors/taskDetail';
+import { selectIsTaskLocked, SyncState } from '../../../store/selectors/tasks';
+import { useStyles } from '../../../theme';
+import { formatMinutes } from '../../../utils/durationFormat';
+import { formatCount } from '../../../utils/numberFormat';
+
+function selectNeedsAttention(state, taskId) {
+    return (
+        selectHasDurationQuestion(state, taskId) ||
+        selectTaskSyncState(state, taskId) === SyncState.ERROR
+    );
+}
+
+function buildCountBadge(count, noun, icon) {
+    return count > 0 && { icon, label: String(count), 'aria-label': formatCount(count, noun) };
+}
+
+const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
+    const styles = useStyles(createStyles);
+    const workOrderLabel = useSelector(selectWorkOrderLabel, task.id);
+    const assetName = useSelector((state) => state.assets.get(task.assetId)?.name);
+    const totals = useSelector(selectTaskTotals, task.id);
+    const isLocked = useSelector(selectIsTaskLocked, task.id);
+    const needsAttention = useSelector(selectNeedsAttention, task.id);
+    const hasTime = totals.laborMinutes > 0;
+    const badges = [
+        buildCountBadge(totals.partCount, 'part', 'nut'),
+        buildCountBadge(totals.photoCount, 'photo', 'camera-outline'),
+        totals.signatureCount > 0 && { icon: 'draw-pen', label: 'Signed', tone: 'success' },
+        isLocked && { icon: 'cloud-upload-outline', label: 'Uploading', tone: 'info' },
+        needsAttention && { icon: 'alert-outline', label: 'Needs attention', tone: 'warning' },
+    ].filter(Boolean);
+
+    return (
+        <ListRow
+            title={getTaskTitle(task)}
+            titleLineCount={2}
+            subtitle={[workOrderLabel, assetName].filter(Boolean).join(' · ')}
+            value={hasTime ? formatMinutes(totals.laborMinutes) : 'No time'}
+            valueTone={hasTime ? 'secondary' : 'warning'}
+            aria-selected={isSelected}
+            onPress={() => onOpen(task.id)}
+            style={isSelected && styles.selected}
+        >
+            {badges.length > 0 ? (
+                <View style={styles.badges}>
+                    {badges.map((badge) => (
+                        <Badge key={badge.icon} {...badge} />
+                    ))}
+                </View>
+            ) : null}
+        </ListRow>
+    );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+    selected: { backgroundColor: colors.accentTint },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
+
+export default CompletedTaskRow;

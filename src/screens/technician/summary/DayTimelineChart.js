@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/common';
+import { useStyles } from '../../../theme';
+import { formatHour, formatTimeRange } from '../../../utils/dateFormat';
+import { formatMinutes } from '../../../utils/durationFormat';
+
+function getSpanPosition({ offsetRatio, widthRatio }) {
+    return { left: `${offsetRatio * 100}%`, width: `${widthRatio * 100}%` };
+}
+
+/** `kind` names the style of an item's swatch. */
+function buildLegendItems({ segments, totalMinutes, untimedMinutes, gapMinutes, overlapMinutes }) {
+    const timedMinutes = totalMinutes - untimedMinutes;
+    return [
+        timedMinutes > 0 && { kind: 'timed', label: `${formatMinutes(timedMinutes)} timed` },
+        segments.some((segment) => segment.isRunning) && { kind: 'running', label: 'Running now' },
+        gapMinutes > 0 && { kind: 'gap', label: `${formatMinutes(gapMinutes)} in gaps` },
+        overlapMinutes > 0 && {
+            kind: 'overlap',
+            label: `${formatMinutes(overlapMinutes)} overlapping`,
+        },
+    ].filter(Boolean);
+}
+
+/** Draws a DayTimeline that has at least one segment. */
+const DayTimelineChart = ({ timeline }) => {
+    const styles = useStyles(createStyles);
+    const { segments, overlaps, ticks } = timeline;
+    const rangesText = segments.map(({ start, end }) => formatTimeRange(start, end)).join(', ');
+    return (
+        <>
+            <View
+                accessible
+                role="img"
+                aria-label={`Timed work: ${rangesText}`}
+                style={styles.chart}
+            >
+                <View style={[styles.track, styles.gap]}>
+                    {segments.map((segment) => (
+                        <View
+                            key={segment.id}
+                            style={[
+                                styles.span,
+                                segment.isRunning ? styles.running : styles.timed,
+                                getSpanPosition(segment),
+                            ]}
+                        />
+                    ))}
+                    {overlaps.map((overlap, index) => (
+                        <View
+                            key={index}
+                            style={[styles.span, styles.overlap, getSpanPosition(overlap)]}
+                        />
+                    ))}
+                </View>
+                <View style={styles.axis}>
+                    {ticks.map((tick) => (
+                        <AppText key={tick} variant="caption" isTabular style={styles.tick}>
+                            {formatHour(tick)}
+                        </AppText>
+                    ))}
+                </View>
+            </View>
+            <View style={styles.legend}>
+                {buildLegendItems(timeline).map(({ kind, label }) => (
+                    <View key={kind} style={styles.legendItem}>
+                        <View style={[styles.swatch, styles[kind]]} />
+                        <AppText variant="caption">{label}</AppText>
+                    </View>
+                ))}
+            </View>
+        </>
+    );
+};
+
+const createStyles = ({ colors, radii, spacing }) => ({
+    chart: { gap: spacing.xs },
+    track: { height: 22, overflow: 'hidden', borderRadius: radii.badge },
+    span: {
+        position: 'absolute',
+        height: '100%',
+        minWidth: 4,
+        borderRadius: 4,
+        borderRightWidth: 1,
+        borderColor: colors.surface,
+    },
+    timed: { backgroundColor: colors.accentFill },
+    running: { backgroundColor: colors.success },
+    gap: { backgroundColor: colors.mutedFill },
+    overlap: { backgroundColor: colors.warning },
+    axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+    tick: { flexShrink: 1 },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    swatch: { width: 10, height: 10, borderRadius: 3 },
+});
+
+export default DayTimelineChart;

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+    ActionButton,
+    EmptyView,
+    ListRow,
+    ListSection,
+    MetricBar,
+    ScreenContainer,
+} from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
+import { selectAcceptedUploads, selectSummaryTotals } from '../../../store/selectors/summary';
+import { selectCompletedTasks } from '../../../store/selectors/tasks';
+import { formatMinutes } from '../../../utils/durationFormat';
+import { formatCount } from '../../../utils/numberFormat';
+import CompletedTaskRow from './CompletedTaskRow';
+import UploadButton from './UploadButton';
+import YourDaySection from './YourDaySection';
+
+function buildMetrics({ taskCount, laborMinutes, partCount, photoCount }) {
+    return [
+        { label: 'To upload', value: taskCount },
+        { label: 'Labor', value: formatMinutes(laborMinutes) },
+        { label: 'Parts', value: partCount },
+        { label: 'Photos', value: photoCount },
+    ];
+}
+
+const SummaryList = ({ selectedTaskId, openTask }) => {
+    const navigation = useNavigation();
+    const tasks = useSelector(selectCompletedTasks);
+    const totals = useShallowSelector(selectSummaryTotals);
+    const receiptCount = useSelector(selectAcceptedUploads).length;
+    const hasTasks = tasks.length > 0;
+    const emptyProps =
+        receiptCount > 0
+            ? { icon: 'cloud-check-outline', tone: 'success', title: 'Everything is uploaded' }
+            : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
+
+    return (
+        <ScreenContainer edges={[]} footer={hasTasks ? <UploadButton /> : null} isFooterPlain>
+            {hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null}
+            <YourDaySection />
+            {hasTasks ? (
+                <ListSection title="Completed">
+                    {tasks.map((task) => (
+                        <CompletedTaskRow
+                            key={task.id}
+                            task={task}
+                            isSelected={task.id === selectedTaskId}
+                            onOpen={openTask}
+                        />
+                    ))}
+                </ListSection>
+            ) : (
+                <EmptyView
+                    {...emptyProps}
+                    message="Tasks you complete wait here, so you can check them before you upload."
+                >
+                    <ActionButton
+                        label="See today's tasks"
+                        variant="secondary"
+                        onPress={() => navigation.navigate(RouteName.HOME)}
+                    />
+                </EmptyView>
+            )}
+            {receiptCount > 0 ? (
+                <ListSection>
+                    <ListRow
+                        icon="receipt-text-check-outline"
+                        title="Receipts"
+                        subtitle={`${formatCount(receiptCount, 'upload')} in the last 24 hours`}
+                        onPress={() => navigation.navigate(RouteName.RECEIPTS)}
+                    />
+                </ListSection>
+            ) : null}
+        </ScreenContainer>
+    );
+};
+
+export default SummaryList;

@@ -1,0 +1,43 @@
+import { ActionButton, EmptyView, LoadingView } from '../../../components/common';
+import { getUserMessage } from '../../../config/userMessages';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectSessionErrorCode } from '../../../store/selectors/session';
+import { DownloadStatus } from './useTaskDownload';
+
+/** The content for a task that the device does not have, such as one opened from a notification. */
+const MissingTaskView = ({ downloadStatus, onRetry, onClose }) => {
+    const sessionErrorCode = useSelector(selectSessionErrorCode);
+    const isCatalogLoaded = useSelector((state) => state.isCatalogLoaded);
+
+    if (downloadStatus === DownloadStatus.LOADING || !isCatalogLoaded) {
+        return <LoadingView message="Getting the task…" />;
+    }
+    if (downloadStatus === DownloadStatus.SUCCEEDED) {
+        return (
+            <EmptyView
+                icon="clipboard-remove-outline"
+                tone="neutral"
+                title="Task not found"
+                message="It was deleted in the maintenance system."
+            >
+                <ActionButton label="Back to your tasks" variant="secondary" onPress={onClose} />
+            </EmptyView>
+        );
+    }
+    return (
+        <EmptyView
+            icon="cloud-off-outline"
+            tone="warning"
+            title="This task is not on this device yet"
+            message={
+                sessionErrorCode === null
+                    ? 'It opens as soon as the connection is back.'
+                    : getUserMessage({ code: sessionErrorCode })
+            }
+        >
+            <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={onRetry} />
+        </EmptyView>
+    );
+};
+
+export default MissingTaskView;

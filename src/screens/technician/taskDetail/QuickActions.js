@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppIcon, AppText, Panel, Touchable } from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { useStyles } from '../../../theme';
+import { TaskSheetName } from './taskSheetNames';
+
+/** Each action opens either a sheet or a route. */
+const ACTIONS = [
+    { label: 'Time', icon: 'clock-plus-outline', sheetName: TaskSheetName.TIME },
+    { label: 'Part', icon: 'barcode-scan', routeName: RouteName.ADD_PART },
+    { label: 'Photo', icon: 'camera-outline', routeName: RouteName.PHOTO_CAPTURE },
+    { label: 'Comment', icon: 'comment-text-outline', sheetName: TaskSheetName.COMMENT },
+    { label: 'Sign', icon: 'draw-pen', routeName: RouteName.SIGNATURE },
+];
+
+const QuickActions = ({ taskId, onOpenSheet }) => {
+    const navigation = useNavigation();
+    const styles = useStyles(createStyles);
+    return (
+        <Panel isPadded={false} role="toolbar" aria-label="Add to this task" style={styles.panel}>
+            {ACTIONS.map(({ label, icon, sheetName, routeName }) => (
+                <Touchable
+                    key={label}
+                    label={label}
+                    feedback="highlight"
+                    onPress={() =>
+                        sheetName
+                            ? onOpenSheet(sheetName)
+                            : navigation.navigate(routeName, { taskId })
+                    }
+                    style={styles.action}
+                >
+                    <AppIcon name={icon} size={24} tone="accent" />
+                    <AppText variant="caption" tone="primary" style={styles.label}>
+                        {label}
+                    </AppText>
+                </Touchable>
+            ))}
+        </Panel>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    panel: { flexDirection: 'row', flexWrap: 'wrap' },
+    action: {
+        flexGrow: 1,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: 10,
+    },
+    label: { fontWeight: '500' },
+});
+
+export default QuickActions;

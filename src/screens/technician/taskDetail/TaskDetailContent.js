@@ -1,0 +1,131 @@
+import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ConfirmDialog, ScreenContainer, ScreenHeader, TextLink } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectCanAssignTask, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { useStyles } from '../../../theme';
+import CommentsSection from '../comments/CommentsSection';
+import ChecklistSection from '../inspection/ChecklistSection';
+import MetersSection from '../inspection/MetersSection';
+import PhotosSection from '../media/PhotosSection';
+import SignaturesSection from '../media/SignaturesSection';
+import PartsSection from '../parts/PartsSection';
+import TimeSection from '../time/TimeSection';
+import QuickActions from './QuickActions';
+import TaskBanners from './TaskBanners';
+import TaskFacts from './TaskFacts';
+import TaskFooter from './TaskFooter';
+import TaskHeaderActions from './TaskHeaderActions';
+import TaskHeading from './TaskHeading';
+import TaskSheet from './TaskSheet';
+import { TaskSheetName } from './taskSheetNames';
+import TimerPanel from './TimerPanel';
+import { useTaskCompletion } from './useTaskCompletion';
+
+/** At a font scale of 1. */
+const MIN_TWO_COLUMN_WIDTH = 660;
+const MAX_TWO_COLUMN_WIDTH = 1120;
+
+/** `width` is the width available to the view. */
+const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
+    const taskId = task.id;
+    const styles = useStyles(createStyles);
+    const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
+    const canAssign = useSelector(selectCanAssignTask, taskId);
+    const [sheetName, setSheetName] = useState(null);
+    const { completeTask, scrollRef, checklistProps, dialogProps } = useTaskCompletion(
+        taskId,
+        onClose
+    );
+    const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * useWindowDimensions().fontScale;
+
+    const openTimeSheet = () => {
+        dialogProps.onCancel();
+        setSheetName(TaskSheetName.TIME);
+    };
+
+    const actions = <TaskHeaderActions task={task} onOpenSheet={setSheetName} />;
+    const header = <ScreenHeader title={workOrderLabel} onBack={onClose} actions={actions} />;
+    const footer = (
+        <View style={hasTwoColumns && styles.wideFooter}>
+            <TaskFooter
+                task={task}
+                canWork={canWork}
+                canAssign={canAssign}
+                onOpenSheet={setSheetName}
+                onComplete={completeTask}
+                onClose={onClose}
+            />
+        </View>
+    );
+    // Both layouts have the same element tree, so a section's open sheet survives rotation.
+    const columnStyle = [styles.stack, hasTwoColumns && styles.column];
+    return (
+        <ScreenContainer
+            header={hasHeader ? header : null}
+            footer={canWork || canAssign ? footer : null}
+            edges={edges}
+            maxWidth={hasTwoColumns ? MAX_TWO_COLUMN_WIDTH : undefined}
+            scrollRef={scrollRef}
+        >
+            <View style={hasTwoColumns ? styles.columns : styles.stack}>
+                <View style={columnStyle}>
+                    <TaskHeading task={task} actions={hasHeader ? null : actions} />
+                    <TaskBanners task={task} />
+                    {canWork && task.status !== TaskStatus.COMPLETED ? (
+                        <TimerPanel task={task} />
+                    ) : null}
+                    {canWork ? <QuickActions taskId={taskId} onOpenSheet={setSheetName} /> : null}
+                    <TaskFacts
+                        task={task}
+                        onChangeStatus={
+                            canWork ? () => setSheetName(TaskSheetName.STATUS) : undefined
+                        }
+                    />
+                    <ChecklistSection taskId={taskId} {...checklistProps} />
+                    <MetersSection taskId={taskId} />
+                </View>
+                <View style={columnStyle}>
+                    <TimeSection taskId={taskId} onAddTime={openTimeSheet} />
+                    <PartsSection taskId={taskId} />
+                    <PhotosSection taskId={taskId} />
+                    <CommentsSection taskId={taskId} />
+                    <SignaturesSection taskId={taskId} />
+                </View>
+            </View>
+            <TaskSheet
+                task={task}
+                sheetName={sheetName}
+                onChangeSheet={setSheetName}
+                onComplete={completeTask}
+                onReleased={onClose}
+            />
+            <ConfirmDialog
+                title="Complete without time?"
+                message="You have not logged any time on this task."
+                confirmLabel="Complete anyway"
+                {...dialogProps}
+            >
+                <TextLink
+                    label="Add time first"
+                    icon="clock-plus-outline"
+                    variant="button"
+                    onPress={openTimeSheet}
+                />
+            </ConfirmDialog>
+        </ScreenContainer>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    stack: { gap: spacing.sm },
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+    column: { flex: 1 },
+    wideFooter: { alignSelf: 'flex-end', width: '50%', paddingLeft: spacing.sm },
+});
+
+export default TaskDetailContent;

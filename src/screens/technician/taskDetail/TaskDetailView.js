@@ -1,0 +1,56 @@
+// Task detail, as a screen or as the detail pane of a list.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectTask } from '../../../store/selectors/tasks';
+import MissingTaskView from './MissingTaskView';
+import TaskDetailContent from './TaskDetailContent';
+import { useTaskDownload } from './useTaskDownload';
+
+/**
+ * With `isEmbedded` the view is inside a tab, which takes the safe area, and has no header while its
+ * list is beside it. `onClose` is called by Back, and when the user completes or returns the task.
+ */
+const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
+    const task = useSelector(selectTask, taskId);
+    const { downloadStatus, downloadTask } = useTaskDownload(taskId);
+    const [width, setWidth] = useState(0);
+    const isWideLayout = useIsWideLayout();
+    const hasHeader = !(isEmbedded && isWideLayout);
+    const edges = isEmbedded ? [] : undefined;
+
+    return (
+        <View style={styles.fill} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+            {task === undefined ? (
+                <ScreenContainer
+                    header={hasHeader ? <ScreenHeader title="Task" onBack={onClose} /> : null}
+                    edges={edges}
+                >
+                    <MissingTaskView
+                        downloadStatus={downloadStatus}
+                        onRetry={downloadTask}
+                        onClose={onClose}
+                    />
+                </ScreenContainer>
+            ) : (
+                <TaskDetailContent
+                    key={taskId}
+                    task={task}
+                    width={width}
+                    edges={edges}
+                    hasHeader={hasHeader}
+                    onClose={onClose}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});
+
+export default TaskDetailView;

@@ -1,0 +1,70 @@
+// The status, asset and work order rows of Task detail.
+import { useNavigation } from '@react-navigation/native';
+
+import { ListRow, ListSection } from '../../../components/common';
+import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
+import { getWorkOrderLabel, STATUS_DISPLAY } from '../../../config/labels';
+import { RouteName } from '../../../config/routeNames';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
+import { selectLastServiceDate } from '../../../store/selectors/taskDetail';
+import { formatDayMonth } from '../../../utils/dateFormat';
+import { formatCount } from '../../../utils/numberFormat';
+
+const NOT_DOWNLOADED_TEXT = 'Not downloaded yet';
+
+function describeAsset(asset, lastServiceDate, today) {
+    if (asset === undefined) {
+        return NOT_DOWNLOADED_TEXT;
+    }
+    const serviceText =
+        lastServiceDate && `last serviced ${formatDayMonth(lastServiceDate, today)}`;
+    return [asset.location || asset.code, serviceText].filter(Boolean).join(' · ');
+}
+
+function describeWorkOrder(task, workOrder, openTaskCount) {
+    if (workOrder === undefined) {
+        return task.isNewWorkOrder ? 'Gets its number once it is sent' : NOT_DOWNLOADED_TEXT;
+    }
+    const stateText = task.isWorkOrderClosed ? 'closed' : formatCount(openTaskCount, 'open task');
+    return `${workOrder.number} · ${stateText}`;
+}
+
+/** Without `onChangeStatus`, the status is read-only. */
+const TaskFacts = ({ task, onChangeStatus }) => {
+    const { assetId, workOrderId, status } = task;
+    const navigation = useNavigation();
+    const today = useSelector(selectToday);
+    const asset = useSelector((state) => state.assets.get(assetId));
+    const workOrder = useSelector((state) => state.workOrders.get(workOrderId));
+    const openTaskCount = useSelector(
+        (state) => state.tasks.getGroup('workOrderId', workOrderId).length
+    );
+    const lastServiceDate = useSelector(selectLastServiceDate, assetId);
+    const openWorkOrder = () => navigation.navigate(RouteName.WORK_ORDER, { workOrderId });
+    return (
+        <ListSection>
+            <ListRow
+                icon="progress-wrench"
+                title="Status"
+                aria-label={`Status: ${STATUS_DISPLAY[status].label}`}
+                trailing={<TaskStatusIndicator status={status} />}
+                onPress={onChangeStatus}
+            />
+            <ListRow
+                icon="engine-outline"
+                title={asset?.name ?? 'Asset'}
+                subtitle={describeAsset(asset, lastServiceDate, today)}
+                onPress={() => navigation.navigate(RouteName.ASSET, { assetId })}
+            />
+            <ListRow
+                icon="clipboard-text-outline"
+                title={workOrder?.title || getWorkOrderLabel(task, workOrder)}
+                subtitle={describeWorkOrder(task, workOrder, openTaskCount)}
+                onPress={workOrder ? openWorkOrder : undefined}
+            />
+        </ListSection>
+    );
+};
+
+export default TaskFacts;

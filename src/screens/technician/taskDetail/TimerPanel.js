@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { AppText, Panel } from '../../../components/common';
+import TimerText from '../../../components/task/TimerText';
+import { isTimerRunning } from '../../../domain/timer';
+import { useStyles } from '../../../theme';
+import { formatMinutes, formatTimer } from '../../../utils/durationFormat';
+import TimerButtons from '../time/TimerButtons';
+import { useTaskTime } from '../time/useTaskTime';
+
+const TOGGLE_PROPS = { variant: 'filled', size: 52, iconSize: 28 };
+const STOP_PROPS = { variant: 'tonal', size: 52 };
+
+function describeProgress(totalMinutes, estimatedMinutes) {
+    if (!estimatedMinutes) {
+        return totalMinutes === 0
+            ? 'No time logged yet'
+            : `${formatMinutes(totalMinutes)} in total`;
+    }
+    const estimate = `${formatMinutes(estimatedMinutes)} estimated`;
+    return totalMinutes === 0 ? estimate : `${formatMinutes(totalMinutes)} of ${estimate}`;
+}
+
+const TimerPanel = ({ task }) => {
+    const styles = useStyles(createStyles);
+    const { timer, totalMinutes } = useTaskTime(task.id);
+    const isPaused = timer !== null && !isTimerRunning(timer);
+    const progressText = describeProgress(totalMinutes, task.estimatedMinutes);
+    return (
+        <Panel style={styles.panel}>
+            <View style={styles.readout}>
+                {timer ? (
+                    <TimerText timer={timer} role="timer" variant="timer" />
+                ) : (
+                    <AppText variant="timer" tone="tertiary">
+                        {formatTimer(0)}
+                    </AppText>
+                )}
+                <AppText variant="secondary">
+                    {isPaused ? `Paused · ${progressText}` : progressText}
+                </AppText>
+            </View>
+            <View style={styles.buttons}>
+                <TimerButtons
+                    taskId={task.id}
+                    timer={timer}
+                    toggleProps={TOGGLE_PROPS}
+                    stopProps={STOP_PROPS}
+                />
+            </View>
+        </Panel>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    readout: { flex: 1 },
+    buttons: { flexDirection: 'row', gap: spacing.sm },
+});
+
+export default TimerPanel;

@@ -1,0 +1,36 @@
+import { ChipGroup } from '../../../components/common';
+import { TextField } from '../../../components/form';
+import { formatMinutes } from '../../../utils/durationFormat';
+
+const MAX_DURATION_TEXT_LENGTH = 30;
+const QUICK_OPTIONS = [15, 30, 45, 60, 120]
+    .map(formatMinutes)
+    .map((text) => ({ value: text, label: text }));
+
+/** `value` is text for parseDuration, typed or set by a chip. */
+const DurationField = ({ value, onChange, error, onSubmit }) => (
+    <>
+        <TextField
+            label="Time worked"
+            hint="Minutes, or hours and minutes: 90, 1:30 or 1.5h"
+            value={value}
+            error={error}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmit}
+            keyboardType="numbers-and-punctuation"
+            returnKeyType="done"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={MAX_DURATION_TEXT_LENGTH}
+            selectTextOnFocus
+        />
+        <ChipGroup
+            label="Common times"
+            options={QUICK_OPTIONS}
+            value={value}
+            onChange={(text) => onChange(text ?? '')}
+        />
+    </>
+);
+
+export default DurationField;

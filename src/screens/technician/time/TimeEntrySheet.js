@@ -1,0 +1,114 @@
+// Adds time by hand, or edits and deletes the time entry `entry`.
+import { useState } from 'react';
+
+import {
+    ActionButton,
+    BottomSheet,
+    ConfirmDialog,
+    displayToast,
+    FooterActions,
+} from '../../../components/common';
+import { DateField } from '../../../components/form';
+import DiscardDialog from '../../../components/form/DiscardDialog';
+import { useServices } from '../../../context/ServicesContext';
+import { parseDuration } from '../../../domain/duration';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useDraft } from '../../../hooks/useDraft';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
+import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { formatMinutes, formatMinutesInWords } from '../../../utils/durationFormat';
+import DurationField from './DurationField';
+
+const TimeEntrySheet = ({ taskId, entry, onClose }) => {
+    const { entryService } = useServices();
+    const today = useSelector(selectToday);
+    const taskCaption = useSelector(selectTaskCaption, taskId);
+    const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+    const draftId = `time-${entry?.id ?? taskId}`;
+    const draft = useDraft(draftId, {
+        durationText: entry ? formatMinutes(entry.minutes) : '',
+        workDate: entry?.workDate ?? today,
+    });
+    const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
+    const { durationText, workDate } = draft.values;
+
+    const saveAction = useAsyncAction(
+        async () => {
+            const minutes = parseDuration(durationText);
+            if (entry) {
+                await entryService.updateTimeEntry({
+                    entryId: entry.id,
+                    minutes,
+                    workDate,
+                    draftId,
+                });
+            } else {
+                await entryService.addManualTime({ taskId, minutes, workDate, draftId });
+                displayToast({ message: `Added ${formatMinutesInWords(minutes)}` });
+            }
+            onClose();
+        },
+        { isErrorInline: true }
+    );
+    const deleteAction = useAsyncAction(async () => {
+        setIsConfirmingDeletion(false);
+        await entryService.deleteEntry({ entryId: entry.id, draftId });
+        onClose();
+    });
+
+    const updateValues = (changes) => {
+        saveAction.clearError();
+        draft.updateValues(changes);
+    };
+
+    const footer = (
+        <FooterActions>
+            {entry ? (
+                <ActionButton
+                    label="Delete"
+                    variant="danger"
+                    onPress={() => setIsConfirmingDeletion(true)}
+                />
+            ) : null}
+            <ActionButton label="Save time" onPress={saveAction.runAction} />
+        </FooterActions>
+    );
+    return (
+        <>
+            <BottomSheet
+                title={entry ? 'Edit time' : 'Add time'}
+                subtitle={taskCaption}
+                footer={footer}
+                onClose={requestClose}
+            >
+                <DurationField
+                    value={durationText}
+                    error={saveAction.errorMessage}
+                    onChange={(text) => updateValues({ durationText: text })}
+                    onSubmit={saveAction.runAction}
+                />
+                <DateField
+                    label="Date"
+                    value={workDate}
+                    maximumDate={today}
+                    onChange={(date) => updateValues({ workDate: date })}
+                />
+            </BottomSheet>
+            {isConfirmingDeletion ? (
+                <ConfirmDialog
+                    title={`Delete ${formatMinutesInWords(entry.minutes)}?`}
+                    message="This time is removed from the task."
+                    confirmLabel="Delete time"
+                    isDestructive
+                    onConfirm={deleteAction.runAction}
+                    onCancel={() => setIsConfirmingDeletion(false)}
+                />
+            ) : null}
+            <DiscardDialog {...dialogProps} />
+        </>
+    );
+};
+
+export default TimeEntrySheet;
