@@ -1,0 +1,40 @@
+function pressButton(page, name) {
+    return page.getByRole('button', { name }).click();
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'settings-appearance',
+        user: 'sam',
+        settings: { biometrics: 'succeed' },
+        async prepareScreen(page, control) {
+            await pressButton(page, 'Settings');
+            await page.getByText('Last synced').waitFor();
+            await control.updateDeviceSettings({ isOffline: true });
+            await control.runInApp(async ({ userServices: { taskService, timerService } }) => {
+                await taskService.completeTask('task-1051-1', { isConfirmedWithoutTime: true });
+                await timerService.startTimer('task-1042-1');
+            });
+            await page.getByRole('switch', { name: 'App lock' }).click();
+            await control.captureScreen('settings');
+            await pressButton(page, 'Sign out');
+            await control.captureScreen('settings-sign-out');
+            await pressButton(page, 'Cancel');
+            await pressButton(page, 'Cache size');
+            await control.captureScreen('settings-clear-cache');
+            await pressButton(page, 'Cancel');
+            await pressButton(page, 'Appearance');
+        },
+    },
+    {
+        name: 'settings-unavailable',
+        user: 'manager',
+        settings: { biometrics: 'notEnrolled', notificationsPermission: 'requestable' },
+        async prepareScreen(page, control) {
+            await control.captureScreen('notification-prompt');
+            await control.updateDeviceSettings({ notificationsPermission: 'blocked' });
+            await pressButton(page, 'Settings');
+        },
+    },
+];
