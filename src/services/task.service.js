@@ -134,6 +134,9 @@ export class TaskService {
         return this.store.runTransaction((transaction) => {
             const { state, now } = transaction;
             const task = acquireTask(transaction, taskId);
+            if (task.status === TaskStatus.COMPLETED) {
+                return;
+            }
             assertRequiredStepsAnswered(state, task);
             if (!isConfirmedWithoutTime) {
                 assertTimeRecorded(state, taskId);
