@@ -1,0 +1,75 @@
+// The search index of the assets or the parts. Its `records` are in display order, and are copies
+// from the time of the build: a field that is not indexed, such as the stock, can be out of date.
+import { delay, uniq } from 'es-toolkit';
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { processInSlices } from '../utils/slicedIteration';
+import { sortNaturallyInSlices } from '../utils/slicedSort';
+import { findScannedAssets, findScannedParts } from './barcode';
+import { buildAssetIndex, buildPartIndex, searchRecords } from './partSearch';
+
+const COMPARISONS_PER_SLICE = 5000;
+/** Part numbers that differ only in case or punctuation have the same rank in a search. */
+const PART_NUMBER_CANDIDATE_COUNT = 3;
+
+const DEFINITION_BY_COLLECTION = {
+    [Collection.ASSETS]: {
+        indexedFields: ['code', 'name', 'location'],
+        getSortText: (asset) => asset.name,
+        buildTextIndex: buildAssetIndex,
+        findByCode: findScannedAssets,
+    },
+    [Collection.PARTS]: {
+        indexedFields: ['partNumber', 'barcode', 'description'],
+        getSortText: (part) => part.partNumber,
+        buildTextIndex: buildPartIndex,
+        findByCode: findScannedParts,
+    },
+};
+
+export const INDEXED_COLLECTIONS = Object.keys(DEFINITION_BY_COLLECTION);
+
+export function findRecordsByCode(collection, scannedText, records) {
+    return DEFINITION_BY_COLLECTION[collection].findByCode(scannedText, records);
+}
+
+export async function buildCatalogIndex(collection, records) {
+    const { getSortText, buildTextIndex } = DEFINITION_BY_COLLECTION[collection];
+    const textIndex = await buildTextIndex(await sortNaturallyInSlices(records, getSortText));
+    await delay(0);
+    // The first lookup in an array normalizes its codes, which would delay the first scan.
+    findRecordsByCode(collection, '?', textIndex.records);
+    return { ...textIndex, collection };
+}
+
+/** Resolves to whether the RecordTable `table` has the same records and indexed fields as `index`. */
+export async function checkIsIndexCurrent(index, table) {
+    if (index.records.length !== table.getAll().length) {
+        return false;
+    }
+    const { indexedFields } = DEFINITION_BY_COLLECTION[index.collection];
+    const comparedFields = [...indexedFields, 'isDeleted'];
+    let isCurrent = true;
+    await processInSlices(index.records, COMPARISONS_PER_SLICE, (indexedRecord) => {
+        const record = table.get(indexedRecord.id);
+        isCurrent &&=
+            record === indexedRecord ||
+            comparedFields.every((field) => record?.[field] === indexedRecord[field]);
+        return 1;
+    });
+    return isCurrent;
+}
+
+/** Returns the code matches, then the best text matches. A blank `query` returns every record. */
+export function searchCatalogIndex(index, query) {
+    if (query.trim() === '') {
+        return index.records;
+    }
+    const codeMatches = findRecordsByCode(index.collection, query, index.records);
+    return uniq([...codeMatches, ...searchRecords(index, query)]);
+}
+
+export function findPartByNumber(partIndex, partNumber) {
+    return searchRecords(partIndex, partNumber, PART_NUMBER_CANDIDATE_COUNT).find(
+        (part) => part.partNumber === partNumber
+    );
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const AssetScreen = () => null;
+
+export default AssetScreen;

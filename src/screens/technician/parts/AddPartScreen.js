@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const AddPartScreen = () => null;
+
+export default AddPartScreen;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const InventoryScreen = () => null;
+
+export default InventoryScreen;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const PartScreen = () => null;
+
+export default PartScreen;

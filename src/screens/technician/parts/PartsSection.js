@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const PartsSection = () => null;
+
+export default PartsSection;

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { AppText, EmptyView, LoadingView, SectionHeader } from '../../../components/common';
+import { DEFAULT_RESULT_LIMIT } from '../../../domain/partSearch';
+import { useCatalogSearch } from '../../../hooks/useCatalogSearch';
+import { useStyles } from '../../../theme';
+import { CATALOG_DISPLAY } from './catalogDisplay';
+import CatalogRow from './CatalogRow';
+import DownloadNotice from './DownloadNotice';
+import NoMatchesView from './NoMatchesView';
+
+/** Each query has its own ranking, so FlashList must not follow a row that moved. */
+const POSITION_TRACKING = { disabled: true };
+
+function getRecordId(record) {
+    return record.id;
+}
+
+/**
+ * The records of `collection` that match `query`, or all of them for a blank one. `children` stand
+ * above them, and `noMatchesView` replaces the default view for a query without results.
+ */
+const CatalogList = ({ collection, query, title, hasIcons, noMatchesView, onSelect, children }) => {
+    const styles = useStyles(createStyles);
+    const listRef = useRef(null);
+    const deferredQuery = useDeferredValue(query.trim());
+    const { records, isIndexReady } = useCatalogSearch(collection, deferredQuery);
+    const { noun, icon } = CATALOG_DISPLAY[collection];
+    const recordCount = records.length;
+    const isTruncated = deferredQuery !== '' && recordCount >= DEFAULT_RESULT_LIMIT;
+
+    useEffect(() => {
+        listRef.current.scrollToTop({ animated: false });
+    }, [deferredQuery]);
+
+    const renderRecord = useCallback(
+        ({ item, index }) => (
+            <CatalogRow
+                collection={collection}
+                record={item}
+                hasIcon={hasIcons}
+                isFirst={index === 0}
+                isLast={index === recordCount - 1}
+                onSelect={onSelect}
+            />
+        ),
+        [collection, hasIcons, onSelect, recordCount]
+    );
+
+    function renderEmptyState() {
+        if (!isIndexReady) {
+            return <LoadingView message={`Getting the ${noun}s ready to search`} />;
+        }
+        if (deferredQuery !== '') {
+            return noMatchesView ?? <NoMatchesView collections={[collection]} />;
+        }
+        return (
+            <EmptyView
+                icon={icon}
+                title={`No ${noun}s yet`}
+                message={`Your site's ${noun}s appear here once they are downloaded from the maintenance system.`}
+            />
+        );
+    }
+
+    const header = (
+        <View style={styles.header}>
+            <DownloadNotice collections={[collection]} />
+            {children}
+            {title && recordCount > 0 ? <SectionHeader title={title} /> : <View />}
+        </View>
+    );
+    const footer = (
+        <AppText variant="secondary" isCentered style={styles.footer}>
+            These are the best matches. Type more to narrow them down.
+        </AppText>
+    );
+    return (
+        <FlashList
+            ref={listRef}
+            data={records}
+            keyExtractor={getRecordId}
+            renderItem={renderRecord}
+            ListHeaderComponent={header}
+            ListEmptyComponent={renderEmptyState()}
+            ListFooterComponent={isTruncated ? footer : null}
+            maintainVisibleContentPosition={POSITION_TRACKING}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+        />
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    header: { gap: spacing.sm },
+    footer: { paddingTop: spacing.md },
+});
+
+export default CatalogList;

@@ -1,0 +1,42 @@
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { memo } from 'react';
+
+import { Badge, ListRow } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectCatalogRecord } from '../../../store/selectors/catalog';
+import { formatQuantity } from '../../../utils/numberFormat';
+import { describePart, describeStock, joinDetails } from '../parts/partText';
+import { CATALOG_DISPLAY } from './catalogDisplay';
+
+function buildAssetProps(asset) {
+    return { title: asset.name, subtitle: joinDetails([asset.code, asset.location]) };
+}
+
+function buildPartProps(part) {
+    const stockProps =
+        part.qtyOnHand > 0
+            ? { value: formatQuantity(part.qtyOnHand, part.unit) }
+            : { trailing: <Badge label={describeStock(part)} tone="warning" /> };
+    return { title: part.partNumber, subtitle: describePart(part), ...stockProps };
+}
+
+/**
+ * An asset or a part. `record` may be a search index's copy: the row displays the store's, and
+ * passes that to `onSelect(record, collection)`.
+ */
+const CatalogRow = ({ collection, record, hasIcon, onSelect, ...rowProps }) => {
+    const currentRecord = useSelector(selectCatalogRecord, collection, record.id);
+    const buildProps = collection === Collection.ASSETS ? buildAssetProps : buildPartProps;
+    return (
+        <ListRow
+            {...buildProps(currentRecord ?? record)}
+            icon={hasIcon ? CATALOG_DISPLAY[collection].icon : undefined}
+            isDisabled={currentRecord === undefined}
+            hasChevron={false}
+            onPress={() => onSelect(currentRecord, collection)}
+            {...rowProps}
+        />
+    );
+};
+
+export default memo(CatalogRow);

@@ -1,0 +1,107 @@
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import BarcodeScanner from '../../../components/camera/BarcodeScanner';
+import { BottomSheet, ListSection } from '../../../components/common';
+import { useStyles } from '../../../theme';
+import { formatNumber } from '../../../utils/numberFormat';
+import CatalogRow from './CatalogRow';
+import UnknownCodePanel from './UnknownCodePanel';
+import { useCodeLookup } from './useCodeLookup';
+
+/** A catalog can give one dummy barcode to thousands of parts. */
+const MAX_CHOICE_COUNT = 30;
+
+const ChoiceSheet = ({ matches, onSelect, onClose }) => (
+    <BottomSheet
+        title="Which one is it?"
+        subtitle={`${formatNumber(matches.length)} items share this code.${
+            matches.length > MAX_CHOICE_COUNT ? ' Search for yours if it is not listed.' : ''
+        }`}
+        onClose={onClose}
+    >
+        <ListSection>
+            {matches.slice(0, MAX_CHOICE_COUNT).map(({ collection, record }) => (
+                <CatalogRow
+                    key={`${collection}/${record.id}`}
+                    collection={collection}
+                    record={record}
+                    hasIcon
+                    onSelect={onSelect}
+                />
+            ))}
+        </ListSection>
+    </BottomSheet>
+);
+
+/**
+ * Resolves each scan to a record of `collections` and calls `onSelect(record, collection)`. A shared
+ * code offers a choice, and an unknown one offers `onSearch`. `children` stand under the camera, or
+ * beside it in landscape.
+ */
+const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerProps }) => {
+    const styles = useStyles(createStyles);
+    const { width, height } = useWindowDimensions();
+    const findMatches = useCodeLookup(collections);
+    const scannerRef = useRef(null);
+    const [unresolvedScan, setUnresolvedScan] = useState(null);
+    const isLandscape = width > height;
+    const panelStyle = isLandscape ? styles.sidePanel : styles.bottomPanel;
+
+    function selectRecord(record, collection) {
+        setUnresolvedScan(null);
+        onSelect(record, collection);
+    }
+
+    function handleScan(text) {
+        const matches = findMatches(text);
+        if (matches.length === 1) {
+            selectRecord(matches[0].record, matches[0].collection);
+        } else {
+            setUnresolvedScan({ text, matches });
+        }
+    }
+
+    function restartScanning() {
+        setUnresolvedScan(null);
+        scannerRef.current.clearScans();
+    }
+
+    function startSearch() {
+        setUnresolvedScan(null);
+        onSearch();
+    }
+
+    return (
+        <View style={[styles.container, isLandscape && styles.row]}>
+            <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />
+            {unresolvedScan?.matches.length === 0 ? (
+                <UnknownCodePanel
+                    collections={collections}
+                    scannedText={unresolvedScan.text}
+                    onScanAgain={restartScanning}
+                    onSearch={startSearch}
+                    style={panelStyle}
+                />
+            ) : (
+                children && <View style={panelStyle}>{children}</View>
+            )}
+            {unresolvedScan?.matches.length > 1 ? (
+                <ChoiceSheet
+                    matches={unresolvedScan.matches}
+                    onSelect={selectRecord}
+                    onClose={() => setUnresolvedScan(null)}
+                />
+            ) : null}
+        </View>
+    );
+};
+
+const createStyles = () => ({
+    container: { flex: 1 },
+    row: { flexDirection: 'row' },
+    bottomPanel: { maxHeight: '65%' },
+    sidePanel: { width: 360, maxWidth: '50%' },
+});
+
+export default CatalogScanner;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const ScanScreen = () => null;
+
+export default ScanScreen;
