@@ -67,9 +67,11 @@ export const scenarios = [
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
-            await control.answerFunction('uploadTasks', ({ submissions }) => ({
-                results: submissions.map(buildResult),
-            }));
+            await control.answerFunction('uploadTasks', ({ submissions }) => {
+                // The app reads a refused task again, and that request would stay pending.
+                control.setNetwork('unreachable');
+                return { results: submissions.map(buildResult) };
+            });
             await completeTasks(control);
             await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
             await openSummary(control);

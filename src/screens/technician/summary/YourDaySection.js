@@ -1,5 +1,6 @@
 // The user's labor today on all tasks, whether completed, uploaded or still open.
 import { millisecondsInMinute } from 'date-fns/constants';
+import { sumBy } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { AppText, Panel, SectionHeader } from '../../../components/common';
@@ -13,6 +14,11 @@ import { formatTimeRange } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
 import DayTimelineChart from './DayTimelineChart';
 
+/** An entry records how long its timer was paused, but not when, so its segment has no gap. */
+function getPausedMinutes({ start, end, minutes, isRunning }) {
+    return isRunning ? 0 : Math.max(0, Math.floor((end - start) / millisecondsInMinute) - minutes);
+}
+
 const YourDaySection = () => {
     const styles = useStyles(createStyles);
     const entries = useSelector(selectOwnEntries);
@@ -24,6 +30,7 @@ const YourDaySection = () => {
     if (segments.length === 0 && totalMinutes === 0) {
         return null;
     }
+    const pausedMinutes = sumBy(segments, getPausedMinutes);
     const overlapsText = overlaps.map(({ start, end }) => formatTimeRange(start, end)).join(', ');
     return (
         <View>
@@ -36,6 +43,11 @@ const YourDaySection = () => {
             />
             <Panel style={styles.panel}>
                 {segments.length > 0 ? <DayTimelineChart timeline={timeline} /> : null}
+                {pausedMinutes > 0 ? (
+                    <AppText variant="secondary">
+                        {`The bars include ${formatMinutes(pausedMinutes)} of pauses, which is not logged.`}
+                    </AppText>
+                ) : null}
                 {untimedMinutes > 0 ? (
                     <AppText variant="secondary">
                         {`${formatMinutes(untimedMinutes)} entered by hand, without a time of day.`}

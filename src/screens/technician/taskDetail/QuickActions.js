@@ -45,6 +45,7 @@ const createStyles = ({ spacing }) => ({
     panel: { flexDirection: 'row', flexWrap: 'wrap' },
     action: {
         flexGrow: 1,
+        minWidth: '19%',
         alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: spacing.xs,

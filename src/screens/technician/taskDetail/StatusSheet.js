@@ -33,7 +33,7 @@ const StatusSheet = ({ task, onHold, onComplete, onClose }) => {
         },
         { status: ON_HOLD, hint: holdHint, onSelect: onHold },
         { status: COMPLETED, hint: 'Moves to Summary, ready to upload', onSelect: onComplete },
-    ];
+    ].filter(({ status }) => status !== ASSIGNED || canSelectStatus(task, status));
 
     const selectOption = ({ status, onSelect }) => {
         onClose();

@@ -80,13 +80,13 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
                         <TimerPanel task={task} />
                     ) : null}
                     {canWork ? <QuickActions taskId={taskId} onOpenSheet={setSheetName} /> : null}
+                    <ChecklistSection taskId={taskId} {...checklistProps} />
                     <TaskFacts
                         task={task}
                         onChangeStatus={
                             canWork ? () => setSheetName(TaskSheetName.STATUS) : undefined
                         }
                     />
-                    <ChecklistSection taskId={taskId} {...checklistProps} />
                     <MetersSection taskId={taskId} />
                 </View>
                 <View style={columnStyle}>

@@ -23,7 +23,11 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
     const edges = isEmbedded ? [] : undefined;
 
     return (
-        <View style={styles.fill} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View
+            testID="task-detail"
+            style={styles.fill}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
             {task === undefined ? (
                 <ScreenContainer
                     header={hasHeader ? <ScreenHeader title="Task" onBack={onClose} /> : null}

@@ -1,0 +1,151 @@
+import { EntryType, TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
+import { screen } from '@testing-library/react-native';
+import { buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
+import {
+    createTaskDevice,
+    getTimeEntries,
+    OTHER_TASK_ID,
+    runTimer,
+    TASK_ID,
+} from '../support/createTaskDevice';
+import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+
+const MINUTE_MS = 60_000;
+const COMPLETED = { status: TaskStatus.COMPLETED, completedAt: TEST_TIME };
+
+async function openSummary(taskFields, taskEntries = []) {
+    const device = await createTaskDevice(taskFields, { taskEntries });
+    await renderApp(device);
+    await pressButton(/Summary/, 'tab');
+    return device;
+}
+
+function buildTimedEntry(startHour, minutes) {
+    const start = new Date(TEST_TIME).setHours(startHour);
+    const end = start + minutes * MINUTE_MS;
+    return buildTimeEntry({ taskId: TASK_ID, source: TimeSource.TIMER, start, end, minutes });
+}
+
+describe('completed tasks', () => {
+    test('without any, Summary says so and offers no upload', async () => {
+        await openSummary();
+
+        expect(screen.getByText('Nothing to upload')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Upload all' })).not.toBeOnTheScreen();
+    });
+
+    test('the figures count only the entries of completed tasks', async () => {
+        await openSummary(COMPLETED, [
+            buildTimeEntry({ taskId: TASK_ID, minutes: 100 }),
+            buildTimeEntry({ taskId: OTHER_TASK_ID, minutes: 20 }),
+            buildEntry({ taskId: TASK_ID, type: EntryType.PART_USAGE, partId: 'part-1' }),
+        ]);
+
+        expect(screen.getByLabelText('Labor: 1h 40m')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Parts: 1')).toBeOnTheScreen();
+    });
+
+    test("an edit of a task's time shows on return", async () => {
+        await openSummary(COMPLETED, [buildTimeEntry({ taskId: TASK_ID })]);
+        await pressButton(/Replace drive-end bearing/);
+        await pressButton(/Entered for today/);
+        await typeText('Time worked', '55');
+        await pressButton('Save time');
+
+        await pressButton('Done');
+
+        expect(await screen.findByLabelText('Labor: 55m')).toBeOnTheScreen();
+    });
+
+    test('a reopened task leaves Summary', async () => {
+        await openSummary(COMPLETED);
+        await pressButton(/Replace drive-end bearing/);
+
+        await pressButton('Reopen');
+        await pressButton('Back');
+
+        expect(await screen.findByText('Nothing to upload')).toBeOnTheScreen();
+    });
+});
+
+describe('Your day', () => {
+    test('totals timed and manual labor on all tasks', async () => {
+        await openSummary({}, [buildTimedEntry(8, 60), buildTimeEntry({ taskId: OTHER_TASK_ID })]);
+
+        expect(screen.getByText('Your day · 1h 30m logged')).toBeOnTheScreen();
+    });
+
+    test('names the gaps between timed work', async () => {
+        await openSummary({}, [buildTimedEntry(8, 35), buildTimedEntry(9, 60)]);
+
+        expect(screen.getByText('25m in gaps')).toBeOnTheScreen();
+    });
+
+    test('names overlapping time', async () => {
+        await openSummary({}, [buildTimedEntry(8, 80), buildTimedEntry(9, 60)]);
+
+        expect(screen.getByText('20m overlapping')).toBeOnTheScreen();
+    });
+
+    test('names the paused time inside timed work', async () => {
+        await openSummary({}, [{ ...buildTimedEntry(8, 120), minutes: 90 }]);
+
+        expect(screen.getByText(/30m of pauses/)).toBeOnTheScreen();
+    });
+});
+
+describe('Upload all', () => {
+    test('needs a connection when offline', async () => {
+        await openSummary(COMPLETED);
+
+        expect(screen.getByRole('button', { name: 'Upload all' })).toBeDisabled();
+        expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    });
+
+    test('keeps the task and says why when the server never answers', async () => {
+        const device = await openSummary(COMPLETED);
+        await runAndSettle(() => device.goOnline());
+
+        await pressButton('Upload all');
+
+        expect(await screen.findByText('0 of 1 uploaded')).toBeOnTheScreen();
+        expect(screen.getByText('WO-1042 · The connection dropped.')).toBeOnTheScreen();
+    });
+
+    test('leads to sign-in when the session has expired', async () => {
+        const device = await openSummary(COMPLETED);
+        await runAndSettle(() => {
+            device.clock.advanceHours(17);
+            return device.goOnline();
+        });
+
+        await pressButton('Sign in to upload');
+
+        expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    });
+});
+
+describe('timer bar', () => {
+    async function openSummaryWithTimer() {
+        const device = await openSummary();
+        await runAndSettle(() => runTimer(device, 42));
+        return device;
+    }
+
+    test('opens its task', async () => {
+        await openSummaryWithTimer();
+
+        await pressButton('Timer running on WO-1042 · Replace drive-end bearing');
+
+        expect(screen.getByRole('timer')).toHaveTextContent('0:42:00');
+    });
+
+    test('logs the time and disappears on Stop', async () => {
+        const device = await openSummaryWithTimer();
+
+        await pressButton('Stop timer');
+
+        expect(getTimeEntries(device)).toMatchObject([{ minutes: 42 }]);
+        expect(screen.queryByRole('button', { name: 'Stop timer' })).not.toBeOnTheScreen();
+    });
+});
