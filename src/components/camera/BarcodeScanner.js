@@ -11,17 +11,25 @@ import ScannerOverlay from './ScannerOverlay';
 
 /**
  * Calls `onScan(text)` once for each code from the camera or a hardware scanner. It reports nothing
- * while `isPaused`, or while a sheet or dialog is open, unless it `isInSheet` itself.
+ * while a sheet or dialog is open, unless it `isInSheet` itself. While `isOtherInputFocused`, a
+ * hardware scanner types into that input instead.
  * `ref.clearScans()` makes the camera report a code that is still in view again.
  */
-const BarcodeScanner = ({ ref, hint, frameShape = 'square', isPaused, isInSheet, onScan }) => {
+const BarcodeScanner = ({
+    ref,
+    hint,
+    frameShape = 'square',
+    isInSheet,
+    isOtherInputFocused,
+    onScan,
+}) => {
     const { clock, haptics, views } = useServices();
     const { topOverlayId } = useContext(OverlayContext);
     const isScreenActive = useIsScreenActive();
     const [isTorchOn, setIsTorchOn] = useState(false);
     const [scanFilter] = useState(() => new RepeatedScanFilter());
     const isCovered = topOverlayId !== undefined && !isInSheet;
-    const isListening = isScreenActive && !isPaused && !isCovered;
+    const isListening = isScreenActive && !isCovered;
 
     useImperativeHandle(ref, () => ({ clearScans: () => scanFilter.clearScans() }));
 
@@ -69,7 +77,10 @@ const BarcodeScanner = ({ ref, hint, frameShape = 'square', isPaused, isInSheet,
                 renderCamera={renderCamera}
                 fallbackMessage="You can still search by name or number, or use a handheld scanner."
             />
-            <HardwareScannerInput isEnabled={isListening} onScan={reportScan} />
+            <HardwareScannerInput
+                isEnabled={isListening && !isOtherInputFocused}
+                onScan={reportScan}
+            />
         </View>
     );
 };

@@ -1,4 +1,4 @@
-import { orderBy, uniq } from 'es-toolkit';
+import { orderBy, sortBy, uniq } from 'es-toolkit';
 import { createSelector } from 'reselect';
 import { isTaskUnfinished } from '../../domain/taskListMembership';
 import { selectPreferences } from './preferences';
@@ -21,15 +21,10 @@ export function selectRecentScans(state) {
     );
 }
 
-/** `(state, assetId)`: the user's own tasks first, then by due date. */
+/** `(state, assetId)`: by due date, an order in which claiming a task does not move its row. */
 export const selectUnfinishedAssetTasks = createSelector(
-    [(state, assetId) => state.tasks.getGroup('assetId', assetId), (state) => state.profile.id],
-    (tasks, userId) =>
-        orderBy(
-            tasks.filter(isTaskUnfinished),
-            [(task) => task.assigneeId === userId, 'dueDate'],
-            ['desc', 'asc']
-        )
+    [(state, assetId) => state.tasks.getGroup('assetId', assetId)],
+    (tasks) => sortBy(tasks.filter(isTaskUnfinished), ['dueDate', 'id'])
 );
 
 /** Undefined until the asset's history has been downloaded. */

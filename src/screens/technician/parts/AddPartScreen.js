@@ -1,4 +1,115 @@
-// PLACEHOLDER
-const AddPartScreen = () => null;
+// Adds parts to a task, by scan or from the inventory.
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+    ActionButton,
+    EmptyView,
+    ScreenContainer,
+    ScreenHeader,
+    SegmentedControl,
+} from '../../../components/common';
+import { getUserMessage } from '../../../config/userMessages';
+import { useSelector } from '../../../hooks/useSelector';
+import {
+    selectCanWorkOnTask,
+    selectTask,
+    selectTaskConflictCode,
+} from '../../../store/selectors/tasks';
+import { useStyles } from '../../../theme';
+import CatalogScanner from '../scan/CatalogScanner';
+import AddPartSheet from './AddPartSheet';
+import PartSearch from './PartSearch';
+import UsedPartsSection from './UsedPartsSection';
+
+const Mode = Object.freeze({ SCAN: 'scan', SEARCH: 'search' });
+const MODE_OPTIONS = [
+    { value: Mode.SCAN, label: 'Scan' },
+    { value: Mode.SEARCH, label: 'Search' },
+];
+
+const AddPartScreen = ({ navigation, route }) => {
+    const { taskId } = route.params;
+    const styles = useStyles(createStyles);
+    const assetId = useSelector((state) => selectTask(state, taskId)?.assetId);
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
+    const conflictCode = useSelector(selectTaskConflictCode, taskId);
+    const [mode, setMode] = useState(Mode.SCAN);
+    const [selectedPart, setSelectedPart] = useState(null);
+    const selectPart = useCallback((part) => setSelectedPart(part), []);
+
+    function closeScreen() {
+        setSelectedPart(null);
+        navigation.goBack();
+    }
+
+    function scanNextPart() {
+        setSelectedPart(null);
+        setMode(Mode.SCAN);
+    }
+
+    const header = <ScreenHeader title="Add part" onClose={closeScreen} />;
+    // An open sheet can still be saved, so that losing the task does not lose its input.
+    if (!canWork && selectedPart === null) {
+        return (
+            <ScreenContainer header={header}>
+                <EmptyView
+                    icon="lock-outline"
+                    tone="neutral"
+                    title="Parts cannot be added"
+                    message={getUserMessage({ code: conflictCode ?? ErrorCode.TASK_LOCKED })}
+                >
+                    <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />
+                </EmptyView>
+            </ScreenContainer>
+        );
+    }
+    return (
+        <ScreenContainer header={header} isScrollable={false} maxWidth={null}>
+            <View style={[styles.column, styles.modeBar]}>
+                <SegmentedControl
+                    label="How to find the part"
+                    options={MODE_OPTIONS}
+                    value={mode}
+                    onChange={setMode}
+                />
+            </View>
+            {mode === Mode.SCAN ? (
+                <CatalogScanner
+                    collections={[Collection.PARTS]}
+                    hint="Point the camera at the part's barcode"
+                    frameShape="wide"
+                    onSelect={selectPart}
+                    onSearch={() => setMode(Mode.SEARCH)}
+                />
+            ) : (
+                <View style={[styles.column, styles.fill]}>
+                    <PartSearch onSelect={selectPart}>
+                        <UsedPartsSection assetId={assetId} onSelect={selectPart} />
+                    </PartSearch>
+                </View>
+            )}
+            {selectedPart ? (
+                <AddPartSheet
+                    key={selectedPart.id}
+                    taskId={taskId}
+                    part={selectedPart}
+                    isScanned={mode === Mode.SCAN}
+                    onAdded={closeScreen}
+                    onScanNext={scanNextPart}
+                    onClose={() => setSelectedPart(null)}
+                />
+            ) : null}
+        </ScreenContainer>
+    );
+};
+
+const createStyles = ({ sizes, spacing }) => ({
+    column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+    modeBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    fill: { flex: 1 },
+});
 
 export default AddPartScreen;

@@ -1,4 +1,110 @@
-// PLACEHOLDER
-const PartScreen = () => null;
+// A part's details. It can be added to the task that has the timer.
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { useState } from 'react';
+
+import {
+    ActionButton,
+    AppText,
+    ListRow,
+    ListSection,
+    MetricBar,
+    PageHeading,
+    ScreenContainer,
+    ScreenHeader,
+} from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectCatalogRecord } from '../../../store/selectors/catalog';
+import { selectPartTotals } from '../../../store/selectors/partUsage';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { formatQuantity } from '../../../utils/numberFormat';
+import MissingRecordView from '../scan/MissingRecordView';
+import AddPartSheet from './AddPartSheet';
+
+function buildMetrics({ qtyOnHand, unit, binLocation }) {
+    return [
+        {
+            label: 'On hand',
+            value: formatQuantity(qtyOnHand, unit),
+            tone: qtyOnHand > 0 ? 'primary' : 'warning',
+        },
+        { label: 'Bin', value: binLocation || 'Not set' },
+    ];
+}
+
+const CurrentTaskSection = ({ taskId, part, onPress }) => {
+    const title = useSelector(selectTaskTitle, taskId);
+    const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
+    const total = useSelector(selectPartTotals, taskId).find(({ partId }) => partId === part.id);
+    const usageText = total
+        ? `${formatQuantity(total.quantity, total.unit)} used`
+        : 'none used yet';
+    return (
+        <ListSection title="Your current task">
+            <ListRow
+                icon="timer-outline"
+                iconTone="accent"
+                title={title}
+                subtitle={`${workOrderLabel} · ${usageText}`}
+                onPress={onPress}
+            />
+        </ListSection>
+    );
+};
+
+const PartScreen = ({ navigation, route }) => {
+    const { partId, isScanned } = route.params;
+    const part = useSelector(selectCatalogRecord, Collection.PARTS, partId);
+    const taskId = useSelector((state) => state.timer?.taskId);
+    const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
+    // The sheet keeps its task, also if a sync stops the timer while it is open.
+    const [sheetTaskId, setSheetTaskId] = useState(null);
+    const closeSheet = () => setSheetTaskId(null);
+
+    const header = <ScreenHeader title="Part" onBack={navigation.goBack} />;
+    if (part === undefined) {
+        return (
+            <ScreenContainer header={header}>
+                <MissingRecordView collection={Collection.PARTS} onBack={navigation.goBack} />
+            </ScreenContainer>
+        );
+    }
+    const footer = taskId ? (
+        <ActionButton
+            label={`Add to ${workOrderLabel}`}
+            icon="plus"
+            onPress={() => setSheetTaskId(taskId)}
+        />
+    ) : (
+        <AppText variant="secondary" isCentered>
+            Start a task's timer to add this part to it from here.
+        </AppText>
+    );
+    return (
+        <ScreenContainer header={header} footer={footer}>
+            <PageHeading title={part.partNumber} subtitle={part.description} />
+            <MetricBar metrics={buildMetrics(part)} />
+            <ListSection>
+                <ListRow icon="barcode" title="Barcode" subtitle={part.barcode || 'None'} />
+            </ListSection>
+            {taskId ? (
+                <CurrentTaskSection
+                    taskId={taskId}
+                    part={part}
+                    onPress={() => navigation.navigate(RouteName.TASK_DETAIL, { taskId })}
+                />
+            ) : null}
+            {sheetTaskId ? (
+                <AddPartSheet
+                    taskId={sheetTaskId}
+                    part={part}
+                    isScanned={isScanned}
+                    onAdded={closeSheet}
+                    onClose={closeSheet}
+                />
+            ) : null}
+        </ScreenContainer>
+    );
+};
 
 export default PartScreen;

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { ActionButton, AppText, EmptyView, LoadingView, Panel } from '../../../components/common';
+import { useStyles } from '../../../theme';
+
+const MissingHistoryView = ({ canDownload, isRefreshing, reloadAction }) => {
+    if (isRefreshing) {
+        return <LoadingView message="Loading the history" />;
+    }
+    return (
+        <EmptyView
+            icon="cloud-off-outline"
+            tone="neutral"
+            title="History not downloaded"
+            message={
+                canDownload
+                    ? 'The history could not be loaded just now.'
+                    : 'It needs a connection once. After that it stays on this device.'
+            }
+        >
+            <ActionButton
+                label="Try again"
+                variant="secondary"
+                isBusy={reloadAction.isRunning}
+                onPress={reloadAction.runAction}
+            />
+        </EmptyView>
+    );
+};
+
+/** Ends the history, or says why there is none. `assetDownload` is from `useAssetDownload`. */
+const HistoryFooter = ({ assetDownload, hasHistory }) => {
+    const styles = useStyles(createStyles);
+    const { download, canDownload, olderHistoryAction } = assetDownload;
+
+    if (download === undefined) {
+        return (
+            <Panel isPadded={false}>
+                <MissingHistoryView {...assetDownload} />
+            </Panel>
+        );
+    }
+    if (!hasHistory) {
+        return (
+            <Panel isPadded={false}>
+                <EmptyView
+                    icon="history"
+                    title="No services yet"
+                    message="Work on this asset appears here once it is uploaded."
+                />
+            </Panel>
+        );
+    }
+    if (download.olderHistoryCursor === null) {
+        return null;
+    }
+    return (
+        <View style={styles.paging}>
+            <ActionButton
+                label="Show older history"
+                variant="secondary"
+                isBusy={olderHistoryAction.isRunning}
+                isDisabled={!canDownload}
+                onPress={olderHistoryAction.runAction}
+            />
+            {canDownload ? null : (
+                <AppText variant="secondary" isCentered>
+                    Needs a connection
+                </AppText>
+            )}
+        </View>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    paging: { gap: spacing.sm, paddingTop: spacing.md },
+});
+
+export default HistoryFooter;

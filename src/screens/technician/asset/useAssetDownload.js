@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+
+import { useServices } from '../../../context/ServicesContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectAssetDownload } from '../../../store/selectors/catalog';
+import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
+
+function selectCanDownload(state) {
+    return selectIsOnline(state) && selectSessionErrorCode(state) === null;
+}
+
+/**
+ * Refreshes the asset's history and meters on mount and on each reconnection, without a toast on
+ * failure. `reloadAction` and `olderHistoryAction` are the user's requests, from `useAsyncAction`.
+ */
+export function useAssetDownload(assetId) {
+    const { assetService } = useServices();
+    const download = useSelector(selectAssetDownload, assetId);
+    const canDownload = useSelector(selectCanDownload);
+
+    const { runAction: refreshAsset, isRunning: isRefreshing } = useAsyncAction(
+        () => assetService.refreshAssetOverview(assetId),
+        { isErrorInline: true, repeatIntervalMs: 0 }
+    );
+    const reloadAction = useAsyncAction(() =>
+        assetService.refreshAssetOverview(assetId, { shouldDropOlderPages: true })
+    );
+    const olderHistoryAction = useAsyncAction(() => assetService.loadOlderHistory(assetId), {
+        repeatIntervalMs: 0,
+    });
+
+    useEffect(() => {
+        if (canDownload) {
+            refreshAsset();
+        }
+    }, [canDownload, refreshAsset]);
+
+    return { download, canDownload, isRefreshing, reloadAction, olderHistoryAction };
+}

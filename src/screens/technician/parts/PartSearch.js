@@ -1,0 +1,39 @@
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { useState } from 'react';
+
+import { useStyles } from '../../../theme';
+import CatalogList from '../scan/CatalogList';
+import CatalogSearchBar from '../scan/CatalogSearchBar';
+
+/** The searchable inventory. `children` stand above the list until something is typed. */
+const PartSearch = ({ onSelect, children }) => {
+    const styles = useStyles(createStyles);
+    const [query, setQuery] = useState('');
+    const isBrowsing = query.trim() === '';
+    return (
+        <>
+            <CatalogSearchBar
+                collections={[Collection.PARTS]}
+                placeholder="Part number or description"
+                value={query}
+                onChangeText={setQuery}
+                onSelect={onSelect}
+                style={styles.searchBar}
+            />
+            <CatalogList
+                collection={Collection.PARTS}
+                query={query}
+                title={isBrowsing ? 'All parts' : undefined}
+                onSelect={onSelect}
+            >
+                {isBrowsing ? children : null}
+            </CatalogList>
+        </>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    searchBar: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});
+
+export default PartSearch;

@@ -1,0 +1,41 @@
+import { groupBy } from 'es-toolkit';
+
+import { ListRow } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectCanEditEntry } from '../../../store/selectors/entries';
+import { sumEntryQuantities } from '../../../store/selectors/partUsage';
+import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { formatQuantity } from '../../../utils/numberFormat';
+import { joinDetails } from './partText';
+
+/** "1 ea by Alex Novak" for each colleague who has a share in the total. */
+function selectColleagueShares(state, { entries, unit }) {
+    const colleagueEntries = entries.filter((entry) => entry.authorId !== state.profile.id);
+    const entriesByAuthorId = groupBy(colleagueEntries, (entry) => entry.authorId);
+    return joinDetails(
+        Object.entries(entriesByAuthorId).map(([authorId, authorEntries]) => {
+            const quantityText = formatQuantity(sumEntryQuantities(authorEntries), unit);
+            return `${quantityText} by ${selectColleagueName(state, authorId)}`;
+        })
+    );
+}
+
+/** A press edits the total's only entry, or lists its entries when it has several. */
+const PartTotalRow = ({ total, onEdit, onListEntries }) => {
+    const { partId, partNumber, quantity, unit, entries } = total;
+    const description = useSelector((state) => state.parts.get(partId)?.description);
+    const colleagueShares = useSelector(selectColleagueShares, total);
+    const canEdit = useSelector(selectCanEditEntry, entries[0]);
+    const isScanned = entries.every((entry) => entry.scanned);
+    const editEntry = canEdit ? () => onEdit(entries[0]) : undefined;
+    return (
+        <ListRow
+            title={partNumber}
+            subtitle={joinDetails([description, isScanned && 'scanned', colleagueShares])}
+            value={formatQuantity(quantity, unit)}
+            onPress={entries.length > 1 ? () => onListEntries(partId) : editEntry}
+        />
+    );
+};
+
+export default PartTotalRow;
