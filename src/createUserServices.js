@@ -1,6 +1,7 @@
 import { AssetService } from './services/asset.service';
 import { AssignmentService } from './services/assignment.service';
 import { CatalogService } from './services/catalog.service';
+import { CatalogSearchService } from './services/catalogSearch.service';
 import { ChangeFeedService } from './services/changeFeed.service';
 import { ConflictService } from './services/conflict.service';
 import { DeliveryService } from './services/delivery.service';
@@ -38,6 +39,7 @@ export function createUserServices(adapters, store) {
     services.assignmentService = new AssignmentService(getDependencies());
     services.conflictService = new ConflictService(getDependencies());
     services.lockService = new LockService(getDependencies());
+    services.catalogSearchService = new CatalogSearchService(getDependencies());
 
     // Reading from the server.
     services.serverService = new ServerService(getDependencies());

@@ -21,7 +21,7 @@ export const RouteName = Object.freeze({
     ASSET: 'Asset',
     /** workOrderId */
     WORK_ORDER: 'WorkOrder',
-    /** partId */
+    /** partId, and optionally isScanned */
     PART: 'Part',
     INVENTORY: 'Inventory',
     UPLOAD_RESULTS: 'UploadResults',

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -8,3 +9,15 @@ jest.mock(
 );
 
 setUpTests();
+
+// Reanimated needs a view tag to follow the scroll offset, and the mock of ScrollView has none.
+ScrollView.prototype.getScrollableNode = () => 1;
+
+// react-native-sortables passes dependency arrays, which Reanimated ignores on phones.
+const SORTABLES_WARNING = '[Reanimated] Dependencies should only be used on the web';
+const printWarning = console.warn;
+console.warn = (...args) => {
+    if (!String(args[0]).startsWith(SORTABLES_WARNING)) {
+        printWarning(...args);
+    }
+};
