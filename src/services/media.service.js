@@ -31,6 +31,7 @@ export class MediaService {
         this.downloadDirectory = `downloads/${userId}`;
         /** The entries whose file may exist before the entry does. */
         this.unsavedEntryIds = new Set();
+        this.activeDownloadsByPath = new Map();
     }
 
     /** Adds the image at `uri` to a task, or to a problem report. Resolves to the entry's id. */
@@ -45,6 +46,15 @@ export class MediaService {
         return this.addMediaEntry({ type, taskId, fields }, (path) =>
             this.files.moveFile(image.uri, path)
         );
+    }
+
+    /** Adds each of `uris` that it can, in order. Resolves to the errors of the others. */
+    async addPhotos({ uris, ...parentIds }) {
+        const errors = [];
+        for (const uri of uris) {
+            await this.addPhoto({ ...parentIds, uri }).catch((error) => errors.push(error));
+        }
+        return errors;
     }
 
     async addSignature({ taskId, signerName, pngBase64, draftId }) {
@@ -74,10 +84,19 @@ export class MediaService {
         if (localUri !== null || entry.remoteKey === null) {
             return localUri;
         }
-        await this.serverService.sendRequest(() =>
-            this.mediaStore.downloadFile(entry.remoteKey, downloadPath)
-        );
+        await this.downloadFile(entry.remoteKey, downloadPath);
         return this.files.resolveImageUri(downloadPath);
+    }
+
+    /** Concurrent calls for one `path`, such as a thumbnail's and the viewer's, share a request. */
+    downloadFile(remoteKey, path) {
+        if (!this.activeDownloadsByPath.has(path)) {
+            const download = this.serverService
+                .sendRequest(() => this.mediaStore.downloadFile(remoteKey, path))
+                .finally(() => this.activeDownloadsByPath.delete(path));
+            this.activeDownloadsByPath.set(path, download);
+        }
+        return this.activeDownloadsByPath.get(path);
     }
 
     /** Resolves to the remote key. */
@@ -90,11 +109,19 @@ export class MediaService {
         return this.serverService.sendRequest(() => this.mediaStore.remove(remoteKey));
     }
 
-    /** Removes the captured files whose entry is submitted, is deleted or was never saved. */
+    /**
+     * Removes the captured files whose entry is submitted, is deleted or was never saved, and the
+     * downloaded files whose entry is deleted.
+     */
     async removeUnusedFiles() {
         for (const { path } of await this.files.listFiles(this.captureDirectory)) {
             this.store.assertOpen();
             if (!this.isFileNeeded(getEntryId(path))) {
+                await this.files.removeFile(path);
+            }
+        }
+        for (const { path } of await this.files.listFiles(this.downloadDirectory)) {
+            if (this.store.getState().taskEntries.get(getEntryId(path))?.isDeleted) {
                 await this.files.removeFile(path);
             }
         }

@@ -1,0 +1,23 @@
+import { Badge, ListRow } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectDraftText } from '../../../store/selectors/drafts';
+import { selectCanEditEntry } from '../../../store/selectors/entries';
+import { useEntryByline } from '../entries/useEntryByline';
+import { getCommentDraftId } from './commentDraft';
+
+const CommentRow = ({ entry, onEdit }) => {
+    const byline = useEntryByline(entry);
+    const canEdit = useSelector(selectCanEditEntry, entry);
+    const hasDraft = useSelector(selectDraftText, getCommentDraftId(entry.id)) !== undefined;
+    return (
+        <ListRow
+            title={entry.text}
+            titleVariant="body"
+            subtitle={byline}
+            trailing={canEdit && hasDraft ? <Badge label="Edit not saved" tone="warning" /> : null}
+            onPress={canEdit ? onEdit : undefined}
+        />
+    );
+};
+
+export default CommentRow;

@@ -1,0 +1,67 @@
+// Everyone's comments on the task, followed by the user's unsaved draft.
+import { EntryType } from '@shiftwrench/functions/shared/constants';
+import { useState } from 'react';
+
+import { Badge, ListRow, ListSection } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectDraftText } from '../../../store/selectors/drafts';
+import { selectEntriesOfType } from '../../../store/selectors/entries';
+import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { getCommentDraftId } from './commentDraft';
+import CommentRow from './CommentRow';
+import CommentSheet from './CommentSheet';
+
+const CommentsSection = ({ taskId }) => {
+    const comments = useSelector(selectEntriesOfType, taskId, EntryType.COMMENT);
+    const draftText = useSelector(selectDraftText, getCommentDraftId(taskId))?.trim();
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
+    const [sheetProps, setSheetProps] = useState(null);
+    const isEmpty = comments.length === 0 && !draftText;
+    const openNewComment = () => setSheetProps({});
+
+    if (isEmpty && !canWork && sheetProps === null) {
+        return null;
+    }
+    return (
+        <>
+            <ListSection
+                title={comments.length > 0 ? `Comments · ${comments.length}` : 'Comments'}
+                actionLabel="Add"
+                actionAriaLabel="Write a comment"
+                onAction={canWork && !isEmpty ? openNewComment : undefined}
+            >
+                {comments.map((entry) => (
+                    <CommentRow
+                        key={entry.id}
+                        entry={entry}
+                        onEdit={() => setSheetProps({ entry })}
+                    />
+                ))}
+                {draftText ? (
+                    <ListRow
+                        title={draftText}
+                        titleVariant="body"
+                        titleLineCount={2}
+                        subtitle="Not saved yet. Tap to finish it."
+                        trailing={<Badge label="Draft" tone="warning" />}
+                        onPress={openNewComment}
+                    />
+                ) : null}
+                {isEmpty ? (
+                    <ListRow
+                        icon="comment-text-outline"
+                        tone="accent"
+                        title="Write a comment"
+                        hasChevron={false}
+                        onPress={openNewComment}
+                    />
+                ) : null}
+            </ListSection>
+            {sheetProps ? (
+                <CommentSheet taskId={taskId} {...sheetProps} onClose={() => setSheetProps(null)} />
+            ) : null}
+        </>
+    );
+};
+
+export default CommentsSection;

@@ -1,0 +1,13 @@
+import { upperFirst } from 'es-toolkit';
+
+import { useSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
+import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { formatTimestamp } from '../../../utils/dateFormat';
+
+/** "You · 1:31 PM" */
+export function useEntryByline({ authorId, createdAt }) {
+    const today = useSelector(selectToday);
+    const authorName = useSelector(selectColleagueName, authorId) ?? 'You';
+    return `${upperFirst(authorName)} · ${formatTimestamp(createdAt, today)}`;
+}

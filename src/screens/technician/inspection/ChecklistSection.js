@@ -1,0 +1,43 @@
+import { ListSection } from '../../../components/common';
+import { getAnswerDraftId } from '../../../domain/checklistAnswer';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectChecklistItems } from '../../../store/selectors/inspection';
+import { selectCanWorkOnTask, selectTask } from '../../../store/selectors/tasks';
+import ChecklistStep from './ChecklistStep';
+import OrphanedAnswers from './OrphanedAnswers';
+
+/** Marks the step with `highlightedStepId`, and attaches `highlightedStepRef` to its View. */
+const ChecklistSection = ({ taskId, highlightedStepId, highlightedStepRef }) => {
+    const task = useSelector(selectTask, taskId);
+    const items = useSelector(selectChecklistItems, taskId);
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
+    const answeredCount = items.filter((item) => item.isAnswered).length;
+
+    function renderStep(item) {
+        const isHighlighted = item.step.id === highlightedStepId;
+        return (
+            <ChecklistStep
+                // A reworded step remounts, which saves its typed text under the old wording.
+                key={getAnswerDraftId(taskId, item.step)}
+                ref={isHighlighted ? highlightedStepRef : undefined}
+                task={task}
+                isEditable={canWork}
+                isHighlighted={isHighlighted}
+                {...item}
+            />
+        );
+    }
+
+    return (
+        <>
+            {items.length > 0 ? (
+                <ListSection title={`Checklist · ${answeredCount} of ${items.length}`}>
+                    {items.map(renderStep)}
+                </ListSection>
+            ) : null}
+            <OrphanedAnswers taskId={taskId} />
+        </>
+    );
+};
+
+export default ChecklistSection;

@@ -1,0 +1,58 @@
+import { StepType } from '@shiftwrench/functions/shared/constants';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { useStyles } from '../../../theme';
+import CheckStep from './CheckStep';
+import NumberStep from './NumberStep';
+import PassFailStep from './PassFailStep';
+import ReadOnlyStep from './ReadOnlyStep';
+import StepProblemLink from './StepProblemLink';
+import TextStep from './TextStep';
+
+const CONTROL_BY_STEP_TYPE = {
+    [StepType.CHECK]: CheckStep,
+    [StepType.PASS_FAIL]: PassFailStep,
+    [StepType.NUMBER]: NumberStep,
+    [StepType.TEXT]: TextStep,
+};
+
+function selectStepNote(state, { step, answer, isAnswered }) {
+    if (!isAnswered) {
+        return step.isRequired ? 'Required' : null;
+    }
+    const colleagueName = selectColleagueName(state, answer.authorId);
+    return colleagueName && `By ${colleagueName}`;
+}
+
+/** The remaining props are the fields of a ChecklistItem, so that an answer renders only its step. */
+const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
+    const styles = useStyles(createStyles);
+    const note = useSelector(selectStepNote, item);
+    const Control = isEditable ? CONTROL_BY_STEP_TYPE[item.step.type] : ReadOnlyStep;
+    const isListRow = !isEditable || item.step.type === StepType.CHECK;
+    const hasProblem = item.isFailed || item.isOutOfRange;
+    const isBlocking = isHighlighted && item.step.isRequired && !item.isAnswered;
+    return (
+        <View ref={ref} collapsable={false} style={isBlocking && styles.highlighted}>
+            <View style={!isListRow && [styles.padded, hasProblem && styles.aboveLink]}>
+                <Control
+                    task={task}
+                    item={item}
+                    note={isBlocking ? 'Required to complete the task' : note}
+                />
+            </View>
+            {hasProblem ? <StepProblemLink task={task} item={item} /> : null}
+        </View>
+    );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+    padded: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    aboveLink: { paddingBottom: 0 },
+    highlighted: { backgroundColor: colors.warningTint },
+});
+
+export default memo(ChecklistStep);

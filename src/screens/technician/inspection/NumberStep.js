@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { useSelector } from '../../../hooks/useSelector';
+import { selectSeriesOfMeter } from '../../../store/selectors/inspection';
+import { useStyles } from '../../../theme';
+import { formatNumber } from '../../../utils/numberFormat';
+import { formatExpectedRange } from './checklistText';
+import ReadingField from './ReadingField';
+import StepLabel from './StepLabel';
+import { useAnswerField } from './useStepAnswer';
+
+/** The characters of value and unit that fit in the field beside the label. */
+const MAX_COMPACT_LENGTH = 9;
+
+const NumberStep = ({ task, item, note }) => {
+    const { step } = item;
+    const styles = useStyles(createStyles);
+    const series = useSelector(selectSeriesOfMeter, {
+        assetId: task.assetId,
+        taskId: task.id,
+        meter: { name: step.label, unit: step.unit },
+    });
+    const fieldProps = useAnswerField(task.id, item);
+    const isCompact =
+        !fieldProps.error && fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
+    const details = [
+        note,
+        formatExpectedRange(step),
+        series && `Last\u00a0${formatNumber(series.latestReading.value)}`,
+    ];
+    return (
+        <View style={styles.row}>
+            <StepLabel step={step} details={details} style={styles.label} />
+            <ReadingField
+                name={step.label}
+                unit={step.unit}
+                inputStyle={[styles.input, item.isOutOfRange && styles.outOfRangeInput]}
+                style={isCompact ? styles.compactField : styles.wideField}
+                {...fieldProps}
+            />
+        </View>
+    );
+};
+
+const createStyles = ({ colors, spacing }) => ({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    // The label takes the spare width, until the row wraps and the field has a line to itself.
+    label: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
+    compactField: { flexGrow: 1, width: 156 },
+    wideField: { width: '100%' },
+    input: { paddingLeft: spacing.xs },
+    outOfRangeInput: { color: colors.danger },
+});
+
+export default NumberStep;

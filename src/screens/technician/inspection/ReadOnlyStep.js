@@ -1,0 +1,19 @@
+import { ListRow } from '../../../components/common';
+import AnswerRow from './AnswerRow';
+import { formatExpectedRange } from './checklistText';
+
+const ANSWERED_ROW_PROPS = { icon: 'check-circle-outline', iconTone: 'success' };
+const PROBLEM_ROW_PROPS = { icon: 'alert-circle-outline', iconTone: 'danger', valueTone: 'danger' };
+
+const ReadOnlyStep = ({ item: { step, answer, isAnswered, isFailed, isOutOfRange }, note }) => {
+    const subtitle = [note, formatExpectedRange(step)].filter(Boolean).join(' · ');
+    if (!isAnswered) {
+        return (
+            <ListRow icon="circle-outline" title={step.label} subtitle={subtitle} value="Open" />
+        );
+    }
+    const rowProps = isFailed || isOutOfRange ? PROBLEM_ROW_PROPS : ANSWERED_ROW_PROPS;
+    return <AnswerRow answer={answer} subtitle={subtitle} {...rowProps} />;
+};
+
+export default ReadOnlyStep;

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/common';
+
+/** A step's label over its `details`, of which the empty ones are skipped. */
+const StepLabel = ({ step, details, style }) => {
+    const detailText = details.filter(Boolean).join(' · ');
+    return (
+        <View style={style}>
+            <AppText variant="bodyStrong">{step.label}</AppText>
+            {detailText ? <AppText variant="secondary">{detailText}</AppText> : null}
+        </View>
+    );
+};
+
+export default StepLabel;

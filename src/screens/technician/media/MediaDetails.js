@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ActionButton, AppText, Badge, IconButton } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectSendState } from '../../../store/selectors/media';
+import { useStyles } from '../../../theme';
+import { useEntryByline } from '../entries/useEntryByline';
+import { isSignature, SEND_STATE_DISPLAY } from './mediaDisplay';
+import MediaTextSheet from './MediaTextSheet';
+
+function getEditLabel(entry) {
+    if (isSignature(entry)) {
+        return 'Change name';
+    }
+    return entry.caption ? 'Edit caption' : 'Add caption';
+}
+
+/** The viewer's panel: text, author, send state and paging. A missing paging callback disables its button. */
+const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
+    const styles = useStyles(createStyles);
+    const byline = useEntryByline(entry);
+    const sendState = useSelector(selectSendState, entry);
+    const [isEditing, setIsEditing] = useState(false);
+    const text = isSignature(entry) ? entry.signerName : entry.caption;
+
+    const renderPagingButton = (label, icon, onPress) =>
+        onPrevious || onNext ? (
+            <IconButton
+                icon={icon}
+                label={label}
+                variant="tonal"
+                isDisabled={!onPress}
+                onPress={onPress}
+            />
+        ) : null;
+
+    return (
+        <View style={[styles.panel, isBeside ? styles.sidePanel : styles.bottomPanel]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+                <AppText variant="bodyStrong" tone={text ? 'primary' : 'tertiary'}>
+                    {text || 'No caption'}
+                </AppText>
+                <View style={styles.byline}>
+                    <AppText variant="secondary">{byline}</AppText>
+                    <Badge {...SEND_STATE_DISPLAY[sendState]} />
+                </View>
+            </ScrollView>
+            <View style={styles.actions}>
+                {renderPagingButton('Previous', 'chevron-left', onPrevious)}
+                <View style={styles.mainAction}>
+                    {canEdit ? (
+                        <ActionButton
+                            label={getEditLabel(entry)}
+                            variant="secondary"
+                            onPress={() => setIsEditing(true)}
+                        />
+                    ) : null}
+                </View>
+                {renderPagingButton('Next', 'chevron-right', onNext)}
+            </View>
+            {isEditing ? (
+                <MediaTextSheet key={entry.id} entry={entry} onClose={() => setIsEditing(false)} />
+            ) : null}
+        </View>
+    );
+};
+
+const createStyles = ({ sizes, spacing }) => ({
+    panel: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    bottomPanel: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxContentWidth,
+        maxHeight: '40%',
+    },
+    sidePanel: { width: 300 },
+    text: { gap: spacing.xs },
+    byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    mainAction: { flex: 1 },
+});
+
+export default MediaDetails;

@@ -1,0 +1,93 @@
+import { Image, ScrollView, View } from 'react-native';
+
+import { ActionButton, EmptyView, LoadingView } from '../../../components/common';
+import { useStyles } from '../../../theme';
+import { isSignature } from './mediaDisplay';
+import { useMediaImage } from './useMediaImage';
+
+const ZOOM_FACTOR = 2.5;
+
+/** One page of the viewer. `size` is its `{ width, height }`. A zoomed image pans by dragging. */
+const MediaPage = ({ entry, size, isZoomed }) => {
+    const styles = useStyles(createStyles);
+    const { uri, notice, reloadImage, handleImageError } = useMediaImage(entry);
+
+    if (notice !== null) {
+        return (
+            <ScrollView contentContainerStyle={styles.notice}>
+                <EmptyView
+                    icon={notice.icon}
+                    tone="neutral"
+                    title={notice.title}
+                    message={notice.message}
+                >
+                    {notice.canRetry ? (
+                        <ActionButton
+                            label="Try again"
+                            icon="refresh"
+                            variant="secondary"
+                            onPress={reloadImage}
+                        />
+                    ) : null}
+                </EmptyView>
+            </ScrollView>
+        );
+    }
+    if (uri === null) {
+        return <LoadingView message="Loading…" />;
+    }
+
+    const renderImage = (style) => (
+        <Image
+            accessible
+            role="img"
+            aria-label={
+                isSignature(entry) ? `Signature of ${entry.signerName}` : entry.caption || 'Photo'
+            }
+            source={{ uri }}
+            resizeMode="contain"
+            // Android otherwise decodes the file at the view's size, and zooming blurs it.
+            resizeMethod="scale"
+            onError={handleImageError}
+            style={style}
+        />
+    );
+    if (isSignature(entry)) {
+        return <View style={styles.signatureFrame}>{renderImage(styles.signature)}</View>;
+    }
+    if (!isZoomed) {
+        return renderImage(size);
+    }
+    const zoomedSize = { width: size.width * ZOOM_FACTOR, height: size.height * ZOOM_FACTOR };
+    return (
+        <ScrollView contentOffset={{ x: 0, y: (zoomedSize.height - size.height) / 2 }}>
+            <ScrollView
+                horizontal
+                nestedScrollEnabled
+                contentOffset={{ x: (zoomedSize.width - size.width) / 2, y: 0 }}
+            >
+                {renderImage(zoomedSize)}
+            </ScrollView>
+        </ScrollView>
+    );
+};
+
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+    notice: { flexGrow: 1 },
+    signatureFrame: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: spacing.lg,
+    },
+    signature: {
+        width: '100%',
+        height: '100%',
+        maxWidth: sizes.maxContentWidth,
+        maxHeight: 320,
+        borderRadius: radii.panel,
+        backgroundColor: colors.signaturePaper,
+    },
+});
+
+export default MediaPage;

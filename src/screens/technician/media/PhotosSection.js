@@ -1,0 +1,118 @@
+// The photo grid of a task, or of the problem report `reportId`.
+import { useNavigation } from '@react-navigation/native';
+import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
+import { countBy } from 'es-toolkit';
+import { View } from 'react-native';
+
+import {
+    AppIcon,
+    AppText,
+    ListRow,
+    ListSection,
+    Panel,
+    SectionHeader,
+    Touchable,
+} from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectPhotos, selectSendState, SendState } from '../../../store/selectors/media';
+import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { useStyles } from '../../../theme';
+import { formatPhotosTitle, SEND_STATE_DISPLAY } from './mediaDisplay';
+import PhotoTile from './PhotoTile';
+
+function selectPhotoNote(state, photo) {
+    const colleagueName = selectColleagueName(state, photo.authorId);
+    if (colleagueName !== null) {
+        return `by ${colleagueName}`;
+    }
+    const sendState = selectSendState(state, photo);
+    return sendState === SendState.SENT ? null : SEND_STATE_DISPLAY[sendState].label.toLowerCase();
+}
+
+/** "1 by Alex Novak · 2 waiting to send" */
+function selectPhotosSummary(state, photos) {
+    const notes = photos.map((photo) => selectPhotoNote(state, photo)).filter(Boolean);
+    return Object.entries(countBy(notes, (note) => note))
+        .map(([note, photoCount]) => `${photoCount} ${note}`)
+        .join(' · ');
+}
+
+/** `isEditable` applies to a report. A task's photos are editable while the user can work on it. */
+const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
+    const navigation = useNavigation();
+    const styles = useStyles(createStyles);
+    const photos = useSelector(selectPhotos, { taskId, reportId });
+    const summary = useSelector(selectPhotosSummary, photos);
+    const canEdit = useSelector((state) =>
+        taskId ? selectCanWorkOnTask(state, taskId) : isEditable
+    );
+    const canAdd = canEdit && photos.length < MAX_PHOTO_COUNT;
+    const openCamera = () => navigation.navigate(RouteName.PHOTO_CAPTURE, { taskId, reportId });
+
+    if (photos.length === 0) {
+        return canAdd ? (
+            <ListSection title="Photos">
+                <ListRow
+                    icon="camera-plus-outline"
+                    tone="accent"
+                    title="Add a photo"
+                    hasChevron={false}
+                    onPress={openCamera}
+                />
+            </ListSection>
+        ) : null;
+    }
+    return (
+        <View>
+            <SectionHeader
+                title={formatPhotosTitle(photos.length)}
+                actionLabel="Add"
+                actionAriaLabel="Add more photos"
+                onAction={canAdd ? openCamera : undefined}
+            />
+            <Panel isPadded={false} style={styles.panel}>
+                <View style={styles.grid}>
+                    {photos.map((entry, index) => (
+                        <View key={entry.id} style={styles.cell}>
+                            <PhotoTile entry={entry} photoNumber={index + 1} />
+                        </View>
+                    ))}
+                    {canAdd ? (
+                        <View style={styles.cell}>
+                            <Touchable
+                                label="Add a photo"
+                                onPress={openCamera}
+                                style={styles.addTile}
+                            >
+                                <AppIcon name="camera-plus-outline" size={26} tone="accent" />
+                            </Touchable>
+                        </View>
+                    ) : null}
+                </View>
+                {summary ? (
+                    <AppText variant="secondary" style={styles.summary}>
+                        {summary}
+                    </AppText>
+                ) : null}
+            </Panel>
+        </View>
+    );
+};
+
+const createStyles = ({ colors, radii, spacing }) => ({
+    panel: { padding: spacing.sm },
+    grid: { flexDirection: 'row', flexWrap: 'wrap' },
+    cell: { width: '25%', padding: spacing.xs },
+    addTile: {
+        aspectRatio: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.control,
+        backgroundColor: colors.accentTint,
+    },
+    summary: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+});
+
+export default PhotosSection;

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { SectionHeader } from '../../../components/common';
+import { FormField } from '../../../components/form';
+import { useServices } from '../../../context/ServicesContext';
+import { useStyles, useTheme } from '../../../theme';
+
+/**
+ * Dark ink on white in both themes. `ref` is the SignatureCanvas. `onDrawingChange(isDrawing)` tells
+ * the screen when it must not scroll, and `onStroke()` that the pad has ink.
+ */
+const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear, style }) => {
+    const { views } = useServices();
+    const { colors } = useTheme();
+    const styles = useStyles(createStyles);
+    const startDrawing = () => onDrawingChange(true);
+    const stopDrawing = () => onDrawingChange(false);
+
+    function handleStrokeEnd() {
+        stopDrawing();
+        onStroke();
+    }
+
+    return (
+        <View style={style}>
+            <SectionHeader
+                title="Sign below"
+                actionLabel="Clear"
+                onAction={onClear}
+                style={styles.header}
+            />
+            <FormField error={error}>
+                {/* Touch events arrive before the canvas, a WebView, can report its stroke. */}
+                <View
+                    aria-label="Signature pad"
+                    onTouchStart={startDrawing}
+                    onTouchEnd={stopDrawing}
+                    onTouchCancel={stopDrawing}
+                    style={[styles.pad, { height }, error && styles.invalidPad]}
+                >
+                    <views.SignatureCanvas
+                        ref={ref}
+                        penColor={colors.signatureInk}
+                        backgroundColor={colors.signaturePaper}
+                        onStrokeStart={startDrawing}
+                        onStrokeEnd={handleStrokeEnd}
+                    />
+                    <View style={styles.baseline}>
+                        <Svg width="100%" height={2}>
+                            <Line
+                                x2="100%"
+                                y1={1}
+                                y2={1}
+                                stroke={colors.signatureInk}
+                                strokeOpacity={0.35}
+                                strokeDasharray="4 4"
+                            />
+                        </Svg>
+                    </View>
+                </View>
+            </FormField>
+        </View>
+    );
+};
+
+const createStyles = ({ colors, radii, spacing }) => ({
+    header: { paddingHorizontal: 0 },
+    pad: {
+        overflow: 'hidden',
+        borderWidth: 1,
+        borderRadius: radii.panel,
+        borderColor: colors.controlBorder,
+        backgroundColor: colors.signaturePaper,
+    },
+    invalidPad: { borderColor: colors.danger },
+    baseline: {
+        position: 'absolute',
+        left: spacing.xl,
+        right: spacing.xl,
+        bottom: '22%',
+        pointerEvents: 'none',
+    },
+});
+
+export default SignatureField;

@@ -1,0 +1,34 @@
+// The user's wording for photos and signatures.
+import { EntryType } from '@shiftwrench/functions/shared/constants';
+import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
+
+import { SendState } from '../../../store/selectors/media';
+
+export const SEND_STATE_DISPLAY = Object.freeze({
+    [SendState.WAITING]: {
+        label: 'Waiting to send',
+        tone: 'neutral',
+        icon: 'cloud-upload-outline',
+    },
+    [SendState.RETRYING]: { label: 'Will try again', tone: 'warning', icon: 'refresh' },
+    [SendState.REFUSED]: {
+        label: 'Could not be sent',
+        tone: 'danger',
+        icon: 'alert-circle-outline',
+    },
+    [SendState.ON_OTHER_DEVICE]: { label: 'On another device', tone: 'neutral', icon: 'cellphone' },
+    [SendState.SENT]: { label: 'Sent', tone: 'success', icon: 'check' },
+});
+
+export function isSignature(entry) {
+    return entry.type === EntryType.SIGNATURE;
+}
+
+export function formatPhotosTitle(photoCount) {
+    return photoCount > 0 ? `Photos · ${photoCount} of ${MAX_PHOTO_COUNT}` : 'Photos';
+}
+
+/** The draft of a photo's caption or a signature's name. */
+export function getMediaTextDraftId(entry) {
+    return `media-text-${entry.id}`;
+}
