@@ -8,12 +8,16 @@ import { useStyles, useTheme } from '../theme';
 import TabBar from './TabBar';
 import TopBar from './TopBar';
 
-/** Beside the rail no tab bar fills the bottom inset, so the timer bar's color extends into it. */
-const BottomInset = ({ height }) => {
+/** Extends the timer bar's color into the safe-area insets that `style` pads. */
+const TimerBarFrame = ({ style }) => {
     const { colors } = useTheme();
     const hasTimer = useSelector((state) => state.timer !== null);
     const backgroundColor = hasTimer ? colors.inverseSurface : colors.surface;
-    return <View style={{ height, backgroundColor }} />;
+    return (
+        <View style={[style, { backgroundColor }]}>
+            <TimerBar />
+        </View>
+    );
 };
 
 /**
@@ -32,11 +36,14 @@ const TabsLayout = ({ tabState, navigation, children }) => {
                 {isWideLayout ? (
                     <TabBar tabState={tabState} navigation={navigation} isRail />
                 ) : null}
-                <View style={[styles.content, sidePadding]}>
-                    <SessionBanner />
-                    {children}
-                    <TimerBar />
-                    {isWideLayout ? <BottomInset height={insets.bottom} /> : null}
+                <View style={styles.fill}>
+                    <View style={[styles.fill, sidePadding]}>
+                        <SessionBanner />
+                        {children}
+                    </View>
+                    <TimerBarFrame
+                        style={[sidePadding, isWideLayout && { paddingBottom: insets.bottom }]}
+                    />
                 </View>
             </View>
             {isWideLayout ? null : <TabBar tabState={tabState} navigation={navigation} />}
@@ -47,7 +54,7 @@ const TabsLayout = ({ tabState, navigation, children }) => {
 const createStyles = ({ colors }) => ({
     layout: { flex: 1, backgroundColor: colors.canvas },
     body: { flex: 1, flexDirection: 'row' },
-    content: { flex: 1 },
+    fill: { flex: 1 },
 });
 
 export default TabsLayout;

@@ -1,8 +1,50 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { AppLogo, AppText, ScreenContainer } from '../../components/common';
 import { useStyles } from '../../theme';
 
 const MAX_WIDTH = 440;
+// The heights above the keyboard from which a form and its button fit under these elements.
+const MIN_HEIGHT_FOR_LOGO = 640;
+const MIN_HEIGHT_FOR_HEADING = 440;
+
+function useKeyboardHeight() {
+    const [keyboardHeight, setKeyboardHeight] = useState(0);
+    useEffect(() => {
+        const subscriptions = [
+            Keyboard.addListener('keyboardDidShow', (event) =>
+                setKeyboardHeight(event.endCoordinates.height)
+            ),
+            Keyboard.addListener('keyboardDidHide', () => setKeyboardHeight(0)),
+        ];
+        return () => subscriptions.forEach((subscription) => subscription.remove());
+    }, []);
+    return keyboardHeight;
+}
+
+const AuthHeading = ({ title, subtitle }) => {
+    const styles = useStyles(createStyles);
+    const keyboardHeight = useKeyboardHeight();
+    const visibleHeight = useWindowDimensions().height - keyboardHeight;
+    if (keyboardHeight > 0 && visibleHeight < MIN_HEIGHT_FOR_HEADING) {
+        return null;
+    }
+    return (
+        <View style={styles.heading}>
+            {visibleHeight >= MIN_HEIGHT_FOR_LOGO ? (
+                <View style={styles.logo}>
+                    <AppLogo />
+                </View>
+            ) : null}
+            <AppText variant="heading" isCentered>
+                {title}
+            </AppText>
+            <AppText tone="secondary" isCentered>
+                {subtitle}
+            </AppText>
+        </View>
+    );
+};
 
 /** A centered column under the logo: the frame of the screens that precede the user's work. */
 const AuthLayout = ({ title, subtitle, header, footer, children }) => {
@@ -16,15 +58,7 @@ const AuthLayout = ({ title, subtitle, header, footer, children }) => {
             isFooterPlain
             contentStyle={styles.content}
         >
-            <View style={styles.heading}>
-                <AppLogo />
-                <AppText variant="heading" isCentered style={styles.title}>
-                    {title}
-                </AppText>
-                <AppText tone="secondary" isCentered>
-                    {subtitle}
-                </AppText>
-            </View>
+            <AuthHeading title={title} subtitle={subtitle} />
             {children}
         </ScreenContainer>
     );
@@ -33,7 +67,7 @@ const AuthLayout = ({ title, subtitle, header, footer, children }) => {
 const createStyles = ({ spacing }) => ({
     content: { justifyContent: 'center', paddingHorizontal: spacing.xl },
     heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.md },
-    title: { marginTop: spacing.lg },
+    logo: { marginBottom: spacing.lg },
     footer: { gap: spacing.md, paddingHorizontal: spacing.sm },
 });
 

@@ -6,9 +6,9 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectPreference } from '../../../store/selectors/preferences';
 
 const OPTION_BY_APPEARANCE = {
-    system: { title: 'System', subtitle: 'Follows this device', icon: 'theme-light-dark' },
-    light: { title: 'Light', icon: 'white-balance-sunny' },
-    dark: { title: 'Dark', icon: 'weather-night' },
+    system: { title: 'System', subtitle: 'Follows this device' },
+    light: { title: 'Light' },
+    dark: { title: 'Dark' },
 };
 
 const AppearanceRow = () => {
