@@ -70,7 +70,11 @@ const createStyles = ({ colors, radii, spacing }) => ({
         backgroundColor: colors.cameraScrim,
         pointerEvents: 'none',
     },
-    inactiveTorch: { backgroundColor: colors.cameraScrim },
+    inactiveTorch: {
+        borderWidth: 1,
+        borderColor: colors.textOnInverseSecondary,
+        backgroundColor: colors.cameraScrim,
+    },
 });
 
 export default ScannerOverlay;

@@ -57,7 +57,6 @@ const AddPartScreen = ({ navigation, route }) => {
             <ScreenContainer header={header}>
                 <EmptyView
                     icon="lock-outline"
-                    tone="neutral"
                     title="Parts cannot be added"
                     message={getUserMessage({ code: conflictCode ?? ErrorCode.TASK_LOCKED })}
                 >

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 
 import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
@@ -27,11 +27,12 @@ const PartTotalRow = ({ total, onEdit, onListEntries }) => {
     const colleagueShares = useSelector(selectColleagueShares, total);
     const canEdit = useSelector(selectCanEditEntry, entries[0]);
     const isScanned = entries.every((entry) => entry.scanned);
+    const partText = joinDetails([description, isScanned && 'scanned']);
     const editEntry = canEdit ? () => onEdit(entries[0]) : undefined;
     return (
         <ListRow
             title={partNumber}
-            subtitle={joinDetails([description, isScanned && 'scanned', colleagueShares])}
+            subtitle={compact([partText, colleagueShares]).join('\n')}
             value={formatQuantity(quantity, unit)}
             onPress={entries.length > 1 ? () => onListEntries(partId) : editEntry}
         />

@@ -1,11 +1,11 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { memo } from 'react';
 
-import { Badge, ListRow } from '../../../components/common';
+import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCatalogRecord } from '../../../store/selectors/catalog';
-import { formatQuantity } from '../../../utils/numberFormat';
-import { describePart, describeStock, joinDetails } from '../parts/partText';
+import { joinDetails } from '../parts/partText';
+import StockLevel from '../parts/StockLevel';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 
 function buildAssetProps(asset) {
@@ -13,11 +13,11 @@ function buildAssetProps(asset) {
 }
 
 function buildPartProps(part) {
-    const stockProps =
-        part.qtyOnHand > 0
-            ? { value: formatQuantity(part.qtyOnHand, part.unit) }
-            : { trailing: <Badge label={describeStock(part)} tone="warning" /> };
-    return { title: part.partNumber, subtitle: describePart(part), ...stockProps };
+    return {
+        title: part.partNumber,
+        subtitle: part.description,
+        trailing: <StockLevel part={part} />,
+    };
 }
 
 /**

@@ -24,7 +24,7 @@ const MissingRecordView = ({ collection, onBack }) => {
               message: `This ${noun} appears here when the download reaches it. That needs a connection.`,
           };
     return (
-        <EmptyView tone="neutral" {...reason}>
+        <EmptyView {...reason}>
             <ActionButton label="Go back" variant="secondary" onPress={onBack} />
         </EmptyView>
     );

@@ -4,7 +4,6 @@ import { describeCollections } from './catalogDisplay';
 const NoMatchesView = ({ collections }) => (
     <EmptyView
         icon="magnify"
-        tone="neutral"
         title={`No ${describeCollections(collections)} matches`}
         message="Check the spelling, or try fewer words or a piece of the number."
     />
