@@ -1,6 +1,5 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { createSelector, createSelectorCreator, lruMemoize } from 'reselect';
-import { shallow } from 'zustand/vanilla/shallow';
 import { Collection, EntryType, SubmissionKind } from '@shiftwrench/functions/shared/constants';
 import { getChecklistProgress } from '../../domain/checklist';
 import { sumLoggedMinutes } from '../../domain/entries';
@@ -14,10 +13,14 @@ import { selectCompletedTasks, selectOwnTasks, selectQueuedTasks, selectTask } f
 /** A null `sort` is the list's default order. */
 export const DEFAULT_LIST_SETTINGS = Object.freeze({ sort: null, filters: EMPTY_TASK_FILTERS });
 
+function hasSameElements(first, second) {
+    return first.length === second.length && first.every((value, index) => value === second[index]);
+}
+
 /** Such a selector returns its previous array for as long as the elements are the same. */
 const createArraySelector = createSelectorCreator({
     memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: shallow },
+    memoizeOptions: { resultEqualityCheck: hasSameElements },
 });
 
 const rowsByTask = new WeakMap();

@@ -63,7 +63,7 @@ const createStyles = ({ spacing }) => ({
         flexDirection: 'row',
         flexWrap: 'wrap',
         columnGap: spacing.sm,
-        marginVertical: -spacing.xs,
+        marginBottom: -spacing.xs,
     },
 });
 

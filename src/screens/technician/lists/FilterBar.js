@@ -21,7 +21,7 @@ const FilterBar = ({ list, onOpenFilters }) => {
             <Chip
                 icon="sort"
                 label={sortLabel}
-                aria-label={`Sorted by ${sortLabel}`}
+                aria-label={`Sort: ${sortLabel}`}
                 onPress={onOpenFilters}
             />
             {totalCount > 0 ? (

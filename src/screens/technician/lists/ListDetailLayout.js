@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { EmptyView, TextLink } from '../../../components/common';
+import { EmptyView } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -12,7 +12,8 @@ import TaskDetailView from '../taskDetail/TaskDetailView';
 /**
  * Calls `renderList({ selectedTaskId, openTask })`. In a wide window `openTask(taskId)` shows the
  * task beside the list; in a narrow one it navigates. If the window turns narrow with a task
- * selected, the same detail pane covers the list, so that its open forms stay mounted.
+ * selected, the same detail pane covers the list, so that its open forms stay mounted. The detail
+ * then has a Back button.
  */
 const ListDetailLayout = ({ renderList }) => {
     const navigation = useNavigation();
@@ -43,15 +44,6 @@ const ListDetailLayout = ({ renderList }) => {
             </View>
             {selectedTaskId === null ? null : (
                 <View style={isListCovered ? styles.coveringPane : styles.fill}>
-                    {isListCovered ? (
-                        <TextLink
-                            icon="arrow-left"
-                            label="Back to list"
-                            variant="button"
-                            onPress={closeTask}
-                            style={styles.backLink}
-                        />
-                    ) : null}
                     <TaskDetailView
                         key={selectedTaskId}
                         taskId={selectedTaskId}
@@ -63,7 +55,6 @@ const ListDetailLayout = ({ renderList }) => {
             {selectedTaskId === null && isWide ? (
                 <EmptyView
                     icon="clipboard-text-outline"
-                    tone="neutral"
                     title="No task open"
                     message="Choose a task from the list to work on it here."
                     style={styles.fill}
@@ -73,7 +64,7 @@ const ListDetailLayout = ({ renderList }) => {
     );
 };
 
-const createStyles = ({ colors, spacing }) => ({
+const createStyles = ({ colors }) => ({
     fill: { flex: 1 },
     panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
     listPane: {
@@ -84,7 +75,6 @@ const createStyles = ({ colors, spacing }) => ({
         borderColor: colors.border,
     },
     coveringPane: { position: 'absolute', inset: 0, backgroundColor: colors.canvas },
-    backLink: { alignSelf: 'flex-start', paddingHorizontal: spacing.lg },
 });
 
 export default ListDetailLayout;

@@ -17,7 +17,6 @@ const NoResultsView = ({ list }) => {
     return (
         <EmptyView
             icon="text-search"
-            tone="neutral"
             title="No matching tasks"
             message={`${formatCount(list.totalCount, 'task is', 'tasks are')} hidden by your ${causeText}.`}
         >

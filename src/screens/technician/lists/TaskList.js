@@ -1,31 +1,26 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { displayToast, SectionHeader } from '../../../components/common';
-import { useServices } from '../../../context/ServicesContext';
 import { SectionKey, TaskListName } from '../../../domain/taskList';
 import { TaskSort } from '../../../domain/taskListSort';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { selectIsOnline } from '../../../store/selectors/session';
-import { useStyles, useTheme } from '../../../theme';
+import { useStyles } from '../../../theme';
 import { formatRelativeDateHeading } from '../../../utils/dateFormat';
 import PinnedTasks from './PinnedTasks';
 import TaskListCard from './TaskListCard';
+import TaskSectionHeader from './TaskSectionHeader';
+import { useRefreshControl } from './useRefreshControl';
 
 // FlashList would otherwise scroll after the first visible card when a change of order moves it.
 const SCROLL_ANCHORING = { disabled: true };
 
 /** Returns a heading item `{ id, heading }`, if the section has one, and then its TaskRows. */
 function buildSectionItems({ key, date, rows }, listName, today) {
-    if (date) {
-        return [{ id: `section:${key}`, heading: formatRelativeDateHeading(date, today) }, ...rows];
-    }
-    return listName === TaskListName.HOME
-        ? [{ id: `section:${key}`, heading: 'Today' }, ...rows]
-        : rows;
+    const defaultHeading = listName === TaskListName.HOME ? 'Today' : null;
+    const heading = date ? formatRelativeDateHeading(date, today) : defaultHeading;
+    return heading ? [{ id: `section:${key}`, heading }, ...rows] : rows;
 }
 
 const getItemKey = (item) => item.id;
@@ -44,8 +39,7 @@ const TaskList = ({
     hasFloatingButton,
     onOpenSearch,
 }) => {
-    const { store, syncService } = useServices();
-    const { colors } = useTheme();
+    const refreshControl = useRefreshControl();
     const styles = useStyles(createStyles);
     const { listName, sections, settings, appliedQuery, today } = list;
     const listRef = useAnimatedRef();
@@ -53,13 +47,6 @@ const TaskList = ({
     useEffect(() => {
         listRef.current.scrollToOffset({ offset: 0, animated: false });
     }, [listRef, settings, appliedQuery]);
-
-    const refreshAction = useAsyncAction(async () => {
-        await syncService.refreshTasks();
-        if (!selectIsOnline(store.getState())) {
-            displayToast({ message: 'No connection. Showing your saved tasks.', tone: 'warning' });
-        }
-    });
 
     const pinnedSection = sections.find((section) => section.key === SectionKey.PINNED);
     const items = useMemo(
@@ -76,20 +63,16 @@ const TaskList = ({
         [actions, isEstimateVisible, selectedTaskId]
     );
     const renderItem = useCallback(
-        ({ item }) => (
-            <View style={styles.item}>
-                {item.heading ? (
-                    <SectionHeader
-                        title={item.heading}
-                        actionLabel="Search and filter"
-                        onAction={onOpenSearch}
-                        style={styles.heading}
-                    />
-                ) : (
+        ({ item }) =>
+            item.heading ? (
+                <View style={styles.headingCell}>
+                    <TaskSectionHeader title={item.heading} onOpenSearch={onOpenSearch} />
+                </View>
+            ) : (
+                <View style={styles.cardCell}>
                     <TaskListCard {...getCardProps(item)} />
-                )}
-            </View>
-        ),
+                </View>
+            ),
         [getCardProps, onOpenSearch, styles]
     );
 
@@ -110,10 +93,9 @@ const TaskList = ({
                     {header}
                     {pinnedSection ? (
                         <View>
-                            <SectionHeader
+                            <TaskSectionHeader
                                 title="Pinned"
-                                actionLabel="Search and filter"
-                                onAction={items.length === 0 ? onOpenSearch : undefined}
+                                onOpenSearch={items.length === 0 ? onOpenSearch : undefined}
                             />
                             <PinnedTasks
                                 rows={pinnedSection.rows}
@@ -125,15 +107,7 @@ const TaskList = ({
                 </View>
             }
             ListEmptyComponent={pinnedSection ? null : emptyView}
-            refreshControl={
-                <RefreshControl
-                    refreshing={refreshAction.isRunning}
-                    onRefresh={refreshAction.runAction}
-                    colors={[colors.accent]}
-                    tintColor={colors.accent}
-                    progressBackgroundColor={colors.surface}
-                />
-            }
+            refreshControl={refreshControl}
         />
     );
 };
@@ -141,9 +115,9 @@ const TaskList = ({
 const createStyles = ({ sizes, spacing }) => ({
     content: { flexGrow: 1, paddingBottom: spacing.sm },
     aboveButton: { paddingBottom: sizes.floatingButtonClearance },
-    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-    item: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-    heading: { paddingBottom: 0 },
+    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    headingCell: { paddingHorizontal: spacing.lg },
+    cardCell: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
 
 export default TaskList;

@@ -28,7 +28,7 @@ export function getDueOptions(listName) {
 
 export function getSortOptions(listName) {
     return [
-        { value: null, label: listName === TaskListName.UPCOMING ? 'Due date' : 'Urgency' },
+        { value: null, label: listName === TaskListName.UPCOMING ? 'Due date' : 'Suggested' },
         { value: TaskSort.LABOR, label: 'Labor' },
         { value: TaskSort.WORK_ORDER, label: 'Work order' },
         { value: TaskSort.ASSET, label: 'Asset' },

@@ -20,9 +20,12 @@ export function useCardActions({ openTask, openAssignSheet }) {
             onAction: () => openTask(taskId),
         });
     });
-    const { runAction: setPinned } = useAsyncAction((taskId, isPinned) =>
-        taskService.setPinned(taskId, isPinned)
-    );
+    const { runAction: setPinned } = useAsyncAction(async (taskId, isPinned) => {
+        await taskService.setPinned(taskId, isPinned);
+        if (isPinned) {
+            displayToast({ message: 'Pinned to the top of Today' });
+        }
+    });
     const { runAction: runTimerAction } = useAsyncAction((toggleTimer) => toggleTimer());
 
     return useMemo(
