@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 import { Collection, FunctionName } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
@@ -12,39 +13,70 @@ import { removeDraft } from '../store/changes/draftChanges';
 import { updateTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
 import { LocalTable } from '../store/initialState';
-import { selectIsManager, selectIsOnline } from '../store/selectors/session';
+import { selectIsConversionObsolete } from '../store/selectors/reports';
+import { selectRefusedCreation } from '../store/selectors/taskCreations';
 import { selectTask } from '../store/selectors/tasks';
+import {
+    assertAssetExists,
+    assertAssigneeAvailable,
+    assertCanAddTask,
+    assertManager,
+    assertReportOpen,
+    assertTaskAssignable,
+} from './planningChecks';
 
-function assertManager(state) {
-    if (!selectIsManager(state)) {
-        const message = `User ${state.profile.id} does not have the manager role`;
-        throw new AppError(ErrorCode.MANAGER_ROLE_REQUIRED, message);
+function assertCanCreateTask(state, request) {
+    const { assetId, workOrderId, isNewWorkOrder, assigneeId, problemReportId } = request;
+    const isForColleague = ![null, state.profile.id].includes(assigneeId);
+    if (isNewWorkOrder || isForColleague || problemReportId !== null) {
+        assertManager(state);
     }
+    if (problemReportId !== null) {
+        assertReportOpen(state, problemReportId);
+    }
+    assertAssetExists(state, assetId);
+    if (!isNewWorkOrder) {
+        assertCanAddTask(state, workOrderId);
+    }
+    assertAssigneeAvailable(state, assigneeId);
 }
 
 /** Validates the form's `input` and returns the outbox item's `payload` and `call`. */
 function buildCreationFields(state, taskId, input) {
+    const { isNewWorkOrder = !input.workOrderId, problemReportId = null } = input;
     const request = parseInput(createWorkOrderTaskSchema, {
-        problemReportId: null,
         ...input,
         taskId,
-        workOrderId: input.workOrderId ?? generateUuid(),
-        isNewWorkOrder: !input.workOrderId,
+        isNewWorkOrder,
+        problemReportId,
+        workOrderId: isNewWorkOrder ? generateUuid() : input.workOrderId,
     });
-    const { taskId: _taskId, ...taskFields } = request;
-    const isForColleague = ![null, state.profile.id].includes(request.assigneeId);
-    if (request.isNewWorkOrder || isForColleague) {
-        assertManager(state);
-    }
-    if (!request.isNewWorkOrder && !selectIsOnline(state)) {
-        const message = `Adding a task to work order ${request.workOrderId} needs the server`;
-        throw new AppError(ErrorCode.CONNECTION_REQUIRED, message);
-    }
+    assertCanCreateTask(state, request);
     return {
         // Until the server has the task, its isNewWorkOrder explains the missing work order.
-        payload: buildNewTaskFields({ ...taskFields, createdBy: state.profile.id }),
+        payload: buildNewTaskFields({ ...omit(request, ['taskId']), createdBy: state.profile.id }),
         call: { functionName: FunctionName.CREATE_WORK_ORDER_TASK, request },
     };
+}
+
+/**
+ * The corrected creation `payload` supersedes the assignments that were queued behind the refused
+ * one. The current assignee's status and pin changes are kept if that person keeps the task.
+ */
+function rebaseTaskChanges(transaction, task, payload) {
+    const [, ...laterItems] = transaction.state.outbox.getGroup('entityId', task.id);
+    const isSameAssignee = payload.assigneeId === task.assigneeId;
+    for (const item of laterItems) {
+        if (isSameAssignee && item.assignmentVersion === task.assignmentVersion) {
+            const { assignmentVersion } = payload;
+            transaction.putRecord(LocalTable.OUTBOX, { ...item, assignmentVersion });
+        } else {
+            transaction.removeRecord(LocalTable.OUTBOX, item.id);
+        }
+    }
+    if (!isSameAssignee) {
+        stopTaskTimer(transaction, task.id);
+    }
 }
 
 /** Creates and assigns tasks. The user would not own these writes, so functions make them. */
@@ -54,12 +86,16 @@ export class AssignmentService {
     }
 
     /**
-     * Resolves to the task's id. `input` has assetId, description, priority, dueDate, assigneeId,
-     * and optionally problemReportId and workOrderId, without which a work order is opened.
+     * Resolves to the task's id. A repeated call with the same `taskId` creates nothing. `input` has
+     * assetId, description, priority, dueDate, assigneeId, and optionally problemReportId,
+     * workOrderId and isNewWorkOrder, which defaults to true without a workOrderId.
      */
-    createTask({ draftId, ...input }) {
+    createTask({ taskId = generateUuid(), draftId, ...input }) {
         return this.store.runTransaction((transaction) => {
-            const taskId = generateUuid();
+            removeDraft(transaction, draftId);
+            if (selectTask(transaction.state, taskId) !== undefined) {
+                return taskId;
+            }
             transaction.enqueueItem({
                 ...buildCreationFields(transaction.state, taskId, input),
                 transport: Transport.FUNCTION,
@@ -69,23 +105,30 @@ export class AssignmentService {
                 op: Operation.CREATE,
             });
             transaction.retainSnapshot(Collection.ASSETS, input.assetId);
-            removeDraft(transaction, draftId);
+            // The catalog drops a resolved report, and the manager's list should still show it.
+            transaction.retainSnapshot(Collection.PROBLEM_REPORTS, input.problemReportId);
             return taskId;
         });
     }
 
-    /** Sends a task whose creation was refused again, with corrected `input`. */
+    /**
+     * Sends a task whose creation was refused again, with corrected `input`. It still converts its
+     * problem report, unless that report has been resolved in the meantime.
+     */
     correctTask(taskId, { draftId, ...input }) {
         return this.store.runTransaction((transaction) => {
-            const [item] = transaction.state.outbox.getGroup('entityId', taskId);
-            if (item?.op !== Operation.CREATE || !item.isRefused) {
+            const { state } = transaction;
+            const item = selectRefusedCreation(state, taskId);
+            if (item === undefined) {
                 throw new AppError(ErrorCode.INVALID_INPUT, `Task ${taskId} was not refused`);
             }
-            transaction.putRecord(LocalTable.OUTBOX, {
-                ...item,
-                ...UNATTEMPTED_FIELDS,
-                ...buildCreationFields(transaction.state, taskId, input),
-            });
+            const problemReportId = selectIsConversionObsolete(state, item)
+                ? null
+                : item.payload.problemReportId;
+            const fields = buildCreationFields(state, taskId, { ...input, problemReportId });
+            transaction.putRecord(LocalTable.OUTBOX, { ...item, ...UNATTEMPTED_FIELDS, ...fields });
+            rebaseTaskChanges(transaction, selectTask(state, taskId), fields.payload);
+            transaction.retainSnapshot(Collection.ASSETS, input.assetId);
             removeDraft(transaction, draftId);
         });
     }
@@ -93,12 +136,15 @@ export class AssignmentService {
     /** An `assigneeId` of null returns the task to the queue. */
     assignTask(taskId, assigneeId) {
         return this.store.runTransaction((transaction) => {
-            assertManager(transaction.state);
-            const task = selectTask(transaction.state, taskId);
+            const { state } = transaction;
+            assertManager(state);
+            assertTaskAssignable(state, taskId);
+            const task = selectTask(state, taskId);
             const { assignmentVersion } = task;
             if (task.assigneeId === assigneeId) {
                 return;
             }
+            assertAssigneeAvailable(state, assigneeId);
             stopTaskTimer(transaction, taskId);
             updateTask(transaction, task, buildAssignmentFields(assigneeId, assignmentVersion), {
                 transport: Transport.FUNCTION,

@@ -10,6 +10,7 @@ import { removeDraft } from '../store/changes/draftChanges';
 import { deleteEntry } from '../store/changes/entryChanges';
 import { selectEntries } from '../store/selectors/entries';
 import { selectQueryScope } from '../store/selectors/session';
+import { assertAssetExists, assertManager, assertReportOpen } from './planningChecks';
 
 /** Problem reports. A manager converts one with AssignmentService.createTask. */
 export class ProblemReportService {
@@ -26,13 +27,15 @@ export class ProblemReportService {
             if (state.problemReports.get(reportId) !== undefined) {
                 return;
             }
+            const fields = parseInput(problemReportSchema, input);
+            assertAssetExists(state, fields.assetId);
             transaction.enqueueItem({
                 entity: Collection.PROBLEM_REPORTS,
                 entityId: reportId,
                 taskId: null,
                 op: Operation.CREATE,
                 payload: {
-                    ...parseInput(problemReportSchema, input),
+                    ...fields,
                     authorId: state.profile.id,
                     createdAt: now,
                     isDeleted: false,
@@ -46,9 +49,12 @@ export class ProblemReportService {
         });
     }
 
-    /** Deletes an unsent form's draft and photos. */
+    /** Deletes a form's draft and photos, unless the report has been saved. */
     discardReportDraft({ reportId, draftId }) {
         return this.store.runTransaction((transaction) => {
+            if (transaction.state.problemReports.get(reportId) !== undefined) {
+                return;
+            }
             for (const photo of selectEntries(transaction.state, reportId)) {
                 deleteEntry(transaction, photo);
             }
@@ -59,6 +65,9 @@ export class ProblemReportService {
     dismissReport({ draftId, ...input }) {
         return this.store.runTransaction((transaction) => {
             const request = parseInput(dismissProblemReportSchema, input);
+            assertManager(transaction.state);
+            assertReportOpen(transaction.state, request.reportId);
+            transaction.retainSnapshot(Collection.PROBLEM_REPORTS, request.reportId);
             transaction.enqueueItem({
                 transport: Transport.FUNCTION,
                 call: { functionName: FunctionName.DISMISS_PROBLEM_REPORT, request },
@@ -77,8 +86,12 @@ export class ProblemReportService {
         });
     }
 
-    refreshReportPhotos(reportId) {
+    /** No feed carries a colleague's photos, and the catalog holds only open reports. */
+    async refreshReport(reportId) {
         const scope = selectQueryScope(this.store.getState());
-        return this.snapshotService.pullDocuments(buildReportPhotosQuery({ ...scope, reportId }));
+        await Promise.all([
+            this.snapshotService.pullDocument(Collection.PROBLEM_REPORTS, reportId),
+            this.snapshotService.pullDocuments(buildReportPhotosQuery({ ...scope, reportId })),
+        ]);
     }
 }

@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { memoize } from 'es-toolkit';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+
+import { useStyles } from '../../theme';
+import {
+    buildSearchText,
+    matchesSearchTerms,
+    MAX_QUERY_LENGTH,
+    parseSearchQuery,
+} from '../../utils/textSearch';
+import { EmptyView } from '../common';
+import SearchBar from './SearchBar';
+
+/**
+ * A search box over a virtualized list, for a sheet that is not scrollable. `getSearchFields(item)`
+ * must keep its identity between renders. `renderRow(item, { isFirst, isLast })` draws a row.
+ * `header` and `emptyView` show only while there is no query.
+ */
+const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header, emptyView }) => {
+    const styles = useStyles(createStyles);
+    const listRef = useRef(null);
+    const [query, setQuery] = useState('');
+    const deferredQuery = useDeferredValue(query);
+    const getSearchText = useMemo(
+        () => memoize((item) => buildSearchText(getSearchFields(item))),
+        [getSearchFields]
+    );
+    const terms = useMemo(() => parseSearchQuery(deferredQuery), [deferredQuery]);
+    const isSearching = terms.length > 0;
+    const matches = useMemo(
+        () =>
+            isSearching
+                ? items.filter((item) => matchesSearchTerms(getSearchText(item), terms))
+                : items,
+        [getSearchText, isSearching, items, terms]
+    );
+
+    function changeQuery(text) {
+        setQuery(text);
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+
+    const noMatchesView = (
+        <EmptyView
+            icon="magnify"
+            tone="neutral"
+            title="Nothing matches"
+            message="Check the spelling, or try fewer words."
+        />
+    );
+    return (
+        <>
+            <SearchBar
+                placeholder={placeholder}
+                maxLength={MAX_QUERY_LENGTH}
+                value={query}
+                onChangeText={changeQuery}
+                style={styles.searchBar}
+            />
+            <FlashList
+                ref={listRef}
+                data={matches}
+                keyExtractor={(item) => item.id}
+                renderItem={({ item, index }) =>
+                    renderRow(item, { isFirst: index === 0, isLast: index === matches.length - 1 })
+                }
+                ListHeaderComponent={isSearching ? null : header}
+                ListHeaderComponentStyle={styles.header}
+                ListEmptyComponent={isSearching ? noMatchesView : emptyView}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                contentContainerStyle={styles.content}
+            />
+        </>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    searchBar: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    header: { gap: spacing.sm, paddingBottom: spacing.sm },
+    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
+
+export default SearchableList;

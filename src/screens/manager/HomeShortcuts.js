@@ -1,0 +1,78 @@
+// The rows on Home that lead to Team and to the problem reports.
+import { useNavigation } from '@react-navigation/native';
+
+import { Badge, ListRow, ListSection } from '../../components/common';
+import { RouteName } from '../../config/routeNames';
+import { useSelector, useShallowSelector } from '../../hooks/useSelector';
+import { selectReportCounts } from '../../store/selectors/reports';
+import { selectIsManager } from '../../store/selectors/session';
+import { selectTeamFigures } from '../../store/selectors/team';
+import { formatCount, formatNumber } from '../../utils/numberFormat';
+
+function selectTeamSummary(state) {
+    if (!state.isCatalogLoaded) {
+        return 'Loading';
+    }
+    const { workingCount, heldCount, openCount } = selectTeamFigures(state);
+    const activityText =
+        workingCount > 0
+            ? `${formatNumber(workingCount)} working`
+            : formatCount(openCount, 'open task');
+    return heldCount > 0
+        ? `${activityText} · ${formatCount(heldCount, 'task')} on hold`
+        : activityText;
+}
+
+function describeOwnReports({ openCount, resolvedCount }) {
+    return [
+        openCount > 0 && `${formatNumber(openCount)} waiting`,
+        resolvedCount > 0 && `${formatNumber(resolvedCount)} handled`,
+    ]
+        .filter(Boolean)
+        .join(' · ');
+}
+
+const TeamRow = ({ onPress }) => {
+    const summary = useSelector(selectTeamSummary);
+    return (
+        <ListRow icon="account-group-outline" title="Team" subtitle={summary} onPress={onPress} />
+    );
+};
+
+const HomeShortcuts = () => {
+    const navigation = useNavigation();
+    const isManager = useSelector(selectIsManager);
+    const reportCounts = useShallowSelector(selectReportCounts);
+    const { openCount, resolvedCount } = reportCounts;
+    const openReports = () => navigation.navigate(RouteName.PROBLEM_REPORTS);
+
+    if (isManager) {
+        const newBadge = <Badge label={`${formatNumber(openCount)} new`} tone="warning" />;
+        return (
+            <ListSection>
+                <TeamRow onPress={() => navigation.navigate(RouteName.TEAM)} />
+                <ListRow
+                    icon="alert-outline"
+                    title="Reported problems"
+                    trailing={openCount > 0 ? newBadge : null}
+                    onPress={openReports}
+                />
+            </ListSection>
+        );
+    }
+    if (openCount + resolvedCount === 0) {
+        return null;
+    }
+    return (
+        <ListSection>
+            <ListRow
+                icon="alert-outline"
+                title="Your reports"
+                subtitle={describeOwnReports(reportCounts)}
+                onPress={openReports}
+            />
+        </ListSection>
+    );
+};
+
+export default HomeShortcuts;

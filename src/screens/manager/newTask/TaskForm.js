@@ -1,0 +1,99 @@
+import { MAX_DESCRIPTION_LENGTH } from '@shiftwrench/functions/shared/limits';
+import { useEffect, useRef } from 'react';
+
+import { ActionButton, InlineBanner, ScreenContainer } from '../../../components/common';
+import { DateField, PickerField, TextField } from '../../../components/form';
+import DiscardDialog from '../../../components/form/DiscardDialog';
+import { PRIORITY_OPTIONS } from '../../../config/labels';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectIsOnline, selectToday } from '../../../store/selectors/session';
+import AssetField from '../../technician/asset/AssetField';
+import ConnectionNote from '../../technician/workOrder/ConnectionNote';
+import AssigneeField from './AssigneeField';
+import TaskSourceBanner from './TaskSourceBanner';
+import { useTaskForm } from './useTaskForm';
+import WorkOrderField from './WorkOrderField';
+
+/** `params` are the parameters of the NewTask route. */
+const TaskForm = ({ header, params, initialValues }) => {
+    const form = useTaskForm(params, initialValues);
+    const { values, updateValues, getFieldError, invalidField, formError } = form;
+    const today = useSelector(selectToday);
+    const isOnline = useSelector(selectIsOnline);
+    const isConnectionNeeded = !values.isNewWorkOrder && !isOnline;
+    const scrollRef = useRef(null);
+    const descriptionRef = useRef(null);
+
+    // On a small screen, the field with the error may be out of view.
+    useEffect(() => {
+        if (invalidField === 'description') {
+            descriptionRef.current.focus();
+        } else if (invalidField === 'assigneeId') {
+            scrollRef.current.scrollToEnd();
+        } else if (invalidField === 'assetId' || invalidField === 'workOrderId') {
+            scrollRef.current.scrollTo({ y: 0 });
+        }
+    }, [invalidField]);
+
+    const footer = (
+        <>
+            {formError ? <InlineBanner tone="danger" message={formError} /> : null}
+            {isConnectionNeeded ? <ConnectionNote /> : null}
+            <ActionButton
+                label="Save task"
+                isDisabled={isConnectionNeeded}
+                onPress={form.submitForm}
+            />
+        </>
+    );
+    return (
+        <ScreenContainer header={header} footer={footer} scrollRef={scrollRef}>
+            <TaskSourceBanner
+                refusedTaskId={params.refusedTaskId}
+                problemReportId={params.problemReportId}
+            />
+            <AssetField
+                assetId={values.assetId}
+                error={getFieldError('assetId')}
+                onChange={(assetId) => updateValues({ assetId })}
+            />
+            <WorkOrderField
+                values={values}
+                isFixed={Boolean(params.workOrderId)}
+                error={getFieldError('workOrderId')}
+                onChange={updateValues}
+            />
+            <TextField
+                ref={descriptionRef}
+                label="Description"
+                placeholder="What needs doing? The first line is the title."
+                isMultiline
+                characterLimit={MAX_DESCRIPTION_LENGTH}
+                value={values.description}
+                error={getFieldError('description')}
+                onChangeText={(description) => updateValues({ description })}
+            />
+            <PickerField
+                label="Priority"
+                options={PRIORITY_OPTIONS}
+                value={values.priority}
+                onChange={(priority) => updateValues({ priority })}
+            />
+            <DateField
+                label="Due date"
+                value={values.dueDate ?? today}
+                minimumDate={today}
+                error={getFieldError('dueDate')}
+                onChange={(dueDate) => updateValues({ dueDate })}
+            />
+            <AssigneeField
+                assigneeId={values.assigneeId}
+                error={getFieldError('assigneeId')}
+                onChange={(assigneeId) => updateValues({ assigneeId })}
+            />
+            <DiscardDialog {...form.dialogProps} />
+        </ScreenContainer>
+    );
+};
+
+export default TaskForm;

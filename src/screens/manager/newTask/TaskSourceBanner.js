@@ -1,0 +1,35 @@
+import { InlineBanner } from '../../../components/common';
+import { getUserMessage } from '../../../config/userMessages';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectIsConversionObsolete } from '../../../store/selectors/reports';
+import { selectRefusedCreation } from '../../../store/selectors/taskCreations';
+
+function selectRefusalMessage(state, taskId) {
+    const item = selectRefusedCreation(state, taskId);
+    if (item === undefined) {
+        return null;
+    }
+    const nextStep = selectIsConversionObsolete(state, item)
+        ? 'Save it only if you need it as a separate task.'
+        : 'Correct it and save it again.';
+    return `${getUserMessage(item.lastError)}\n${nextStep}`;
+}
+
+/** Says where the form's values came from: a refused task, with the reason, or a report. */
+const TaskSourceBanner = ({ refusedTaskId, problemReportId }) => {
+    const refusalMessage = useSelector(selectRefusalMessage, refusedTaskId);
+    if (refusalMessage !== null) {
+        return (
+            <InlineBanner
+                tone="danger"
+                title="This task was not created"
+                message={refusalMessage}
+            />
+        );
+    }
+    return problemReportId ? (
+        <InlineBanner message="Filled in from the problem report. Its photos go with the task." />
+    ) : null;
+};
+
+export default TaskSourceBanner;

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+
+import { ActionButton, EmptyView, ListRow } from '../../../components/common';
+import { useServices } from '../../../context/ServicesContext';
+import { buildTeamItems, TeamItemType } from '../../../domain/teamList';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
+import { selectTeamMembers } from '../../../store/selectors/team';
+import { useStyles } from '../../../theme';
+import { formatNumber } from '../../../utils/numberFormat';
+import AssignTaskSheet from '../AssignTaskSheet';
+import TeamMemberRow from './TeamMemberRow';
+import TeamOverview from './TeamOverview';
+import TeamTaskRow from './TeamTaskRow';
+
+function getToggleLabel(hiddenCount) {
+    return hiddenCount > 0 ? `Show ${formatNumber(hiddenCount)} more` : 'Show fewer';
+}
+
+/** Every person with their tasks, in one virtualized list. The props come from ListDetailLayout. */
+const TeamList = ({ selectedTaskId, openTask }) => {
+    const { syncService } = useServices();
+    const styles = useStyles(createStyles);
+    const members = useShallowSelector(selectTeamMembers);
+    const today = useSelector(selectToday);
+    const [query, setQuery] = useState('');
+    const [filter, setFilter] = useState(null);
+    const [expandedMemberIds, setExpandedMemberIds] = useState([]);
+    const [reassignedTaskId, setReassignedTaskId] = useState(null);
+    const refreshAction = useAsyncAction(() => syncService.refreshTasks());
+    const items = useMemo(
+        () => buildTeamItems({ members, today, query, filter, expandedMemberIds }),
+        [expandedMemberIds, filter, members, query, today]
+    );
+
+    function clearFilters() {
+        setQuery('');
+        setFilter(null);
+    }
+
+    function renderItem({ item }) {
+        switch (item.type) {
+            case TeamItemType.MEMBER:
+                return <TeamMemberRow member={item.member} isLast={item.isLast} />;
+            case TeamItemType.TASK:
+                return (
+                    <TeamTaskRow
+                        task={item.task}
+                        isSelected={item.id === selectedTaskId}
+                        isLast={item.isLast}
+                        onOpen={openTask}
+                        onReassign={setReassignedTaskId}
+                    />
+                );
+            default:
+                return (
+                    <ListRow
+                        title={getToggleLabel(item.hiddenCount)}
+                        tone="accent"
+                        hasChevron={false}
+                        isLast
+                        onPress={() => setExpandedMemberIds((ids) => xor(ids, [item.id]))}
+                    />
+                );
+        }
+    }
+
+    const noMatchesView = (
+        <EmptyView
+            icon="account-search-outline"
+            tone="neutral"
+            title="Nobody matches"
+            message="No one on the team fits this search and filter."
+        >
+            <ActionButton label="Show everyone" variant="secondary" onPress={clearFilters} />
+        </EmptyView>
+    );
+    return (
+        <>
+            <FlashList
+                data={items}
+                keyExtractor={(item) => `${item.type}:${item.id}`}
+                getItemType={(item) => item.type}
+                renderItem={renderItem}
+                ListHeaderComponent={
+                    <TeamOverview
+                        query={query}
+                        filter={filter}
+                        onChangeQuery={setQuery}
+                        onChangeFilter={setFilter}
+                    />
+                }
+                ListEmptyComponent={members.length > 0 ? noMatchesView : null}
+                refreshing={refreshAction.isRunning}
+                onRefresh={refreshAction.runAction}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                contentContainerStyle={styles.content}
+            />
+            {reassignedTaskId ? (
+                <AssignTaskSheet
+                    taskId={reassignedTaskId}
+                    onClose={() => setReassignedTaskId(null)}
+                />
+            ) : null}
+        </>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    content: { padding: spacing.lg },
+});
+
+export default TeamList;

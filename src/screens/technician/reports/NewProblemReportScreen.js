@@ -1,0 +1,72 @@
+// Any user reports a problem. A report is a request to the managers and creates no task.
+import { MAX_DESCRIPTION_LENGTH } from '@shiftwrench/functions/shared/limits';
+import { useEffect, useRef } from 'react';
+
+import {
+    ActionButton,
+    InlineBanner,
+    ScreenContainer,
+    ScreenHeader,
+} from '../../../components/common';
+import { PickerField, TextField } from '../../../components/form';
+import DiscardDialog from '../../../components/form/DiscardDialog';
+import { PRIORITY_OPTIONS } from '../../../config/labels';
+import AssetField from '../asset/AssetField';
+import PhotosSection from '../media/PhotosSection';
+import OpenWorkSections from './OpenWorkSections';
+import { useReportForm } from './useReportForm';
+
+const NewProblemReportScreen = ({ navigation, route }) => {
+    const form = useReportForm(route.params);
+    const { values, updateValues, getFieldError, invalidField, formError } = form;
+    const scrollRef = useRef(null);
+
+    // The fields are above the asset's open work, which can be longer than the screen.
+    useEffect(() => {
+        if (invalidField !== null) {
+            scrollRef.current.scrollTo({ y: 0 });
+        }
+    }, [invalidField]);
+
+    const footer = (
+        <>
+            {formError ? <InlineBanner tone="danger" message={formError} /> : null}
+            <ActionButton label="Send report" onPress={form.submitForm} />
+        </>
+    );
+    return (
+        <ScreenContainer
+            header={<ScreenHeader title="Report a problem" onClose={navigation.goBack} />}
+            footer={footer}
+            scrollRef={scrollRef}
+        >
+            <AssetField
+                assetId={values.assetId}
+                error={getFieldError('assetId')}
+                onChange={(assetId) => updateValues({ assetId })}
+            />
+            <TextField
+                label="What is wrong?"
+                placeholder="What did you see, hear or smell, and where?"
+                isMultiline
+                characterLimit={MAX_DESCRIPTION_LENGTH}
+                value={values.description}
+                error={getFieldError('description')}
+                onChangeText={(description) => updateValues({ description })}
+            />
+            <PickerField
+                label="Priority"
+                options={PRIORITY_OPTIONS}
+                value={values.priority}
+                onChange={(priority) => updateValues({ priority })}
+            />
+            <PhotosSection reportId={values.reportId} isEditable />
+            {values.assetId ? (
+                <OpenWorkSections assetId={values.assetId} reportId={values.reportId} />
+            ) : null}
+            <DiscardDialog {...form.dialogProps} />
+        </ScreenContainer>
+    );
+};
+
+export default NewProblemReportScreen;

@@ -1,0 +1,99 @@
+// One problem report with its outcome. A manager turns it into a task or dismisses it here.
+import { useState } from 'react';
+
+import {
+    ActionButton,
+    EmptyView,
+    FooterActions,
+    InlineBanner,
+    LoadingView,
+    ScreenContainer,
+    ScreenHeader,
+} from '../../../components/common';
+import { RouteName } from '../../../config/routeNames';
+import { getUserMessage } from '../../../config/userMessages';
+import { isReportOpen } from '../../../domain/problemReport';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectReport } from '../../../store/selectors/reports';
+import { selectIsManager, selectIsOnline } from '../../../store/selectors/session';
+import { selectReportConversion } from '../../../store/selectors/taskCreations';
+import DismissReportSheet from './DismissReportSheet';
+import ReportDetails from './ReportDetails';
+import { useReportDownload } from './useReportDownload';
+
+const NOT_FOUND_REASON = {
+    icon: 'alert-outline',
+    title: 'Report not found',
+    message: 'This report may have been removed.',
+};
+const OFFLINE_REASON = {
+    icon: 'cloud-off-outline',
+    title: 'Not on this device',
+    message: 'This report appears here when you are back online.',
+};
+
+const MissingReportView = ({ onBack }) => {
+    const reason = useSelector(selectIsOnline) ? NOT_FOUND_REASON : OFFLINE_REASON;
+    return (
+        <EmptyView tone="neutral" {...reason}>
+            <ActionButton label="Go back" variant="secondary" onPress={onBack} />
+        </EmptyView>
+    );
+};
+
+const ProblemReportScreen = ({ navigation, route }) => {
+    const { reportId } = route.params;
+    const report = useSelector(selectReport, reportId);
+    const conversion = useSelector(selectReportConversion, reportId);
+    const isManager = useSelector(selectIsManager);
+    const isDownloading = useReportDownload(reportId);
+    const [isDismissing, setIsDismissing] = useState(false);
+
+    const header = <ScreenHeader title="Problem report" onBack={navigation.goBack} />;
+    if (report === undefined) {
+        return (
+            <ScreenContainer header={header}>
+                {isDownloading ? <LoadingView /> : <MissingReportView onBack={navigation.goBack} />}
+            </ScreenContainer>
+        );
+    }
+
+    // A refused task is corrected and not created again, so that a report never has two.
+    const isConversionRefused = conversion?.isRefused === true;
+    const formParams = isConversionRefused
+        ? { refusedTaskId: conversion.entityId }
+        : { problemReportId: reportId };
+    const footer = (
+        <FooterActions>
+            <ActionButton
+                label="Dismiss"
+                variant="secondary"
+                onPress={() => setIsDismissing(true)}
+            />
+            <ActionButton
+                label={isConversionRefused ? 'Correct task' : 'Create task'}
+                icon={isConversionRefused ? 'pencil-outline' : 'plus'}
+                onPress={() => navigation.navigate(RouteName.NEW_TASK, formParams)}
+            />
+        </FooterActions>
+    );
+    return (
+        <ScreenContainer header={header} footer={isManager && isReportOpen(report) ? footer : null}>
+            {isConversionRefused ? (
+                <InlineBanner
+                    tone="danger"
+                    title="Your task for this report was not created"
+                    message={getUserMessage(conversion.lastError)}
+                    actionLabel="Review"
+                    onAction={() => navigation.navigate(RouteName.SYNC_STATUS)}
+                />
+            ) : null}
+            <ReportDetails report={report} />
+            {isDismissing ? (
+                <DismissReportSheet reportId={reportId} onClose={() => setIsDismissing(false)} />
+            ) : null}
+        </ScreenContainer>
+    );
+};
+
+export default ProblemReportScreen;
