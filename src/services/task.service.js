@@ -66,8 +66,9 @@ function suspendWork(transaction, task, { holdReason = null, holdNote = '', draf
 
 /** Changes a task that the user holds. Working on a queued task claims it first. */
 export class TaskService {
-    constructor({ store }) {
+    constructor({ store, checklistService }) {
         this.store = store;
+        this.checklistService = checklistService;
     }
 
     claimTask(taskId) {
@@ -98,8 +99,9 @@ export class TaskService {
     }
 
     /** Returns the task to the queue. The server submits the user's entries on it. */
-    releaseTask(taskId, hold = {}) {
-        return this.store.runTransaction((transaction) => {
+    async releaseTask(taskId, hold = {}) {
+        await this.checklistService.saveValidDrafts();
+        await this.store.runTransaction((transaction) => {
             if (isTaskClaimable(selectTask(transaction.state, taskId))) {
                 throw new AppError(ErrorCode.TASK_REASSIGNED, `Task ${taskId} is already queued`);
             }
@@ -130,8 +132,10 @@ export class TaskService {
      * Rejects with REQUIRED_STEP_OPEN, or with TIME_CONFIRMATION_REQUIRED when the user has no time
      * on the task and has not confirmed that.
      */
-    completeTask(taskId, { isConfirmedWithoutTime = false } = {}) {
-        return this.store.runTransaction((transaction) => {
+    async completeTask(taskId, { isConfirmedWithoutTime = false } = {}) {
+        // An answer that is still being typed counts.
+        await this.checklistService.saveTaskDrafts(taskId);
+        await this.store.runTransaction((transaction) => {
             const { state, now } = transaction;
             const task = acquireTask(transaction, taskId);
             if (task.status === TaskStatus.COMPLETED) {

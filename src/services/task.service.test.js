@@ -14,6 +14,7 @@ import {
     runTimer,
     TASK_ID,
 } from '../../tests/support/createTaskDevice';
+import { getAnswerDraftId } from '../domain/checklistAnswer';
 import { selectEntriesOfType } from '../store/selectors/entries';
 import { selectWaitingCount } from '../store/selectors/sync';
 
@@ -202,6 +203,23 @@ describe('completeTask', () => {
             code: ErrorCode.REQUIRED_STEP_OPEN,
             details: { stepId: 'lockout' },
         });
+    });
+
+    test('counts a required answer that is still being typed', async () => {
+        const step = {
+            id: 'flame',
+            type: StepType.TEXT,
+            label: 'Flame',
+            isRequired: true,
+            unit: '',
+        };
+        const device = await createTaskDevice({ checklist: [step] });
+        const draftValues = { taskId: TASK_ID, step, text: 'Blue and steady' };
+        await device.draftService.saveDraft(getAnswerDraftId(TASK_ID, step), draftValues);
+
+        await device.taskService.completeTask(TASK_ID, CONFIRMED);
+
+        expect(getTask(device).status).toBe(TaskStatus.COMPLETED);
     });
 
     test('changes neither the status nor the timer when the disk is full', async () => {

@@ -1,6 +1,4 @@
 // What the maintenance system confirmed in the last 24 hours.
-import { SubmissionKind } from '@shiftwrench/functions/shared/constants';
-
 import {
     AppText,
     EmptyView,
@@ -15,14 +13,8 @@ import { formatTimestamp } from '../../../utils/dateFormat';
 import { describeReceipt } from './receiptText';
 import UploadRow from './UploadRow';
 
-const LABEL_BY_SUBMISSION_KIND = {
-    [SubmissionKind.COMPLETION]: 'uploaded',
-    [SubmissionKind.ENTRIES_ONLY]: 'sent',
-    [SubmissionKind.HANDOVER]: 'handed over',
-};
-
-function describeConfirmation({ receiptNumber, kind, acceptedAt }, today) {
-    return `Receipt ${receiptNumber} · ${LABEL_BY_SUBMISSION_KIND[kind]} ${formatTimestamp(acceptedAt, today)}`;
+function describeConfirmation({ receiptNumber, acceptedAt }, today) {
+    return `Receipt ${receiptNumber} · ${formatTimestamp(acceptedAt, today)}`;
 }
 
 const ReceiptsScreen = ({ navigation }) => {

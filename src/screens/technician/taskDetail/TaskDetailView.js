@@ -1,5 +1,5 @@
 // Task detail, as a screen or as the detail pane of a list.
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenContainer, ScreenHeader } from '../../../components/common';
@@ -22,8 +22,15 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
     const hasHeader = !(isEmbedded && isWideLayout);
     const edges = isEmbedded ? [] : undefined;
 
+    // onLayout reports after the first paint, which would show one column for a frame.
+    const viewRef = useRef(null);
+    useLayoutEffect(() => {
+        viewRef.current.measure((x, y, measuredWidth) => setWidth(measuredWidth));
+    }, []);
+
     return (
         <View
+            ref={viewRef}
             testID="task-detail"
             style={styles.fill}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

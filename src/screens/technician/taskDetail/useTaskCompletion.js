@@ -9,8 +9,8 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 const STEP_SCROLL_MARGIN = 120;
 
 /**
- * Completes the task. Without time it opens the dialog of `dialogProps`. With a required step open,
- * it scrolls the view of `scrollRef` to the step that `checklistProps` highlights.
+ * Completes the task. Without time it opens the dialog of `dialogProps`. If a checklist step is
+ * open or invalid, it scrolls the view of `scrollRef` to that step, which `checklistProps` marks.
  */
 export function useTaskCompletion(taskId, onCompleted) {
     const { taskService } = useServices();
@@ -41,8 +41,7 @@ export function useTaskCompletion(taskId, onCompleted) {
         { repeatIntervalMs: 0 }
     );
 
-    const highlightedStepId =
-        error?.code === ErrorCode.REQUIRED_STEP_OPEN ? error.details.stepId : null;
+    const highlightedStepId = error?.details?.stepId ?? null;
     // Each attempt has a new `error`, so each attempt scrolls.
     useEffect(() => {
         const scrollView = scrollRef.current;
