@@ -5,7 +5,7 @@ import { useStyles } from '../../theme';
 
 const MAX_WIDTH = 440;
 // The heights above the keyboard from which a form and its button fit under these elements.
-const MIN_HEIGHT_FOR_LOGO = 640;
+const MIN_HEIGHT_FOR_LOGO = 560;
 const MIN_HEIGHT_FOR_HEADING = 440;
 
 function useKeyboardHeight() {
