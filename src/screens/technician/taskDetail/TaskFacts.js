@@ -1,4 +1,4 @@
-// The status, asset and work order rows of Task detail.
+// The status, asset, work order and problem report rows of Task detail.
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow, ListSection } from '../../../components/common';
@@ -32,7 +32,7 @@ function describeWorkOrder(task, workOrder, openTaskCount) {
 
 /** Without `onChangeStatus`, the status is read-only. */
 const TaskFacts = ({ task, onChangeStatus }) => {
-    const { assetId, workOrderId, status } = task;
+    const { assetId, workOrderId, status, problemReportId: reportId } = task;
     const navigation = useNavigation();
     const today = useSelector(selectToday);
     const asset = useSelector((state) => state.assets.get(assetId));
@@ -63,6 +63,14 @@ const TaskFacts = ({ task, onChangeStatus }) => {
                 subtitle={describeWorkOrder(task, workOrder, openTaskCount)}
                 onPress={workOrder ? openWorkOrder : undefined}
             />
+            {reportId ? (
+                <ListRow
+                    icon="alert-outline"
+                    title="Reported problem"
+                    subtitle="The report and its photos"
+                    onPress={() => navigation.navigate(RouteName.PROBLEM_REPORT, { reportId })}
+                />
+            ) : null}
         </ListSection>
     );
 };
