@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { displayToast } from '../components/common';
 import { getUserMessage } from '../config/userMessages';
@@ -14,9 +15,16 @@ function displaySaveFailure(error) {
 /**
  * Returns the props of a TextField that has no Save button. Each keystroke stores a draft of
  * `{ ...draftValues, text }`. `saveText(text)` runs after a pause, on blur and on unmount, and must
- * remove that draft. `draftId` must not change while the caller is mounted.
+ * remove that draft. `draftId` must not change while the caller is mounted. An error appears on
+ * mount, on blur, and when `shouldValidate` changes.
  */
-export function useAutosavedText({ draftId, draftValues, savedText, saveText }) {
+export function useAutosavedText({
+    draftId,
+    draftValues,
+    savedText,
+    saveText,
+    shouldValidate = false,
+}) {
     const { store, clock, draftService } = useServices();
     // Kept until blur, so that a save does not reformat the text under the cursor.
     const [typedText, setTypedText] = useState(
@@ -47,16 +55,16 @@ export function useAutosavedText({ draftId, draftValues, savedText, saveText }) 
 
     useEffect(() => {
         flushText(setError);
-        return () => {
-            flushText(displaySaveFailure);
-        };
-    }, [flushText]);
+    }, [flushText, shouldValidate]);
 
+    useEffect(() => () => flushText(displaySaveFailure), [flushText]);
+
+    // Text such as "-" may be unfinished during a pause, so its error waits for the next attempt.
     useEffect(
         () =>
             typedText === null
                 ? undefined
-                : clock.scheduleCallback(() => flushText(setError), AUTOSAVE_DELAY_MS),
+                : clock.scheduleCallback(() => flushText(noop), AUTOSAVE_DELAY_MS),
         [clock, flushText, typedText]
     );
 

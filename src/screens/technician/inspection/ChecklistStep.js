@@ -39,6 +39,7 @@ const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
         <View ref={ref} collapsable={false} style={isBlocking && styles.highlighted}>
             <View style={!isListRow && [styles.padded, hasProblem && styles.aboveLink]}>
                 <Control
+                    isHighlighted={isHighlighted}
                     task={task}
                     item={item}
                     note={isBlocking ? 'Required to complete the task' : note}

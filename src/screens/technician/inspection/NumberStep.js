@@ -12,7 +12,7 @@ import { useAnswerField } from './useStepAnswer';
 /** The characters of value and unit that fit in the field beside the label. */
 const MAX_COMPACT_LENGTH = 9;
 
-const NumberStep = ({ task, item, note }) => {
+const NumberStep = ({ task, item, note, isHighlighted }) => {
     const { step } = item;
     const styles = useStyles(createStyles);
     const series = useSelector(selectSeriesOfMeter, {
@@ -20,7 +20,7 @@ const NumberStep = ({ task, item, note }) => {
         taskId: task.id,
         meter: { name: step.label, unit: step.unit },
     });
-    const fieldProps = useAnswerField(task.id, item);
+    const fieldProps = useAnswerField(task.id, item, isHighlighted);
     const isCompact =
         !fieldProps.error && fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
     const details = [

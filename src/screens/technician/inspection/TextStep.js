@@ -5,8 +5,8 @@ import { TextField } from '../../../components/form';
 import StepLabel from './StepLabel';
 import { useAnswerField } from './useStepAnswer';
 
-const TextStep = ({ task, item, note }) => {
-    const fieldProps = useAnswerField(task.id, item);
+const TextStep = ({ task, item, note, isHighlighted }) => {
+    const fieldProps = useAnswerField(task.id, item, isHighlighted);
     return (
         <>
             <StepLabel step={item.step} details={[note]} />

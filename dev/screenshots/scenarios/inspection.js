@@ -1,0 +1,68 @@
+const CHECKLIST_TASK_ID = 'task-1058-1';
+
+function scrollToChecklist(page) {
+    return page
+        .getByRole('heading', { name: /^Checklist/ })
+        .evaluate((heading) => heading.scrollIntoView());
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'checklist-read-only',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const numberField = page.getByRole('textbox', { name: 'Steam pressure' });
+            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
+            await page.getByRole('checkbox', { name: 'Lock out the burner' }).click();
+            await page.getByRole('radio', { name: 'Fail' }).click();
+            await numberField.fill('9,2');
+            await numberField.blur();
+            await scrollToChecklist(page);
+            await control.captureScreen('checklist-problems');
+            await page
+                .getByRole('textbox', { name: 'Flame color' })
+                .fill('Blue and steady, with a slight lift at high fire.');
+            await numberField.fill('7..3');
+            await numberField.blur();
+            await scrollToChecklist(page);
+            await control.captureScreen('checklist-invalid-number');
+            await numberField.fill('7.3');
+            await page.getByRole('button', { name: 'Complete', exact: true }).click();
+            await control.captureScreen('checklist-required-step');
+
+            const { checklist } = await control.runInApp(
+                ({ userServices }, taskId) => userServices.store.getSnapshot('tasks', taskId),
+                CHECKLIST_TASK_ID
+            );
+            await control.receiveDocument('tasks', {
+                id: CHECKLIST_TASK_ID,
+                checklist: checklist.slice(0, -1),
+                status: 'completed',
+                submissionId: 'submission-1',
+            });
+            await page.getByText('Finish the required').waitFor({ state: 'hidden' });
+            await scrollToChecklist(page);
+        },
+    },
+    {
+        name: 'meter-edit',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const readingField = page.getByRole('textbox', { name: 'Reading' });
+            await control.openRoute('TaskDetail', { taskId: 'task-1042-1' });
+            await page.getByRole('button', { name: 'Add a reading: Vibration' }).click();
+            await readingField.fill('74');
+            await control.captureScreen('meter-warning');
+            await readingField.fill('4,2');
+            await page.getByRole('button', { name: 'Save reading' }).click();
+            await page.getByText('Recorded 4.2').click();
+            const readingRow = page.getByRole('button', { name: 'Edit your reading' });
+            await readingRow.evaluate((row) => row.scrollIntoView({ block: 'end' }));
+            await control.captureScreen('meter-readings');
+            await readingRow.click();
+        },
+    },
+];
