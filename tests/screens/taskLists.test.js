@@ -66,6 +66,11 @@ function renderUpcoming(overrides) {
     return renderList(RouteName.UPCOMING, { ...buildRecords(SAM.id), ...overrides });
 }
 
+function setTaskDownload(device, tasks) {
+    const downloadProgress = { ...device.getState().downloadProgress, tasks };
+    return runAndSettle(() => device.store.setState({ downloadProgress }));
+}
+
 async function applyFilter(name, role = 'checkbox') {
     await pressButton(/^Filters/);
     await pressButton(name, role);
@@ -135,7 +140,7 @@ describe('Queue', () => {
     ])('without tasks it reads "%s" when the download is %j', async (expectedText, download) => {
         const device = await renderQueue({ tasks: [] });
 
-        await runAndSettle(() => device.store.setState({ downloadProgress: { tasks: download } }));
+        await setTaskDownload(device, download);
 
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
@@ -144,7 +149,7 @@ describe('Queue', () => {
         const device = await renderQueue();
         const download = { loadedCount: 500, totalCount: 5000, isComplete: false };
 
-        await runAndSettle(() => device.store.setState({ downloadProgress: { tasks: download } }));
+        await setTaskDownload(device, download);
 
         expect(screen.getByText('This is only part of the queue')).toBeOnTheScreen();
         expect(getCardTitles()).toHaveLength(3);

@@ -13,6 +13,8 @@ import { selectCompletedTasks, selectOwnTasks, selectQueuedTasks, selectTask } f
 /** A null `sort` is the list's default order. */
 export const DEFAULT_LIST_SETTINGS = Object.freeze({ sort: null, filters: EMPTY_TASK_FILTERS });
 
+const NO_ROWS = Object.freeze([]);
+
 function hasSameElements(first, second) {
     return first.length === second.length && first.every((value, index) => value === second[index]);
 }
@@ -67,7 +69,17 @@ function createRowsSelector(selectTasks, selectAssigneeId) {
 
 export const selectOwnTaskRows = createRowsSelector(selectOwnTasks, (state) => state.profile.id);
 
-export const selectQueuedTaskRows = createRowsSelector(selectQueuedTasks, () => null);
+const selectLoadedQueueRows = createRowsSelector(selectQueuedTasks, () => null);
+
+/** The download progress of the site's tasks. Undefined while stored tasks or assets are loading. */
+export function selectTaskDownload({ downloadProgress }) {
+    return downloadProgress[Collection.ASSETS] && downloadProgress[Collection.TASKS];
+}
+
+/** Empty while the stored catalog loads, since each of its chunks would sort the queue again. */
+export function selectQueuedTaskRows(state) {
+    return selectTaskDownload(state) === undefined ? NO_ROWS : selectLoadedQueueRows(state);
+}
 
 export function selectListSettings(state, listName) {
     return selectPreferences(state).listSettingsByName[listName] ?? DEFAULT_LIST_SETTINGS;
@@ -78,11 +90,6 @@ export const selectChecklistProgress = createSelector(
     [(_state, task) => task.checklist, (state, task) => selectEntries(state, task.id)],
     getChecklistProgress
 );
-
-/** The download progress of the site's tasks. Undefined until the stored ones are in memory. */
-export function selectTaskDownload(state) {
-    return state.downloadProgress[Collection.TASKS];
-}
 
 export function selectQueuedCount(state) {
     return selectQueuedTasks(state).length;
