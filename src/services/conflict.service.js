@@ -1,8 +1,9 @@
+import { chunk } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
-import { Collection } from '@shiftwrench/functions/shared/constants';
+import { Collection, TimeSource } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { canMoveEntry } from '../domain/entries';
-import { assertEntryCapacity } from '../domain/entryLimits';
+import { assertDailyMinutes, assertEntryCapacity } from '../domain/entryLimits';
 import { isMediaItem, isReleaseItem, Operation, UNATTEMPTED_FIELDS } from '../domain/outbox';
 import { deleteEntry, getEditableEntry, moveEntry } from '../store/changes/entryChanges';
 import { acquireTask } from '../store/changes/taskChanges';
@@ -10,25 +11,59 @@ import { stopTaskTimer } from '../store/changes/timerChanges';
 import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
 
+/** Keeps a transaction under the storage limit of 500 keys a call. */
+const MAX_ENTRIES_PER_TRANSACTION = 100;
+
+function assertEntryMovable(entry, targetEntries) {
+    if (!canMoveEntry(entry)) {
+        const message = `Entry ${entry.id} of type ${entry.type} cannot change its task`;
+        throw new AppError(ErrorCode.ENTRY_NOT_MOVABLE, message);
+    }
+    assertEntryCapacity(targetEntries, entry.type);
+    if (entry.source === TimeSource.MANUAL) {
+        assertDailyMinutes(targetEntries, entry);
+    }
+}
+
+/** Returns the refused `item` and the items of its document that cannot be sent without it. */
+function findDiscardedItems(outbox, item) {
+    if (isMediaItem(item) || item.op === Operation.UPDATE) {
+        return [item];
+    }
+    const items = outbox.getGroup('entityId', item.entityId);
+    const isFileRemoval = (other) => isMediaItem(other) && other.op === Operation.DELETE;
+    return item.op === Operation.CREATE ? items : [item, ...items.filter(isFileRemoval)];
+}
+
+/** Entries on a discarded task remain, and then need attention themselves. */
+function discardCreation(transaction, item) {
+    const { state } = transaction;
+    if (item.entity === Collection.TASKS) {
+        stopTaskTimer(transaction, item.entityId);
+    } else if (item.entity === Collection.PROBLEM_REPORTS) {
+        selectEntries(state, item.entityId).forEach((photo) => deleteEntry(transaction, photo));
+    } else if (isMediaItem(item)) {
+        // An entry without its file could never be uploaded.
+        const entry = state.taskEntries.get(item.entityId);
+        if (entry !== undefined && !entry.isDeleted && !entry.isSubmitted) {
+            deleteEntry(transaction, entry);
+        }
+    }
+}
+
 /** The user's decisions under "Needs your attention". "Send anyway" is in UploadService. */
 export class ConflictService {
     constructor({ store }) {
         this.store = store;
     }
 
-    /** Moves the entries to a task that the user holds. They are never copied. */
+    /** Moves the entries to a task that the user holds or can claim. They are never copied. */
     reapplyEntries(entryIds, taskId) {
-        return this.store.runTransaction((transaction) => {
-            const { state } = transaction;
+        return this.updateEntries(entryIds, (transaction, entries) => {
             acquireTask(transaction, taskId);
-            const targetEntries = [...selectEntries(state, taskId)];
-            const entries = entryIds.map((entryId) => getEditableEntry(state, entryId));
+            const targetEntries = [...selectEntries(transaction.state, taskId)];
             for (const entry of entries.filter((candidate) => candidate.taskId !== taskId)) {
-                if (!canMoveEntry(entry)) {
-                    const message = `Entry ${entry.id} of type ${entry.type} cannot change its task`;
-                    throw new AppError(ErrorCode.ENTRY_NOT_MOVABLE, message);
-                }
-                assertEntryCapacity(targetEntries, entry.type);
+                assertEntryMovable(entry, targetEntries);
                 targetEntries.push(entry);
                 moveEntry(transaction, entry, taskId);
             }
@@ -36,11 +71,9 @@ export class ConflictService {
     }
 
     discardEntries(entryIds) {
-        return this.store.runTransaction((transaction) => {
-            for (const entryId of entryIds) {
-                deleteEntry(transaction, getEditableEntry(transaction.state, entryId));
-            }
-        });
+        return this.updateEntries(entryIds, (transaction, entries) =>
+            entries.forEach((entry) => deleteEntry(transaction, entry))
+        );
     }
 
     retryItem(itemId) {
@@ -55,29 +88,35 @@ export class ConflictService {
         });
     }
 
-    /** Entries on a task whose creation is discarded remain, and then need attention themselves. */
     discardItem(itemId) {
         return this.updateRefusedItem(itemId, (transaction, item) => {
-            const { outbox, taskEntries } = transaction.state;
-            if (isMediaItem(item) && item.op === Operation.CREATE) {
-                // An entry without its file could never be uploaded.
-                deleteEntry(transaction, taskEntries.get(item.entityId));
-                return;
+            for (const { id } of findDiscardedItems(transaction.state.outbox, item)) {
+                transaction.removeRecord(LocalTable.OUTBOX, id);
             }
-            const discardedItems =
-                item.op === Operation.UPDATE ? [item] : outbox.getGroup('entityId', item.entityId);
-            discardedItems.forEach(({ id }) => transaction.removeRecord(LocalTable.OUTBOX, id));
-            if (item.entity === Collection.TASKS && item.op === Operation.CREATE) {
-                stopTaskTimer(transaction, item.entityId);
+            if (item.op === Operation.CREATE) {
+                discardCreation(transaction, item);
             }
         });
     }
 
-    markNoticeSeen(taskId) {
-        return this.store.runTransaction((transaction) => {
-            const notice = transaction.state.notices.get(taskId);
-            transaction.putRecord(LocalTable.NOTICES, { ...notice, isSeen: true });
-        });
+    markNoticesSeen(taskIds) {
+        return this.store.runTransaction((transaction) =>
+            transaction.state.notices
+                .getAll()
+                .filter((notice) => !notice.isSeen && taskIds.includes(notice.id))
+                .forEach((notice) =>
+                    transaction.putRecord(LocalTable.NOTICES, { ...notice, isSeen: true })
+                )
+        );
+    }
+
+    async updateEntries(entryIds, buildChanges) {
+        for (const idBatch of chunk(entryIds, MAX_ENTRIES_PER_TRANSACTION)) {
+            await this.store.runTransaction((transaction) => {
+                const entries = idBatch.map((id) => getEditableEntry(transaction.state, id));
+                buildChanges(transaction, entries);
+            });
+        }
     }
 
     updateRefusedItem(itemId, buildChanges) {

@@ -1,0 +1,96 @@
+// The footer of Conflict review: Discard, Re-apply and Send anyway, for the selected entries.
+import { useState } from 'react';
+
+import {
+    ActionButton,
+    ConfirmDialog,
+    displayToast,
+    FooterActions,
+} from '../../../components/common';
+import { useServices } from '../../../context/ServicesContext';
+import { canMoveEntry } from '../../../domain/entries';
+import { canSendAnyway } from '../../../domain/task';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatCount } from '../../../utils/numberFormat';
+
+const listIds = (entries) => entries.map((entry) => entry.id);
+const countChanges = (entries) => formatCount(entries.length, 'change');
+
+/** `conflictCode` is null while the outcome of "Send anyway" is unknown. */
+const ConflictActions = ({
+    taskId,
+    conflictCode,
+    entries,
+    targetTaskId,
+    onChooseTarget,
+    onResolved,
+}) => {
+    const { conflictService, uploadService } = useServices();
+    // Fixed when the dialog opens, so that an entry that arrives later is not discarded unseen.
+    const [entriesToDiscard, setEntriesToDiscard] = useState([]);
+    const movableEntries = targetTaskId === taskId ? entries : entries.filter(canMoveEntry);
+
+    const finishAction = (message) => {
+        displayToast({ message });
+        onResolved();
+    };
+    const sendAction = useAsyncAction(async () => {
+        await uploadService.sendAnyway(taskId, listIds(entries));
+        finishAction(`Sent ${countChanges(entries)}`);
+    });
+    const reapplyAction = useAsyncAction(async () => {
+        await conflictService.reapplyEntries(listIds(movableEntries), targetTaskId);
+        finishAction(`Re-applied ${countChanges(movableEntries)}`);
+    });
+    const discardAction = useAsyncAction(async () => {
+        await conflictService.discardEntries(listIds(entriesToDiscard));
+        setEntriesToDiscard([]);
+        finishAction(`Discarded ${countChanges(entriesToDiscard)}`);
+    });
+
+    const isSendOffered = canSendAnyway(conflictCode);
+    const isSendPrimary = isSendOffered && targetTaskId === null;
+    const isDisabled = entries.length === 0 || conflictCode === null || sendAction.isRunning;
+    const hasCountInLabel = !isSendOffered && movableEntries.length > 0;
+    return (
+        <>
+            <FooterActions>
+                <ActionButton
+                    label="Discard"
+                    variant="danger"
+                    isDisabled={isDisabled}
+                    onPress={() => setEntriesToDiscard(entries)}
+                />
+                <ActionButton
+                    label={
+                        hasCountInLabel ? `Re-apply ${countChanges(movableEntries)}` : 'Re-apply'
+                    }
+                    variant={isSendPrimary ? 'secondary' : 'primary'}
+                    isDisabled={isDisabled || movableEntries.length === 0}
+                    onPress={targetTaskId === null ? onChooseTarget : reapplyAction.runAction}
+                />
+                {isSendOffered ? (
+                    <ActionButton
+                        label="Send anyway"
+                        variant={isSendPrimary ? 'primary' : 'secondary'}
+                        isDisabled={isDisabled}
+                        isBusy={sendAction.isRunning}
+                        onPress={sendAction.runAction}
+                    />
+                ) : null}
+            </FooterActions>
+            <ConfirmDialog
+                isVisible={entriesToDiscard.length > 0}
+                title={`Discard ${countChanges(entriesToDiscard)}?`}
+                message="This work is deleted and never reaches the maintenance system. This cannot be undone."
+                confirmLabel="Discard for good"
+                cancelLabel="Keep"
+                isDestructive
+                onConfirm={discardAction.runAction}
+                onCancel={() => setEntriesToDiscard([])}
+            />
+        </>
+    );
+};
+
+export default ConflictActions;

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { View } from 'react-native';
+
+import { AppText, CheckboxRow, SectionHeader } from '../../../components/common';
+import { canMoveEntry } from '../../../domain/entries';
+import { useShallowSelector } from '../../../hooks/useSelector';
+import { useStyles } from '../../../theme';
+import { describeEntry } from './changeText';
+
+const EntryRow = ({ entry, ...rowProps }) => {
+    const { icon, title, detail } = useShallowSelector(describeEntry, entry);
+    return (
+        <CheckboxRow icon={icon} title={title} subtitle={detail} {...rowProps}>
+            {canMoveEntry(entry) ? null : (
+                <AppText variant="secondary" tone="warning">
+                    A signature cannot move to another task.
+                </AppText>
+            )}
+        </CheckboxRow>
+    );
+};
+
+/** A checkbox for each entry, between `header` and `footer`. */
+const ConflictEntryList = ({
+    entries,
+    uncheckedIds,
+    onUncheckedIdsChange,
+    isDisabled,
+    header,
+    footer,
+}) => {
+    const styles = useStyles(createStyles);
+    const isAllChecked = uncheckedIds.length === 0;
+    const toggleAll = () =>
+        onUncheckedIdsChange(isAllChecked ? entries.map((entry) => entry.id) : []);
+
+    const renderEntry = ({ item: entry, index }) => (
+        <EntryRow
+            entry={entry}
+            isChecked={!uncheckedIds.includes(entry.id)}
+            isDisabled={isDisabled}
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+            onChange={() => onUncheckedIdsChange(xor(uncheckedIds, [entry.id]))}
+        />
+    );
+    const listHeader = (
+        <View style={styles.header}>
+            {header}
+            <SectionHeader
+                title="Your changes"
+                actionLabel={isAllChecked ? 'Select none' : 'Select all'}
+                onAction={entries.length > 1 && !isDisabled ? toggleAll : undefined}
+            />
+        </View>
+    );
+    return (
+        <FlashList
+            data={entries}
+            keyExtractor={(entry) => entry.id}
+            renderItem={renderEntry}
+            ListHeaderComponent={listHeader}
+            ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+        />
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    content: { padding: spacing.lg },
+    header: { gap: spacing.sm },
+    footer: { paddingTop: spacing.sm },
+});
+
+export default ConflictEntryList;

@@ -1,0 +1,112 @@
+// The user's unsubmitted work on a task that they have lost, and their choices for it.
+import { useEffect, useState } from 'react';
+
+import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
+import { LookupField } from '../../../components/form';
+import { useServices } from '../../../context/ServicesContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectUnsubmittedTaskEntries } from '../../../store/selectors/entries';
+import { selectEntryConflictCode } from '../../../store/selectors/sync';
+import { selectReapplyTargets } from '../../../store/selectors/syncStatus';
+import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectUnresolvedUpload } from '../../../store/selectors/tasks';
+import ConflictActions from './ConflictActions';
+import ConflictEntryList from './ConflictEntryList';
+import ConflictHeader from './ConflictHeader';
+import TargetTaskSheet from './TargetTaskSheet';
+
+const ConflictReviewScreen = ({ navigation, route }) => {
+    const { taskId } = route.params;
+    const { conflictService, store } = useServices();
+    const conflictCode = useSelector(selectEntryConflictCode, taskId);
+    const isSending = useSelector(selectUnresolvedUpload, taskId) !== undefined;
+    const entries = useSelector(selectUnsubmittedTaskEntries, taskId);
+    const [uncheckedIds, setUncheckedIds] = useState([]);
+    const [chosenTaskId, setChosenTaskId] = useState(null);
+    const [isChoosingTarget, setIsChoosingTarget] = useState(false);
+    // The user can lose the chosen task too while this screen is open.
+    const targetTaskId = useSelector(
+        (state) =>
+            selectReapplyTargets(state, taskId).find(({ id }) => id === chosenTaskId)?.id ?? null
+    );
+    const targetCaption = useSelector(
+        (state) => targetTaskId && selectTaskCaption(state, targetTaskId)
+    );
+
+    // This screen states the cause, so the task's notice would only cover it.
+    const { runAction: markNoticesSeen } = useAsyncAction((taskIds) =>
+        conflictService.markNoticesSeen(taskIds)
+    );
+    useEffect(() => {
+        markNoticesSeen([taskId]);
+    }, [markNoticesSeen, taskId]);
+
+    const header = <ScreenHeader title="Review your changes" onBack={navigation.goBack} />;
+    if (conflictCode === null && !isSending) {
+        return (
+            <ScreenContainer header={header}>
+                <EmptyView
+                    icon="check-all"
+                    tone="success"
+                    title="Nothing left to review"
+                    message="None of your work on this task needs a decision."
+                >
+                    <ActionButton label="Done" onPress={navigation.goBack} />
+                </EmptyView>
+            </ScreenContainer>
+        );
+    }
+
+    const handleResolution = () => {
+        setUncheckedIds([]);
+        if (selectEntryConflictCode(store.getState(), taskId) === null && navigation.isFocused()) {
+            navigation.goBack();
+        }
+    };
+    const selectTarget = (id) => {
+        setChosenTaskId(id);
+        setIsChoosingTarget(false);
+    };
+    const actions = (
+        <ConflictActions
+            taskId={taskId}
+            conflictCode={conflictCode}
+            entries={entries.filter((entry) => !uncheckedIds.includes(entry.id))}
+            targetTaskId={targetTaskId}
+            onChooseTarget={() => setIsChoosingTarget(true)}
+            onResolved={handleResolution}
+        />
+    );
+    const targetField = (
+        <LookupField
+            label="Re-apply to"
+            value={targetCaption}
+            placeholder="Choose a task"
+            isDisabled={isSending}
+            onPress={() => setIsChoosingTarget(true)}
+        />
+    );
+    return (
+        <ScreenContainer header={header} footer={actions} isScrollable={false}>
+            <ConflictEntryList
+                entries={entries}
+                uncheckedIds={uncheckedIds}
+                onUncheckedIdsChange={setUncheckedIds}
+                isDisabled={isSending}
+                header={<ConflictHeader taskId={taskId} conflictCode={conflictCode} />}
+                footer={targetField}
+            />
+            {isChoosingTarget ? (
+                <TargetTaskSheet
+                    taskId={taskId}
+                    targetTaskId={targetTaskId}
+                    onSelect={selectTarget}
+                    onClose={() => setIsChoosingTarget(false)}
+                />
+            ) : null}
+        </ScreenContainer>
+    );
+};
+
+export default ConflictReviewScreen;

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+
+import { BottomSheet, EmptyView, RadioRow } from '../../../components/common';
+import SearchableList from '../../../components/form/SearchableList';
+import { getWorkOrderLabel, STATUS_DISPLAY } from '../../../config/labels';
+import { buildTaskRow } from '../../../domain/taskListRow';
+import { sortRowsByUrgency } from '../../../domain/taskListSort';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
+import { selectReapplyTargets } from '../../../store/selectors/syncStatus';
+import { joinDetails } from '../parts/partText';
+
+function getSearchFields({ task, workOrder, asset }) {
+    return [task.description, getWorkOrderLabel(task, workOrder), asset?.name ?? ''];
+}
+
+function describeTarget({ task, workOrder, asset }) {
+    const statusText =
+        task.assigneeId === null
+            ? 'Take it back from the queue'
+            : STATUS_DISPLAY[task.status].label;
+    return joinDetails([getWorkOrderLabel(task, workOrder), asset?.name, statusText]);
+}
+
+/** Lists the tasks that can take the entries of `taskId`. */
+const TargetTaskSheet = ({ taskId, targetTaskId, onSelect, onClose }) => {
+    const tasks = useShallowSelector(selectReapplyTargets, taskId);
+    const workOrders = useSelector((state) => state.workOrders);
+    const assets = useSelector((state) => state.assets);
+    const today = useSelector(selectToday);
+    const rows = useMemo(() => {
+        const buildRow = (task) =>
+            buildTaskRow({
+                task,
+                workOrder: workOrders.get(task.workOrderId),
+                asset: assets.get(task.assetId),
+                loggedMinutes: 0,
+            });
+        return sortRowsByUrgency(tasks.map(buildRow), today);
+    }, [assets, tasks, today, workOrders]);
+
+    const renderRow = (row, position) => (
+        <RadioRow
+            title={row.title}
+            titleLineCount={2}
+            subtitle={describeTarget(row)}
+            isChecked={row.id === targetTaskId}
+            onPress={() => onSelect(row.id)}
+            {...position}
+        />
+    );
+    const emptyView = (
+        <EmptyView
+            icon="clipboard-text-off-outline"
+            title="You have no other task"
+            message="Take a task from the queue or ask your manager for one. Your work stays here until then."
+        />
+    );
+    return (
+        <BottomSheet title="Re-apply to" isScrollable={false} onClose={onClose}>
+            <SearchableList
+                items={rows}
+                placeholder="Task, work order or asset"
+                getSearchFields={getSearchFields}
+                renderRow={renderRow}
+                emptyView={emptyView}
+            />
+        </BottomSheet>
+    );
+};
+
+export default TargetTaskSheet;

@@ -1,0 +1,33 @@
+// The user's wording for each reason that a task can be lost.
+import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+
+const ALL_CHOICES = 'Send your work anyway under your name, or re-apply it to another task.';
+const REAPPLY_ONLY = 'Choose what to re-apply to another task.';
+
+export const CONFLICT_DISPLAY = Object.freeze({
+    [ErrorCode.TASK_ALREADY_TAKEN]: {
+        label: 'Task already taken',
+        icon: 'account-arrow-right-outline',
+        advice: `Someone else took it first. ${ALL_CHOICES}`,
+    },
+    [ErrorCode.TASK_REASSIGNED]: {
+        label: 'Task was reassigned',
+        icon: 'account-arrow-right-outline',
+        advice: ALL_CHOICES,
+    },
+    [ErrorCode.TASK_ALREADY_UPLOADED]: {
+        label: 'Task was uploaded from another device',
+        icon: 'cloud-check-outline',
+        advice: `These changes were not part of that upload. ${ALL_CHOICES}`,
+    },
+    [ErrorCode.TASK_DELETED]: {
+        label: 'Task was deleted',
+        icon: 'delete-outline',
+        advice: `Your work is kept. ${REAPPLY_ONLY}`,
+    },
+    [ErrorCode.WORK_ORDER_CLOSED]: {
+        label: 'Work order was closed',
+        icon: 'lock-outline',
+        advice: `It was closed before your work was uploaded. ${REAPPLY_ONLY}`,
+    },
+});
