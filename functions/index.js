@@ -21,6 +21,7 @@ import { MAX_CALLABLE_BODY_BYTES, MAX_SIGN_IN_BODY_BYTES } from './serverLimits.
 import { parseInput } from './shared/fieldSchemas.js';
 import * as schemas from './shared/requestSchemas.js';
 import { releaseTask as handleReleaseTask } from './submissions/releaseTask.js';
+import { resumeSubmission as handleResumeSubmission } from './submissions/resumeSubmission.js';
 import { uploadTasks as handleUploadTasks } from './submissions/uploadTasks.js';
 import { assignTask as handleAssignTask } from './tasks/assignTask.js';
 import { createWorkOrderTask as handleCreateWorkOrderTask } from './tasks/createWorkOrderTask.js';
@@ -89,6 +90,11 @@ export const importRecords = defineHttpFunction(
 export const uploadTasks = defineSignedInCallable(schemas.uploadTasksSchema, handleUploadTasks);
 
 export const releaseTask = defineSignedInCallable(schemas.releaseTaskSchema, handleReleaseTask);
+
+export const resumeSubmission = defineSignedInCallable(
+    schemas.resumeSubmissionSchema,
+    handleResumeSubmission
+);
 
 export const createWorkOrderTask = defineSignedInCallable(
     schemas.createWorkOrderTaskSchema,

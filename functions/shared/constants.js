@@ -17,6 +17,7 @@ export const Collection = Object.freeze({
 export const FunctionName = Object.freeze({
     EXCHANGE_CREDENTIALS: 'exchangeCredentials',
     UPLOAD_TASKS: 'uploadTasks',
+    RESUME_SUBMISSION: 'resumeSubmission',
     CREATE_WORK_ORDER_TASK: 'createWorkOrderTask',
     ASSIGN_TASK: 'assignTask',
     RELEASE_TASK: 'releaseTask',

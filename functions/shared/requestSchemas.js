@@ -45,6 +45,8 @@ export const uploadTasksSchema = z.object({
         .max(MAX_SUBMISSIONS_PER_CALL, ErrorCode.LIMIT_EXCEEDED),
 });
 
+export const resumeSubmissionSchema = z.object({ submissionId: idSchema });
+
 export const holdSchema = z.object({
     holdReason: z.enum(HoldReason).nullable(),
     holdNote: buildTextSchema(MAX_NOTE_LENGTH),

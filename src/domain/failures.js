@@ -2,7 +2,7 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { canChangeStatus } from '@shiftwrench/functions/shared/statusTransitions';
-import { isItemDelivered, Transport } from './outbox';
+import { canApplyClaim, isItemDelivered, Transport } from './outbox';
 import { getTaskConflictCode } from './task';
 
 const SESSION_CODES = [ErrorCode.SESSION_EXPIRED, ErrorCode.ACCOUNT_DISABLED, ErrorCode.SIGNED_OUT];
@@ -59,9 +59,7 @@ function getClaimDenialCode(item, task, userId) {
     if (conflictCode !== ErrorCode.TASK_REASSIGNED) {
         return conflictCode;
     }
-    return task.assignmentVersion === item.assignmentVersion
-        ? ErrorCode.PERMISSION_DENIED
-        : ErrorCode.TASK_ALREADY_TAKEN;
+    return canApplyClaim(item, task) ? ErrorCode.PERMISSION_DENIED : ErrorCode.TASK_ALREADY_TAKEN;
 }
 
 function getTaskDenialCode(item, task, userId) {

@@ -51,9 +51,17 @@ export function isItemDelivered(item, snapshot, deviceId) {
     return getSequenceNumber(snapshot, deviceId) >= item.sequenceNumber;
 }
 
+/** After a dropped handover, the version that a claim expects can be a colleague's assignment. */
+export function canApplyClaim(item, task) {
+    return task.assigneeId === null && task.assignmentVersion === item.assignmentVersion;
+}
+
 function canApplyUpdate(item, record) {
     if (item.isRefused || record === undefined) {
         return false;
+    }
+    if (item.transport === Transport.CLAIM) {
+        return canApplyClaim(item, record);
     }
     return item.entity === Collection.TASKS
         ? record.status !== TaskStatus.UPLOADED &&

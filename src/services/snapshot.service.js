@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, differenceBy } from 'es-toolkit';
 import { Collection, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { Transport } from '../domain/outbox';
@@ -101,7 +101,21 @@ export class SnapshotService {
     async pullTaskEntries(taskIds) {
         const scope = selectQueryScope(this.store.getState());
         for (const taskIdBatch of chunk(taskIds, MAX_IN_FILTER_LENGTH)) {
-            await this.pullDocuments(buildTaskEntriesQuery({ ...scope, taskIds: taskIdBatch }));
+            const snapshots = taskIdBatch.flatMap((taskId) => this.listEntrySnapshots(taskId));
+            const query = buildTaskEntriesQuery({ ...scope, taskIds: taskIdBatch });
+            const entries = await this.pullDocuments(query);
+            // The query omits an entry that its author has moved to another task.
+            for (const { id } of differenceBy(snapshots, entries, (entry) => entry.id)) {
+                await this.pullDocument(Collection.TASK_ENTRIES, id);
+            }
         }
+    }
+
+    listEntrySnapshots(taskId) {
+        return this.store
+            .getState()
+            .taskEntries.getGroup('parentId', taskId)
+            .map(({ id }) => this.store.getSnapshot(Collection.TASK_ENTRIES, id))
+            .filter((snapshot) => snapshot?.taskId === taskId);
     }
 }

@@ -70,6 +70,8 @@ export class SyncService {
     async downloadOfflineData() {
         await this.assetService.downloadTaskAssets();
         await this.catalogService.downloadCatalog();
+        // The download can add handed-over tasks to the queue.
+        await this.workingSetService.pullRelatedDocuments();
     }
 
     /** Resolves to whether `runAction` succeeded. */

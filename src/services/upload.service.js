@@ -10,7 +10,7 @@ import { MAX_SUBMISSIONS_PER_CALL } from '@shiftwrench/functions/shared/limits';
 import { serializeError } from '../domain/failures';
 import { prepareUpload, storeReceipt } from '../store/changes/uploadChanges';
 import { LocalTable } from '../store/initialState';
-import { selectUnresolvedUploads } from '../store/selectors/sync';
+import { selectOtherDeviceSubmissions, selectUnresolvedUploads } from '../store/selectors/sync';
 import { selectCompletedTasks } from '../store/selectors/tasks';
 import { createSerialQueue } from '../utils/concurrency';
 
@@ -21,6 +21,10 @@ import { createSerialQueue } from '../utils/concurrency';
  * @property {object} [receipt] When accepted.
  * @property {{ code: string, details: object }} [error] Otherwise.
  */
+
+function isManifestStale(result) {
+    return result.error?.code === ErrorCode.MANIFEST_MISMATCH;
+}
 
 /** Submits the user's entries to the CMMS, each exactly once. */
 export class UploadService {
@@ -58,14 +62,28 @@ export class UploadService {
         }
     }
 
-    /** Asks again about each upload whose outcome is unknown. */
+    /** Asks again about each of the user's submissions whose outcome is unknown. */
     resolveUploads() {
         return this.runExclusive(async () => {
             const uploads = selectUnresolvedUploads(this.store.getState());
             for (const uploadBatch of chunk(uploads, MAX_SUBMISSIONS_PER_CALL)) {
                 this.publishResults(await this.sendUploads(uploadBatch));
             }
+            await this.resumeSubmissions(selectOtherDeviceSubmissions(this.store.getState()));
         });
+    }
+
+    /** The device that started a submission may be lost, and its locks would then be permanent. */
+    async resumeSubmissions(submissions) {
+        for (const { taskId, submissionId } of submissions) {
+            const { outcome } = await this.serverService.callFunction(
+                FunctionName.RESUME_SUBMISSION,
+                { submissionId }
+            );
+            if (outcome !== SubmissionOutcome.UNKNOWN) {
+                await this.pullTasks([taskId]);
+            }
+        }
     }
 
     async runUploads() {
@@ -92,6 +110,9 @@ export class UploadService {
     async drainOutbox() {
         // Without an answer here, no task is locked by a request that could not have arrived.
         await this.serverService.verifySession();
+        const state = this.store.getState();
+        const isBlockingOutbox = ({ taskId }) => state.outbox.getGroup('taskId', taskId).length > 0;
+        await this.resumeSubmissions(selectOtherDeviceSubmissions(state).filter(isBlockingOutbox));
         this.outboxService.skipRetryDelays();
         await this.outboxService.pushItems();
     }
@@ -101,9 +122,7 @@ export class UploadService {
             this.submitTasks(ids.map((taskId) => ({ taskId, kind: SubmissionKind.COMPLETION })));
         const results = await submitCompletions(taskIds);
         // The refusal has pulled the entries from the user's other devices.
-        const staleTaskIds = results
-            .filter((result) => result.error?.code === ErrorCode.MANIFEST_MISMATCH)
-            .map((result) => result.taskId);
+        const staleTaskIds = results.filter(isManifestStale).map((result) => result.taskId);
         this.publishResults([...results, ...(await submitCompletions(staleTaskIds))]);
     }
 
@@ -140,17 +159,15 @@ export class UploadService {
                 }
             });
         }
-        this.publishResults(results.filter((result) => result.receipt));
+        this.publishResults(results.filter((result) => !isManifestStale(result)));
         await this.mediaService.removeUnusedFiles();
-        await this.pullRefusedTasks(results);
+        // A refusal usually means that the device's copy of the task or its entries is stale.
+        const refusals = results.filter((result) => result.outcome === SubmissionOutcome.REFUSED);
+        await this.pullTasks(refusals.map((result) => result.taskId));
         return results;
     }
 
-    /** A refusal usually means that the device's copy of the task or its entries is stale. */
-    async pullRefusedTasks(results) {
-        const taskIds = results
-            .filter((result) => result.outcome === SubmissionOutcome.REFUSED)
-            .map((result) => result.taskId);
+    async pullTasks(taskIds) {
         await this.snapshotService.pullTaskEntries(taskIds);
         for (const taskId of taskIds) {
             await this.snapshotService.pullDocument(Collection.TASKS, taskId);

@@ -37,7 +37,7 @@ export class WorkingSetService {
     async downloadWorkingSet() {
         const state = this.store.getState();
         const { signInServerTime } = state.profile;
-        if (state.workingSetTime === signInServerTime) {
+        if (state.workingSetTime === signInServerTime && state.entryFeed !== null) {
             return;
         }
         const scope = selectQueryScope(state);

@@ -1,3 +1,4 @@
+import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { applyOutboxItems } from '../domain/outbox';
@@ -115,6 +116,11 @@ export class UserStore {
         });
         outboxItems.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
         outboxItems.forEach((item) => transaction.putRecord(LocalTable.OUTBOX, item));
+        // If the counter is unreadable, restarting it would make new items count as delivered.
+        if (transaction.values.device === undefined && outboxItems.length > 0) {
+            const { sequenceNumber } = outboxItems.at(-1);
+            transaction.setValue('device', { id: generateUuid(), sequenceNumber });
+        }
         this.applyTransaction(transaction);
         this.setState({ unreadableRecordCount: this.database.unreadableKeys.size });
     }

@@ -7,7 +7,7 @@ import { isMediaItem } from '../../domain/outbox';
 import { toDateString } from '../../utils/calendarDate';
 import { LocalTable } from '../initialState';
 import { selectUnsubmittedTaskEntries } from '../selectors/entries';
-import { selectIsTaskLocked, selectUnresolvedUpload } from '../selectors/tasks';
+import { selectUnresolvedUpload } from '../selectors/tasks';
 
 /**
  * Stored before its first request, so that every retry sends the same submission id.
@@ -50,22 +50,14 @@ export function prepareUpload(transaction, { taskId, kind, entryIds }) {
         return unresolvedUpload;
     }
     const entries = selectUnsubmittedTaskEntries(state, taskId);
-    if (entries.length > MAX_ENTRIES_PER_SUBMISSION) {
-        const message = `Task ${taskId} has ${entries.length} entries; the limit is ${MAX_ENTRIES_PER_SUBMISSION}`;
+    const manifest = entryIds ?? entries.map((entry) => entry.id);
+    if (manifest.length > MAX_ENTRIES_PER_SUBMISSION) {
+        const message = `Task ${taskId} has ${manifest.length} entries; the limit is ${MAX_ENTRIES_PER_SUBMISSION}`;
         throw new AppError(ErrorCode.LIMIT_EXCEEDED, message);
     }
-    // A lock from another device blocks this device's changes until that upload is resumed.
-    if (!selectIsTaskLocked(state, taskId)) {
-        assertChangesSent(state, taskId, entries);
-    }
+    assertChangesSent(state, taskId, entries);
     const submissionId = generateUuid();
-    const request = {
-        submissionId,
-        taskId,
-        kind,
-        date: toDateString(now),
-        entryIds: entryIds ?? entries.map((entry) => entry.id),
-    };
+    const request = { submissionId, taskId, kind, date: toDateString(now), entryIds: manifest };
     const upload = { id: submissionId, request, receipt: null, createdAt: now, resolvedAt: null };
     transaction.putRecord(LocalTable.UPLOADS, upload);
     return upload;
@@ -80,7 +72,8 @@ export function storeReceipt(transaction, upload, receipt) {
             isSubmitted: true,
         });
     }
-    if (receipt.kind === SubmissionKind.COMPLETION) {
+    // The receipt of entries that were already submitted can be that of another task's completion.
+    if (upload.request.kind === SubmissionKind.COMPLETION) {
         transaction.patchSnapshot(Collection.TASKS, upload.request.taskId, {
             status: TaskStatus.UPLOADED,
             uploadedAt: receipt.acceptedAt,

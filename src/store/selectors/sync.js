@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, pick, uniqBy } from 'es-toolkit';
 import { createSelector } from 'reselect';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
@@ -6,6 +6,7 @@ import { selectUnsubmittedEntries, selectUnsubmittedTaskEntries } from './entrie
 import {
     selectCompletedTasks,
     selectIsReleasePending,
+    selectOwnTasks,
     selectTaskConflictCode,
     selectUnresolvedUpload,
     SyncState,
@@ -34,6 +35,25 @@ export const selectRefusedItems = createSelector([selectOutboxItems], (items) =>
 export const selectUnresolvedUploads = createSelector([(state) => state.uploads], (uploads) =>
     uploads.getAll().filter((upload) => upload.receipt === null)
 );
+
+/**
+ * `{ taskId, submissionId }` of each submission that locks the user's work, and that no request of
+ * this device will finish. A new array on each call.
+ */
+export function selectOtherDeviceSubmissions(state) {
+    const locks = [
+        ...selectOwnTasks(state).map(({ id, submissionId }) => ({ taskId: id, submissionId })),
+        ...selectUnsubmittedEntries(state).map((entry) => pick(entry, ['taskId', 'submissionId'])),
+    ];
+    const isRequestedHere = ({ taskId, submissionId }) =>
+        selectUnresolvedUpload(state, taskId) !== undefined ||
+        state.outbox
+            .getGroup('entityId', taskId)
+            .some((item) => item.call?.request.submissionId === submissionId);
+    return uniqBy(locks, (lock) => lock.submissionId).filter(
+        (lock) => lock.submissionId !== null && !isRequestedHere(lock)
+    );
+}
 
 /** Returns why the user's unsubmitted entries on the task need a decision, or null. */
 export function selectEntryConflictCode(state, taskId) {
