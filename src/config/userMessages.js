@@ -73,7 +73,8 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.QUANTITY_NOT_POSITIVE]: 'The quantity must be more than 0.',
     [ErrorCode.QUANTITY_TOO_LARGE]: `The quantity can be at most ${MAX_PART_QUANTITY}.`,
     [ErrorCode.READING_OUT_OF_RANGE]: 'That number is too large for a reading.',
-    [ErrorCode.TEXT_TOO_LONG]: ({ maximum }) => `Use at most ${formatNumber(maximum)} characters.`,
+    [ErrorCode.TEXT_TOO_LONG]: ({ maximum }) =>
+        maximum ? `Use at most ${formatNumber(maximum)} characters.` : 'The text is too long.',
     [ErrorCode.COMMENT_EMPTY]: 'Write a comment first.',
     [ErrorCode.DESCRIPTION_EMPTY]: 'Enter a description.',
     [ErrorCode.REASON_EMPTY]: 'Enter a reason.',

@@ -1,22 +1,31 @@
+import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { AppText, CheckboxRow, SectionHeader } from '../../../components/common';
-import { canMoveEntry } from '../../../domain/entries';
+import { getUserMessage } from '../../../config/userMessages';
+import { canMoveEntry, isMediaEntry } from '../../../domain/entries';
 import { useShallowSelector } from '../../../hooks/useSelector';
 import { useStyles } from '../../../theme';
+import MediaThumbnail from '../media/MediaThumbnail';
 import { describeEntry } from './changeText';
 
 const EntryRow = ({ entry, ...rowProps }) => {
+    const styles = useStyles(createStyles);
     const { icon, title, detail } = useShallowSelector(describeEntry, entry);
     return (
         <CheckboxRow icon={icon} title={title} subtitle={detail} {...rowProps}>
-            {canMoveEntry(entry) ? null : (
-                <AppText variant="secondary" tone="warning">
-                    A signature cannot move to another task.
-                </AppText>
-            )}
+            {isMediaEntry(entry) ? (
+                <View style={styles.media}>
+                    <MediaThumbnail key={entry.id} entry={entry} style={styles.thumbnail} />
+                    {canMoveEntry(entry) ? null : (
+                        <AppText variant="secondary" tone="warning" style={styles.mediaNote}>
+                            {getUserMessage({ code: ErrorCode.ENTRY_NOT_MOVABLE })}
+                        </AppText>
+                    )}
+                </View>
+            ) : null}
         </CheckboxRow>
     );
 };
@@ -71,6 +80,9 @@ const ConflictEntryList = ({
 const createStyles = ({ spacing }) => ({
     content: { padding: spacing.lg },
     header: { gap: spacing.sm },
+    media: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    thumbnail: { width: 72, height: 54 },
+    mediaNote: { flex: 1 },
     footer: { paddingTop: spacing.sm },
 });
 
