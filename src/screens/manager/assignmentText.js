@@ -1,3 +1,4 @@
+import { selectIsOnline } from '../../store/selectors/session';
 import { selectColleagueName } from '../../store/selectors/taskDetail';
 import { formatMinutes } from '../../utils/durationFormat';
 import { formatNumber } from '../../utils/numberFormat';
@@ -17,7 +18,9 @@ export function formatMemberName(member, userId) {
 
 /** The toast that confirms where a task went. */
 export function describeAssignment(state, assigneeId) {
-    return assigneeId === null
-        ? 'Task is in the queue'
-        : `Task assigned to ${selectColleagueName(state, assigneeId) ?? 'you'}`;
+    const message =
+        assigneeId === null
+            ? 'Task is in the queue'
+            : `Task assigned to ${selectColleagueName(state, assigneeId) ?? 'you'}`;
+    return selectIsOnline(state) ? message : `${message}. It sends when you are back online.`;
 }

@@ -7,6 +7,7 @@ import DiscardDialog from '../../../components/form/DiscardDialog';
 import { PRIORITY_OPTIONS } from '../../../config/labels';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline, selectToday } from '../../../store/selectors/session';
+import { selectCanAddWorkOrderTask } from '../../../store/selectors/workOrders';
 import AssetField from '../../technician/asset/AssetField';
 import ConnectionNote from '../../technician/workOrder/ConnectionNote';
 import AssigneeField from './AssigneeField';
@@ -20,6 +21,10 @@ const TaskForm = ({ header, params, initialValues }) => {
     const { values, updateValues, getFieldError, invalidField, formError } = form;
     const today = useSelector(selectToday);
     const isOnline = useSelector(selectIsOnline);
+    // If the route's work order stops accepting tasks, the typed task can go to another one.
+    const canAddTask = useSelector(selectCanAddWorkOrderTask, params.workOrderId);
+    const isWorkOrderFixed =
+        canAddTask && values.workOrderId === params.workOrderId && !values.isNewWorkOrder;
     const isConnectionNeeded = !values.isNewWorkOrder && !isOnline;
     const scrollRef = useRef(null);
     const descriptionRef = useRef(null);
@@ -59,7 +64,7 @@ const TaskForm = ({ header, params, initialValues }) => {
             />
             <WorkOrderField
                 values={values}
-                isFixed={Boolean(params.workOrderId)}
+                isFixed={isWorkOrderFixed}
                 error={getFieldError('workOrderId')}
                 onChange={updateValues}
             />
