@@ -25,19 +25,15 @@ function recordWork(control, taskId) {
     }, taskId);
 }
 
-function receiveSignature(control, taskId) {
-    return control.receiveDocument('taskEntries', {
-        id: 'signature-1',
-        type: 'signature',
-        taskId,
-        authorId: 'user-sam',
-        signerName: 'Dana Cole',
-        remoteKey: null,
-        signedAt: Date.now(),
-        createdAt: Date.now(),
-        submissionId: null,
-        isSubmitted: false,
-    });
+async function addMedia(page, control, taskId) {
+    await control.runInApp(async ({ userServices, captureScene }, id) => {
+        await userServices.mediaService.addPhoto({ taskId: id, uri: await captureScene(0) });
+    }, taskId);
+    await control.openRoute('Signature', { taskId });
+    await page.getByRole('textbox').filter({ visible: true }).fill('Dana Cole');
+    await control.drawSignature();
+    await pressButton(page, /^Save/);
+    await page.locator('.signature-canvas').waitFor({ state: 'detached' });
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
@@ -50,7 +46,7 @@ export const scenarios = [
             await control.advanceClock(9 * 60);
             await recordWork(control, QUEUED_TASK_ID);
             await recordWork(control, TASK_ID);
-            await receiveSignature(control, TASK_ID);
+            await addMedia(page, control, TASK_ID);
             await control.reassignTask(QUEUED_TASK_ID, 'user-alex');
             await control.captureScreen('sync-task-taken');
             await pressButton(page, 'Review your work');
@@ -60,7 +56,7 @@ export const scenarios = [
             await pressButton(page, 'Review your work');
             await control.captureScreen('sync-offline');
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
-            await pressButton(page, 'Re-apply 3 changes');
+            await pressButton(page, 'Re-apply 4 changes');
             await control.captureScreen('conflict-target');
             await page.getByRole('radio').first().click();
             await control.captureScreen('conflict-closed');

@@ -83,7 +83,7 @@ const ConflictActions = ({
                 isVisible={entriesToDiscard.length > 0}
                 title={`Discard ${countChanges(entriesToDiscard)}?`}
                 message="This work is deleted and never reaches the maintenance system. This cannot be undone."
-                confirmLabel="Discard for good"
+                confirmLabel="Discard work"
                 cancelLabel="Keep"
                 isDestructive
                 onConfirm={discardAction.runAction}

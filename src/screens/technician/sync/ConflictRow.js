@@ -8,7 +8,7 @@ const ConflictRow = ({ taskId }) => {
     if (conflictCode === null) {
         return null;
     }
-    const detail = `${CONFLICT_DISPLAY[conflictCode].label}. Your work is kept.`;
+    const detail = `${CONFLICT_DISPLAY[conflictCode].label}\nYour work is kept.`;
     return <UploadRow taskId={taskId} detail={detail} icon="alert-circle" iconTone="danger" />;
 };
 

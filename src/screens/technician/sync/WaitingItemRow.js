@@ -1,36 +1,54 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { View } from 'react-native';
 
-import { AppText, ListRow } from '../../../components/common';
+import { AppIcon, AppText } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useShallowSelector } from '../../../hooks/useSelector';
+import { useStyles } from '../../../theme';
 import { formatAge } from '../../../utils/dateFormat';
 import { describeOutboxItem } from './changeText';
 
-const AgeText = ({ timestamp }) => (
-    <AppText variant="secondary" isTabular>
-        {formatAge(timestamp, useCurrentTime(millisecondsInMinute))}
-    </AppText>
-);
-
+/** Unlike a ListRow's value, the age shares only the title's line, so the task gets the full width. */
 const WaitingItemRow = ({ item }) => {
+    const styles = useStyles(createStyles);
+    const now = useCurrentTime(millisecondsInMinute);
     const { icon, title, caption } = useShallowSelector(describeOutboxItem, item);
     return (
-        <ListRow
-            accessible
-            icon={icon}
-            title={title}
-            titleLineCount={2}
-            subtitle={caption}
-            trailing={<AgeText timestamp={item.createdAt} />}
-        >
-            {item.lastError === null ? null : (
-                <AppText variant="secondary" tone="warning">
-                    {getUserMessage(item.lastError)}
+        <View accessible style={styles.row}>
+            <AppIcon name={icon} />
+            <View style={styles.fill}>
+                <View style={styles.titleLine}>
+                    <AppText variant="bodyStrong" style={styles.fill}>
+                        {title}
+                    </AppText>
+                    <AppText variant="secondary" isTabular>
+                        {formatAge(item.createdAt, now)}
+                    </AppText>
+                </View>
+                <AppText variant="secondary" numberOfLines={1}>
+                    {caption}
                 </AppText>
-            )}
-        </ListRow>
+                {item.lastError === null ? null : (
+                    <AppText variant="secondary" tone="warning">
+                        {getUserMessage(item.lastError)}
+                    </AppText>
+                )}
+            </View>
+        </View>
     );
 };
+
+const createStyles = ({ spacing }) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+    },
+    fill: { flex: 1 },
+    titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+});
 
 export default WaitingItemRow;
