@@ -155,6 +155,8 @@ export const scenarios = [
             await control.captureScreen('queue-partial');
             await removeUnfinishedTasks(control, null);
             await control.captureScreen('queue-not-downloaded');
+            await setTaskDownload(control, undefined);
+            await control.captureScreen('queue-loading');
             await setTaskDownload(control, { loadedCount: 0, totalCount: 0, isComplete: true });
         },
     },
