@@ -166,6 +166,17 @@ describe('scanning a part', () => {
         expect(screen.getByText(/^2 of 900 are on this device/)).toBeOnTheScreen();
     });
 
+    test('withdraws "Part not found" when the download finishes', async () => {
+        const device = await openAddPart({ parts: [GREASE] });
+        await runAndSettle(() => storePartsPage(device, [], 2));
+        await scanBarcode(BEARING.barcode);
+        expect(screen.getByText('Part not found')).toBeOnTheScreen();
+
+        await runAndSettle(() => storePartsPage(device, [BEARING], 2));
+
+        expect(screen.queryByText('Part not found')).toBeNull();
+    });
+
     test('"Scan again" reads the same code again at once', async () => {
         await openAddPart();
         await scanBarcode('036000291452');

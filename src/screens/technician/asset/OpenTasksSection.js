@@ -13,13 +13,13 @@ import TaskListRow from './TaskListRow';
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 20;
 
-const OpenTasksSection = ({ assetId }) => {
+const OpenTasksSection = ({ assetId, title = 'Open tasks' }) => {
     const tasks = useSelector(selectUnfinishedAssetTasks, assetId);
     const hasAllTasks = useSelector(selectIsDownloadComplete, Collection.TASKS);
     const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
     const hasTasks = tasks.length > 0;
     return (
-        <ListSection title={hasTasks ? `Open tasks · ${formatNumber(tasks.length)}` : 'Open tasks'}>
+        <ListSection title={hasTasks ? `${title} · ${formatNumber(tasks.length)}` : title}>
             {tasks.slice(0, rowCount).map((task) => (
                 <TaskListRow key={task.id} taskId={task.id} />
             ))}

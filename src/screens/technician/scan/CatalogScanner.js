@@ -1,8 +1,10 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import BarcodeScanner from '../../../components/camera/BarcodeScanner';
 import { BottomSheet, ListSection } from '../../../components/common';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
 import CatalogRow from './CatalogRow';
@@ -45,8 +47,23 @@ const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerP
     const findMatches = useCodeLookup(collections);
     const scannerRef = useRef(null);
     const [unresolvedScan, setUnresolvedScan] = useState(null);
+    const hasAllRecords = useSelector((state) =>
+        collections.every((collection) => selectIsDownloadComplete(state, collection))
+    );
     const isLandscape = width > height;
     const panelStyle = isLandscape ? styles.sidePanel : styles.bottomPanel;
+
+    const restartScanning = useCallback(() => {
+        setUnresolvedScan(null);
+        scannerRef.current.clearScans();
+    }, []);
+
+    // A result from before the end of the download may no longer be true.
+    useEffect(() => {
+        if (hasAllRecords) {
+            restartScanning();
+        }
+    }, [hasAllRecords, restartScanning]);
 
     function selectRecord(record, collection) {
         setUnresolvedScan(null);
@@ -60,11 +77,6 @@ const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerP
         } else {
             setUnresolvedScan({ text, matches });
         }
-    }
-
-    function restartScanning() {
-        setUnresolvedScan(null);
-        scannerRef.current.clearScans();
     }
 
     function startSearch() {

@@ -3,7 +3,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 
-/** Says why an asset or a part is not on the device. */
+/** Says why a record of `collection` is not on the device. */
 const MissingRecordView = ({ collection, onBack }) => {
     const isCatalogLoaded = useSelector((state) => state.isCatalogLoaded);
     const isDownloadComplete = useSelector(selectIsDownloadComplete, collection);

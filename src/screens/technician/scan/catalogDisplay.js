@@ -1,6 +1,6 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 
-/** The user's wording and the icon for each collection that can be scanned or searched. */
+/** The user's wording and the icon for each collection. DownloadNotice needs only `pluralLabel`. */
 export const CATALOG_DISPLAY = Object.freeze({
     [Collection.ASSETS]: {
         noun: 'asset',
@@ -14,6 +14,15 @@ export const CATALOG_DISPLAY = Object.freeze({
         notFoundTitle: 'Part not found',
         icon: 'nut',
     },
+    [Collection.WORK_ORDERS]: {
+        noun: 'work order',
+        pluralLabel: 'Work orders',
+        notFoundTitle: 'Work order not found',
+        icon: 'clipboard-text-outline',
+    },
+    [Collection.TASKS]: { pluralLabel: 'Tasks' },
+    [Collection.USERS]: { pluralLabel: 'People' },
+    [Collection.PROBLEM_REPORTS]: { pluralLabel: 'Reports' },
 });
 
 /** "part", "asset or part" */
