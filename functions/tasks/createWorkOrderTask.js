@@ -14,7 +14,7 @@ import {
     markReportConverted,
     reopenReport,
 } from '../reports/reportConversion.js';
-import { Collection } from '../shared/constants.js';
+import { Collection, ReportStatus } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
 import { MAX_NAME_LENGTH } from '../shared/limits.js';
 import { getTaskTitle } from '../shared/taskDocument.js';
@@ -80,6 +80,13 @@ async function finishCreation(creation, { task, workOrder }) {
     await storeRecords(siteId, { workOrders: [workOrder], tasks: [task] }, createdBy);
     // A separate write, since an import can store the task first and knows neither field.
     await runTransaction(async (transaction) => {
+        const report =
+            problemReportId &&
+            (await readDocument(Collection.PROBLEM_REPORTS, problemReportId, transaction));
+        // The CMMS may have refused a concurrent duplicate of this call, which reopens the report.
+        if (report?.status === ReportStatus.OPEN) {
+            markReportConverted(transaction, problemReportId, creation);
+        }
         const fields = addUpdatedAt({ createdBy, problemReportId });
         transaction.update(getReference(Collection.TASKS, taskId), fields);
         transaction.delete(getReference(TASK_CREATIONS, taskId));

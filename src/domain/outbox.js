@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { Collection, FunctionName, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { getSequenceNumber } from './snapshots';
 
@@ -11,6 +12,7 @@ import { getSequenceNumber } from './snapshots';
  * @property {string} op An Operation.
  * @property {object} payload The changed fields. For a function call, its expected effect.
  * @property {string|null} taskId The task that the change belongs to.
+ * @property {string} [reportId] The problem report that a photo belongs to.
  * @property {number} [assignmentVersion] The version that a change to a task expects.
  * @property {{ functionName: string, request: object }} [call] For Transport.FUNCTION.
  * @property {number} createdAt
@@ -93,13 +95,15 @@ export function applyOutboxItems(snapshot, items, deviceId) {
  * Returns the items, oldest first, that are not refused and depend on no other item:
  * - Changes to one document go in order, and so do the transfers of one file.
  * - A file waits for its entry's creation, and everything on a task for the task's creation.
- * - A file's removal waits for its entry's deletion, and a report's conversion for the report.
+ * - A file's removal waits for its entry's deletion.
+ * - A report's conversion waits for the report and its photos, because it attaches them.
  * - A handover waits for all of the task's entries, because it submits them.
  */
 export function findSendableItems(items) {
     const taskIdsWithUnsentEntries = new Set(
         items.filter((item) => item.entity === Collection.TASK_ENTRIES).map((item) => item.taskId)
     );
+    const reportIdsWithUnsentPhotos = new Set(compact(items.map((item) => item.reportId)));
     const uncreatedIds = new Set();
     const busyDocumentIds = new Set();
     const busyFileIds = new Set();
@@ -111,6 +115,7 @@ export function findSendableItems(items) {
             uncreatedIds.has(item.entityId) ||
             uncreatedIds.has(item.taskId) ||
             uncreatedIds.has(item.payload.problemReportId) ||
+            reportIdsWithUnsentPhotos.has(item.payload.problemReportId) ||
             (item.op === Operation.DELETE && busyDocumentIds.has(item.entityId)) ||
             (isReleaseItem(item) && taskIdsWithUnsentEntries.has(item.taskId));
         if (!isBlocked && !item.isRefused) {

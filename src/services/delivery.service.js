@@ -87,6 +87,14 @@ export class DeliveryService {
             throw error;
         }
         const document = await this.snapshotService.pullDocument(item.entity, item.entityId);
+        // After a change of site, an entry on the previous site can be deleted only on the device.
+        if (document === null && item.op === Operation.DELETE) {
+            await this.store.runTransaction((transaction) => {
+                transaction.markSnapshotMissing(item.entity, item.entityId);
+                transaction.removeRecord(LocalTable.OUTBOX, item.id);
+            });
+            return;
+        }
         const { device, profile } = this.store.getState();
         const code = getDenialCode(item, document, { userId: profile.id, deviceId: device.id });
         if (code !== null) {
@@ -96,12 +104,12 @@ export class DeliveryService {
     }
 
     async callFunction(item) {
-        const { entity, entityId, call } = item;
+        const { entityId, call } = item;
         try {
             await this.serverService.callFunction(call.functionName, call.request);
         } catch (error) {
-            if (isRefusal(error) && item.op !== Operation.CREATE) {
-                await this.snapshotService.pullDocument(entity, entityId);
+            if (isRefusal(error)) {
+                await this.pullAffectedDocuments(item);
             }
             throw error;
         }
@@ -114,8 +122,16 @@ export class DeliveryService {
                 call.request.workOrderId
             );
         }
-        await this.snapshotService.pullDocument(entity, entityId);
+        await this.pullAffectedDocuments(item);
         await this.removeItem(item);
+    }
+
+    async pullAffectedDocuments({ entity, entityId, call }) {
+        await this.snapshotService.pullDocument(entity, entityId);
+        const { problemReportId } = call.request;
+        if (problemReportId) {
+            await this.snapshotService.pullDocument(Collection.PROBLEM_REPORTS, problemReportId);
+        }
     }
 
     async sendFile(item) {

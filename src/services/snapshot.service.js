@@ -90,8 +90,7 @@ export class SnapshotService {
             if (document !== null) {
                 transaction.mergeSnapshot(collection, document);
             } else if (collection === Collection.TASKS) {
-                // With the oldest timestamp, any later read of the task replaces the tombstone.
-                transaction.patchSnapshot(collection, id, { isDeleted: true, updatedAtMicros: 0 });
+                transaction.markSnapshotMissing(collection, id);
             }
         });
         return document;

@@ -162,8 +162,8 @@ export class UploadService {
         this.publishResults(results.filter((result) => !isManifestStale(result)));
         await this.mediaService.removeUnusedFiles();
         // A refusal usually means that the device's copy of the task or its entries is stale.
-        const refusals = results.filter((result) => result.outcome === SubmissionOutcome.REFUSED);
-        await this.pullTasks(refusals.map((result) => result.taskId));
+        const refusedUploads = uploads.filter(({ id }) => !this.store.getState().uploads.get(id));
+        await this.pullTasks(refusedUploads.map((upload) => upload.request.taskId));
         return results;
     }
 

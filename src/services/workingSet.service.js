@@ -54,7 +54,11 @@ export class WorkingSetService {
         await this.snapshotService.storeDocuments(Collection.PROBLEM_REPORTS, reports);
         await this.pullRelatedDocuments();
         await this.store.runTransaction((transaction) => {
-            transaction.setValue('entryFeed', buildInitialFeed(signInServerTime));
+            // An existing feed continues, since the download omits entries that were deleted.
+            transaction.setValue(
+                'entryFeed',
+                state.entryFeed ?? buildInitialFeed(signInServerTime)
+            );
             transaction.setValue('workingSetTime', signInServerTime);
         });
     }

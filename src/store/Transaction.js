@@ -102,6 +102,11 @@ export class Transaction {
         }
     }
 
+    /** With the oldest timestamp, any later read of the document replaces this tombstone. */
+    markSnapshotMissing(collection, id) {
+        this.patchSnapshot(collection, id, { isDeleted: true, updatedAtMicros: 0 });
+    }
+
     /** Copies a task and what its screens show into the user's database, which loads first. */
     retainTask(taskId) {
         const task = this.getSnapshot(Collection.TASKS, taskId) ?? this.state.tasks.get(taskId);

@@ -14,6 +14,7 @@ function enqueueEntryItem(transaction, entry, itemFields) {
         entity: Collection.TASK_ENTRIES,
         entityId: entry.id,
         taskId: entry.taskId,
+        reportId: entry.reportId,
         ...itemFields,
     });
 }
@@ -45,10 +46,11 @@ export function createEntry(transaction, { id = generateUuid(), type, taskId, fi
         submissionId: null,
         isSubmitted: false,
     };
-    enqueueEntryItem(transaction, { id, taskId }, { op: Operation.CREATE, payload });
+    const entry = { ...payload, id };
+    enqueueEntryItem(transaction, entry, { op: Operation.CREATE, payload });
     if (isMediaEntry(payload)) {
         const fileItemFields = { op: Operation.CREATE, transport: Transport.MEDIA };
-        enqueueEntryItem(transaction, { id, taskId }, fileItemFields);
+        enqueueEntryItem(transaction, entry, fileItemFields);
     }
     return id;
 }

@@ -5,6 +5,7 @@ import { selectEntries, selectUnsubmittedEntries } from '../../../src/store/sele
 import { selectTask } from '../../../src/store/selectors/tasks';
 import { TEST_DATE } from '../../support/builders';
 import { createTestDevice } from '../../support/createTestDevice';
+import { buildJpegBytes } from '../../support/sampleImages';
 import { createTestSite } from '../../support/testSite';
 
 /** Both devices hold Sam's task with an entry of 30 minutes, and another task in the queue. */
@@ -50,6 +51,20 @@ test('an entry that was moved and deleted while the user was signed out is gone 
     await tablet.signIn(site.users.sam);
 
     expect(selectUnsubmittedEntries(tablet.getState())).toEqual([]);
+});
+
+test('a report photo that was deleted before a session was renewed is gone afterwards', async () => {
+    const { site, phone, tablet } = await setUpDevices();
+    const uri = phone.files.createCacheFile(buildJpegBytes());
+    const entryId = await phone.mediaService.addPhoto({ reportId: 'report-1', uri });
+    await phone.syncService.pushChanges();
+    await tablet.syncService.runSync();
+    await phone.mediaService.deleteMediaEntry({ entryId });
+    await phone.syncService.pushChanges();
+
+    await tablet.signIn(site.users.sam);
+
+    expect(selectEntries(tablet.getState(), 'report-1')).toEqual([]);
 });
 
 test("a colleague's entry leaves the task when its author has moved it", async () => {

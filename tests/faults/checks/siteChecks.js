@@ -1,0 +1,84 @@
+// Checks of stock, submissions, created tasks and problem reports.
+import { ReportStatus, SubmissionKind, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { sumBy, uniqBy } from 'es-toolkit';
+import { ViolationType } from '../simulation/ScenarioReport';
+
+const { LOST, DUPLICATED, STUCK, DIVERGED } = ViolationType;
+
+function findRecord(records, id) {
+    return records.find((record) => record.id === id);
+}
+
+/** checkEntries has compared each submitted quantity with the ledger. */
+function checkStock({ site, report }, { cmms, server }) {
+    const entries = uniqBy(cmms.entries, (entry) => entry.id);
+    for (const { id, qtyOnHand } of site.parts) {
+        const usages = entries.filter((entry) => entry.partId === id);
+        const expectedLevel = qtyOnHand - sumBy(usages, (usage) => usage.quantity);
+        const levels = [cmms, server].map(({ parts }) => findRecord(parts, id).qtyOnHand);
+        if (levels.some((level) => level !== expectedLevel)) {
+            const description = `${id} has stock ${levels.join(' and ')}, not ${expectedLevel}`;
+            report.addViolation(DIVERGED, description);
+        }
+    }
+}
+
+function checkSubmissions({ report }, { cmms, server }) {
+    for (const { id, status } of server.tasks) {
+        const { length: completionCount } = cmms.submissions.filter(
+            ({ taskId, kind }) => taskId === id && kind === SubmissionKind.COMPLETION
+        );
+        if (completionCount !== Number(status === TaskStatus.UPLOADED)) {
+            const description = `${id} is ${status} and has ${completionCount} CMMS completions`;
+            report.addViolation(completionCount > 1 ? DUPLICATED : DIVERGED, description);
+        }
+    }
+    for (const { id, submissionId, isSubmitted } of [...server.tasks, ...server.taskEntries]) {
+        if (submissionId !== null && !isSubmitted) {
+            report.addViolation(STUCK, `${id} is still locked by submission ${submissionId}`);
+        }
+    }
+}
+
+function checkCreatedTasks({ ledger, report }, { cmms, server }) {
+    ledger.tasksById.forEach(({ description, isDiscarded }, id) => {
+        const counts = [cmms, server].map(
+            ({ tasks }) => tasks.filter((task) => task.description === description).length
+        );
+        const text = `Task ${id} exists ${counts.join(' and ')} times in the CMMS and Firestore`;
+        if (Math.max(...counts) > 1) {
+            report.addViolation(DUPLICATED, text);
+        } else if (counts.includes(0) && !isDiscarded) {
+            report.addViolation(LOST, text);
+        } else if (counts.includes(1) && isDiscarded) {
+            report.addViolation(DUPLICATED, `${text}, but was refused and discarded`);
+        }
+    });
+}
+
+function checkProblemReports({ ledger, report }, { server }) {
+    ledger.reportsById.forEach((expectedFields, id) => {
+        const problemReport = findRecord(server.problemReports, id);
+        for (const [field, value] of Object.entries(expectedFields)) {
+            if (problemReport?.[field] !== value) {
+                const actualValue = problemReport?.[field];
+                report.addViolation(LOST, `Report ${id} has ${field} ${actualValue}, not ${value}`);
+            }
+        }
+        const taskIds = server.tasks
+            .filter((task) => task.problemReportId === id)
+            .map((task) => task.id);
+        const isConverted = problemReport?.status === ReportStatus.CONVERTED;
+        if (taskIds.join() !== (isConverted ? problemReport.convertedTaskId : '')) {
+            const description = `Report ${id} is ${problemReport?.status} and has tasks [${taskIds}]`;
+            report.addViolation(taskIds.length > 1 ? DUPLICATED : DIVERGED, description);
+        }
+    });
+}
+
+export function checkSiteRecords(scenario, records) {
+    checkStock(scenario, records);
+    checkSubmissions(scenario, records);
+    checkCreatedTasks(scenario, records);
+    checkProblemReports(scenario, records);
+}

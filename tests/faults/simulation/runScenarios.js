@@ -1,0 +1,39 @@
+import { range, sumBy } from 'es-toolkit';
+import { Scenario } from './Scenario';
+import { ViolationType } from './ScenarioReport';
+
+/** Each scenario has its own site, and spends most of its time waiting for the emulators. */
+const CONCURRENT_SCENARIO_COUNT = 8;
+
+/**
+ * Resolves to a ScenarioReport for each seed, and prints those that fail as they finish. No scenario
+ * starts after `maxSeconds`.
+ */
+export async function runScenarios({ firstSeed, seedCount, maxSeconds = Infinity }) {
+    const deadline = Date.now() + maxSeconds * 1000;
+    const remainingSeeds = range(firstSeed, firstSeed + seedCount);
+    const reports = [];
+    const runWorker = async () => {
+        while (remainingSeeds.length > 0 && Date.now() < deadline) {
+            const report = await new Scenario(remainingSeeds.shift()).runScenario();
+            reports.push(report);
+            if (report.violations.length > 0) {
+                process.stdout.write(`${report.formatFailure()}\n\n`);
+            }
+        }
+    };
+    await Promise.all(range(CONCURRENT_SCENARIO_COUNT).map(runWorker));
+    return reports;
+}
+
+export function formatSummary(reports) {
+    const violations = reports.flatMap((report) => report.violations);
+    const countViolations = (type) =>
+        sumBy(violations, (violation) => Number(violation.type === type));
+    return [
+        `${reports.length} scenarios`,
+        `${sumBy(reports, (report) => report.faultCount)} faults`,
+        `${countViolations(ViolationType.LOST)} lost`,
+        `${countViolations(ViolationType.DUPLICATED)} duplicated`,
+    ].join(', ');
+}
