@@ -9,7 +9,10 @@ import { useLatestRef } from './useLatestRef';
 const AUTOSAVE_DELAY_MS = 1500;
 
 function displaySaveFailure(error) {
-    displayToast({ message: getUserMessage(error), tone: 'danger' });
+    displayToast({
+        message: `What you typed was not saved. ${getUserMessage(error)}`,
+        tone: 'danger',
+    });
 }
 
 /**

@@ -2,6 +2,7 @@ import { Collection, EntryType } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_MEDIA_BYTES } from '@shiftwrench/functions/shared/limits';
 import { range } from 'es-toolkit';
+import { Buffer } from 'node:buffer';
 import { createTaskDevice, TASK_ID } from '../../tests/support/createTaskDevice';
 import {
     addPhoto,

@@ -249,6 +249,14 @@ describe('viewer', () => {
         expect(screen.getByText('View 2')).toBeOnTheScreen();
     });
 
+    test('a zoomed photo does not page on a drag', async () => {
+        await openViewer(await addPhoto(device));
+
+        await pressButton('Zoom in');
+
+        expect(screen.getByTestId('media-pages')).toHaveProp('scrollEnabled', false);
+    });
+
     test('edits a caption', async () => {
         await openViewer(await addPhoto(device));
 

@@ -14,7 +14,7 @@ const ChecklistSection = ({ taskId, highlightedStepId, highlightedStepRef }) => 
     const answeredCount = items.filter((item) => item.isAnswered).length;
 
     function renderStep(item) {
-        const isHighlighted = item.step.id === highlightedStepId;
+        const isHighlighted = canWork && item.step.id === highlightedStepId;
         return (
             <ChecklistStep
                 // A reworded step remounts, which saves its typed text under the old wording.

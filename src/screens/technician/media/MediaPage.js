@@ -4,11 +4,10 @@ import { ActionButton, EmptyView, LoadingView } from '../../../components/common
 import { useStyles } from '../../../theme';
 import { isSignature } from './mediaDisplay';
 import { useMediaImage } from './useMediaImage';
+import ZoomableView from './ZoomableView';
 
-const ZOOM_FACTOR = 2.5;
-
-/** One page of the viewer. `size` is its `{ width, height }`. A zoomed image pans by dragging. */
-const MediaPage = ({ entry, size, isZoomed }) => {
+/** One page of the viewer. `size` is its `{ width, height }`. */
+const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
     const styles = useStyles(createStyles);
     const { uri, notice, reloadImage, handleImageError } = useMediaImage(entry);
 
@@ -55,20 +54,10 @@ const MediaPage = ({ entry, size, isZoomed }) => {
     if (isSignature(entry)) {
         return <View style={styles.signatureFrame}>{renderImage(styles.signature)}</View>;
     }
-    if (!isZoomed) {
-        return renderImage(size);
-    }
-    const zoomedSize = { width: size.width * ZOOM_FACTOR, height: size.height * ZOOM_FACTOR };
     return (
-        <ScrollView contentOffset={{ x: 0, y: (zoomedSize.height - size.height) / 2 }}>
-            <ScrollView
-                horizontal
-                nestedScrollEnabled
-                contentOffset={{ x: (zoomedSize.width - size.width) / 2, y: 0 }}
-            >
-                {renderImage(zoomedSize)}
-            </ScrollView>
-        </ScrollView>
+        <ZoomableView size={size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
+            {renderImage(size)}
+        </ZoomableView>
     );
 };
 

@@ -5,10 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import MediaPage from './MediaPage';
 
 /** Swipes through `entries`. Only the page at `index` and its neighbors hold a decoded image. */
-const MediaPager = ({ entries, index, isZoomed, onChangeIndex }) => {
+const MediaPager = ({ entries, index, onChangeIndex }) => {
     const scrollRef = useRef(null);
     const scrolledIndexRef = useRef(index);
     const [size, setSize] = useState({ width: 0, height: 0 });
+    const [isZoomed, setIsZoomed] = useState(false);
+
+    useEffect(() => setIsZoomed(false), [index, entries.length]);
 
     const scrollToIndex = useCallback(() => {
         scrolledIndexRef.current = index;
@@ -56,6 +59,7 @@ const MediaPager = ({ entries, index, isZoomed, onChangeIndex }) => {
                                 entry={entry}
                                 size={size}
                                 isZoomed={isZoomed && pageIndex === index}
+                                onZoomChange={setIsZoomed}
                             />
                         ) : null}
                     </View>

@@ -24,16 +24,12 @@ const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
     const { width, height } = useWindowDimensions();
     const entries = useSelector(selectEntriesOfType, entry.taskId ?? entry.reportId, entry.type);
     const canEdit = useSelector(selectCanEditMediaEntry, entry);
-    const [isZoomed, setIsZoomed] = useState(false);
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const index = entries.findIndex(({ id }) => id === entry.id);
     const noun = isSignature(entry) ? 'signature' : 'photo';
     const isLandscape = width > height;
 
-    function selectIndex(nextIndex) {
-        setIsZoomed(false);
-        onSelectEntry(entries[nextIndex].id);
-    }
+    const selectIndex = (nextIndex) => onSelectEntry(entries[nextIndex].id);
 
     const deleteAction = useAsyncAction(async () => {
         setIsConfirmingDeletion(false);
@@ -50,26 +46,14 @@ const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
         }
     });
 
-    const actions = (
-        <>
-            {isSignature(entry) ? null : (
-                <IconButton
-                    icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-                    label={isZoomed ? 'Zoom out' : 'Zoom in'}
-                    tone="primary"
-                    onPress={() => setIsZoomed(!isZoomed)}
-                />
-            )}
-            {canEdit ? (
-                <IconButton
-                    icon="trash-can-outline"
-                    label="Delete"
-                    tone="primary"
-                    onPress={() => setIsConfirmingDeletion(true)}
-                />
-            ) : null}
-        </>
-    );
+    const actions = canEdit ? (
+        <IconButton
+            icon="trash-can-outline"
+            label="Delete"
+            tone="primary"
+            onPress={() => setIsConfirmingDeletion(true)}
+        />
+    ) : null;
     const title =
         entries.length > 1
             ? `${upperFirst(noun)} ${index + 1} of ${entries.length}`
@@ -81,12 +65,7 @@ const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
             maxWidth={null}
             contentStyle={isLandscape && styles.row}
         >
-            <MediaPager
-                entries={entries}
-                index={index}
-                isZoomed={isZoomed}
-                onChangeIndex={selectIndex}
-            />
+            <MediaPager entries={entries} index={index} onChangeIndex={selectIndex} />
             <MediaDetails
                 entry={entry}
                 canEdit={canEdit}
