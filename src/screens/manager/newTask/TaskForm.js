@@ -1,10 +1,9 @@
-import { MAX_DESCRIPTION_LENGTH } from '@shiftwrench/functions/shared/limits';
 import { useEffect, useRef } from 'react';
 
 import { ActionButton, InlineBanner, ScreenContainer } from '../../../components/common';
-import { DateField, PickerField, TextField } from '../../../components/form';
+import { DateField } from '../../../components/form';
 import DiscardDialog from '../../../components/form/DiscardDialog';
-import { PRIORITY_OPTIONS } from '../../../config/labels';
+import DescriptionAndPriorityFields from '../../../components/task/DescriptionAndPriorityFields';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline, selectToday } from '../../../store/selectors/session';
 import { selectCanAddWorkOrderTask } from '../../../store/selectors/workOrders';
@@ -27,13 +26,10 @@ const TaskForm = ({ header, params, initialValues }) => {
         canAddTask && values.workOrderId === params.workOrderId && !values.isNewWorkOrder;
     const isConnectionNeeded = !values.isNewWorkOrder && !isOnline;
     const scrollRef = useRef(null);
-    const descriptionRef = useRef(null);
 
     // On a small screen, the field with the error may be out of view.
     useEffect(() => {
-        if (invalidField === 'description') {
-            descriptionRef.current.focus();
-        } else if (invalidField === 'assigneeId') {
+        if (invalidField === 'assigneeId') {
             scrollRef.current.scrollToEnd();
         } else if (invalidField === 'assetId' || invalidField === 'workOrderId') {
             scrollRef.current.scrollTo({ y: 0 });
@@ -68,21 +64,12 @@ const TaskForm = ({ header, params, initialValues }) => {
                 error={getFieldError('workOrderId')}
                 onChange={updateValues}
             />
-            <TextField
-                ref={descriptionRef}
+            <DescriptionAndPriorityFields
                 label="Description"
                 placeholder="What needs doing? The first line is the title."
-                isMultiline
-                characterLimit={MAX_DESCRIPTION_LENGTH}
-                value={values.description}
+                values={values}
                 error={getFieldError('description')}
-                onChangeText={(description) => updateValues({ description })}
-            />
-            <PickerField
-                label="Priority"
-                options={PRIORITY_OPTIONS}
-                value={values.priority}
-                onChange={(priority) => updateValues({ priority })}
+                onChange={updateValues}
             />
             <DateField
                 label="Due date"

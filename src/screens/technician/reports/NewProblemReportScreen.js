@@ -1,5 +1,4 @@
 // Any user reports a problem. A report is a request to the managers and creates no task.
-import { MAX_DESCRIPTION_LENGTH } from '@shiftwrench/functions/shared/limits';
 import { useEffect, useRef } from 'react';
 
 import {
@@ -8,9 +7,8 @@ import {
     ScreenContainer,
     ScreenHeader,
 } from '../../../components/common';
-import { PickerField, TextField } from '../../../components/form';
 import DiscardDialog from '../../../components/form/DiscardDialog';
-import { PRIORITY_OPTIONS } from '../../../config/labels';
+import DescriptionAndPriorityFields from '../../../components/task/DescriptionAndPriorityFields';
 import AssetField from '../asset/AssetField';
 import PhotosSection from '../media/PhotosSection';
 import OpenWorkSections from './OpenWorkSections';
@@ -45,20 +43,12 @@ const NewProblemReportScreen = ({ navigation, route }) => {
                 error={getFieldError('assetId')}
                 onChange={(assetId) => updateValues({ assetId })}
             />
-            <TextField
+            <DescriptionAndPriorityFields
                 label="What is wrong?"
                 placeholder="What did you see, hear or smell, and where?"
-                isMultiline
-                characterLimit={MAX_DESCRIPTION_LENGTH}
-                value={values.description}
+                values={values}
                 error={getFieldError('description')}
-                onChangeText={(description) => updateValues({ description })}
-            />
-            <PickerField
-                label="Priority"
-                options={PRIORITY_OPTIONS}
-                value={values.priority}
-                onChange={(priority) => updateValues({ priority })}
+                onChange={updateValues}
             />
             <PhotosSection reportId={values.reportId} isEditable />
             {values.assetId ? (
