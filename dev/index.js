@@ -1,5 +1,6 @@
 // The entry point of debug builds: the real device adapters against the Firebase emulators.
 import 'react-native-get-random-values';
+import { LogBox } from 'react-native';
 import Config from 'react-native-config';
 import { createPhoneAdapters } from '../src/adapters/device/createPhoneAdapters';
 import { launchApp } from '../src/launchApp';
@@ -7,6 +8,9 @@ import { EMULATOR_PORTS, FIREBASE_OPTIONS } from './devConfig';
 import { FakeMediaStore } from './FakeMediaStore';
 import { FakePushChannel } from './FakePushChannel';
 import { addDevMenuItems } from './phone/addDevMenuItems';
+
+// react-native-sortables passes dependency arrays for the web, and Reanimated ignores them here.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const adapters = createPhoneAdapters({
     backendOptions: {

@@ -2,6 +2,10 @@
 // file before the libraries, which look their module up once.
 import { NativeModules } from 'react-native';
 
+// Metro bundles the package's `react-native` entry. Jest would load `main`, a development build
+// with a deep-import warning compiled into it.
+jest.mock('react-native-webview', () => jest.requireActual('react-native-webview/src'));
+
 const resolveTo = (value) => jest.fn(async () => value);
 const createEmitterMethods = () => ({ addListener: jest.fn(), removeListeners: jest.fn() });
 
@@ -15,6 +19,7 @@ export const releaseEnvironment = {
 };
 
 export const nativeModules = {
+    DevSettings: { ...createEmitterMethods(), addMenuItem: jest.fn() },
     ImagePicker: { launchImageLibrary: jest.fn() },
     ImageResizer: { createResizedImage: jest.fn() },
     NotifeeApiModule: {
