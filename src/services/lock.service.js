@@ -85,7 +85,12 @@ export class LockService {
             this.lockApp();
         }
         this.updateLock({ isCovered: false });
-        if (this.isPromptDue) {
+        if (backgroundedAt !== null && this.isPromptOpen) {
+            // Android reports no result for a prompt whose activity had stopped or was destroyed.
+            // Waiting for one would disable the Unlock button until the process ends.
+            this.isPromptOpen = false;
+            this.isPromptDue = false;
+        } else if (this.isPromptDue) {
             this.unlockApp();
         }
     }

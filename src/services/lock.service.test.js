@@ -120,6 +120,19 @@ describe('prompting', () => {
         expect(biometrics.authenticateUser).toHaveBeenCalledTimes(1);
     });
 
+    test('unlocks after a prompt that was interrupted and never reported a result', async () => {
+        const device = await createDeviceWithLock();
+        device.biometrics.authenticateUser
+            .mockReturnValueOnce(new Promise(() => {}))
+            .mockResolvedValueOnce(true);
+        await suspendApp(device, 6);
+        await suspendApp(device, 1);
+
+        await device.lockService.unlockApp();
+
+        expect(selectIsLocked(device.getState())).toBe(false);
+    });
+
     test('does not lock again for the time spent on the passcode screen', async () => {
         const device = await createDeviceWithLock();
         await suspendApp(device, 6);

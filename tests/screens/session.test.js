@@ -239,8 +239,9 @@ describe('app lock', () => {
         expect(dismissKeyboard).toHaveBeenCalled();
     });
 
-    test("consumes Android's back button", async () => {
+    test("leaves the app on Android's back button and closes no screen", async () => {
         await renderApp(device);
+        const exitApp = jest.spyOn(BackHandler, 'exitApp');
         const addListener = jest.spyOn(BackHandler, 'addEventListener');
         const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
 
@@ -249,6 +250,7 @@ describe('app lock', () => {
         platformOverride.restore();
         const [, handleBackPress] = addListener.mock.lastCall;
         expect(handleBackPress()).toBe(true);
+        expect(exitApp).toHaveBeenCalledTimes(1);
     });
 
     test('offers sign-out after the third failed attempt', async () => {

@@ -23,7 +23,7 @@ const AppLock = ({ children }) => {
                 {hasBeenUnlocked ? children : null}
             </View>
             {isContentHidden ? (
-                <View aria-modal style={StyleSheet.absoluteFill}>
+                <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
                     {isLocked ? <LockScreen /> : <LaunchScreen />}
                 </View>
             ) : null}

@@ -1,7 +1,6 @@
 // LockService opens the first prompt. This screen offers the later ones, and then sign-out.
-import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { ActionButton, InlineBanner } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -27,7 +26,8 @@ const LockScreen = () => {
         isErrorInline: true,
     });
     useDismissedKeyboard();
-    useBackHandler(noop);
+    // Android's back action leaves the app instead of closing a screen behind the lock.
+    useBackHandler(() => BackHandler.exitApp());
 
     const footer = (
         <>
