@@ -108,6 +108,15 @@ describe('createTask', () => {
         });
     });
 
+    test('leaves the assignee for the server to judge while the users are not on the device', async () => {
+        const device = await createDevice();
+        await device.catalogService.clearCatalog();
+
+        const taskId = await createTask(device, { assigneeId: SAM.id });
+
+        expect(getTask(device, taskId).assigneeId).toBe(SAM.id);
+    });
+
     test('keeps the draft of a task that is refused', async () => {
         const device = await createDevice();
         await device.draftService.saveDraft('draft', { description: 'Fix the guard' });

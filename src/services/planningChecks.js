@@ -28,7 +28,7 @@ export function assertAssetExists(state, assetId) {
     }
 }
 
-/** `assigneeId` must be null, for the queue, or the id of an active user on the device. */
+/** An `assigneeId` of null is the queue. */
 export function assertAssigneeAvailable(state, assigneeId) {
     if (assigneeId !== null && !selectIsUserAssignable(state, assigneeId)) {
         const message = `User ${assigneeId} is not active on site ${state.profile.siteId}`;

@@ -1,8 +1,10 @@
 import { partition, uniq } from 'es-toolkit';
 import { createSelector, weakMapMemoize } from 'reselect';
+import { Collection } from '@shiftwrench/functions/shared/constants';
 import { isTaskUnfinished } from '../../domain/taskListMembership';
 import { calculateWorkload, isTaskInProgress, listUnfinishedTasks } from '../../domain/workload';
 import { sortNaturally } from '../../utils/naturalSort';
+import { selectIsDownloadComplete } from './catalog';
 import { selectToday } from './session';
 
 /**
@@ -27,8 +29,10 @@ const buildTeamMember = weakMapMemoize((tasks, user, id, today) => ({
     workload: calculateWorkload(tasks, today),
 }));
 
+/** A user who is not on the device counts as assignable until all users have loaded. */
 export function selectIsUserAssignable(state, userId) {
-    return userId === state.profile.id || isUserAssignable(state.users.get(userId));
+    const user = state.users.get(userId);
+    return user ? isUserAssignable(user) : !selectIsDownloadComplete(state, Collection.USERS);
 }
 
 /** By name, a TeamMember for everyone who can take a task or still has one. */
