@@ -1,4 +1,4 @@
-import { Collection, EntryType, Priority } from '@shiftwrench/functions/shared/constants';
+import { EntryType, Priority } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import {
     ALEX,

@@ -33,7 +33,21 @@ async function addMedia(page, control, taskId) {
     await page.getByRole('textbox').filter({ visible: true }).fill('Dana Cole');
     await control.drawSignature();
     await pressButton(page, /^Save/);
-    await page.locator('.signature-canvas').waitFor({ state: 'detached' });
+    await page.getByText('Signature saved').waitFor();
+    await page.getByText('Signature saved').waitFor({ state: 'detached' });
+}
+
+/** The app reads a task after its creation is refused, and the rules deny a missing document. */
+function denyTaskReads(page) {
+    return page.route(/:batchGet/, (route, request) =>
+        request.postData()?.includes('/documents/tasks/')
+            ? route.fulfill({
+                  status: 403,
+                  json: {},
+                  headers: { 'Access-Control-Allow-Origin': '*' },
+              })
+            : route.fallback()
+    );
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
@@ -68,6 +82,7 @@ export const scenarios = [
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
+            await denyTaskReads(page);
             await control.openRoute('SyncStatus');
             await control.captureScreen('sync-synced');
             await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED', {

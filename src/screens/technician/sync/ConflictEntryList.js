@@ -32,6 +32,7 @@ const EntryRow = ({ entry, ...rowProps }) => {
 
 /** A checkbox for each entry, between `header` and `footer`. */
 const ConflictEntryList = ({
+    ref,
     entries,
     uncheckedIds,
     onUncheckedIdsChange,
@@ -66,6 +67,7 @@ const ConflictEntryList = ({
     );
     return (
         <FlashList
+            ref={ref}
             data={entries}
             keyExtractor={(entry) => entry.id}
             renderItem={renderEntry}

@@ -1,5 +1,5 @@
 // The user's unsubmitted work on a task that they have lost, and their choices for it.
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { LookupField } from '../../../components/form';
@@ -22,6 +22,7 @@ const ConflictReviewScreen = ({ navigation, route }) => {
     const conflictCode = useSelector(selectEntryConflictCode, taskId);
     const isSending = useSelector(selectUnresolvedUpload, taskId) !== undefined;
     const entries = useSelector(selectUnsubmittedTaskEntries, taskId);
+    const listRef = useRef(null);
     const [uncheckedIds, setUncheckedIds] = useState([]);
     const [chosenTaskId, setChosenTaskId] = useState(null);
     const [isChoosingTarget, setIsChoosingTarget] = useState(false);
@@ -67,6 +68,8 @@ const ConflictReviewScreen = ({ navigation, route }) => {
     const selectTarget = (id) => {
         setChosenTaskId(id);
         setIsChoosingTarget(false);
+        // The field that shows the choice is under the entries.
+        listRef.current.scrollToEnd();
     };
     const actions = (
         <ConflictActions
@@ -90,6 +93,7 @@ const ConflictReviewScreen = ({ navigation, route }) => {
     return (
         <ScreenContainer header={header} footer={actions} isScrollable={false}>
             <ConflictEntryList
+                ref={listRef}
                 entries={entries}
                 uncheckedIds={uncheckedIds}
                 onUncheckedIdsChange={setUncheckedIds}

@@ -1,8 +1,9 @@
+import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { useMemo } from 'react';
 
 import { BottomSheet, EmptyView, RadioRow } from '../../../components/common';
 import SearchableList from '../../../components/form/SearchableList';
-import { getWorkOrderLabel, STATUS_DISPLAY } from '../../../config/labels';
+import { getWorkOrderLabel } from '../../../config/labels';
 import { buildTaskRow } from '../../../domain/taskListRow';
 import { sortRowsByUrgency } from '../../../domain/taskListSort';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
@@ -10,16 +11,21 @@ import { selectToday } from '../../../store/selectors/session';
 import { selectReapplyTargets } from '../../../store/selectors/syncStatus';
 import { joinDetails } from '../parts/partText';
 
+const NOTE_BY_STATUS = {
+    [TaskStatus.QUEUED]: 'Take it back from the queue',
+    [TaskStatus.COMPLETED]: 'Completed',
+};
+
 function getSearchFields({ task, workOrder, asset }) {
     return [task.description, getWorkOrderLabel(task, workOrder), asset?.name ?? ''];
 }
 
 function describeTarget({ task, workOrder, asset }) {
-    const statusText =
-        task.assigneeId === null
-            ? 'Take it back from the queue'
-            : STATUS_DISPLAY[task.status].label;
-    return joinDetails([getWorkOrderLabel(task, workOrder), asset?.name, statusText]);
+    return joinDetails([
+        getWorkOrderLabel(task, workOrder),
+        asset?.name,
+        NOTE_BY_STATUS[task.status],
+    ]);
 }
 
 /** Lists the tasks that can take the entries of `taskId`. */
