@@ -59,7 +59,7 @@ export const scenarios = [
             await findButton(page, /^Photo 2,/).click();
             await control.captureScreen('photo-viewer');
             await findButton(page, 'Zoom in').click();
-            await page.getByRole('img', { name: 'Outer race is pitted' }).first().hover();
+            await page.mouse.move(150, 200);
             await page.mouse.down();
             await page.mouse.move(100, 300, { steps: 5 });
             await page.mouse.up();

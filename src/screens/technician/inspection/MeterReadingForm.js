@@ -1,14 +1,15 @@
 import { attempt } from 'es-toolkit';
+import { View } from 'react-native';
 
-import { InlineBanner, ListRow, ListSection } from '../../../components/common';
+import { AppText, InlineBanner } from '../../../components/common';
+import { FormField } from '../../../components/form';
 import { getMeterWarning, MeterWarning, parseReadingValue } from '../../../domain/meter';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { useStyles } from '../../../theme';
-import { formatTimestamp } from '../../../utils/dateFormat';
+import { formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 import ReadingField from './ReadingField';
-import Sparkline from './Sparkline';
 
 const WARNING_DISPLAY = {
     [MeterWarning.COUNTER_DECREASED]: {
@@ -39,33 +40,49 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
     const warning = canCompare ? getMeterWarning(previousSeries, value, readAt) : null;
     return (
         <>
-            {previousSeries ? (
-                <ListSection>
-                    <ListRow
-                        title="Previous reading"
-                        subtitle={formatTimestamp(previousSeries.latestReading.readAt, today)}
-                        trailing={<Sparkline readings={previousSeries.readings} />}
-                        value={formatQuantity(previousSeries.latestReading.value, unit)}
-                        valueTone="primary"
-                    />
-                </ListSection>
-            ) : null}
-            <ReadingField
-                label="Reading"
-                name={name}
-                unit={unit}
-                hint={canCompare ? describeChange(previousSeries, value) : undefined}
-                inputStyle={styles.input}
-                onSubmitEditing={onSubmit}
-                {...fieldProps}
-            />
+            <View style={styles.row}>
+                {previousSeries ? (
+                    <FormField
+                        label="Previous"
+                        hint={formatWeekdayDate(previousSeries.latestReading.readAt, today)}
+                        style={styles.previousColumn}
+                    >
+                        <View style={styles.previousValue}>
+                            <AppText variant="title" tone="secondary" isTabular>
+                                {formatQuantity(previousSeries.latestReading.value, unit)}
+                            </AppText>
+                        </View>
+                    </FormField>
+                ) : null}
+                <ReadingField
+                    label="Reading"
+                    name={name}
+                    unit={unit}
+                    hint={canCompare ? describeChange(previousSeries, value) : undefined}
+                    inputStyle={styles.input}
+                    style={styles.fieldColumn}
+                    onSubmitEditing={onSubmit}
+                    {...fieldProps}
+                />
+            </View>
             {warning ? <InlineBanner tone="warning" {...WARNING_DISPLAY[warning]} /> : null}
         </>
     );
 };
 
-const createStyles = ({ typography }) => ({
-    input: { minHeight: 56, fontSize: typography.heading.fontSize },
+const createStyles = ({ colors, radii, spacing, typography }) => ({
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    previousColumn: { flexGrow: 2, flexBasis: 96 },
+    previousValue: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        minHeight: 58,
+        paddingHorizontal: spacing.xs,
+        borderRadius: radii.control,
+        backgroundColor: colors.mutedFill,
+    },
+    fieldColumn: { flexGrow: 3, flexBasis: 184 },
+    input: { minHeight: 56, paddingLeft: spacing.xs, fontSize: typography.metric.fontSize },
 });
 
 export default MeterReadingForm;

@@ -23,7 +23,7 @@ const MeterRow = ({ series: { name, unit, readings, latestReading }, onAddReadin
                 <AppText variant="secondary">{dateText}</AppText>
             </View>
             <View style={styles.reading}>
-                <Sparkline readings={readings} width={44} />
+                <Sparkline readings={readings} />
                 <AppText tone="secondary" isTabular style={styles.value}>
                     {valueText}
                 </AppText>

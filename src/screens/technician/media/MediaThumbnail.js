@@ -16,7 +16,7 @@ const MediaThumbnail = ({ entry, hasNoticeText = false, style }) => {
                 <AppIcon name={notice?.icon ?? 'image-outline'} size={20} />
                 {notice && hasNoticeText ? (
                     <AppText variant="caption" isCentered>
-                        {notice.shortTitle ?? notice.title}
+                        {notice.shortTitle}
                     </AppText>
                 ) : null}
             </View>

@@ -12,6 +12,7 @@ const LOADING_RESULT = { uri: null, notice: null };
 const NOT_SENT_NOTICE = {
     icon: 'progress-clock',
     title: 'Not sent yet',
+    shortTitle: 'Not sent',
     message: 'It is still on the device that recorded it, and appears here once that device syncs.',
 };
 const OFFLINE_NOTICE = {
@@ -28,6 +29,7 @@ function buildFailureNotice(error) {
     return {
         icon: 'image-broken-variant',
         title: 'Did not load',
+        shortTitle: 'Failed',
         message: getUserMessage(error),
         canRetry: true,
     };
