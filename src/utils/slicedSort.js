@@ -1,35 +1,35 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { compareSortKeys, getNaturalSortKey } from './naturalSort';
+import { mapInSlices } from './slicedIteration';
 
-const INITIAL_RUN_LENGTH = 500;
+const INITIAL_RUN_LENGTH = 250;
 
 function mergeRuns(firstRun, secondRun) {
-    const mergedRun = [];
     let firstIndex = 0;
     let secondIndex = 0;
-    while (firstIndex < firstRun.length && secondIndex < secondRun.length) {
-        if (firstRun[firstIndex].key <= secondRun[secondIndex].key) {
-            mergedRun.push(firstRun[firstIndex]);
+    return mapInSlices(new Array(firstRun.length + secondRun.length), () => {
+        const first = firstRun[firstIndex];
+        const second = secondRun[secondIndex];
+        if (second === undefined || (first !== undefined && first.key <= second.key)) {
             firstIndex += 1;
-        } else {
-            mergedRun.push(secondRun[secondIndex]);
-            secondIndex += 1;
+            return first;
         }
-    }
-    return mergedRun.concat(firstRun.slice(firstIndex), secondRun.slice(secondIndex));
+        secondIndex += 1;
+        return second;
+    });
 }
 
-/** Like `sortNaturally`, as a merge sort that yields to the event loop after each run. */
+/** Like `sortNaturally`, as a merge sort that runs in slices. */
 export async function sortNaturallyInSlices(items, getText) {
-    const runs = [];
-    for (const runItems of chunk(items, INITIAL_RUN_LENGTH)) {
-        const run = runItems.map((item) => ({ item, key: getNaturalSortKey(getText(item)) }));
-        runs.push(run.sort((first, second) => compareSortKeys(first.key, second.key)));
-        await delay(0);
-    }
+    const keyedItems = await mapInSlices(items, (item) => ({
+        item,
+        key: getNaturalSortKey(getText(item)),
+    }));
+    const runs = await mapInSlices(chunk(keyedItems, INITIAL_RUN_LENGTH), (run) =>
+        run.sort((first, second) => compareSortKeys(first.key, second.key))
+    );
     while (runs.length > 1) {
-        runs.push(mergeRuns(runs.shift(), runs.shift()));
-        await delay(0);
+        runs.push(await mergeRuns(runs.shift(), runs.shift()));
     }
-    return (runs[0] ?? []).map(({ item }) => item);
+    return mapInSlices(runs[0] ?? [], ({ item }) => item);
 }

@@ -1,0 +1,423 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { RouteName } from '../../src/config/routeNames';
+import { selectPartEntries } from '../../src/store/selectors/partUsage';
+import { formatDayMonth, formatMonthYear, formatTime } from '../../src/utils/dateFormat';
+import {
+    ALEX,
+    buildAsset,
+    buildPart,
+    buildTask,
+    DEFAULT_ASSET,
+    MANAGER,
+    TEST_DATE,
+    TEST_TIME,
+} from '../support/builders';
+import { createTestServices } from '../support/createTestServices';
+import { buildAssetDownload, buildHistoryItem, receiveChange } from '../support/partBuilders';
+import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import {
+    findCameraScanner,
+    queryHardwareScannerInput,
+    scanBarcode,
+    typeWithHardwareScanner,
+} from '../support/scanning';
+
+const SEARCH_LABEL = 'Type a code, asset or part';
+const BEARING = buildPart({ description: 'Pump bearing' });
+
+const getHeading = (name) => screen.getByRole('heading', { name });
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function createDevice({ cameraPermission = 'granted', ...options } = {}) {
+    const device = await createTestServices({ parts: [BEARING], ...options });
+    device.permissions.statusByName.camera = cameraPermission;
+    await device.catalogSearchService.requestUpdate();
+    return device;
+}
+
+async function openScanTab(options) {
+    const device = await createDevice(options);
+    await renderApp(device);
+    await pressButton('Scan', 'tab');
+    return device;
+}
+
+async function openAsset(options) {
+    const device = await createDevice(options);
+    const routeParams = { assetId: DEFAULT_ASSET.id };
+    return { device, ...(await renderApp(device, RouteName.ASSET, routeParams)) };
+}
+
+describe('the Scan tab', () => {
+    test("shows an asset's work and history after 1 tap and a scan", async () => {
+        await openScanTab({
+            tasks: [buildTask({ description: 'Repack the gland', assigneeId: ALEX.id })],
+            assetHistory: [buildHistoryItem()],
+            assetDownloads: [buildAssetDownload()],
+        });
+
+        await scanBarcode('P-101');
+
+        expect(getButton('Repack the gland')).toHaveTextContent(/WO-1042 · Alex Novak/);
+        expect(screen.getByText('Replaced the mechanical seal')).toBeOnTheScreen();
+    });
+
+    test('opens the asset in a URL without requesting that URL', async () => {
+        await openScanTab();
+        const fetchSpy = jest
+            .spyOn(global, 'fetch')
+            .mockRejectedValue(new Error('Unexpected fetch'));
+
+        await scanBarcode('https://cmms.example/assets/P-101');
+
+        expect(getHeading(DEFAULT_ASSET.name)).toBeOnTheScreen();
+        expect(fetchSpy).not.toHaveBeenCalled();
+        fetchSpy.mockRestore();
+    });
+
+    test('shows "Asset not found" for an unknown code', async () => {
+        await openScanTab();
+
+        await scanBarcode('X-999');
+
+        expect(screen.getByText('Asset not found')).toBeOnTheScreen();
+    });
+
+    test('offers a choice when an asset and a part have the same code', async () => {
+        await openScanTab({ parts: [buildPart({ barcode: 'P-101' })] });
+
+        await scanBarcode('P-101');
+
+        expect(getButton(DEFAULT_ASSET.name)).toBeOnTheScreen();
+        expect(getButton('6205-2RS')).toBeOnTheScreen();
+    });
+
+    test('opens the details of a scanned part', async () => {
+        await openScanTab();
+
+        await scanBarcode(BEARING.barcode);
+
+        expect(screen.getByLabelText('On hand: 10 ea')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Bin: A-14')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: /^Add to/ })).toBeNull();
+    });
+
+    test('adds a scanned part to the task that has the timer', async () => {
+        const task = buildTask();
+        const device = await openScanTab({ tasks: [task] });
+        await runAndSettle(() => device.timerService.startTimer(task.id));
+
+        await scanBarcode(BEARING.barcode);
+        await pressButton('Add to WO-1042');
+        await pressButton('Add part');
+
+        expect(selectPartEntries(device.getState(), task.id)).toMatchObject([{ scanned: true }]);
+        expect(screen.getByText('WO-1042 · 1 ea used')).toBeOnTheScreen();
+    });
+
+    test('searches assets and parts together', async () => {
+        await openScanTab();
+
+        await typeText(SEARCH_LABEL, 'pump');
+
+        expect(getButton(DEFAULT_ASSET.name)).toBeOnTheScreen();
+        expect(getButton('6205-2RS')).toBeOnTheScreen();
+    });
+
+    test('finds the asset Álamos by "alamo"', async () => {
+        await openScanTab({ assets: [buildAsset({ name: 'Álamos well' })] });
+
+        await typeText(SEARCH_LABEL, 'alamo');
+
+        expect(getButton('Álamos well')).toBeOnTheScreen();
+    });
+
+    test('lists the remaining asset matches under "More assets"', async () => {
+        const assets = range(1, 7).map((number) => buildAsset({ name: `Fan ${number}` }));
+        await openScanTab({ assets });
+        await typeText(SEARCH_LABEL, 'fan');
+
+        await pressButton('More assets');
+        await pressButton('Fan 6');
+
+        expect(getHeading('Fan 6')).toBeOnTheScreen();
+    });
+
+    test('opens a code that is typed into the search box and ends with Enter', async () => {
+        await openScanTab();
+        const event = { nativeEvent: { text: 'p-101' } };
+
+        await runAndSettle(() =>
+            fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', event)
+        );
+
+        expect(getHeading(DEFAULT_ASSET.name)).toBeOnTheScreen();
+    });
+
+    test('lists each recent record once, newest first', async () => {
+        await openScanTab();
+
+        for (const code of ['P-101', BEARING.barcode, 'P-101']) {
+            await typeWithHardwareScanner(code);
+            await pressButton('Back');
+        }
+
+        const titles = screen.getAllByText(/^(Cooling water|6205-2RS)/);
+        expect(titles.map((title) => title.props.children)).toEqual([
+            DEFAULT_ASSET.name,
+            '6205-2RS',
+        ]);
+    });
+
+    test('drops a deleted part from the recent records', async () => {
+        const device = await openScanTab();
+        await scanBarcode(BEARING.barcode);
+        await pressButton('Back');
+
+        await runAndSettle(() => receiveChange(device, 'parts', BEARING, { isDeleted: true }));
+
+        expect(screen.queryByText('6205-2RS')).toBeNull();
+        expect(getButton('Browse parts')).toBeOnTheScreen();
+    });
+
+    test('browses the inventory without a task', async () => {
+        await openScanTab();
+
+        await pressButton('Browse parts');
+        await pressButton('6205-2RS');
+
+        expect(screen.getByText(BEARING.barcode)).toBeOnTheScreen();
+    });
+});
+
+describe('the scanner', () => {
+    test('reads "P-101\\r\\n" from a hardware scanner with the camera denied', async () => {
+        await openScanTab({ cameraPermission: 'blocked' });
+
+        await runAndSettle(() => fireEvent.changeText(queryHardwareScannerInput(), 'P-101\r\n'));
+
+        expect(getHeading(DEFAULT_ASSET.name)).toBeOnTheScreen();
+    });
+
+    test('does not raise the soft keyboard', async () => {
+        await openScanTab();
+
+        expect(queryHardwareScannerInput()).toHaveProp('showSoftInputOnFocus', false);
+    });
+
+    test('asks for the camera permission on first use', async () => {
+        const device = await openScanTab({ cameraPermission: 'requestable' });
+
+        expect(device.permissions.requestPermission.mock.calls).toEqual([['camera']]);
+        expect(await findCameraScanner()).toHaveProp('isActive', true);
+    });
+
+    test('leads to the system settings when the camera is denied', async () => {
+        const device = await openScanTab({ cameraPermission: 'blocked' });
+        expect(getHeading('Enable camera in settings')).toBeOnTheScreen();
+
+        await pressButton('Open settings');
+
+        expect(device.permissions.openSettings).toHaveBeenCalledTimes(1);
+    });
+
+    test('starts the camera when the user returns with the permission granted', async () => {
+        const device = await openScanTab({ cameraPermission: 'blocked' });
+
+        await runAndSettle(() => device.appLifecycle.setState('background'));
+        device.permissions.statusByName.camera = 'granted';
+        await runAndSettle(() => device.appLifecycle.setState('active'));
+
+        expect(await findCameraScanner()).toHaveProp('isActive', true);
+    });
+
+    test('says when the device has no camera', async () => {
+        await openScanTab();
+        const scanner = await findCameraScanner();
+
+        await runAndSettle(() => fireEvent(scanner, 'unavailable'));
+
+        expect(getHeading('No camera available')).toBeOnTheScreen();
+    });
+
+    test('switches the torch on', async () => {
+        await openScanTab();
+
+        await pressButton('Turn the light on');
+
+        expect(await findCameraScanner()).toHaveProp('isTorchOn', true);
+    });
+
+    test('stops the camera and the torch on another tab', async () => {
+        await openScanTab();
+        await pressButton('Turn the light on');
+
+        await pressButton('Today', 'tab');
+
+        expect((await findCameraScanner()).props).toMatchObject({
+            isActive: false,
+            isTorchOn: false,
+        });
+    });
+
+    test('stops both inputs under the app lock', async () => {
+        const device = await openScanTab();
+        const lock = { ...device.getState().lock, isLocked: true };
+        device.biometrics.authenticateUser.mockResolvedValue(false);
+
+        await runAndSettle(() => device.store.setState({ lock }));
+
+        expect(await findCameraScanner()).toHaveProp('isActive', false);
+        expect(queryHardwareScannerInput()).toBeNull();
+    });
+
+    test('does not reopen an asset whose tag is still in view on return', async () => {
+        const device = await openScanTab();
+        await scanBarcode('P-101');
+        await runAndSettle(() => device.clock.advanceSeconds(10));
+        await pressButton('Back');
+
+        await scanBarcode('P-101');
+
+        expect(getHeading('Recent')).toBeOnTheScreen();
+    });
+
+    test('reads a code again after it was out of view for 2 seconds', async () => {
+        const device = await openScanTab();
+        await scanBarcode('P-101');
+        await pressButton('Back');
+        await runAndSettle(() => device.clock.advanceSeconds(2));
+
+        await scanBarcode('P-101');
+
+        expect(getHeading(DEFAULT_ASSET.name)).toBeOnTheScreen();
+    });
+});
+
+describe('Asset view', () => {
+    const HISTORY_RECORDS = {
+        assetHistory: [
+            buildHistoryItem({ date: '2025-03-02', summary: 'Aligned the coupling' }),
+            buildHistoryItem({ date: '2026-10-14', laborMinutes: 35, parts: ['MS-35', 'OR-220'] }),
+        ],
+        assetDownloads: [buildAssetDownload()],
+    };
+
+    test('sums up the history', async () => {
+        await openAsset(HISTORY_RECORDS);
+
+        const lastServiceText = formatDayMonth('2026-10-14', TEST_DATE);
+        expect(screen.getByLabelText('Services: 2')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Labor: 1h 35m')).toBeOnTheScreen();
+        expect(screen.getByLabelText(`Last service: ${lastServiceText}`)).toBeOnTheScreen();
+    });
+
+    test('names the technician and the parts of a service', async () => {
+        await openAsset(HISTORY_RECORDS);
+
+        expect(screen.getByText(/Alex Novak\sParts: MS-35, OR-220/)).toBeOnTheScreen();
+    });
+
+    test('charts only the labor of the last 12 months', async () => {
+        await openAsset(HISTORY_RECORDS);
+
+        const expectedLabel = `Labor by month. ${formatMonthYear('2026-10-01')}: 35 minutes`;
+        expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    });
+
+    test('says when the history was saved', async () => {
+        await openAsset(HISTORY_RECORDS);
+
+        expect(getHeading(`History · saved at ${formatTime(TEST_TIME)}`)).toBeOnTheScreen();
+    });
+
+    test('marks a partial history, whose older pages need a connection', async () => {
+        const download = buildAssetDownload({ olderHistoryCursor: ['2026-10-14', 'history-1'] });
+        await openAsset({ assetHistory: [buildHistoryItem()], assetDownloads: [download] });
+
+        expect(screen.getByLabelText('Services: 1+')).toBeOnTheScreen();
+        expect(screen.getByText(/earlier months are not fully downloaded/)).toBeOnTheScreen();
+        expect(getButton('Show older history')).toBeDisabled();
+    });
+
+    test('says when the history is not downloaded', async () => {
+        await openAsset();
+
+        expect(getHeading('History not downloaded')).toBeOnTheScreen();
+    });
+
+    test('says when the asset has never been serviced', async () => {
+        await openAsset({ assetDownloads: [buildAssetDownload()] });
+
+        expect(getHeading('No services yet')).toBeOnTheScreen();
+    });
+
+    test('says when the asset was deleted', async () => {
+        const { device } = await openAsset();
+
+        await runAndSettle(() =>
+            receiveChange(device, 'assets', DEFAULT_ASSET, { isDeleted: true })
+        );
+
+        expect(getHeading('Asset not found')).toBeOnTheScreen();
+    });
+
+    test('claims a queued task offline', async () => {
+        await openAsset({
+            tasks: [buildTask({ description: 'Repack the gland', assigneeId: null })],
+        });
+
+        await pressButton('Assign to me: Repack the gland');
+
+        expect(getButton('Repack the gland')).toHaveTextContent(/WO-1042 · You.*Pending/);
+    });
+
+    test('lists the tasks beyond the first 5 on request', async () => {
+        await openAsset({ tasks: range(7).map(() => buildTask({ assigneeId: ALEX.id })) });
+
+        await pressButton('Show more tasks');
+
+        expect(screen.getAllByText('WO-1042 · Alex Novak')).toHaveLength(7);
+    });
+
+    test.each([
+        ['Report a problem', ALEX, RouteName.NEW_PROBLEM_REPORT],
+        ['New task', MANAGER, RouteName.NEW_TASK],
+    ])('opens "%s" with the asset filled in', async (label, user, name) => {
+        const { navigationRef } = await openAsset({ user });
+
+        await pressButton(label);
+
+        const params = { assetId: DEFAULT_ASSET.id };
+        expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
+    });
+});
+
+describe('the asset field', () => {
+    const CONVEYOR = buildAsset({ code: 'CV-3', name: 'Conveyor', location: 'Packing hall' });
+
+    async function openForm() {
+        const device = await createDevice({ assets: [DEFAULT_ASSET, CONVEYOR] });
+        await renderApp(device, RouteName.NEW_PROBLEM_REPORT, {});
+    }
+
+    test('takes an asset that is found by its location', async () => {
+        await openForm();
+
+        await pressButton('Asset: Choose or scan');
+        await typeText('Asset name, code or location', 'packing');
+        await pressButton('Conveyor');
+
+        expect(getButton('Asset: Conveyor')).toBeOnTheScreen();
+    });
+
+    test('takes a scanned asset', async () => {
+        await openForm();
+
+        await pressButton('Scan an asset tag');
+        await scanBarcode('CV-3');
+
+        expect(getButton('Asset: Conveyor')).toBeOnTheScreen();
+    });
+});
