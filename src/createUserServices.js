@@ -3,6 +3,7 @@ import { AssignmentService } from './services/assignment.service';
 import { CatalogService } from './services/catalog.service';
 import { CatalogSearchService } from './services/catalogSearch.service';
 import { ChangeFeedService } from './services/changeFeed.service';
+import { ChecklistService } from './services/checklist.service';
 import { ConflictService } from './services/conflict.service';
 import { DeliveryService } from './services/delivery.service';
 import { DraftService } from './services/draft.service';
@@ -33,6 +34,7 @@ export function createUserServices(adapters, store) {
     // Local work.
     services.preferenceService = new PreferenceService(getDependencies());
     services.draftService = new DraftService(getDependencies());
+    services.checklistService = new ChecklistService(getDependencies());
     services.taskService = new TaskService(getDependencies());
     services.timerService = new TimerService(getDependencies());
     services.entryService = new EntryService(getDependencies());
@@ -71,6 +73,7 @@ export function createUserServices(adapters, store) {
         ...services,
         async startServices({ hasJustSignedIn }) {
             lockService.startService({ hasJustSignedIn });
+            await services.checklistService.saveValidDrafts();
             alertService.startService();
             await schedulerService.startService();
         },
