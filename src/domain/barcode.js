@@ -1,6 +1,8 @@
-import { attempt, last, uniq } from 'es-toolkit';
+import { attempt, last } from 'es-toolkit';
 import { weakMapMemoize } from 'reselect';
 import { listGtinForms, parseGtins } from '../utils/gtin';
+import { processInSlices } from '../utils/slicedIteration';
+import { CodeIndex } from './CodeIndex';
 
 /** The capacity of the largest QR code. */
 const MAX_SCAN_LENGTH = 7089;
@@ -79,20 +81,29 @@ function extractEmbeddedCodes(scannedText, code) {
     return [...extractGs1Codes(scannedText), ...listCaptures([code], /^\*(.+)\*$/)];
 }
 
-const getStoredCodes = weakMapMemoize((records, getCode) =>
-    records.map((record) => normalizeCode(getCode(record) ?? ''))
+const getCodeIndex = weakMapMemoize(
+    (records, getCode) => new CodeIndex(records, (record) => normalizeCode(getCode(record) ?? ''))
 );
 
-function findIndexes(storedCodes, codes) {
-    const indexes = [];
-    for (const code of uniq(codes)) {
-        let index = storedCodes.indexOf(code);
-        while (index !== -1) {
-            indexes.push(index);
-            index = storedCodes.indexOf(code, index + 1);
+/** Returns the matches of the first of `codeGetters` that has any. */
+function findFirstMatches(scannedText, records, codeGetters) {
+    if (scannedText.length > MAX_SCAN_LENGTH) {
+        return [];
+    }
+    const code = normalizeCode(cleanScannedText(scannedText));
+    if (code === '') {
+        return [];
+    }
+    const codeLists = [listEquivalentCodes(code), extractEmbeddedCodes(scannedText, code)];
+    for (const getCode of codeGetters) {
+        for (const codes of codeLists) {
+            const matches = getCodeIndex(records, getCode).findRecords(codes);
+            if (matches.length > 0) {
+                return matches;
+            }
         }
     }
-    return indexes.sort((first, second) => first - second);
+    return [];
 }
 
 /**
@@ -103,29 +114,25 @@ function findIndexes(storedCodes, codes) {
  * The normalized codes are cached by the identity of `records` and `getCode`.
  */
 export function findBarcodeMatches(scannedText, records, getCode) {
-    if (scannedText.length > MAX_SCAN_LENGTH) {
-        return [];
-    }
-    const code = normalizeCode(cleanScannedText(scannedText));
-    if (code === '') {
-        return [];
-    }
-    const storedCodes = getStoredCodes(records, getCode);
-    const findRecords = (codes) => findIndexes(storedCodes, codes).map((index) => records[index]);
-    const matches = findRecords(listEquivalentCodes(code));
-    return matches.length > 0 ? matches : findRecords(extractEmbeddedCodes(scannedText, code));
+    return findFirstMatches(scannedText, records, [getCode]);
 }
 
-const getAssetCode = (asset) => asset.code;
-const getPartBarcode = (part) => part.barcode;
-const getPartNumber = (part) => part.partNumber;
+/** Fills the cache of normalized codes in slices. Otherwise the first scan fills it at once. */
+export async function prepareCodeLookup(records, codeGetters) {
+    for (const getCode of codeGetters) {
+        const codeIndex = getCodeIndex(records, getCode);
+        await processInSlices(records, (_record, index) => codeIndex.indexRecordsUpTo(index + 1));
+    }
+}
+
+export const ASSET_CODE_GETTERS = [(asset) => asset.code];
+/** Falls back to the part number, which is what many bin labels encode. */
+export const PART_CODE_GETTERS = [(part) => part.barcode, (part) => part.partNumber];
 
 export function findScannedAssets(scannedText, assets) {
-    return findBarcodeMatches(scannedText, assets, getAssetCode);
+    return findFirstMatches(scannedText, assets, ASSET_CODE_GETTERS);
 }
 
-/** Falls back to the part number, which is what many bin labels encode. */
 export function findScannedParts(scannedText, parts) {
-    const matches = findBarcodeMatches(scannedText, parts, getPartBarcode);
-    return matches.length > 0 ? matches : findBarcodeMatches(scannedText, parts, getPartNumber);
+    return findFirstMatches(scannedText, parts, PART_CODE_GETTERS);
 }

@@ -1,13 +1,18 @@
 // The search index of the assets or the parts. Its `records` are in display order, and are copies
 // from the time of the build: a field that is not indexed, such as the stock, can be out of date.
-import { delay, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { processInSlices } from '../utils/slicedIteration';
 import { sortNaturallyInSlices } from '../utils/slicedSort';
-import { findScannedAssets, findScannedParts } from './barcode';
+import {
+    ASSET_CODE_GETTERS,
+    findScannedAssets,
+    findScannedParts,
+    PART_CODE_GETTERS,
+    prepareCodeLookup,
+} from './barcode';
 import { buildAssetIndex, buildPartIndex, searchRecords } from './partSearch';
 
-const COMPARISONS_PER_SLICE = 5000;
 /** Part numbers that differ only in case or punctuation have the same rank in a search. */
 const PART_NUMBER_CANDIDATE_COUNT = 3;
 
@@ -16,12 +21,14 @@ const DEFINITION_BY_COLLECTION = {
         indexedFields: ['code', 'name', 'location'],
         getSortText: (asset) => asset.name,
         buildTextIndex: buildAssetIndex,
+        codeGetters: ASSET_CODE_GETTERS,
         findByCode: findScannedAssets,
     },
     [Collection.PARTS]: {
         indexedFields: ['partNumber', 'barcode', 'description'],
         getSortText: (part) => part.partNumber,
         buildTextIndex: buildPartIndex,
+        codeGetters: PART_CODE_GETTERS,
         findByCode: findScannedParts,
     },
 };
@@ -33,11 +40,9 @@ export function findRecordsByCode(collection, scannedText, records) {
 }
 
 export async function buildCatalogIndex(collection, records) {
-    const { getSortText, buildTextIndex } = DEFINITION_BY_COLLECTION[collection];
+    const { getSortText, buildTextIndex, codeGetters } = DEFINITION_BY_COLLECTION[collection];
     const textIndex = await buildTextIndex(await sortNaturallyInSlices(records, getSortText));
-    await delay(0);
-    // The first lookup in an array normalizes its codes, which would delay the first scan.
-    findRecordsByCode(collection, '?', textIndex.records);
+    await prepareCodeLookup(textIndex.records, codeGetters);
     return { ...textIndex, collection };
 }
 
@@ -49,12 +54,11 @@ export async function checkIsIndexCurrent(index, table) {
     const { indexedFields } = DEFINITION_BY_COLLECTION[index.collection];
     const comparedFields = [...indexedFields, 'isDeleted'];
     let isCurrent = true;
-    await processInSlices(index.records, COMPARISONS_PER_SLICE, (indexedRecord) => {
+    await processInSlices(index.records, (indexedRecord) => {
         const record = table.get(indexedRecord.id);
         isCurrent &&=
             record === indexedRecord ||
             comparedFields.every((field) => record?.[field] === indexedRecord[field]);
-        return 1;
     });
     return isCurrent;
 }

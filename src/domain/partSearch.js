@@ -1,117 +1,110 @@
-// Catalog search on a trigram index. The index maps the hash of every three consecutive characters
-// to its posting list: the indexes of the records that contain them. A query is tested only
-// against the shortest posting list of its trigrams, so a hash collision costs time and never
-// changes a result. A query that is too short for a trigram scans the records until it has enough
-// matches. utils/textSearch.js defines what matches.
-import { maxBy, minBy } from 'es-toolkit';
-import { processInSlices } from '../utils/slicedIteration';
+// Ranked catalog search. utils/textSearch.js defines what matches, and utils/trigramIndex.js selects
+// the records that are worth testing.
+import { maxBy } from 'es-toolkit';
+import { mapInSlices } from '../utils/slicedIteration';
 import { listSpellingVariants } from '../utils/spelling';
-import { buildSearchTerm, buildSearchText, parseSearchQuery } from '../utils/textSearch';
+import {
+    buildSearchTerm,
+    buildSearchText,
+    matchesAtIndex,
+    matchesSearchTerms,
+    matchesWordPrefix,
+    parseSearchQuery,
+} from '../utils/textSearch';
+import {
+    buildTrigramIndex,
+    countPostings,
+    findCandidates,
+    listGrams,
+    TEXT_START,
+} from '../utils/trigramIndex';
 
 export const DEFAULT_RESULT_LIMIT = 50;
 
-const HASH_BASE = 37;
-/** With this modulus, the rolling hash depends on the last three characters only. */
-const HASH_COUNT = HASH_BASE ** 3;
-const SPACE_CODE = 32;
-const CHARACTERS_PER_SLICE = 4000;
 /** Short words and numbers are never corrected: "bolt" is not "belt", and 6205 is not 6206. */
 const CORRECTABLE_TERM_PATTERN = /^[a-z]{5,20}$/;
-
-/** Skips spaces. The first two hashes cover fewer characters, so they mark the start of `text`. */
-function visitTrigrams(text, visitHash) {
-    let hash = 0;
-    for (let index = 0; index < text.length; index += 1) {
-        const code = text.charCodeAt(index);
-        if (code !== SPACE_CODE) {
-            hash = (hash * HASH_BASE + code) % HASH_COUNT;
-            visitHash(hash);
-        }
-    }
-}
-
-function hashTrigrams(text) {
-    const hashes = [];
-    visitTrigrams(text, (hash) => hashes.push(hash));
-    return hashes;
-}
 
 /**
  * Indexes `records` in slices, so that the UI stays responsive.
  *
  * @param {function(object): string[]} getFields Returns a record's code, then its other texts.
  */
-export async function buildSearchIndex(records, getFields) {
-    const searchTexts = [];
-    const postingLists = new Array(HASH_COUNT).fill(null);
-    await processInSlices(records, CHARACTERS_PER_SLICE, (record, recordIndex) => {
-        const searchText = buildSearchText(getFields(record));
-        searchTexts.push(searchText);
-        visitTrigrams(searchText, (hash) => {
-            postingLists[hash] ??= [];
-            postingLists[hash].push(recordIndex);
-        });
-        return searchText.length;
-    });
-    const PackedArray = records.length <= 2 ** 16 ? Uint16Array : Uint32Array;
-    await processInSlices(postingLists, CHARACTERS_PER_SLICE, (postingList, hash) => {
-        postingLists[hash] = postingList && new PackedArray(postingList);
-        return postingList?.length ?? 1;
-    });
-    return { records, searchTexts, postingLists };
+async function buildSearchIndex(records, getFields) {
+    const searchTexts = await mapInSlices(records, (record) => buildSearchText(getFields(record)));
+    return { records, searchTexts, trigramIndex: await buildTrigramIndex(searchTexts) };
 }
 
-/** Returns the shortest posting list of `hashes`, or undefined when `hashes` is empty. */
-function findCandidates({ postingLists }, hashes) {
-    const lists = hashes.map((hash) => postingLists[hash] ?? []);
-    return minBy(lists, (list) => list.length);
+// A criterion is `{ grams, isMatch }`. Every text that passes `isMatch` has all of the `grams`.
+
+function buildCodePrefixCriterion(prefix) {
+    return {
+        grams: listGrams(TEXT_START + prefix),
+        isMatch: (searchText) => matchesAtIndex(searchText, prefix, 0),
+    };
 }
 
-/** Adds the index of each record that matches all `patterns` to `matches`, up to `limit`. */
-function collectMatches(searchIndex, { hashes, patterns }, limit, matches = new Set()) {
-    const { searchTexts } = searchIndex;
-    const candidates = findCandidates(searchIndex, hashes);
+function buildWordPrefixCriterion(terms) {
+    return {
+        grams: terms.flatMap(({ text }) => listGrams(text).concat(` ${text.slice(0, 2)}`)),
+        isMatch: (searchText) => terms.every((term) => matchesWordPrefix(searchText, term)),
+    };
+}
+
+function buildSubstringCriterion(terms) {
+    return {
+        grams: terms.flatMap(({ text }) => listGrams(text)),
+        isMatch: (searchText) => matchesSearchTerms(searchText, terms),
+    };
+}
+
+/** Adds the index of each record that meets the criterion to `matches`, up to `limit`. */
+function collectMatches({ searchTexts, trigramIndex }, { grams, isMatch }, limit, matches) {
+    const candidates = findCandidates(trigramIndex, grams);
     const candidateCount = (candidates ?? searchTexts).length;
-    for (let index = 0; index < candidateCount && matches.size < limit; index += 1) {
+    for (let index = 0; index < candidateCount; index += 1) {
         const recordIndex = candidates ? candidates[index] : index;
-        if (patterns.every((pattern) => pattern.test(searchTexts[recordIndex]))) {
-            matches.add(recordIndex);
+        if (isMatch(searchTexts[recordIndex]) && matches.add(recordIndex).size >= limit) {
+            break;
         }
     }
     return matches;
 }
 
 function findRankedRecords(searchIndex, terms, limit) {
-    const code = buildSearchTerm(terms.map((term) => term.text));
-    const codeSource = `^${code.prefixPattern.source}`;
-    const hashes = terms.flatMap((term) => hashTrigrams(term.text).slice(2));
+    const code = terms.map((term) => term.text).join('');
     const criteriaByRank = [
-        { hashes: hashTrigrams(`${code.text}|`), patterns: [new RegExp(`${codeSource}\\|`)] },
-        { hashes: hashTrigrams(code.text), patterns: [new RegExp(codeSource)] },
-        { hashes, patterns: terms.map((term) => term.prefixPattern) },
-        { hashes, patterns: terms.map((term) => term.pattern) },
+        buildCodePrefixCriterion(`${code}|`),
+        buildCodePrefixCriterion(code),
+        buildWordPrefixCriterion(terms),
+        buildSubstringCriterion(terms),
     ];
     const matches = new Set();
-    criteriaByRank.forEach((criteria) => collectMatches(searchIndex, criteria, limit, matches));
+    for (const criterion of criteriaByRank) {
+        if (matches.size < limit) {
+            collectMatches(searchIndex, criterion, limit, matches);
+        }
+    }
     return Array.from(matches, (recordIndex) => searchIndex.records[recordIndex]);
 }
 
 /** Replaces a `term` that starts no word with its most frequent spelling variant that does. */
 function correctSpelling(searchIndex, term) {
-    const countCandidates = (text) =>
-        findCandidates(searchIndex, hashTrigrams(text).slice(2)).length;
-    const startsWord = (text) => {
-        const hashes = hashTrigrams(text).slice(2);
-        const patterns = [buildSearchTerm([text]).prefixPattern];
-        return collectMatches(searchIndex, { hashes, patterns }, 1).size > 0;
-    };
+    const countGram = (gram) => countPostings(searchIndex.trigramIndex, gram);
+    const estimateFrequency = (text) => Math.min(...listGrams(text).map(countGram));
+    const startsWord = (text) =>
+        listGrams(text).every((gram) => countGram(gram) > 0) &&
+        collectMatches(
+            searchIndex,
+            buildWordPrefixCriterion([buildSearchTerm([text])]),
+            1,
+            new Set()
+        ).size > 0;
     if (!CORRECTABLE_TERM_PATTERN.test(term.text) || startsWord(term.text)) {
         return term;
     }
-    const variants = listSpellingVariants(term.text).filter(
-        (variant) => countCandidates(variant) > 0 && startsWord(variant)
-    );
-    return variants.length > 0 ? buildSearchTerm([maxBy(variants, countCandidates)]) : term;
+    const isPossiblePrefix = (prefix) => countGram(` ${prefix}`.slice(-3)) > 0;
+    const variants = listSpellingVariants(term.text, isPossiblePrefix).filter(startsWord);
+    return variants.length > 0 ? buildSearchTerm([maxBy(variants, estimateFrequency)]) : term;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { addDaysToDateString } from '../utils/calendarDate';
 import { buildSearchText, matchesSearchTerms, parseSearchQuery } from '../utils/textSearch';
+import { PRIORITY_ORDER } from './taskListRow';
 
 export const DuePreset = Object.freeze({
     OVERDUE: 'overdue',
@@ -64,11 +65,12 @@ export function countActiveFilters(filters) {
 export function filterTaskRows(rows, filters, today) {
     const { statuses, priorities, assetId, workOrderId } = filters;
     const [dueFrom, dueTo] = getDueRange(filters, today);
+    const isAcceptedByRank = PRIORITY_ORDER.map((priority) => priorities.includes(priority));
     const activePredicates = [
+        priorities.length > 0 && ((row) => isAcceptedByRank[row.priorityRank]),
         assetId && (({ task }) => task.assetId === assetId),
         workOrderId && (({ task }) => task.workOrderId === workOrderId),
         statuses.length > 0 && (({ task }) => statuses.includes(task.status)),
-        priorities.length > 0 && (({ task }) => priorities.includes(task.priority)),
         dueFrom && (({ task }) => task.dueDate >= dueFrom),
         dueTo && (({ task }) => task.dueDate <= dueTo),
     ].filter(Boolean);
@@ -78,8 +80,8 @@ export function filterTaskRows(rows, filters, today) {
     );
 }
 
-// Built on the first search and not with the row, which keeps a long list quick to open.
-const getRowSearchText = memoize(
+/** Built on first use and not with the row, which keeps a long list quick to open. */
+export const getRowSearchText = memoize(
     ({ task, workOrder, asset }) =>
         buildSearchText([workOrder?.number, asset?.name, asset?.code, task.description]),
     { cache: new WeakMap() }

@@ -2,7 +2,7 @@ import { Priority } from '@shiftwrench/functions/shared/constants';
 import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
 import { getNaturalSortKey } from '../utils/naturalSort';
 
-const PRIORITY_ORDER = [Priority.URGENT, Priority.HIGH, Priority.NORMAL, Priority.LOW];
+export const PRIORITY_ORDER = [Priority.URGENT, Priority.HIGH, Priority.NORMAL, Priority.LOW];
 const LAST_SORT_KEY = '\uffff';
 
 /**

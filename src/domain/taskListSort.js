@@ -1,11 +1,16 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { range } from 'es-toolkit';
 import { compareSortKeys } from '../utils/naturalSort';
 import { isTaskOverdue } from './taskListMembership';
+import { PRIORITY_ORDER } from './taskListRow';
 
 export const TaskSort = Object.freeze({ LABOR: 'labor', WORK_ORDER: 'work_order', ASSET: 'asset' });
 
+const URGENCY_RANK_COUNT = 4;
+
+/** The keys are unique, so no two rows compare as equal. */
 function compareByWorkOrder(first, second) {
-    return compareSortKeys(first.workOrderSortKey, second.workOrderSortKey);
+    return first.workOrderSortKey < second.workOrderSortKey ? -1 : 1;
 }
 
 function compareByAsset(first, second) {
@@ -34,17 +39,17 @@ export function sortTaskRows(rows, sort) {
     return rows.slice().sort(COMPARATOR_BY_SORT[sort]);
 }
 
+function getUrgencyRank(task, today) {
+    return (task.status === TaskStatus.IN_PROGRESS ? 0 : 2) + (isTaskOverdue(task, today) ? 0 : 1);
+}
+
 /** The default order: in progress, overdue, priority, work order number. */
 export function sortRowsByUrgency(rows, today) {
-    const getUrgency = ({ task }) =>
-        (task.status === TaskStatus.IN_PROGRESS ? 2 : 0) + (isTaskOverdue(task, today) ? 1 : 0);
-    return rows
-        .map((row) => ({ row, urgency: getUrgency(row) }))
-        .sort(
-            (first, second) =>
-                second.urgency - first.urgency || compareByPriority(first.row, second.row)
-        )
-        .map(({ row }) => row);
+    const groups = range(URGENCY_RANK_COUNT * PRIORITY_ORDER.length).map(() => []);
+    rows.forEach((row) =>
+        groups[getUrgencyRank(row.task, today) * PRIORITY_ORDER.length + row.priorityRank].push(row)
+    );
+    return groups.flatMap((group) => group.sort(compareByWorkOrder));
 }
 
 export function sortRowsByDueDate(rows) {

@@ -1,16 +1,36 @@
+// Long loops that let the UI run in between. On phones a timer fires with the next frame, so a
+// slice is bounded by time: a fast phone does more work in each, and a slow one still draws.
 import { delay } from 'es-toolkit';
 
-/**
- * Calls `processItem(item, index)` for each of `items`. It returns the cost of that item, and the
- * iteration yields to the event loop whenever the costs add up to `sliceCost`.
- */
-export async function processInSlices(items, sliceCost, processItem) {
-    let cost = 0;
-    for (let index = 0; index < items.length; index += 1) {
-        cost += processItem(items[index], index);
-        if (cost >= sliceCost) {
+const SLICE_DURATION_MS = 8;
+
+/** Shared by all loops, so that consecutive short ones do not add up to one long block. */
+let sliceEndTime = 0;
+
+/** Processes at least one item, and returns the index of the next. */
+function processSlice(items, startIndex, processItem) {
+    let index = startIndex;
+    do {
+        processItem(items[index], index);
+        index += 1;
+    } while (index < items.length && Date.now() < sliceEndTime);
+    return index;
+}
+
+/** Calls `processItem(item, index)` for each of `items`. */
+export async function processInSlices(items, processItem) {
+    let index = 0;
+    while (index < items.length) {
+        if (Date.now() >= sliceEndTime) {
             await delay(0);
-            cost = 0;
+            sliceEndTime = Date.now() + SLICE_DURATION_MS;
         }
+        index = processSlice(items, index, processItem);
     }
+}
+
+export async function mapInSlices(items, mapItem) {
+    const results = [];
+    await processInSlices(items, (item, index) => results.push(mapItem(item, index)));
+    return results;
 }

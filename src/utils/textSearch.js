@@ -1,18 +1,18 @@
-// The matching rule of every search box. Case, accents and punctuation are ignored.
+// The matching rule of every search box. Case, accents and punctuation are ignored. It uses string
+// methods where it can, because Hermes runs a regular expression many times slower.
 import { tokenizeText } from './textNormalization';
 
 /** Characters of a query beyond this length are ignored. */
 export const MAX_QUERY_LENGTH = 200;
 
 /**
- * One whitespace-delimited part of a query. Its patterns apply to the result of `buildSearchText`.
+ * One whitespace-delimited part of a query.
  *
  * @typedef {object} SearchTerm
- * @property {string} text The folded term without punctuation.
- * @property {RegExp} prefixPattern Matches from the start of a word, across any separators:
- *     "62052rs" matches "6205-2RS".
- * @property {RegExp} pattern Also matches from inside a word, but then only across the separators
- *     that were typed: "ring" matches "bearing", and "seal" does not match "grease all".
+ * @property {string[]} words Its folded parts between punctuation.
+ * @property {string} text The concatenated `words`.
+ * @property {string} wordStart A space and the first character.
+ * @property {RegExp|null} wordsPattern Matches several `words`, with or without spaces between them.
  */
 
 /** Puts a space before each word and "|" after each field: " 6205 2rs| ball bearing|". */
@@ -23,12 +23,8 @@ export function buildSearchText(fields) {
 /** `words` come from `tokenizeText`, so they contain no regular expression syntax. */
 export function buildSearchTerm(words) {
     const text = words.join('');
-    const prefixSource = ` ${Array.from(text).join(' ?')}`;
-    return {
-        text,
-        prefixPattern: new RegExp(prefixSource),
-        pattern: new RegExp(`${prefixSource}|${words.join(' ?')}`),
-    };
+    const wordsPattern = words.length > 1 ? new RegExp(words.join(' ?')) : null;
+    return { words, text, wordStart: ` ${text[0]}`, wordsPattern };
 }
 
 /** @returns {SearchTerm[]} */
@@ -41,6 +37,40 @@ export function parseSearchQuery(query) {
         .map(buildSearchTerm);
 }
 
+/** Whether `searchText` continues with `text` from `startIndex`, if its spaces are skipped. */
+export function matchesAtIndex(searchText, text, startIndex) {
+    let index = startIndex;
+    for (let offset = 0; offset < text.length; offset += 1) {
+        if (searchText[index] === ' ') {
+            index += 1;
+        }
+        if (searchText[index] !== text[offset]) {
+            return false;
+        }
+        index += 1;
+    }
+    return true;
+}
+
+/** Matches from the start of a word, across any separators: "62052rs" matches "6205-2RS". */
+export function matchesWordPrefix(searchText, { text, wordStart }) {
+    let index = searchText.indexOf(wordStart);
+    while (index !== -1 && !matchesAtIndex(searchText, text, index)) {
+        index = searchText.indexOf(wordStart, index + 1);
+    }
+    return index !== -1;
+}
+
+/**
+ * Also matches from inside a word, but then only across the separators that were typed: "ring"
+ * matches "bearing", and "seal" does not match "grease all".
+ */
+function matchesTerm(searchText, term) {
+    const { words, wordsPattern } = term;
+    const hasSubstring = searchText.includes(words[0]) && (wordsPattern?.test(searchText) ?? true);
+    return hasSubstring || matchesWordPrefix(searchText, term);
+}
+
 export function matchesSearchTerms(searchText, terms) {
-    return terms.every((term) => term.pattern.test(searchText));
+    return terms.every((term) => matchesTerm(searchText, term));
 }

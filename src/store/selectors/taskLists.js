@@ -3,10 +3,11 @@ import { createSelector, createSelectorCreator, lruMemoize } from 'reselect';
 import { Collection, EntryType, SubmissionKind } from '@shiftwrench/functions/shared/constants';
 import { getChecklistProgress } from '../../domain/checklist';
 import { sumLoggedMinutes } from '../../domain/entries';
-import { EMPTY_TASK_FILTERS } from '../../domain/taskListFilter';
+import { EMPTY_TASK_FILTERS, getRowSearchText } from '../../domain/taskListFilter';
 import { isHomeTask, isTaskOverdue, isUpcomingTask } from '../../domain/taskListMembership';
 import { buildTaskRow } from '../../domain/taskListRow';
-import { selectEntries } from './entries';
+import { processInSlices } from '../../utils/slicedIteration';
+import { selectEntries, selectLoggedMinutes } from './entries';
 import { selectPreferences } from './preferences';
 import { selectCompletedTasks, selectOwnTasks, selectQueuedTasks, selectTask } from './tasks';
 
@@ -27,15 +28,16 @@ const createArraySelector = createSelectorCreator({
 
 const rowsByTask = new WeakMap();
 
-function getTaskRow(fields) {
-    const { task, workOrder, asset, loggedMinutes } = fields;
+function getTaskRow(task, loggedMinutes, { workOrders, assets }) {
+    const workOrder = workOrders.get(task.workOrderId);
+    const asset = assets.get(task.assetId);
     const row = rowsByTask.get(task);
     if (
         row?.loggedMinutes !== loggedMinutes ||
         row.workOrder !== workOrder ||
         row.asset !== asset
     ) {
-        rowsByTask.set(task, buildTaskRow(fields));
+        rowsByTask.set(task, buildTaskRow({ task, workOrder, asset, loggedMinutes }));
     }
     return rowsByTask.get(task);
 }
@@ -56,12 +58,7 @@ function createRowsSelector(selectTasks, selectAssigneeId) {
             const entriesByTaskId = groupBy(timeEntries, (entry) => entry.taskId);
             const minutesByTaskId = mapValues(entriesByTaskId, sumLoggedMinutes);
             return tasks.map((task) =>
-                getTaskRow({
-                    task,
-                    workOrder: workOrders.get(task.workOrderId),
-                    asset: assets.get(task.assetId),
-                    loggedMinutes: minutesByTaskId[task.id] ?? 0,
-                })
+                getTaskRow(task, minutesByTaskId[task.id] ?? 0, { workOrders, assets })
             );
         }
     );
@@ -79,6 +76,13 @@ export function selectTaskDownload({ downloadProgress }) {
 /** Empty while the stored catalog loads, since each of its chunks would sort the queue again. */
 export function selectQueuedTaskRows(state) {
     return selectTaskDownload(state) === undefined ? NO_ROWS : selectLoadedQueueRows(state);
+}
+
+/** Caches the queue's rows and their search texts in slices, before the user opens the queue. */
+export function prepareQueueRows(state) {
+    return processInSlices(selectQueuedTasks(state), (task) =>
+        getRowSearchText(getTaskRow(task, selectLoggedMinutes(state, task.id), state))
+    );
 }
 
 export function selectListSettings(state, listName) {

@@ -1,0 +1,34 @@
+import { uniq } from 'es-toolkit';
+
+/** Finds `records` by `getCode(record)`, which several can share. It can be built in steps. */
+export class CodeIndex {
+    constructor(records, getCode) {
+        this.records = records;
+        this.getCode = getCode;
+        this.lastIndexByCode = new Map();
+        /** For each indexed record, the index of the previous one with its code, or undefined. */
+        this.previousIndexes = [];
+    }
+
+    indexRecordsUpTo(endIndex) {
+        for (let index = this.previousIndexes.length; index < endIndex; index += 1) {
+            const code = this.getCode(this.records[index]);
+            this.previousIndexes.push(this.lastIndexByCode.get(code));
+            this.lastIndexByCode.set(code, index);
+        }
+    }
+
+    /** Returns the records that have one of `codes`, in their given order. */
+    findRecords(codes) {
+        this.indexRecordsUpTo(this.records.length);
+        const indexes = [];
+        for (const code of uniq(codes)) {
+            let index = this.lastIndexByCode.get(code);
+            while (index !== undefined) {
+                indexes.push(index);
+                index = this.previousIndexes[index];
+            }
+        }
+        return indexes.sort((first, second) => first - second).map((index) => this.records[index]);
+    }
+}
