@@ -6,6 +6,13 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfHour } from 'date-fns/startOfHour';
 import { partition, range, sortBy, sumBy } from 'es-toolkit';
 import { toDateString } from '../utils/calendarDate';
+import { getElapsedMinutes, isTimerRunning } from './timer';
+
+export const SegmentKind = Object.freeze({
+    LOGGED: 'logged',
+    RUNNING: 'running',
+    PAUSED: 'paused',
+});
 
 /** An interval without work that is at least this long separates two shifts. */
 const MIN_SHIFT_GAP_MS = 4 * millisecondsInHour;
@@ -24,17 +31,17 @@ const MIN_AXIS_STEP_HOURS = 2;
 
 /**
  * @typedef {object} DayTimeline
- * @property {TimelineSpan[]} segments By start. Each also has `id`, `taskId` and `isRunning`.
- * @property {TimelineSpan[]} gaps
+ * @property {TimelineSpan[]} segments By start. Each also has `id` and a SegmentKind as `kind`.
  * @property {TimelineSpan[]} overlaps
  * @property {number[]} ticks Evenly spaced timestamps, from the axis's start to its end.
- * @property {number} totalMinutes All logged labor. The running timer has logged none yet.
+ * @property {number} totalMinutes All logged labor. The active timer has logged none yet.
  * @property {number} untimedMinutes The part of `totalMinutes` that has no start and end.
+ * @property {number} pausedMinutes Pauses inside the segments. Their times are not recorded.
  * @property {number} gapMinutes
  * @property {number} overlapMinutes
  */
 
-function selectShiftSegments(segments, now) {
+function findShiftSegments(segments, now) {
     const dayStart = startOfDay(now).getTime();
     const earliestStart = Math.min(dayStart, now - millisecondsInDay);
     const candidates = segments.filter(
@@ -85,11 +92,21 @@ function sumSpanMinutes(spans) {
     return Math.round(sumBy(spans, ({ start, end }) => end - start) / millisecondsInMinute);
 }
 
-function buildSegments(timedEntries, runningTimer, now) {
-    const segments = timedEntries.map((entry) => ({ ...entry, isRunning: false }));
-    if (runningTimer && runningTimer.startedAt <= now) {
-        const { taskId, startedAt: start } = runningTimer;
-        segments.push({ id: 'running', taskId, start, end: now, minutes: 0, isRunning: true });
+function getPausedMinutes({ start, end, minutes }) {
+    return Math.max(0, Math.floor((end - start) / millisecondsInMinute) - minutes);
+}
+
+function buildSegments(timedEntries, timer, now) {
+    const segments = timedEntries.map((entry) => ({ ...entry, kind: SegmentKind.LOGGED }));
+    const timerEnd = timer?.pausedAt ?? now;
+    if (timer !== null && timer.startedAt <= timerEnd) {
+        segments.push({
+            id: 'timer',
+            kind: isTimerRunning(timer) ? SegmentKind.RUNNING : SegmentKind.PAUSED,
+            start: timer.startedAt,
+            end: timerEnd,
+            minutes: getElapsedMinutes(timer, now),
+        });
     }
     return segments;
 }
@@ -97,16 +114,17 @@ function buildSegments(timedEntries, runningTimer, now) {
 /**
  * @param {object} options
  * @param {TaskEntry[]} options.entries The user's own entries, of any type and day.
- * @param {{ taskId: string, startedAt: number }|null} [options.runningTimer]
+ * @param {ActiveTimer|null} [options.timer]
  * @param {number} options.now
  * @returns {DayTimeline}
  */
-export function buildDayTimeline({ entries, runningTimer = null, now }) {
+export function buildDayTimeline({ entries, timer = null, now }) {
     const [timedEntries, untimedEntries] = partition(
         entries.filter((entry) => entry.type === EntryType.TIME_ENTRY && !entry.isDeleted),
         ({ start, end }) => start !== null && end !== null && start <= end
     );
-    const segments = selectShiftSegments(buildSegments(timedEntries, runningTimer, now), now);
+    const segments = findShiftSegments(buildSegments(timedEntries, timer, now), now);
+    const loggedSegments = segments.filter(({ kind }) => kind === SegmentKind.LOGGED);
     const shiftStart = segments[0]?.start ?? now;
     const ticks = buildTicks(shiftStart, Math.max(shiftStart, ...segments.map(({ end }) => end)));
     const { gaps, overlaps } = findGapsAndOverlaps(segments);
@@ -117,11 +135,11 @@ export function buildDayTimeline({ entries, runningTimer = null, now }) {
     const untimedMinutes = sumBy(untimedEntries.filter(isInShift), (entry) => entry.minutes);
     return {
         segments: positionSpans(segments, ticks),
-        gaps: positionSpans(gaps, ticks),
         overlaps: positionSpans(overlaps, ticks),
         ticks,
-        totalMinutes: sumBy(segments, (segment) => segment.minutes) + untimedMinutes,
+        totalMinutes: sumBy(loggedSegments, (segment) => segment.minutes) + untimedMinutes,
         untimedMinutes,
+        pausedMinutes: sumBy(segments, getPausedMinutes),
         gapMinutes: sumSpanMinutes(gaps),
         overlapMinutes: sumSpanMinutes(overlaps),
     };

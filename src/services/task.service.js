@@ -8,12 +8,19 @@ import { findOpenRequiredStep } from '../domain/checklist';
 import { Transport } from '../domain/outbox';
 import { isTaskClaimable } from '../domain/task';
 import { isDurationPlausible } from '../domain/timer';
-import { removeDraft } from '../store/changes/draftChanges';
+import { removeDraft, saveCommentDraft } from '../store/changes/draftChanges';
 import { createEntry } from '../store/changes/entryChanges';
 import { acquireTask, changeTaskStatus, startTask, updateTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
 import { selectEntries, selectTimeEntries } from '../store/selectors/entries';
-import { selectOwnTasks, selectTask, selectTaskConflictCode } from '../store/selectors/tasks';
+import { selectHasDurationQuestion } from '../store/selectors/taskDetail';
+import {
+    selectCompletedTasks,
+    selectIsTaskLocked,
+    selectOwnTasks,
+    selectTask,
+    selectTaskConflictCode,
+} from '../store/selectors/tasks';
 import { toDateString } from '../utils/calendarDate';
 
 function assertRequiredStepsAnswered(state, task) {
@@ -27,7 +34,7 @@ function assertRequiredStepsAnswered(state, task) {
 function assertTimeRecorded(state, taskId) {
     const hasTime =
         state.timer?.taskId === taskId ||
-        state.durationQuestions.getGroup('taskId', taskId).length > 0 ||
+        selectHasDurationQuestion(state, taskId) ||
         selectTimeEntries(state, taskId).some((entry) => entry.authorId === state.profile.id);
     if (!hasTime) {
         throw new AppError(
@@ -43,7 +50,7 @@ function assertReleasable({ state, now }, task) {
         throw new AppError(ErrorCode.TASK_ALREADY_COMPLETED, `Task ${task.id} is completed`);
     }
     const hasUnknownDuration =
-        state.durationQuestions.getGroup('taskId', task.id).length > 0 ||
+        selectHasDurationQuestion(state, task.id) ||
         (state.timer?.taskId === task.id && !isDurationPlausible(state.timer, now));
     if (hasUnknownDuration) {
         const message = `Task ${task.id} has a timer of unknown duration`;
@@ -107,6 +114,7 @@ export class TaskService {
             }
             const task = acquireTask(transaction, taskId);
             assertReleasable(transaction, task);
+            saveCommentDraft(transaction, taskId);
             const { assignmentVersion } = task;
             const holdFields = suspendWork(transaction, task, hold);
             const payload = {
@@ -146,7 +154,20 @@ export class TaskService {
                 assertTimeRecorded(state, taskId);
             }
             stopTaskTimer(transaction, taskId);
+            saveCommentDraft(transaction, taskId);
             changeTaskStatus(transaction, task, TaskStatus.COMPLETED, { completedAt: now });
+        });
+    }
+
+    /** Saves the comment drafts typed after completion, so that an upload includes them. */
+    saveCompletedTaskDrafts() {
+        return this.store.runTransaction((transaction) => {
+            const { state } = transaction;
+            for (const task of selectCompletedTasks(state)) {
+                if (!selectIsTaskLocked(state, task.id)) {
+                    saveCommentDraft(transaction, task.id);
+                }
+            }
         });
     }
 

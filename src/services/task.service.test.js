@@ -15,6 +15,7 @@ import {
     TASK_ID,
 } from '../../tests/support/createTaskDevice';
 import { getAnswerDraftId } from '../domain/checklistAnswer';
+import { getCommentDraftId } from '../store/selectors/drafts';
 import { selectEntriesOfType } from '../store/selectors/entries';
 import { selectWaitingCount } from '../store/selectors/sync';
 
@@ -232,6 +233,47 @@ describe('completeTask', () => {
         });
         expect(getTask(device)).toMatchObject(IN_PROGRESS);
         expect(device.getState().timer.taskId).toBe(TASK_ID);
+    });
+});
+
+describe('a comment draft', () => {
+    const DRAFT_TEXT = 'Outer race is pitted.';
+
+    async function createDeviceWithDraft(taskFields, text = DRAFT_TEXT) {
+        const taskEntries = [buildTimeEntry({ taskId: TASK_ID })];
+        const device = await createTaskDevice(taskFields, { taskEntries });
+        await device.draftService.saveDraft(getCommentDraftId(TASK_ID), { text });
+        return device;
+    }
+
+    test.each([
+        ['completeTask', IN_PROGRESS],
+        ['releaseTask', IN_PROGRESS],
+        ['saveCompletedTaskDrafts', { status: TaskStatus.COMPLETED }],
+    ])('is replaced with a comment by %s', async (methodName, taskFields) => {
+        const device = await createDeviceWithDraft(taskFields);
+
+        await device.taskService[methodName](TASK_ID);
+
+        expect(getComments(device)).toMatchObject([{ text: DRAFT_TEXT }]);
+        expect(device.getState().drafts.getAll()).toEqual([]);
+    });
+
+    test('of 2001 characters becomes two comments', async () => {
+        const device = await createDeviceWithDraft(IN_PROGRESS, 'a'.repeat(2001));
+
+        await device.taskService.completeTask(TASK_ID);
+
+        expect(getComments(device)).toHaveLength(2);
+    });
+
+    test('adds no comment to a task that a submission has locked', async () => {
+        const taskFields = { status: TaskStatus.COMPLETED, submissionId: 'submission-1' };
+        const device = await createDeviceWithDraft(taskFields);
+
+        await device.taskService.saveCompletedTaskDrafts();
+
+        expect(getComments(device)).toEqual([]);
     });
 });
 

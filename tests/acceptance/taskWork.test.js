@@ -111,7 +111,7 @@ test('"Try again" uploads the refused task without repeating the accepted one', 
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('1 of 1 uploaded')).toBeOnTheScreen();
+    expect(await screen.findByText('2 of 2 uploaded')).toBeOnTheScreen();
     expect(await site.cmms.getSubmittedEntries()).toHaveLength(2);
 });
 

@@ -1,5 +1,7 @@
 import { EntryType, TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
 import { screen } from '@testing-library/react-native';
+import { getCommentDraftId } from '../../src/store/selectors/drafts';
+import { selectEntriesOfType } from '../../src/store/selectors/entries';
 import { buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
 import {
     createTaskDevice,
@@ -87,6 +89,15 @@ describe('Your day', () => {
         expect(screen.getByText('20m overlapping')).toBeOnTheScreen();
     });
 
+    test('shows a paused timer', async () => {
+        const device = await openSummary();
+        await runAndSettle(() => runTimer(device, 20));
+
+        await pressButton('Pause timer');
+
+        expect(screen.getByText('Paused, not logged yet')).toBeOnTheScreen();
+    });
+
     test('names the paused time inside timed work', async () => {
         await openSummary({}, [{ ...buildTimedEntry(8, 120), minutes: 90 }]);
 
@@ -110,6 +121,19 @@ describe('Upload all', () => {
 
         expect(await screen.findByText('0 of 1 uploaded')).toBeOnTheScreen();
         expect(screen.getByText('WO-1042 · The connection dropped.')).toBeOnTheScreen();
+    });
+
+    test('first saves a comment draft', async () => {
+        const device = await openSummary(COMPLETED);
+        const values = { text: 'Guard bolt is missing.' };
+        await runAndSettle(() => device.draftService.saveDraft(getCommentDraftId(TASK_ID), values));
+        await runAndSettle(() => device.goOnline());
+
+        await pressButton('Upload all');
+
+        expect(await screen.findByText('0 of 1 uploaded')).toBeOnTheScreen();
+        const comments = selectEntriesOfType(device.getState(), TASK_ID, EntryType.COMMENT);
+        expect(comments).toMatchObject([values]);
     });
 
     test('leads to sign-in when the session has expired', async () => {

@@ -3,6 +3,7 @@ import { WorkOrderStatus } from '@shiftwrench/functions/shared/constants';
 import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
 import { getWorkOrderLabel } from '../../config/labels';
 import { isTaskUnfinished } from '../../domain/taskListMembership';
+import { selectCommentDraftText } from './drafts';
 import { selectIsManager } from './session';
 import { selectTask, selectTaskConflictCode } from './tasks';
 
@@ -49,6 +50,10 @@ export function selectOpenDurationQuestion(state) {
 
 export function selectHasDurationQuestion(state, taskId) {
     return state.durationQuestions.getGroup('taskId', taskId).length > 0;
+}
+
+export function selectHasCommentDraft(state, taskId) {
+    return selectCommentDraftText(state, taskId) !== '';
 }
 
 export function selectIsOwnUnfinishedTask(state, taskId) {

@@ -6,6 +6,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectTaskTotals } from '../../../store/selectors/summary';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
 import {
+    selectHasCommentDraft,
     selectHasDurationQuestion,
     selectWorkOrderLabel,
 } from '../../../store/selectors/taskDetail';
@@ -32,11 +33,13 @@ const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
     const totals = useSelector(selectTaskTotals, task.id);
     const isLocked = useSelector(selectIsTaskLocked, task.id);
     const needsAttention = useSelector(selectNeedsAttention, task.id);
+    const hasCommentDraft = useSelector(selectHasCommentDraft, task.id);
     const hasTime = totals.laborMinutes > 0;
     const badges = [
         buildCountBadge(totals.partCount, 'part', 'nut'),
         buildCountBadge(totals.photoCount, 'photo', 'camera-outline'),
         totals.signatureCount > 0 && { icon: 'draw-pen', label: 'Signed', tone: 'success' },
+        hasCommentDraft && { icon: 'comment-edit-outline', label: 'Includes your draft' },
         isLocked && { icon: 'cloud-upload-outline', label: 'Uploading', tone: 'info' },
         needsAttention && { icon: 'alert-outline', label: 'Needs attention', tone: 'warning' },
     ].filter(Boolean);

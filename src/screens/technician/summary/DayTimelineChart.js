@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common';
+import { SegmentKind } from '../../../domain/dayTimeline';
 import { useStyles } from '../../../theme';
 import { formatHour, formatTimeRange } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
+
+const { LOGGED, RUNNING, PAUSED } = SegmentKind;
 
 function getSpanPosition({ offsetRatio, widthRatio }) {
     return { left: `${offsetRatio * 100}%`, width: `${widthRatio * 100}%` };
@@ -12,9 +15,11 @@ function getSpanPosition({ offsetRatio, widthRatio }) {
 /** `kind` names the style of an item's swatch. */
 function buildLegendItems({ segments, totalMinutes, untimedMinutes, gapMinutes, overlapMinutes }) {
     const timedMinutes = totalMinutes - untimedMinutes;
+    const hasSegment = (kind) => segments.some((segment) => segment.kind === kind);
     return [
-        timedMinutes > 0 && { kind: 'timed', label: `${formatMinutes(timedMinutes)} timed` },
-        segments.some((segment) => segment.isRunning) && { kind: 'running', label: 'Running now' },
+        timedMinutes > 0 && { kind: LOGGED, label: `${formatMinutes(timedMinutes)} timed` },
+        hasSegment(RUNNING) && { kind: RUNNING, label: 'Running now' },
+        hasSegment(PAUSED) && { kind: PAUSED, label: 'Paused, not logged yet' },
         gapMinutes > 0 && { kind: 'gap', label: `${formatMinutes(gapMinutes)} in gaps` },
         overlapMinutes > 0 && {
             kind: 'overlap',
@@ -40,11 +45,7 @@ const DayTimelineChart = ({ timeline }) => {
                     {segments.map((segment) => (
                         <View
                             key={segment.id}
-                            style={[
-                                styles.span,
-                                segment.isRunning ? styles.running : styles.timed,
-                                getSpanPosition(segment),
-                            ]}
+                            style={[styles.span, styles[segment.kind], getSpanPosition(segment)]}
                         />
                     ))}
                     {overlaps.map((overlap, index) => (
@@ -85,8 +86,9 @@ const createStyles = ({ colors, radii, spacing }) => ({
         borderRightWidth: 1,
         borderColor: colors.surface,
     },
-    timed: { backgroundColor: colors.accentFill },
+    logged: { backgroundColor: colors.accentFill },
     running: { backgroundColor: colors.success },
+    paused: { backgroundColor: colors.accentMuted },
     gap: { backgroundColor: colors.mutedFill },
     overlap: { backgroundColor: colors.warning },
     axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },

@@ -13,7 +13,7 @@ import { useStyles } from '../../../theme';
 const UploadButton = () => {
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
-    const { serverService, uploadService } = useServices();
+    const { serverService, taskService, uploadService } = useServices();
     const isOnline = useSelector(selectIsOnline);
     const isConnected = useSelector((state) => state.connection.isConnected);
     const sessionErrorCode = useSelector(selectSessionErrorCode);
@@ -22,6 +22,7 @@ const UploadButton = () => {
 
     const uploadAction = useAsyncAction(async () => {
         serverService.assertCanSend();
+        await taskService.saveCompletedTaskDrafts();
         openResults();
         await uploadService.uploadAll();
     });

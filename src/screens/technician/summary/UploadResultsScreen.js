@@ -12,15 +12,14 @@ import {
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { getUserMessage } from '../../../config/userMessages';
-import { useServices } from '../../../context/ServicesContext';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectSessionErrorCode } from '../../../store/selectors/session';
-import { selectCanRetryUpload, selectUploadRun } from '../../../store/selectors/summary';
+import { selectCanRetryUpload } from '../../../store/selectors/summary';
 import { describeReceipt } from './receiptText';
 import UploadOutcome from './UploadOutcome';
 import UploadProgress from './UploadProgress';
 import UploadRow from './UploadRow';
+import { useUploadRun } from './useUploadRun';
 
 const PENDING_OUTCOME = 'pending';
 
@@ -74,11 +73,9 @@ const ResultSections = ({ uploadRun: { taskIds, resultsByTaskId } }) => {
 };
 
 const UploadResultsScreen = ({ navigation }) => {
-    const { uploadService } = useServices();
-    const uploadRun = useSelector(selectUploadRun);
+    const { uploadRun, retryUpload } = useUploadRun();
     const canRetry = useSelector(selectCanRetryUpload);
     const sessionErrorCode = useSelector(selectSessionErrorCode);
-    const retryAction = useAsyncAction(() => uploadService.uploadAll());
     const closeScreen = () => navigation.goBack();
     const header = <ScreenHeader title="Upload results" onClose={closeScreen} />;
 
@@ -97,7 +94,7 @@ const UploadResultsScreen = ({ navigation }) => {
     const { isRunning } = uploadRun;
     const retryButton =
         sessionErrorCode === null ? (
-            <ActionButton label="Try again" icon="refresh" onPress={retryAction.runAction} />
+            <ActionButton label="Try again" icon="refresh" onPress={retryUpload} />
         ) : (
             <ActionButton
                 label="Sign in to upload"

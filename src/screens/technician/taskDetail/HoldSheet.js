@@ -44,7 +44,11 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
     const now = useTimerTime(timer, millisecondsInMinute);
     const [isRelease, setIsRelease] = useState(isReleaseOnly);
     const draftId = `hold-${task.id}`;
-    const draft = useDraft(draftId, { holdReason: task.holdReason, holdNote: task.holdNote });
+    const draft = useDraft(
+        draftId,
+        { holdReason: task.holdReason, holdNote: task.holdNote },
+        { taskId: task.id, commentField: 'holdNote' }
+    );
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
     const actionLabel = isRelease ? 'Return to the queue' : 'Put on hold';
 

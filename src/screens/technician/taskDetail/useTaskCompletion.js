@@ -4,6 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectHasCommentDraft } from '../../../store/selectors/taskDetail';
 
 /** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
@@ -14,6 +16,7 @@ const STEP_SCROLL_MARGIN = 120;
  */
 export function useTaskCompletion(taskId, onCompleted) {
     const { taskService } = useServices();
+    const hasCommentDraft = useSelector(selectHasCommentDraft, taskId);
     const [isConfirming, setIsConfirming] = useState(false);
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
@@ -32,7 +35,9 @@ export function useTaskCompletion(taskId, onCompleted) {
                 return;
             }
             displayToast({
-                message: 'Completed and moved to Summary',
+                message: hasCommentDraft
+                    ? 'Completed. Your draft comment was added.'
+                    : 'Completed and moved to Summary',
                 actionLabel: 'Undo',
                 onAction: undoAction.runAction,
             });

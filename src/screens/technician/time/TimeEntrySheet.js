@@ -27,10 +27,11 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
     const taskCaption = useSelector(selectTaskCaption, taskId);
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const draftId = `time-${entry?.id ?? taskId}`;
-    const draft = useDraft(draftId, {
+    const initialValues = {
         durationText: entry ? formatMinutes(entry.minutes) : '',
         workDate: entry?.workDate ?? today,
-    });
+    };
+    const draft = useDraft(draftId, initialValues, { entryId: entry?.id, taskId });
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
     const { durationText, workDate } = draft.values;
 
