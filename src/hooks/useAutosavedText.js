@@ -23,6 +23,7 @@ function displaySaveFailure(error) {
  */
 export function useAutosavedText({
     draftId,
+    draftScope,
     draftValues,
     savedText,
     saveText,
@@ -56,6 +57,8 @@ export function useAutosavedText({
         [saveTextRef]
     );
 
+    useEffect(() => draftService.registerOpenForm(draftId), [draftId, draftService]);
+
     useEffect(() => {
         flushText(setError);
     }, [flushText, shouldValidate]);
@@ -75,7 +78,7 @@ export function useAutosavedText({
         unsavedTextRef.current = text;
         setTypedText(text);
         setError(null);
-        draftService.saveDraft(draftId, { ...draftValues, text }).catch(setError);
+        draftService.saveDraft(draftId, { ...draftValues, text }, draftScope).catch(setError);
     }
 
     async function handleBlur() {

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { displayToast } from '../components/common';
 import { getUserMessage } from '../config/userMessages';
 import { useServices } from '../context/ServicesContext';
@@ -8,8 +8,10 @@ import { useServices } from '../context/ServicesContext';
  * A form's values, stored on every change so that they survive the app being killed. Pass `draftId`
  * to the service method that saves the form, which removes the draft in the same transaction.
  * `draftId` and `initialValues` are read once, on mount.
+ *
+ * @param {import('../services/draft.service').DraftScope} [scope]
  */
-export function useDraft(draftId, initialValues) {
+export function useDraft(draftId, initialValues, scope) {
     const { store, draftService } = useServices();
     const [pristineValues] = useState(initialValues);
     const [values, setValues] = useState(() => ({
@@ -18,13 +20,15 @@ export function useDraft(draftId, initialValues) {
     }));
     const latestValuesRef = useRef(values);
 
+    useEffect(() => draftService.registerOpenForm(draftId), [draftId, draftService]);
+
     async function replaceValues(nextValues) {
         latestValuesRef.current = nextValues;
         setValues(nextValues);
         try {
             await (isEqual(nextValues, pristineValues)
                 ? draftService.removeDraft(draftId)
-                : draftService.saveDraft(draftId, nextValues));
+                : draftService.saveDraft(draftId, nextValues, scope));
         } catch (error) {
             displayToast({ message: getUserMessage(error), tone: 'danger' });
         }

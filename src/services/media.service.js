@@ -111,7 +111,7 @@ export class MediaService {
 
     /**
      * Removes the captured files whose entry is submitted, is deleted or was never saved, and the
-     * downloaded files whose entry is deleted.
+     * downloaded files whose entry is deleted or purged.
      */
     async removeUnusedFiles() {
         for (const { path } of await this.files.listFiles(this.captureDirectory)) {
@@ -121,7 +121,8 @@ export class MediaService {
             }
         }
         for (const { path } of await this.files.listFiles(this.downloadDirectory)) {
-            if (this.store.getState().taskEntries.get(getEntryId(path))?.isDeleted) {
+            const entry = this.store.getState().taskEntries.get(getEntryId(path));
+            if (entry === undefined || entry.isDeleted) {
                 await this.files.removeFile(path);
             }
         }

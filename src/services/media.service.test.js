@@ -182,6 +182,26 @@ describe('removing files', () => {
         expect(await device.mediaService.getDownloadSizeBytes()).toBe(0);
     });
 
+    test('a purge removes the download of an entry that the device no longer has', async () => {
+        const photo = buildPhoto({ remoteKey: await storeRemoteFile(device) });
+        device.serverService.setConnected(true);
+        await device.mediaService.resolveImageUri(photo);
+
+        await device.mediaService.removeUnusedFiles();
+
+        expect(await device.mediaService.getDownloadSizeBytes()).toBe(0);
+    });
+
+    test('a purge keeps the download of an existing entry', async () => {
+        const photo = await receiveSentPhoto();
+        device.serverService.setConnected(true);
+        const { length } = await readImageBytes(photo.id);
+
+        await device.mediaService.removeUnusedFiles();
+
+        expect(await device.mediaService.getDownloadSizeBytes()).toBe(length);
+    });
+
     test('a purge removes a file that a crash left without an entry', async () => {
         await device.files.writeBytes(
             device.mediaService.getCapturePath(buildPhoto()),

@@ -1,10 +1,8 @@
+import { pressButton, scrollToHeading } from '../pageActions.js';
+
 const TASK_ID = 'task-1042-1';
-
-const findButton = (page, name) => page.getByRole('button', { name, exact: true }).last();
-
-async function scrollToHeading(page, name) {
-    await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
+const LONG_CAPTION =
+    'Scoring on the shaft where the inner race has spun, seen from the motor side. ';
 
 async function receiveColleagueEntries(control) {
     const createdAt = await control.runInApp(({ adapters }) => adapters.clock.getTime());
@@ -25,7 +23,7 @@ async function receiveColleagueEntries(control) {
 
 function recordEntries(control) {
     return control.runInApp(async ({ userServices, captureScene }, taskId) => {
-        const { draftService, entryService, mediaService } = userServices;
+        const { entryService, mediaService } = userServices;
         for (const [index, caption] of ['Before removal', 'Outer race is pitted', ''].entries()) {
             await mediaService.addPhoto({ taskId, caption, uri: await captureScene(index) });
         }
@@ -34,7 +32,6 @@ function recordEntries(control) {
             taskId,
             fields: { text: 'Shaft measures fine.' },
         });
-        await draftService.saveDraft(`comment-${taskId}`, { text: 'Alignment is off by' });
     }, TASK_ID);
 }
 
@@ -51,32 +48,27 @@ export const scenarios = [
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await scrollToHeading(page, /^Photos/);
             await control.captureScreen('photos-and-comments');
-            await findButton(page, /Not saved yet/).click();
-            await control.captureScreen('comment-sheet');
-            await findButton(page, 'Close sheet').click({ position: { x: 5, y: 5 } });
-            await control.captureScreen('comment-discard');
-            await findButton(page, 'Keep as a draft').click();
-            await findButton(page, /^Photo 2,/).click();
+            await pressButton(page, /^Photo 2,/);
             await control.captureScreen('photo-viewer');
-            await findButton(page, 'Zoom in').click();
+            await pressButton(page, 'Zoom in');
             await page.mouse.move(150, 200);
             await page.mouse.down();
             await page.mouse.move(100, 300, { steps: 5 });
             await page.mouse.up();
             await control.captureScreen('photo-viewer-zoomed');
-            await findButton(page, 'Next').click();
-            await findButton(page, 'Next').click();
+            await pressButton(page, 'Next');
+            await pressButton(page, 'Next');
             await control.captureScreen('photo-viewer-offline');
-            await findButton(page, 'Next').click();
+            await pressButton(page, 'Next');
         },
     },
     {
-        name: 'photo-capture-limit',
+        name: 'photos-limit',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
             await control.openRoute('PhotoCapture', { taskId: TASK_ID });
-            await findButton(page, 'Take photo').click();
+            await pressButton(page, 'Take photo');
             await page.getByLabel('Caption for the last photo').waitFor();
             await control.captureScreen('photo-capture');
             await control.runInApp(async ({ userServices, captureScene }, taskId) => {
@@ -87,6 +79,10 @@ export const scenarios = [
                     });
                 }
             }, TASK_ID);
+            await control.captureScreen('photo-capture-limit');
+            await pressButton(page, 'Done');
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await scrollToHeading(page, /^Photos/);
         },
     },
     {
@@ -96,23 +92,73 @@ export const scenarios = [
         prepareScreen: (page, control) => control.openRoute('PhotoCapture', { taskId: TASK_ID }),
     },
     {
-        name: 'signature-viewer',
+        name: 'photo-capture-unreadable',
+        user: 'sam',
+        settings: { hasCamera: false },
+        async prepareScreen(page, control) {
+            await control.openRoute('PhotoCapture', { taskId: TASK_ID });
+            await control.captureScreen('photo-capture-no-camera');
+            const [fileChooser] = await Promise.all([
+                page.waitForEvent('filechooser'),
+                pressButton(page, 'Choose from your photos'),
+            ]);
+            const buffer = Buffer.from('not an image');
+            await fileChooser.setFiles({ name: 'corrupt.jpg', mimeType: 'image/jpeg', buffer });
+        },
+    },
+    {
+        name: 'photo-viewer-download-failed',
+        user: 'sam',
+        settings: { isMediaFailing: true },
+        async prepareScreen(page, control) {
+            await control.acceptWrites();
+            await recordEntries(control);
+            await receiveColleagueEntries(control);
+            await control.runInApp(({ userServices }) => userServices.syncService.pushChanges());
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await scrollToHeading(page, /^Photos/);
+            await control.captureScreen('photos-transfer-failed');
+            await pressButton(page, /^Photo 1,/);
+            await control.captureScreen('photo-viewer-transfer-failed');
+            await pressButton(page, 'Edit caption');
+            await page.getByRole('textbox', { name: 'Caption' }).fill(LONG_CAPTION.repeat(2));
+            await control.captureScreen('photo-caption-sheet');
+            await pressButton(page, 'Save caption');
+            await control.captureScreen('photo-viewer-long-caption');
+            await pressButton(page, 'Delete');
+            await control.captureScreen('photo-delete');
+            await pressButton(page, 'Cancel');
+            await pressButton(page, 'Close');
+            await pressButton(page, /^Photo 4,/);
+        },
+    },
+    {
+        name: 'signature-limit',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
             await recordEntries(control);
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
-            await findButton(page, 'Sign').click();
-            await findButton(page, 'Save signature').click();
+            await pressButton(page, 'Sign');
+            await pressButton(page, 'Save signature');
             await control.captureScreen('signature-empty');
             await page.getByLabel('Signer name').fill('Dana Cole');
             await control.drawSignature();
             await control.captureScreen('signature-pad');
-            await findButton(page, 'Save signature').click();
+            await pressButton(page, 'Save signature');
             await page.getByText('Signature saved').click();
             await scrollToHeading(page, /^Signatures/);
             await control.captureScreen('signature-row');
-            await findButton(page, /Dana Cole/).click();
+            await pressButton(page, /Dana Cole/);
+            await control.captureScreen('signature-viewer');
+            await pressButton(page, 'Close');
+            await control.runInApp(async ({ userServices }, taskId) => {
+                const fields = { signerName: 'Lee Park', remoteKey: null, signedAt: Date.now() };
+                for (let index = 1; index < 5; index += 1) {
+                    await userServices.entryService.addEntry({ type: 'signature', taskId, fields });
+                }
+            }, TASK_ID);
+            await control.openRoute('Signature', { taskId: TASK_ID });
         },
     },
 ];

@@ -21,6 +21,12 @@ export function selectSendState(state, entry) {
     return items.some((item) => item.attempts > 0) ? SendState.RETRYING : SendState.WAITING;
 }
 
+/** The failure of the latest attempt to send `entry`, or null. */
+export function selectSendError(state, entry) {
+    const items = state.outbox.getGroup('entityId', entry.id);
+    return items.find((item) => item.lastError !== null)?.lastError ?? null;
+}
+
 /** The photos of the task, or of the problem report when there is no `taskId`. */
 export function selectPhotos(state, { taskId, reportId }) {
     return taskId

@@ -1,9 +1,8 @@
 import { Badge, ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectDraftText } from '../../../store/selectors/drafts';
+import { getCommentDraftId, selectDraftText } from '../../../store/selectors/drafts';
 import { selectCanEditEntry } from '../../../store/selectors/entries';
 import { useEntryByline } from '../entries/useEntryByline';
-import { getCommentDraftId } from './commentDraft';
 
 const CommentRow = ({ entry, onEdit }) => {
     const byline = useEntryByline(entry);

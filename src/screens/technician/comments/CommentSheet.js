@@ -6,9 +6,10 @@ import { displayToast } from '../../../components/common';
 import { TextField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
+import { getCommentDraftId } from '../../../store/selectors/drafts';
 import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import EntrySheet from '../entries/EntrySheet';
-import { getCommentDraftId } from './commentDraft';
 
 function renderCommentField(fieldProps) {
     return (
@@ -25,6 +26,7 @@ function renderCommentField(fieldProps) {
 const CommentSheet = ({ taskId, entry, onClose }) => {
     const { entryService } = useServices();
     const taskCaption = useSelector(selectTaskCaption, taskId);
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
     const draftId = getCommentDraftId(entry?.id ?? taskId);
 
     async function saveComment(text) {
@@ -43,8 +45,9 @@ const CommentSheet = ({ taskId, entry, onClose }) => {
             subtitle={taskCaption}
             noun="comment"
             draftId={draftId}
+            draftScope={{ entryId: entry?.id, taskId, commentField: 'text' }}
             initialText={entry?.text ?? ''}
-            canKeepDraft={!entry}
+            canKeepDraft={!entry && canWork}
             renderForm={renderCommentField}
             onSave={saveComment}
             onDelete={entry && (() => entryService.deleteEntry({ entryId: entry.id, draftId }))}

@@ -4,16 +4,15 @@ import { useState } from 'react';
 
 import { Badge, ListRow, ListSection } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectDraftText } from '../../../store/selectors/drafts';
+import { selectCommentDraftText } from '../../../store/selectors/drafts';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
-import { getCommentDraftId } from './commentDraft';
 import CommentRow from './CommentRow';
 import CommentSheet from './CommentSheet';
 
 const CommentsSection = ({ taskId }) => {
     const comments = useSelector(selectEntriesOfType, taskId, EntryType.COMMENT);
-    const draftText = useSelector(selectDraftText, getCommentDraftId(taskId))?.trim();
+    const draftText = useSelector(selectCommentDraftText, taskId);
     const canWork = useSelector(selectCanWorkOnTask, taskId);
     const [sheetProps, setSheetProps] = useState(null);
     const isEmpty = comments.length === 0 && !draftText;

@@ -13,15 +13,17 @@ import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
 
 /**
- * A sheet that edits one text, stored as the draft `draftId`. `renderForm(fieldProps, saveForm)`
- * draws the field. `onSave(text)` and the optional `onDelete()` must remove the draft. `noun` names
- * the text in buttons. `canKeepDraft` is for a caller that displays the draft after the sheet closes.
+ * A sheet that edits one text, stored as the draft `draftId` with the DraftScope `draftScope`.
+ * `renderForm(fieldProps, saveForm)` renders the field. `onSave(text)` and the optional `onDelete()`
+ * must remove the draft. `noun` names the text in buttons. `canKeepDraft` is for a caller that
+ * displays the draft after the sheet closes.
  */
 const EntrySheet = ({
     title,
     subtitle,
     noun,
     draftId,
+    draftScope,
     initialText,
     canKeepDraft,
     renderForm,
@@ -30,7 +32,7 @@ const EntrySheet = ({
     onClose,
 }) => {
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const draft = useDraft(draftId, { text: initialText });
+    const draft = useDraft(draftId, { text: initialText }, draftScope);
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
 
     const saveAction = useAsyncAction(() => onSave(draft.values.text).then(() => onClose()), {

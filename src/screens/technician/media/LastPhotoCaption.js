@@ -8,7 +8,7 @@ import { RouteName } from '../../../config/routeNames';
 import { useServices } from '../../../context/ServicesContext';
 import { useAutosavedText } from '../../../hooks/useAutosavedText';
 import { useStyles } from '../../../theme';
-import { getMediaTextDraftId } from './mediaDisplay';
+import { getMediaTextDraftId, getMediaTextDraftScope } from './mediaTextDraft';
 import MediaThumbnail from './MediaThumbnail';
 
 /** The photo that was just added, beside its caption. Its `key` must be the entry's id. */
@@ -19,6 +19,7 @@ const LastPhotoCaption = ({ entry }) => {
     const draftId = getMediaTextDraftId(entry);
     const fieldProps = useAutosavedText({
         draftId,
+        draftScope: getMediaTextDraftScope(entry),
         savedText: entry.caption,
         saveText: (caption) =>
             entryService.updateEntry({ entryId: entry.id, fields: { caption }, draftId }),

@@ -3,11 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { ActionButton, AppText, Badge, IconButton } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectSendState } from '../../../store/selectors/media';
+import { selectSendError, selectSendState } from '../../../store/selectors/media';
 import { useStyles } from '../../../theme';
 import { useEntryByline } from '../entries/useEntryByline';
 import { isSignature, SEND_STATE_DISPLAY } from './mediaDisplay';
 import MediaTextSheet from './MediaTextSheet';
+import SendFailureBanner from './SendFailureBanner';
 
 function getEditLabel(entry) {
     if (isSignature(entry)) {
@@ -16,11 +17,12 @@ function getEditLabel(entry) {
     return entry.caption ? 'Edit caption' : 'Add caption';
 }
 
-/** The viewer's panel: text, author, send state and paging. A missing paging callback disables its button. */
+/** The viewer's text, author, send state and paging. A button without a callback is disabled. */
 const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
     const styles = useStyles(createStyles);
     const byline = useEntryByline(entry);
     const sendState = useSelector(selectSendState, entry);
+    const sendError = useSelector(selectSendError, entry);
     const [isEditing, setIsEditing] = useState(false);
     const text = isSignature(entry) ? entry.signerName : entry.caption;
 
@@ -43,8 +45,9 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
                 </AppText>
                 <View style={styles.byline}>
                     <AppText variant="secondary">{byline}</AppText>
-                    <Badge {...SEND_STATE_DISPLAY[sendState]} />
+                    {sendError ? null : <Badge {...SEND_STATE_DISPLAY[sendState]} />}
                 </View>
+                {sendError ? <SendFailureBanner sendState={sendState} error={sendError} /> : null}
             </ScrollView>
             <View style={styles.actions}>
                 {renderPagingButton('Previous', 'chevron-left', onPrevious)}

@@ -4,7 +4,8 @@ import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH } from '@shiftwrench/functions/shar
 import { TextField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import EntrySheet from '../entries/EntrySheet';
-import { getMediaTextDraftId, isSignature } from './mediaDisplay';
+import { isSignature } from './mediaDisplay';
+import { getMediaTextDraftId, getMediaTextDraftScope } from './mediaTextDraft';
 
 const CAPTION_FORM = {
     fieldName: 'caption',
@@ -32,6 +33,7 @@ const MediaTextSheet = ({ entry, onClose }) => {
             title={`Edit ${noun}`}
             noun={noun}
             draftId={draftId}
+            draftScope={getMediaTextDraftScope(entry)}
             initialText={entry[fieldName]}
             renderForm={renderField}
             onSave={(text) =>

@@ -15,8 +15,9 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanEditMediaEntry } from '../../../store/selectors/media';
 import MediaDetails from './MediaDetails';
-import { getMediaTextDraftId, isSignature } from './mediaDisplay';
+import { isSignature } from './mediaDisplay';
 import MediaPager from './MediaPager';
+import { getMediaTextDraftId } from './mediaTextDraft';
 
 /** Displays `entry`, and pages through the other entries of its type on the same task or report. */
 const MediaViewer = ({ entry, onSelectEntry, onClose }) => {

@@ -1,13 +1,12 @@
 // Takes or picks photos for a task or a problem report. Each photo is saved as it is taken.
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import CameraGate from '../../../components/camera/CameraGate';
 import { AppText, InlineBanner, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
-import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectPhotos } from '../../../store/selectors/media';
 import { selectProfile } from '../../../store/selectors/session';
@@ -16,16 +15,7 @@ import CaptureControls from './CaptureControls';
 import LastPhotoCaption from './LastPhotoCaption';
 import { formatPhotosTitle } from './mediaDisplay';
 import { usePhotoCapture } from './usePhotoCapture';
-
-/** CameraGate mounts this only while the camera is usable, which `onMountChange` reports. */
-const Viewfinder = ({ onMountChange, ...cameraProps }) => {
-    const { views } = useServices();
-    useEffect(() => {
-        onMountChange(true);
-        return () => onMountChange(false);
-    }, [onMountChange]);
-    return <views.CameraView {...cameraProps} />;
-};
+import Viewfinder from './Viewfinder';
 
 const PhotoCaptureScreen = ({ navigation, route }) => {
     const styles = useStyles(createStyles);

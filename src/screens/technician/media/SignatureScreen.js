@@ -55,7 +55,7 @@ const SignatureScreen = ({ navigation, route }) => {
     const [isDrawing, setIsDrawing] = useState(false);
     const [hasInk, setHasInk] = useState(false);
     const draftId = `signature-${taskId}`;
-    const draft = useDraft(draftId, { signerName: '' });
+    const draft = useDraft(draftId, { signerName: '' }, { taskId });
     const { dialogProps, closeSavedForm } = useScreenDiscardGuard({
         ...draft,
         isDirty: draft.isDirty || hasInk,

@@ -10,7 +10,7 @@ export const SEND_STATE_DISPLAY = Object.freeze({
         tone: 'neutral',
         icon: 'cloud-upload-outline',
     },
-    [SendState.RETRYING]: { label: 'Will try again', tone: 'warning', icon: 'refresh' },
+    [SendState.RETRYING]: { label: 'Waiting to retry', tone: 'warning', icon: 'refresh' },
     [SendState.REFUSED]: {
         label: 'Could not be sent',
         tone: 'danger',
@@ -26,9 +26,4 @@ export function isSignature(entry) {
 
 export function formatPhotosTitle(photoCount) {
     return photoCount > 0 ? `Photos · ${photoCount} of ${MAX_PHOTO_COUNT}` : 'Photos';
-}
-
-/** The draft of a photo's caption or a signature's name. */
-export function getMediaTextDraftId(entry) {
-    return `media-text-${entry.id}`;
 }

@@ -15,11 +15,11 @@ import {
 import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCatalogRecord } from '../../../store/selectors/catalog';
-import { selectPartTotals } from '../../../store/selectors/partUsage';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { formatQuantity } from '../../../utils/numberFormat';
 import MissingRecordView from '../scan/MissingRecordView';
 import AddPartSheet from './AddPartSheet';
+import CurrentTaskSection from './CurrentTaskSection';
 
 function buildMetrics({ qtyOnHand, unit, binLocation }) {
     return [
@@ -31,26 +31,6 @@ function buildMetrics({ qtyOnHand, unit, binLocation }) {
         { label: 'Bin', value: binLocation || 'Not set' },
     ];
 }
-
-const CurrentTaskSection = ({ taskId, part, onPress }) => {
-    const title = useSelector(selectTaskTitle, taskId);
-    const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
-    const total = useSelector(selectPartTotals, taskId).find(({ partId }) => partId === part.id);
-    const usageText = total
-        ? `${formatQuantity(total.quantity, total.unit)} used`
-        : 'none used yet';
-    return (
-        <ListSection title="Your current task">
-            <ListRow
-                icon="timer-outline"
-                iconTone="accent"
-                title={title}
-                subtitle={`${workOrderLabel} · ${usageText}`}
-                onPress={onPress}
-            />
-        </ListSection>
-    );
-};
 
 const PartScreen = ({ navigation, route }) => {
     const { partId, isScanned } = route.params;

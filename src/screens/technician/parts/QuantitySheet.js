@@ -18,7 +18,11 @@ import StockWarning from './StockWarning';
  */
 const QuantitySheet = ({ usage, draftId, renderFooter, onSave, onClose }) => {
     const part = useSelector((state) => state.parts.get(usage.partId));
-    const draft = useDraft(draftId, { quantityText: formatNumberInput(usage.quantity) });
+    const draft = useDraft(
+        draftId,
+        { quantityText: formatNumberInput(usage.quantity) },
+        { entryId: usage.id, taskId: usage.taskId }
+    );
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
     const { quantityText } = draft.values;
     const [, quantity] = attempt(() => parseQuantity(quantityText));

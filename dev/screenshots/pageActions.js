@@ -1,0 +1,10 @@
+// Page actions that several scenario files use.
+
+/** Covered screens stay in the DOM, and the last match belongs to the top one. */
+export function pressButton(page, name, clickOptions) {
+    return page.getByRole('button', { name, exact: true }).last().click(clickOptions);
+}
+
+export function scrollToHeading(page, name) {
+    return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
