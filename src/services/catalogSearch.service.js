@@ -6,6 +6,7 @@ import {
     INDEXED_COLLECTIONS,
 } from '../domain/catalogIndex';
 import { selectIsDownloadComplete } from '../store/selectors/catalog';
+import { prepareQueueRows } from '../store/selectors/taskLists';
 import { coalesceCalls } from '../utils/concurrency';
 
 /** During a download, the pages of this interval share one build. */
@@ -69,6 +70,8 @@ export class CatalogSearchService {
     async updateIndexes() {
         this.cancelDelayedUpdate?.();
         this.cancelDelayedUpdate = null;
+        // A row's search text includes its asset, so the rows are complete only now.
+        await prepareQueueRows(this.store.getState());
         for (const collection of INDEXED_COLLECTIONS) {
             await this.updateIndex(collection);
         }

@@ -3,17 +3,26 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { hasDelayElapsed } from '../domain/retrySchedule';
 
 const CATALOG_PULL_INTERVAL_MS = 10 * millisecondsInMinute;
-const SLOW_COLLECTIONS = [Collection.USERS, Collection.ASSETS, Collection.PARTS];
+/** Pulls that are closer together than this are the polls of an app in the foreground. */
+const MAX_POLL_GAP_MS = millisecondsInMinute;
+const SLOW_COLLECTIONS = [
+    Collection.WORK_ORDERS,
+    Collection.USERS,
+    Collection.ASSETS,
+    Collection.PARTS,
+];
 
-/** Decides which change feeds a sync reads. An idle site costs three queries. */
+/** Decides which change feeds a sync reads. An idle site costs three or four queries. */
 export class PullService {
     constructor({ store, clock, workingSetService, catalogService }) {
         this.store = store;
         this.clock = clock;
         this.workingSetService = workingSetService;
         this.catalogService = catalogService;
-        /** `{ pulledAt, uploads }` of the last pull of the slow collections. */
+        /** `{ pulledAt, uploads }` of the last time that the slow collections became due. */
         this.lastCatalogPull = null;
+        this.dueCollections = new Set();
+        this.lastPulledAt = 0;
     }
 
     /** Makes the next pull include the slow collections. */
@@ -22,26 +31,40 @@ export class PullService {
     }
 
     async pullChanges() {
-        const { uploads } = this.store.getState();
-        const pulledAt = this.clock.getTime();
-        // An upload changes stock levels.
-        const isCatalogDue =
-            this.lastCatalogPull?.uploads !== uploads ||
-            hasDelayElapsed(this.lastCatalogPull.pulledAt, CATALOG_PULL_INTERVAL_MS, pulledAt);
-
+        const slowCollections = this.scheduleSlowCollections();
         // Entries first: an uploaded task whose entries seem unsubmitted would show a conflict.
         await this.workingSetService.pullOwnEntryChanges();
-        const hasTaskChanges = await this.catalogService.pullChanges(Collection.TASKS);
-        if (hasTaskChanges || isCatalogDue) {
-            await this.catalogService.pullChanges(Collection.WORK_ORDERS);
+        if (await this.catalogService.pullChanges(Collection.TASKS)) {
+            await this.pullSlowCollection(Collection.WORK_ORDERS);
         }
         await this.workingSetService.pullRelatedDocuments();
         await this.catalogService.pullChanges(Collection.PROBLEM_REPORTS);
-        if (isCatalogDue) {
-            for (const collection of SLOW_COLLECTIONS) {
-                await this.catalogService.pullChanges(collection);
-            }
-            this.lastCatalogPull = { pulledAt, uploads };
+        for (const collection of slowCollections.filter((name) => this.dueCollections.has(name))) {
+            await this.pullSlowCollection(collection);
         }
+    }
+
+    /** Returns the slow collections for this pull. Consecutive polls take one each. */
+    scheduleSlowCollections() {
+        const { uploads } = this.store.getState();
+        const now = this.clock.getTime();
+        // An upload changes stock levels.
+        const isExpired = this.lastCatalogPull?.uploads !== uploads;
+        if (
+            isExpired ||
+            hasDelayElapsed(this.lastCatalogPull.pulledAt, CATALOG_PULL_INTERVAL_MS, now)
+        ) {
+            this.dueCollections = new Set(SLOW_COLLECTIONS);
+            this.lastCatalogPull = { pulledAt: now, uploads };
+        }
+        const isPoll = !isExpired && !hasDelayElapsed(this.lastPulledAt, MAX_POLL_GAP_MS, now);
+        this.lastPulledAt = now;
+        const collections = Array.from(this.dueCollections);
+        return isPoll ? collections.slice(0, 1) : collections;
+    }
+
+    async pullSlowCollection(collection) {
+        await this.catalogService.pullChanges(collection);
+        this.dueCollections.delete(collection);
     }
 }

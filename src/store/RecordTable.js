@@ -20,10 +20,18 @@ class RecordIndex {
         const previousKey = this.findKey(previousRecord);
         const key = this.findKey(record);
         if (previousKey !== undefined && previousKey !== key) {
-            this.invalidateGroup(previousKey).delete(id);
+            this.removeFromGroup(previousKey, id);
         }
         if (key !== undefined) {
             this.invalidateGroup(key).set(id, record);
+        }
+    }
+
+    removeFromGroup(key, id) {
+        const recordsById = this.invalidateGroup(key);
+        recordsById.delete(id);
+        if (recordsById.size === 0) {
+            this.groupsByKey.delete(key);
         }
     }
 
@@ -75,6 +83,15 @@ export class RecordTable {
     /** Returns the records that have `key` in the index, without tombstones. */
     getGroup(indexName, key) {
         return this.indexesByName.get(indexName).getGroup(key);
+    }
+
+    /** Returns a new array of the index's keys that have a record. */
+    listGroupKeys(indexName) {
+        return Array.from(this.indexesByName.get(indexName).groupsByKey.keys());
+    }
+
+    countGroups(indexName) {
+        return this.indexesByName.get(indexName).groupsByKey.size;
     }
 
     /** `changedRecordsById` is a Map in which null removes the record. */

@@ -1,4 +1,5 @@
-import { Collection } from '@shiftwrench/functions/shared/constants';
+import { Collection, EntryType } from '@shiftwrench/functions/shared/constants';
+import { Operation } from '../domain/outbox';
 import { isTaskOpen } from '../domain/task';
 import { RecordTable } from './RecordTable';
 
@@ -47,6 +48,36 @@ export const DOWNLOADED_COLLECTIONS = [
     Collection.PARTS,
 ];
 
+/** As the user counts changes, all outbox items of an entry are one. */
+function getChangeId(item) {
+    return item.entity === Collection.TASK_ENTRIES ? item.entityId : item.id;
+}
+
+// The subscribers of the store run after every edit, so they read these indexes and scan no table.
+
+function createOutboxTable() {
+    return RecordTable.create({
+        entityId: (item) => item.entityId,
+        taskId: (item) => item.taskId,
+        createdEntity: (item) => (item.op === Operation.CREATE ? item.entity : undefined),
+        hasFailed: (item) => item.attempts > 0 || item.isRefused,
+        waitingChangeId: (item) => (item.isRefused ? undefined : getChangeId(item)),
+    });
+}
+
+function createEntryTable(userId) {
+    const isOwnEntry = (entry) => entry.authorId === userId;
+    return RecordTable.create({
+        parentId: (entry) => entry.taskId ?? entry.reportId,
+        authorId: (entry) => entry.authorId,
+        ownType: (entry) => (isOwnEntry(entry) ? entry.type : undefined),
+        ownUnsubmittedTaskId: (entry) =>
+            isOwnEntry(entry) && !entry.isSubmitted ? (entry.taskId ?? undefined) : undefined,
+        timeEntryTaskId: (entry) =>
+            entry.type === EntryType.TIME_ENTRY ? entry.taskId : undefined,
+    });
+}
+
 export function buildInitialState({ profile, today }) {
     const indexOpenTasksBy = (field) => (task) => (isTaskOpen(task) ? task[field] : undefined);
     return {
@@ -59,10 +90,7 @@ export function buildInitialState({ profile, today }) {
             assetId: indexOpenTasksBy('assetId'),
             workOrderId: indexOpenTasksBy('workOrderId'),
         }),
-        taskEntries: RecordTable.create({
-            parentId: (entry) => entry.taskId ?? entry.reportId,
-            authorId: (entry) => entry.authorId,
-        }),
+        taskEntries: createEntryTable(profile.id),
         problemReports: RecordTable.create(),
         workOrders: RecordTable.create(),
         assets: RecordTable.create(),
@@ -73,10 +101,7 @@ export function buildInitialState({ profile, today }) {
         assetDownloads: RecordTable.create(),
 
         // Stored in the user's database.
-        outbox: RecordTable.create({
-            entityId: (item) => item.entityId,
-            taskId: (item) => item.taskId,
-        }),
+        outbox: createOutboxTable(),
         uploads: RecordTable.create({ taskId: (upload) => upload.request.taskId }),
         drafts: RecordTable.create(),
         notices: RecordTable.create(),

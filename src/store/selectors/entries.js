@@ -23,12 +23,16 @@ export function selectTimeEntries(state, taskId) {
 }
 
 export function selectLoggedMinutes(state, taskId) {
-    return sumLoggedMinutes(selectUnsortedEntries(state, taskId));
+    return sumLoggedMinutes(state.taskEntries.getGroup('timeEntryTaskId', taskId));
 }
 
 /** The user's entries on all tasks, including those submitted and not yet purged. */
 export function selectOwnEntries(state) {
     return state.taskEntries.getGroup('authorId', state.profile.id);
+}
+
+export function selectOwnEntriesOfType(state, type) {
+    return state.taskEntries.getGroup('ownType', type);
 }
 
 /** The user's work on all tasks that has not reached the CMMS. */

@@ -1,6 +1,5 @@
-import { groupBy, pick, uniqBy } from 'es-toolkit';
+import { pick, sortBy, uniqBy } from 'es-toolkit';
 import { createSelector } from 'reselect';
-import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { selectUnsubmittedEntries, selectUnsubmittedTaskEntries } from './entries';
 import {
@@ -12,24 +11,30 @@ import {
     SyncState,
 } from './tasks';
 
-function selectOutboxItems(state) {
-    return state.outbox.getAll();
+function sortBySequence(items) {
+    return sortBy(items, ['sequenceNumber']);
 }
 
 /** One outbox item for each change as the user counts them: all items of an entry are one. */
-export const selectWaitingItems = createSelector([selectOutboxItems], (items) =>
-    uniqBy(
-        items.filter((item) => !item.isRefused),
-        (item) => (item.entity === Collection.TASK_ENTRIES ? item.entityId : item.id)
+export const selectWaitingItems = createSelector([(state) => state.outbox], (outbox) =>
+    sortBySequence(
+        outbox
+            .listGroupKeys('waitingChangeId')
+            .map((id) => outbox.getGroup('waitingChangeId', id)[0])
     )
 );
 
 export function selectWaitingCount(state) {
-    return selectWaitingItems(state).length;
+    return state.outbox.countGroups('waitingChangeId');
 }
 
-export const selectRefusedItems = createSelector([selectOutboxItems], (items) =>
-    items.filter((item) => item.isRefused)
+/** The items that are refused or wait for a retry. */
+export function selectFailedItems(state) {
+    return state.outbox.getGroup('hasFailed', true);
+}
+
+export const selectRefusedItems = createSelector([selectFailedItems], (items) =>
+    sortBySequence(items.filter((item) => item.isRefused))
 );
 
 export const selectUnresolvedUploads = createSelector([(state) => state.uploads], (uploads) =>
@@ -74,10 +79,9 @@ export function selectEntryConflictCode(state, taskId) {
 
 /** The ids of the tasks for which selectEntryConflictCode is not null. A new array on each call. */
 export function selectConflictTaskIds(state) {
-    const entriesByTaskId = groupBy(selectUnsubmittedEntries(state), (entry) => entry.taskId);
-    return Object.keys(entriesByTaskId).filter(
-        (taskId) => selectEntryConflictCode(state, taskId) !== null
-    );
+    return state.taskEntries
+        .listGroupKeys('ownUnsubmittedTaskId')
+        .filter((taskId) => selectEntryConflictCode(state, taskId) !== null);
 }
 
 /** The number of rows under "Needs your attention". */
@@ -90,20 +94,21 @@ export function selectAttentionCount(state) {
 }
 
 export function selectTaskSyncState(state, taskId) {
-    const items = state.outbox.getGroup('taskId', taskId);
-    if (items.some((item) => item.isRefused)) {
+    if (selectFailedItems(state).some((item) => item.isRefused && item.taskId === taskId)) {
         return SyncState.ERROR;
     }
     if (selectEntryConflictCode(state, taskId) !== null) {
         return SyncState.CONFLICT;
     }
-    return items.length > 0 ? SyncState.PENDING : SyncState.SYNCED;
+    return state.outbox.getGroup('taskId', taskId).length > 0
+        ? SyncState.PENDING
+        : SyncState.SYNCED;
 }
 
 /** Whether deleting the user's database could lose anything. */
 export function selectHasUnsentWork(state) {
     const recordLists = [
-        selectOutboxItems(state),
+        state.outbox.getAll(),
         selectUnsubmittedEntries(state),
         selectCompletedTasks(state),
         selectUnresolvedUploads(state),

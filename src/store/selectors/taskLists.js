@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { createSelector, createSelectorCreator, lruMemoize } from 'reselect';
 import { Collection, EntryType, SubmissionKind } from '@shiftwrench/functions/shared/constants';
 import { getChecklistProgress } from '../../domain/checklist';
@@ -26,6 +26,8 @@ const createArraySelector = createSelectorCreator({
     memoizeOptions: { resultEqualityCheck: hasSameElements },
 });
 
+const sumGroupMinutes = memoize(sumLoggedMinutes, { cache: new WeakMap() });
+
 const rowsByTask = new WeakMap();
 
 function getTaskRow(task, loggedMinutes, { workOrders, assets }) {
@@ -44,22 +46,22 @@ function getTaskRow(task, loggedMinutes, { workOrders, assets }) {
 
 /** The selector does not recompute when a task of another assignee, or its entries, change. */
 function createRowsSelector(selectTasks, selectAssigneeId) {
-    const selectTimeEntries = createArraySelector(
+    const selectTimeEntryGroups = createArraySelector(
         [(state) => state.taskEntries, (state) => state.tasks, selectAssigneeId],
         (entries, tasks, assigneeId) =>
             entries
-                .getAll()
-                .filter((entry) => entry.type === EntryType.TIME_ENTRY)
-                .filter((entry) => tasks.get(entry.taskId)?.assigneeId === assigneeId)
+                .listGroupKeys('timeEntryTaskId')
+                .filter((taskId) => tasks.get(taskId)?.assigneeId === assigneeId)
+                .map((taskId) => entries.getGroup('timeEntryTaskId', taskId))
     );
     return createArraySelector(
-        [selectTasks, selectTimeEntries, (state) => state.workOrders, (state) => state.assets],
-        (tasks, timeEntries, workOrders, assets) => {
-            const entriesByTaskId = groupBy(timeEntries, (entry) => entry.taskId);
-            const minutesByTaskId = mapValues(entriesByTaskId, sumLoggedMinutes);
-            return tasks.map((task) =>
-                getTaskRow(task, minutesByTaskId[task.id] ?? 0, { workOrders, assets })
+        [selectTasks, selectTimeEntryGroups, (state) => state.workOrders, (state) => state.assets],
+        (tasks, timeEntryGroups, workOrders, assets) => {
+            const minutesByTaskId = new Map(
+                timeEntryGroups.map((entries) => [entries[0].taskId, sumGroupMinutes(entries)])
             );
+            const tables = { workOrders, assets };
+            return tasks.map((task) => getTaskRow(task, minutesByTaskId.get(task.id) ?? 0, tables));
         }
     );
 }

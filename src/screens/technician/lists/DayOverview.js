@@ -1,3 +1,4 @@
+import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getHours } from 'date-fns/getHours';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -6,7 +7,7 @@ import { MetricBar, PageHeading } from '../../../components/common';
 import { buildDayTimeline } from '../../../domain/dayTimeline';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
-import { selectOwnEntries } from '../../../store/selectors/entries';
+import { selectOwnEntriesOfType } from '../../../store/selectors/entries';
 import { selectProfile, selectToday } from '../../../store/selectors/session';
 import { selectCompletionTimes, selectOwnTaskCounts } from '../../../store/selectors/taskLists';
 import { formatDateHeading } from '../../../utils/dateFormat';
@@ -37,7 +38,7 @@ const DayOverview = () => {
     const { displayName, siteName } = useSelector(selectProfile);
     const { todoCount, overdueCount } = useShallowSelector(selectOwnTaskCounts);
     const completionTimes = useShallowSelector(selectCompletionTimes);
-    const entries = useSelector(selectOwnEntries);
+    const entries = useSelector(selectOwnEntriesOfType, EntryType.TIME_ENTRY);
     const runningTimer = useSelector((state) => state.timer);
 
     const { segments, totalMinutes } = buildDayTimeline({ entries, runningTimer, now });
