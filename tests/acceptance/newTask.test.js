@@ -1,5 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
-import { waitForNotifications } from '../integration/functions/functionsClient';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createTestDevice } from '../support/createTestDevice';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { scanBarcode } from '../support/scanning';
@@ -32,11 +31,13 @@ test("check 9: a manager's task from an asset scan is on that asset and notifies
 
     screen.unmount();
     await renderApp(samDevice);
-    await waitForNotifications(site, sam);
-    await runAndSettle(() => samDevice.syncService.runSync());
-
     const { displayedNotifications, pressNotification } = samDevice.localNotifications;
-    expect(displayedNotifications).toMatchObject([{ title: 'WO-1043 assigned to you' }]);
+    // The trigger runs after the function has answered, so the technician's app polls for it.
+    await waitFor(async () => {
+        await samDevice.syncService.runSync();
+        expect(displayedNotifications).toMatchObject([{ title: 'WO-1043 assigned to you' }]);
+    });
+
     await runAndSettle(() => pressNotification(displayedNotifications[0]));
     expect(within(await screen.findByTestId('task-detail')).getByText(TITLE)).toBeOnTheScreen();
 });
