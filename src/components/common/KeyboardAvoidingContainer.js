@@ -2,9 +2,8 @@ import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 /**
- * Fills its parent and keeps `children` above the keyboard. Edge-to-edge Android does not resize
- * the window, so both platforms use padding. `bottomInset` is safe-area padding inside `children`,
- * which the keyboard may cover.
+ * Fills its parent and keeps `children` above the keyboard. `bottomInset` is safe-area padding
+ * inside `children`, which the keyboard may cover. Android has its own implementation.
  */
 const KeyboardAvoidingContainer = ({ bottomInset, children }) => {
     const containerRef = useRef(null);
