@@ -73,6 +73,8 @@ const createStyles = ({ colors, radii, spacing }) => ({
         borderRadius: radii.sheet,
         borderWidth: 1,
         borderColor: colors.border,
+        // Paper's own surface color follows the root theme, not a nested ThemeProvider.
+        backgroundColor: colors.surface,
     },
     body: { gap: spacing.sm, paddingHorizontal: spacing.xl },
     actions: { padding: spacing.xl },

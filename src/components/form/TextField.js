@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useStyles } from '../../theme';
+import { formatNumber } from '../../utils/numberFormat';
 import { AppText } from '../common';
 import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
@@ -19,7 +20,7 @@ function renderCounter(characterCount, characterLimit) {
             tone={characterCount > characterLimit ? 'danger' : 'secondary'}
             isTabular
         >
-            {`${characterCount} of ${characterLimit}`}
+            {`${formatNumber(characterCount)} of ${formatNumber(characterLimit)}`}
         </AppText>
     );
 }
