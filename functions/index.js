@@ -97,7 +97,7 @@ export const resumeSubmission = defineSignedInCallable(
 );
 
 export const createWorkOrderTask = defineSignedInCallable(
-    schemas.createWorkOrderTaskSchema,
+    schemas.createWorkOrderTaskCallSchema,
     handleCreateWorkOrderTask
 );
 

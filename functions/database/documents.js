@@ -5,6 +5,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 /** Collections that no client can read or write. */
 export const ServerCollection = Object.freeze({
     ASSIGNMENT_EVENTS: 'assignmentEvents',
+    CREATION_REFUSALS: 'creationRefusals',
     KNOWN_INSTALLATIONS: 'knownInstallations',
     SIGN_IN_ATTEMPTS: 'signInAttempts',
     SUBMISSION_LOCKS: 'submissionLocks',

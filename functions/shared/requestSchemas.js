@@ -71,6 +71,11 @@ export const createWorkOrderTaskSchema = z.object({
     problemReportId: idSchema.nullable(),
 });
 
+/** The form's fields, and how many refusals of this task the app has received so far. */
+export const createWorkOrderTaskCallSchema = createWorkOrderTaskSchema.extend({
+    refusalCount: z.int().nonnegative().default(0),
+});
+
 export const assignTaskSchema = z.object({
     taskId: idSchema,
     /** Null returns the task to the queue. */

@@ -1,6 +1,6 @@
 // A validated request is stored until the CMMS has answered it. A retry sends the stored request
 // without validating it again, because the CMMS may already have created the task.
-import { omit } from 'es-toolkit';
+import { attemptAsync, omit } from 'es-toolkit';
 import {
     addUpdatedAt,
     getReference,
@@ -19,14 +19,15 @@ import { AppError, ErrorCode } from '../shared/errors.js';
 import { MAX_NAME_LENGTH } from '../shared/limits.js';
 import { getTaskTitle } from '../shared/taskDocument.js';
 import { truncateText } from '../truncateText.js';
+import { assertNotRefused, writeRefusal } from './creationRefusals.js';
 import { validateTaskCreation } from './validateTaskCreation.js';
 
 const { TASK_CREATIONS } = ServerCollection;
 
 /** Returns the request to send to the CMMS, or null when the task has already been created. */
-function startCreation(input, caller) {
+async function startCreation(input, caller) {
     const { taskId, problemReportId } = input;
-    return runTransaction(async (transaction) => {
+    const result = await runTransaction(async (transaction) => {
         const startedCreation = await readDocument(TASK_CREATIONS, taskId, transaction);
         const task = await readDocument(Collection.TASKS, taskId, transaction);
         const existing = startedCreation ?? task;
@@ -34,25 +35,45 @@ function startCreation(input, caller) {
             throw new AppError(ErrorCode.INVALID_INPUT, `Task id ${taskId} is already in use`);
         }
         if (existing !== null) {
-            return startedCreation;
+            return { creation: startedCreation };
         }
 
-        const { isNewWorkOrder } = await validateTaskCreation(transaction, input, caller);
-        const creation = { ...input, isNewWorkOrder, siteId: caller.siteId, createdBy: caller.id };
+        await assertNotRefused(transaction, input);
+        const [error, fields] = await attemptAsync(() =>
+            validateTaskCreation(transaction, input, caller)
+        );
+        if (error instanceof AppError) {
+            // Throwing here would roll back the write.
+            writeRefusal(transaction, input, error);
+            return { refusal: error };
+        }
+        if (error !== null) {
+            throw error;
+        }
+        const creation = { ...input, ...fields, siteId: caller.siteId, createdBy: caller.id };
         transaction.create(getReference(TASK_CREATIONS, taskId), creation);
         // Converting before the CMMS call keeps a second manager's task from reaching the CMMS.
         if (problemReportId !== null) {
             markReportConverted(transaction, problemReportId, creation);
         }
-        return creation;
+        return { creation };
     });
+    if (result.refusal) {
+        throw result.refusal;
+    }
+    return result.creation;
 }
 
-function cancelCreation(taskId) {
+function cancelCreation({ taskId, refusalCount }, error) {
     return runTransaction(async (transaction) => {
         const creation = await readDocument(TASK_CREATIONS, taskId, transaction);
+        // A concurrent call has finished or cancelled this attempt.
+        if (creation?.refusalCount !== refusalCount) {
+            return;
+        }
         transaction.delete(getReference(TASK_CREATIONS, taskId));
-        if (creation?.problemReportId) {
+        writeRefusal(transaction, creation, error);
+        if (creation.problemReportId !== null) {
             reopenReport(transaction, creation.problemReportId);
         }
     });
@@ -63,13 +84,13 @@ async function sendCreation(creation, cmms) {
     const attachmentKeys = problemReportId ? await findReportAttachmentKeys(problemReportId) : [];
     try {
         return await cmms.putTask(taskId, {
-            ...omit(creation, ['id', 'taskId', 'problemReportId']),
+            ...omit(creation, ['id', 'taskId', 'problemReportId', 'refusalCount']),
             workOrderTitle: truncateText(getTaskTitle(creation), MAX_NAME_LENGTH),
             attachmentKeys,
         });
     } catch (error) {
         if (error.code === ErrorCode.CMMS_REFUSED) {
-            await cancelCreation(taskId);
+            await cancelCreation(creation, error);
         }
         throw error;
     }

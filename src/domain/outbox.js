@@ -20,6 +20,8 @@ import { getSequenceNumber } from './snapshots';
  * @property {number|null} lastAttemptAt
  * @property {{ code: string, details: object }|null} lastError
  * @property {boolean} isRefused The server refused it, and it waits for the user's decision.
+ * @property {number} [refusalCount] Outlasts Retry, so that the server can tell the new attempt at a
+ *     task's creation from a late duplicate of the refused one.
  */
 
 export const Transport = Object.freeze({

@@ -104,9 +104,10 @@ export class DeliveryService {
     }
 
     async callFunction(item) {
-        const { entityId, call } = item;
+        const { entityId, op, call, refusalCount = 0 } = item;
+        const request = op === Operation.CREATE ? { ...call.request, refusalCount } : call.request;
         try {
-            await this.serverService.callFunction(call.functionName, call.request);
+            await this.serverService.callFunction(call.functionName, request);
         } catch (error) {
             if (isRefusal(error)) {
                 await this.pullAffectedDocuments(item);

@@ -52,6 +52,7 @@ function recordFailure(transaction, itemId, error) {
         lastAttemptAt: transaction.now,
         lastError: serializeError(error),
         isRefused: isRefusal(error),
+        ...(isRefusal(error) && { refusalCount: (item.refusalCount ?? 0) + 1 }),
     });
 }
 

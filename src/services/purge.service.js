@@ -27,12 +27,15 @@ function isTaskNeeded(state, taskId, now) {
 
 /** Removes what the user no longer needs from their database. Unsent work is always needed. */
 export class PurgeService {
-    constructor({ store, mediaService }) {
+    constructor({ store, draftService, mediaService }) {
         this.store = store;
+        this.draftService = draftService;
         this.mediaService = mediaService;
     }
 
     async purgeRecords() {
+        // First, because an obsolete draft's text becomes an entry, which keeps its task needed.
+        await this.draftService.purgeDrafts();
         await this.store.runTransaction((transaction) => this.removeExpiredRecords(transaction));
         await this.store.runTransaction((transaction) => this.removeUnusedSnapshots(transaction));
         await this.store.compactDatabase();

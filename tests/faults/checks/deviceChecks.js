@@ -1,4 +1,5 @@
 // After recovery, a device has nothing left to send and shows what the server has.
+import { format } from 'node:util';
 import { ReportStatus, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { isEqual, union, without } from 'es-toolkit';
 import { selectUnresolvedUploads } from '../../../src/store/selectors/sync';
@@ -31,7 +32,9 @@ function describeDifferences(deviceRecord, serverRecord) {
     }
     return without(Object.keys(serverRecord), ...SERVER_ONLY_FIELDS)
         .filter((field) => !isEqual(deviceRecord[field], serverRecord[field]))
-        .map((field) => `${field} is ${deviceRecord[field]}, not ${serverRecord[field]}`);
+        .map((field) =>
+            format('%s is %j, not %j', field, deviceRecord[field], serverRecord[field])
+        );
 }
 
 export function checkDevice({ report }, device, server) {

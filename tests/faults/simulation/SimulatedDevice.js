@@ -54,7 +54,12 @@ export class SimulatedDevice extends TestDevice {
                 now: this.clock.getTime(),
             });
         recordTimer(store.getState());
-        store.subscribe(recordTimer);
+        store.subscribe((state) => {
+            // A late reply still changes the state of a closed store, which no screen shows.
+            if (!store.isClosed) {
+                recordTimer(state);
+            }
+        });
     }
 
     /** The user whose screens the app shows, or undefined. */

@@ -96,7 +96,7 @@ describe('createWorkOrderTask', () => {
         await site.cmms.injectFault({ route: 'tasks', type: 'refusal' });
         await expectRefusal(createTask(manager, { taskId }), ErrorCode.CMMS_REFUSED);
 
-        const task = await createTask(manager, { taskId, priority: 'low' });
+        const task = await createTask(manager, { taskId, priority: 'low', refusalCount: 1 });
 
         expect(task.priority).toBe('low');
     });
