@@ -59,6 +59,9 @@ module.exports = {
             env: { node: true },
         },
         { files: ['tests/**/*.js'], env: { jest: true } },
-        { files: ['{dev/preview,dev/screenshots,tests/browser}/**/*.js'], env: { browser: true } },
+        {
+            files: ['{benchmarks/browser,dev/preview,dev/screenshots,tests/browser}/**/*.js'],
+            env: { browser: true },
+        },
     ],
 };

@@ -75,7 +75,9 @@ function limitRecords(records, count, isRequired) {
 
 /** Applies counts below the demo plant's own, keeping Sam's tasks and every referenced record. */
 function limitSite(site, { taskCount, assetCount, partCount }) {
-    const tasks = limitRecords(site.tasks, taskCount, (task) => task.assigneeId === 'user-sam');
+    const tasks = limitRecords(site.tasks, taskCount, (task) =>
+        task.assigneeId?.endsWith('user-sam')
+    );
     const workOrderIds = new Set(tasks.map((task) => task.workOrderId));
     const taskAssetIds = new Set(tasks.map((task) => task.assetId));
     const assets = limitRecords(site.assets, assetCount, (asset) => taskAssetIds.has(asset.id));
@@ -101,8 +103,9 @@ export function buildLargeSite({
     assetCount = 10_000,
     partCount = 50_000,
     today,
+    idPrefix,
 } = {}) {
-    const builder = createPlantBuilder({ seed, today });
+    const builder = createPlantBuilder({ seed, today, idPrefix });
     const { random, site } = builder;
 
     const usernames = addTechnicians(builder);

@@ -18,12 +18,15 @@ function findExecutableOnPath() {
         .find(existsSync);
 }
 
-export function launchBrowser() {
+export function launchBrowser(additionalArguments = []) {
     const executablePath = process.env.CHROMIUM_PATH || findExecutableOnPath();
     if (!executablePath) {
         throw new Error(
             `CHROMIUM_PATH is not set, and PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`
         );
     }
-    return chromium.launch({ executablePath, args: BROWSER_ARGUMENTS });
+    return chromium.launch({
+        executablePath,
+        args: [...BROWSER_ARGUMENTS, ...additionalArguments],
+    });
 }
