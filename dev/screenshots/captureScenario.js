@@ -1,12 +1,20 @@
 import { openDevice } from '../preview/automation/openDevice.js';
 import { createServerChanges } from './createServerChanges.js';
 import { interceptBackend } from './interceptBackend.js';
-import { buildStorageState } from './savedDevices.js';
+import { loadSavedDevice } from './savedDevices.js';
 
 export const OUTPUT_DIRECTORY = 'build/screenshots';
 
 const ANIMATION_DURATION_MS = 450;
 const SCREENSHOT_STYLE = '.preview-hint { display: none } * { outline: none !important }';
+
+async function applyTheme(page, theme) {
+    await page.emulateMedia({ colorScheme: theme });
+    // The first frame dispatches the media query's change event, and the second has its render.
+    await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    );
+}
 
 /** Runs the scenario once and captures each theme. A failed scenario is captured as it stands. */
 export async function captureScenario(browser, { url, scenario, profileName, themes, scale }) {
@@ -16,24 +24,30 @@ export async function captureScenario(browser, { url, scenario, profileName, the
         profileName,
         colorScheme: themes[0],
         deviceScaleFactor: scale,
-        storageState: await buildStorageState(url, user, {
-            isOffline: network === 'offline',
-            ...settings,
-        }),
+        ...(await loadSavedDevice(url, user, { isOffline: network === 'offline', ...settings })),
     });
     const screenshots = [];
+    // A theme change renders the whole app, so each capture starts with the theme that is active.
+    const themeOrder = [...themes];
+
+    async function captureTheme(screenName, theme) {
+        await applyTheme(page, theme);
+        const label = `${screenName}.${profileName}.${theme}`;
+        const png = await page.screenshot({
+            path: `${OUTPUT_DIRECTORY}/${label}.png`,
+            style: SCREENSHOT_STYLE,
+        });
+        return { label, png };
+    }
 
     async function captureScreen(screenName) {
-        for (const theme of themes) {
-            await page.emulateMedia({ colorScheme: theme });
-            await page.waitForTimeout(ANIMATION_DURATION_MS);
-            const label = `${screenName}.${profileName}.${theme}`;
-            const png = await page.screenshot({
-                path: `${OUTPUT_DIRECTORY}/${label}.png`,
-                style: SCREENSHOT_STYLE,
-            });
-            screenshots.push({ label, png, width: page.viewportSize().width });
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+        const screenshotsByTheme = {};
+        for (const theme of themeOrder) {
+            screenshotsByTheme[theme] = await captureTheme(screenName, theme);
         }
+        themeOrder.reverse();
+        screenshots.push(...themes.map((theme) => screenshotsByTheme[theme]));
     }
 
     try {

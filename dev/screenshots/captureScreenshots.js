@@ -1,13 +1,22 @@
 // Captures the scenarios in ./scenarios into build/screenshots/. See dev/preview/README.md.
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { difference, kebabCase } from 'es-toolkit';
+import { difference, kebabCase, mapAsync } from 'es-toolkit';
 import { launchBrowser } from '../preview/automation/launchBrowser.js';
 import { startPreviewServer } from '../preview/automation/startPreviewServer.js';
 import { DEVICE_PROFILES } from '../preview/previewConfig.js';
 import { captureScenario, OUTPUT_DIRECTORY } from './captureScenario.js';
-import { writeContactSheet } from './contactSheet.js';
+import { writeContactSheets } from './contactSheet.js';
 import { loadScenarios } from './loadScenarios.js';
 import { saveDevices } from './savedDevices.js';
+
+const FULL_RUN_DEFAULTS = {
+    devices: 'phone,small-phone,tablet-portrait,tablet-landscape',
+    themes: 'light,dark',
+    concurrency: availableParallelism(),
+};
+/** `--only` is for iterating on a screen. */
+const PARTIAL_RUN_DEFAULTS = { devices: 'phone', themes: 'light', concurrency: 1 };
 
 function parseList(optionName, text, allowedValues) {
     const values = text.split(',');
@@ -19,30 +28,46 @@ function parseList(optionName, text, allowedValues) {
     return values;
 }
 
-const { values: options } = parseArgs({
+function parsePositiveNumber(optionName, text) {
+    if (!(Number(text) > 0)) {
+        throw new Error(`--${optionName} is "${text}"; expected a positive number`);
+    }
+    return Number(text);
+}
+
+function reportResult(label, { consoleProblems, error }) {
+    console.log(`${error ? 'FAILED' : 'ok'} ${label}`);
+    new Set(consoleProblems).forEach((problem) => console.log(`    ${problem}`));
+    if (error) {
+        console.log(`    ${error.message}`);
+        process.exitCode = 1;
+    }
+}
+
+const { values: givenOptions } = parseArgs({
     options: {
         only: { type: 'string' },
-        devices: { type: 'string', default: 'phone' },
-        themes: { type: 'string', default: 'light' },
+        devices: { type: 'string' },
+        themes: { type: 'string' },
         scale: { type: 'string', default: '1' },
+        concurrency: { type: 'string' },
         'reuse-devices': { type: 'boolean', default: false },
     },
 });
+const defaults = givenOptions.only ? PARTIAL_RUN_DEFAULTS : FULL_RUN_DEFAULTS;
+const options = { ...defaults, ...givenOptions };
 const profileNames = parseList('devices', options.devices, Object.keys(DEVICE_PROFILES));
 const themes = parseList('themes', options.themes, ['light', 'dark']);
-const scale = Number(options.scale);
+const scale = parsePositiveNumber('scale', options.scale);
+const concurrency = parsePositiveNumber('concurrency', options.concurrency);
 const scenarios = await loadScenarios(options.only?.split(','));
 
 const [{ url, stopServer }, browser] = await Promise.all([startPreviewServer(), launchBrowser()]);
-try {
-    if (!options['reuse-devices']) {
-        await saveDevices(browser, url);
-    }
-    const screenshots = [];
-    for (const profileName of profileNames) {
-        for (const scenario of scenarios.filter(
-            ({ devices }) => !devices || devices.includes(profileName)
-        )) {
+
+async function captureDevice(profileName) {
+    const screenshotsByScenario = await mapAsync(
+        scenarios.filter(({ devices }) => !devices || devices.includes(profileName)),
+        async (scenario) => {
             const result = await captureScenario(browser, {
                 url,
                 scenario,
@@ -50,18 +75,26 @@ try {
                 themes,
                 scale,
             });
-            console.log(`${result.error ? 'FAILED' : 'ok'} ${scenario.name} (${profileName})`);
-            new Set(result.consoleProblems).forEach((problem) => console.log(`    ${problem}`));
-            if (result.error) {
-                console.log(`    ${result.error.message}`);
-                process.exitCode = 1;
-            }
-            screenshots.push(...result.screenshots);
-        }
+            reportResult(`${scenario.name} (${profileName})`, result);
+            return result.screenshots;
+        },
+        { concurrency }
+    );
+    const sheetPaths = await writeContactSheets(browser, {
+        screenshots: screenshotsByScenario.flat(),
+        deviceProfile: DEVICE_PROFILES[profileName],
+        pathPrefix: `${OUTPUT_DIRECTORY}/contact-sheets/${kebabCase(options.only ?? 'all')}.${profileName}`,
+    });
+    sheetPaths.forEach((sheetPath) => console.log(`Contact sheet: ${sheetPath}`));
+}
+
+try {
+    if (!options['reuse-devices']) {
+        await saveDevices(browser, url);
     }
-    const sheetPath = `${OUTPUT_DIRECTORY}/contact-sheet-${kebabCase(options.only ?? 'all')}.png`;
-    await writeContactSheet(browser, screenshots, sheetPath);
-    console.log(`Contact sheet: ${sheetPath}`);
+    for (const profileName of profileNames) {
+        await captureDevice(profileName);
+    }
 } finally {
     await browser.close();
     stopServer();
