@@ -5,6 +5,7 @@ import {
     findBarcodeMatches,
     findScannedAssets,
     findScannedParts,
+    prepareCodeLookup,
 } from './barcode';
 
 fc.configureGlobal({ seed: 20270108, numRuns: 300 });
@@ -110,6 +111,16 @@ test('reads each stored code once for any number of scans', () => {
     records.forEach((code) => findBarcodeMatches(code, records, getCode));
 
     expect(getCode).toHaveBeenCalledTimes(records.length);
+});
+
+test('the first scan of prepared records reads no stored code', async () => {
+    const records = ['P-101', 'P-102'];
+    const getCode = jest.fn((code) => code);
+    await prepareCodeLookup(records, [getCode]);
+    getCode.mockClear();
+
+    expect(findBarcodeMatches('p-102', records, getCode)).toEqual(['P-102']);
+    expect(getCode).not.toHaveBeenCalled();
 });
 
 test('cleans a scan for display and keeps its case', () => {

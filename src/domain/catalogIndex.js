@@ -1,6 +1,5 @@
 // The search index of the assets or the parts. Its `records` are in display order, and are copies
 // from the time of the build: a field that is not indexed, such as the stock, can be out of date.
-import { uniq } from 'es-toolkit';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { processInSlices } from '../utils/slicedIteration';
 import { sortNaturallyInSlices } from '../utils/slicedSort';
@@ -69,7 +68,9 @@ export function searchCatalogIndex(index, query) {
         return index.records;
     }
     const codeMatches = findRecordsByCode(index.collection, query, index.records);
-    return uniq([...codeMatches, ...searchRecords(index, query)]);
+    return codeMatches.concat(
+        searchRecords(index, query).filter((record) => !codeMatches.includes(record))
+    );
 }
 
 export function findPartByNumber(partIndex, partNumber) {

@@ -84,7 +84,9 @@ function findRankedRecords(searchIndex, terms, limit) {
             collectMatches(searchIndex, criterion, limit, matches);
         }
     }
-    return Array.from(matches, (recordIndex) => searchIndex.records[recordIndex]);
+    const records = [];
+    matches.forEach((recordIndex) => records.push(searchIndex.records[recordIndex]));
+    return records;
 }
 
 /** Replaces a `term` that starts no word with its most frequent spelling variant that does. */

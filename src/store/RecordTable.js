@@ -1,5 +1,12 @@
 const NO_RECORDS = Object.freeze([]);
 
+/** On Hermes this is several times faster than `Array.from`, which allocates for each step. */
+function listValues(map) {
+    const values = [];
+    map.forEach((value) => values.push(value));
+    return values;
+}
+
 /** Groups records by one key. A group's array keeps its identity until the group changes. */
 class RecordIndex {
     constructor(getKey) {
@@ -12,7 +19,7 @@ class RecordIndex {
         if (group === undefined) {
             return NO_RECORDS;
         }
-        group.records ??= Array.from(group.recordsById.values());
+        group.records ??= listValues(group.recordsById);
         return group.records;
     }
 
@@ -74,9 +81,7 @@ export class RecordTable {
 
     /** Returns the records in insertion order, without tombstones. */
     getAll() {
-        this.records ??= Array.from(this.recordsById.values()).filter(
-            (record) => !record.isDeleted
-        );
+        this.records ??= listValues(this.recordsById).filter((record) => !record.isDeleted);
         return this.records;
     }
 

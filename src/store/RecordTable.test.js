@@ -76,3 +76,10 @@ test('a missing group has a stable identity', () => {
 
     expect(table.getGroup('assetId', 'boiler')).toBe(table.getGroup('assetId', 'boiler'));
 });
+
+test('a group whose last record is removed is no longer listed or counted', () => {
+    const table = buildTable().applyChanges(new Map([[BELT.id, null]]));
+
+    expect(table.listGroupKeys('assetId')).toEqual(['pump']);
+    expect(table.countGroups('assetId')).toBe(1);
+});

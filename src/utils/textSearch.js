@@ -11,6 +11,7 @@ export const MAX_QUERY_LENGTH = 200;
  * @typedef {object} SearchTerm
  * @property {string[]} words Its folded parts between punctuation.
  * @property {string} text The concatenated `words`.
+ * @property {string} spacedText Each of the `words` after a space.
  * @property {string} wordStart A space and the first character.
  * @property {RegExp|null} wordsPattern Matches several `words`, with or without spaces between them.
  */
@@ -24,7 +25,13 @@ export function buildSearchText(fields) {
 export function buildSearchTerm(words) {
     const text = words.join('');
     const wordsPattern = words.length > 1 ? new RegExp(words.join(' ?')) : null;
-    return { words, text, wordStart: ` ${text[0]}`, wordsPattern };
+    return {
+        words,
+        text,
+        spacedText: ` ${words.join(' ')}`,
+        wordStart: ` ${text[0]}`,
+        wordsPattern,
+    };
 }
 
 /** @returns {SearchTerm[]} */
@@ -53,12 +60,16 @@ export function matchesAtIndex(searchText, text, startIndex) {
 }
 
 /** Matches from the start of a word, across any separators: "62052rs" matches "6205-2RS". */
-export function matchesWordPrefix(searchText, { text, wordStart }) {
+export function matchesWordPrefix(searchText, { text, spacedText, wordStart }) {
     let index = searchText.indexOf(wordStart);
-    while (index !== -1 && !matchesAtIndex(searchText, text, index)) {
+    while (index !== -1) {
+        // The first test is a quicker form of the second, for the usual case.
+        if (searchText.startsWith(spacedText, index) || matchesAtIndex(searchText, text, index)) {
+            return true;
+        }
         index = searchText.indexOf(wordStart, index + 1);
     }
-    return index !== -1;
+    return false;
 }
 
 /**

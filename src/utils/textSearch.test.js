@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { buildSearchText, matchesSearchTerms, parseSearchQuery } from './textSearch';
 
 function isMatch(query, ...fields) {
@@ -42,4 +43,21 @@ test('a term does not span two fields', () => {
 
 test('a missing field is skipped', () => {
     expect(isMatch('pump', undefined, 'Pump')).toBe(true);
+});
+
+test('agrees with the rule written as a regular expression', () => {
+    const unit = fc.constantFrom(...'ab1 -');
+    const property = fc.property(
+        fc.string({ unit, maxLength: 6 }),
+        fc.string({ unit, maxLength: 20, size: 'max' }),
+        (query, field) => {
+            const expected = parseSearchQuery(query).every(({ text, words }) =>
+                new RegExp(` ${[...text].join(' ?')}|${words.join(' ?')}`).test(
+                    buildSearchText([field])
+                )
+            );
+            return isMatch(query, field) === expected;
+        }
+    );
+    fc.assert(property, { seed: 20270108, numRuns: 2000 });
 });

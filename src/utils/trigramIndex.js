@@ -1,15 +1,15 @@
 // Narrows a search to the texts that can match. The index maps the hash of every three consecutive
 // characters, spaces skipped, to its postings: the indexes of the texts that contain them. Two more
-// kinds of trigram mark positions: each text starts with "||", and each word adds a space followed
+// kinds of trigram mark positions: each text starts with "^^", and each word adds a space followed
 // by its first two characters. A hash collision adds candidates and never removes one.
-import { minBy, range, sumBy } from 'es-toolkit';
+import { minBy, range } from 'es-toolkit';
 import { mapInSlices, processInSlices } from './slicedIteration';
 
-export const TEXT_START = '||';
+export const TEXT_START = '^^';
 
 const TRIGRAM_LENGTH = 3;
 /** A character's symbol is its index here. A hash is three symbols as one number. */
-const ALPHABET = ' |0123456789abcdefghijklmnopqrstuvwxyz';
+const ALPHABET = ' ^|0123456789abcdefghijklmnopqrstuvwxyz';
 const SYMBOL_COUNT = ALPHABET.length;
 const SPACE_SYMBOL = ALPHABET.indexOf(' ');
 /** If a shorter gram occurs more often than this for each text, a scan soon has enough matches. */
@@ -54,25 +54,34 @@ function writeHashes(text, hashes, startIndex, countsByHash) {
     return hashIndex;
 }
 
+function computeOffsets(countsByHash) {
+    const hashCount = countsByHash.length;
+    const offsets = new Uint32Array(hashCount + 1);
+    for (let hash = 0; hash < hashCount; hash += 1) {
+        offsets[hash + 1] = offsets[hash] + countsByHash[hash];
+    }
+    return offsets;
+}
+
 /**
  * Indexes results of `buildSearchText` in slices, with a counting sort. The postings of `hash` are
  * those from `offsets[hash]` to `offsets[hash + 1]`, in ascending order.
  */
 export async function buildTrigramIndex(texts) {
-    const hashes = new Uint16Array(sumBy(texts, (text) => text.length));
+    let characterCount = 0;
+    await processInSlices(texts, (text) => {
+        characterCount += text.length;
+    });
+    const hashes = new Uint16Array(characterCount);
     const countsByHash = new Uint32Array(SYMBOL_COUNT ** TRIGRAM_LENGTH);
-    let hashCount = 0;
+    let postingCount = 0;
     const endIndexes = await mapInSlices(texts, (text) => {
-        hashCount = writeHashes(text, hashes, hashCount, countsByHash);
-        return hashCount;
+        postingCount = writeHashes(text, hashes, postingCount, countsByHash);
+        return postingCount;
     });
 
-    const offsets = new Uint32Array(countsByHash.length + 1);
-    await processInSlices(countsByHash, (count, hash) => {
-        offsets[hash + 1] = offsets[hash] + count;
-    });
-
-    const postings = new (texts.length <= 2 ** 16 ? Uint16Array : Uint32Array)(hashCount);
+    const offsets = computeOffsets(countsByHash);
+    const postings = new (texts.length <= 2 ** 16 ? Uint16Array : Uint32Array)(postingCount);
     const nextOffsets = offsets.slice();
     await processInSlices(endIndexes, (endIndex, textIndex) => {
         for (let index = endIndexes[textIndex - 1] ?? 0; index < endIndex; index += 1) {

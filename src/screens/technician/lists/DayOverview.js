@@ -39,9 +39,9 @@ const DayOverview = () => {
     const { todoCount, overdueCount } = useShallowSelector(selectOwnTaskCounts);
     const completionTimes = useShallowSelector(selectCompletionTimes);
     const entries = useSelector(selectOwnEntriesOfType, EntryType.TIME_ENTRY);
-    const runningTimer = useSelector((state) => state.timer);
+    const timer = useSelector((state) => state.timer);
 
-    const { segments, totalMinutes } = buildDayTimeline({ entries, runningTimer, now });
+    const { segments, totalMinutes } = buildDayTimeline({ entries, timer, now });
     const shiftStart = Math.min(startOfDay(now).getTime(), segments[0]?.start ?? now);
     const doneCount = completionTimes.filter((completedAt) => completedAt >= shiftStart).length;
 
