@@ -1,4 +1,5 @@
-// Usage: npm run test:faults -- [--seed-count 100] [--first-seed 1] [--max-seconds N]
+// Usage: npm run test:faults -- [--seed-count 100] [--first-seed 1] [--step-count 40]
+//     [--max-seconds N]
 // Runs simulation.test.js in Jest, which transforms the app's modules, then prints the summary line.
 const { existsSync, mkdtempSync, readFileSync, rmSync } = require('node:fs');
 const os = require('node:os');
@@ -12,6 +13,7 @@ function parseOptions() {
         options: {
             'seed-count': { type: 'string', default: '100' },
             'first-seed': { type: 'string', default: '1' },
+            'step-count': { type: 'string' },
             'max-seconds': { type: 'string' },
         },
     });

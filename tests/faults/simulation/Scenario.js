@@ -10,7 +10,6 @@ import { ScenarioReport, ViolationType } from './ScenarioReport';
 import { SimulatedDevice } from './SimulatedDevice';
 import { NoCandidateError, Step } from './Step';
 
-const STEP_COUNT = 40;
 const SAME_DEVICE_PROBABILITY = 0.65;
 /** Otherwise the next step starts while this step's requests are in flight. */
 const IDLE_WAIT_PROBABILITY = 0.8;
@@ -26,7 +25,8 @@ const SITE_OPTIONS = {
 
 /** One seed's run on a site of its own: random steps with faults, then recovery and the checks. */
 export class Scenario {
-    constructor(seed) {
+    constructor(seed, stepCount) {
+        this.stepCount = stepCount;
         this.random = createRandom(seed);
         this.ledger = new Ledger();
         this.report = new ScenarioReport(seed);
@@ -67,7 +67,7 @@ export class Scenario {
         const random = forkRandom(this.random);
         const device = new SimulatedDevice({ name, users, random, ledger, report });
         // With one millisecond added by each step, no two timers start at the same instant.
-        const startTime = new Date().setMilliseconds(this.devices.length * (STEP_COUNT + 1));
+        const startTime = new Date().setMilliseconds(this.devices.length * (this.stepCount + 1));
         device.clock.setTime(startTime);
         this.devices.push(device);
         await device.startApp();
@@ -81,7 +81,7 @@ export class Scenario {
     async runSteps() {
         const { phone, tablet, managerPhone } = this;
         let device = phone;
-        for (let index = 1; index <= STEP_COUNT; index += 1) {
+        for (let index = 1; index <= this.stepCount; index += 1) {
             if (this.random.getFraction() >= SAME_DEVICE_PROBABILITY) {
                 device = this.random.pickItem([phone, phone, tablet, tablet, managerPhone]);
             }

@@ -9,13 +9,13 @@ const CONCURRENT_SCENARIO_COUNT = 8;
  * Resolves to a ScenarioReport for each seed, and prints those that fail as they finish. No scenario
  * starts after `maxSeconds`.
  */
-export async function runScenarios({ firstSeed, seedCount, maxSeconds = Infinity }) {
+export async function runScenarios({ firstSeed, seedCount, stepCount, maxSeconds = Infinity }) {
     const deadline = Date.now() + maxSeconds * 1000;
     const remainingSeeds = range(firstSeed, firstSeed + seedCount);
     const reports = [];
     const runWorker = async () => {
         while (remainingSeeds.length > 0 && Date.now() < deadline) {
-            const report = await new Scenario(remainingSeeds.shift()).runScenario();
+            const report = await new Scenario(remainingSeeds.shift(), stepCount).runScenario();
             reports.push(report);
             if (report.violations.length > 0) {
                 process.stdout.write(`${report.formatFailure()}\n\n`);
