@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { addDaysToDateString } from '../utils/calendarDate';
 import { buildSearchText, matchesSearchTerms, parseSearchQuery } from '../utils/textSearch';
+import { getListStatus } from './listStatus';
 import { PRIORITY_ORDER } from './taskListRow';
 
 export const DuePreset = Object.freeze({
@@ -70,7 +71,7 @@ export function filterTaskRows(rows, filters, today) {
         priorities.length > 0 && ((row) => isAcceptedByRank[row.priorityRank]),
         assetId && (({ task }) => task.assetId === assetId),
         workOrderId && (({ task }) => task.workOrderId === workOrderId),
-        statuses.length > 0 && (({ task }) => statuses.includes(task.status)),
+        statuses.length > 0 && (({ task }) => statuses.includes(getListStatus(task))),
         dueFrom && (({ task }) => task.dueDate >= dueFrom),
         dueTo && (({ task }) => task.dueDate <= dueTo),
     ].filter(Boolean);
