@@ -39,5 +39,6 @@ test("check 9: a manager's task from an asset scan is on that asset and notifies
     });
 
     await runAndSettle(() => pressNotification(displayedNotifications[0]));
-    expect(within(await screen.findByTestId('task-detail')).getByText(TITLE)).toBeOnTheScreen();
+    const taskDetail = await screen.findByTestId('task-detail');
+    expect(within(taskDetail).getByRole('heading', { name: TITLE })).toBeOnTheScreen();
 });

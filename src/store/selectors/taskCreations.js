@@ -1,13 +1,9 @@
 // The outbox items of the tasks that the user has saved and the server has not yet created.
-import { createSelector } from 'reselect';
 import { Collection } from '@shiftwrench/functions/shared/constants';
-import { Operation } from '../../domain/outbox';
 
-export const selectTaskCreations = createSelector([(state) => state.outbox], (outbox) =>
-    outbox
-        .getAll()
-        .filter((item) => item.entity === Collection.TASKS && item.op === Operation.CREATE)
-);
+export function selectTaskCreations(state) {
+    return state.outbox.getGroup('createdEntity', Collection.TASKS);
+}
 
 export function selectRefusedCreation(state, taskId) {
     return selectTaskCreations(state).find((item) => item.isRefused && item.entityId === taskId);
