@@ -2,7 +2,7 @@ import { chunk, escape } from 'es-toolkit';
 
 /** An image viewer shows a sheet of this size without reducing its text below legibility. */
 const MAX_SHEET_SIZE_PX = 2048;
-const MAX_IMAGE_SIZE_PX = 960;
+const MAX_IMAGE_SIZE_PX = 940;
 const CAPTION_HEIGHT_PX = 26;
 const GAP_PX = 16;
 

@@ -2,6 +2,7 @@
 // over midnight for as long as the work was continuous, so that a night shift stays whole.
 import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfHour } from 'date-fns/startOfHour';
 import { partition, range, sortBy, sumBy } from 'es-toolkit';
@@ -43,10 +44,9 @@ const MIN_AXIS_STEP_HOURS = 2;
 
 function findShiftSegments(segments, now) {
     const dayStart = startOfDay(now).getTime();
+    const dayEnd = endOfDay(now).getTime();
     const earliestStart = Math.min(dayStart, now - millisecondsInDay);
-    const candidates = segments.filter(
-        ({ start, end }) => end > earliestStart && toDateString(start) <= toDateString(now)
-    );
+    const candidates = segments.filter(({ start, end }) => end > earliestStart && start <= dayEnd);
     const shiftSegments = [];
     let shiftStart = now;
     for (const segment of sortBy(candidates, ['end']).reverse()) {
@@ -129,9 +129,10 @@ export function buildDayTimeline({ entries, timer = null, now }) {
     const ticks = buildTicks(shiftStart, Math.max(shiftStart, ...segments.map(({ end }) => end)));
     const { gaps, overlaps } = findGapsAndOverlaps(segments);
 
+    const today = toDateString(now);
+    const shiftDate = toDateString(shiftStart);
     const isInShift = ({ workDate, createdAt }) =>
-        workDate === toDateString(now) ||
-        (workDate === toDateString(shiftStart) && shiftStart - createdAt < MIN_SHIFT_GAP_MS);
+        workDate === today || (workDate === shiftDate && shiftStart - createdAt < MIN_SHIFT_GAP_MS);
     const untimedMinutes = sumBy(untimedEntries.filter(isInShift), (entry) => entry.minutes);
     return {
         segments: positionSpans(segments, ticks),

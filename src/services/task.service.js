@@ -159,9 +159,10 @@ export class TaskService {
         });
     }
 
-    /** Saves the comment drafts typed after completion, so that an upload includes them. */
-    saveCompletedTaskDrafts() {
-        return this.store.runTransaction((transaction) => {
+    /** Saves the comments and answers typed after completion, so that an upload includes them. */
+    async saveCompletedTaskDrafts() {
+        await this.checklistService.saveValidDrafts();
+        await this.store.runTransaction((transaction) => {
             const { state } = transaction;
             for (const task of selectCompletedTasks(state)) {
                 if (!selectIsTaskLocked(state, task.id)) {

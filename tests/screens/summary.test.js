@@ -2,7 +2,7 @@ import { EntryType, TaskStatus, TimeSource } from '@shiftwrench/functions/shared
 import { screen } from '@testing-library/react-native';
 import { getCommentDraftId } from '../../src/store/selectors/drafts';
 import { selectEntriesOfType } from '../../src/store/selectors/entries';
-import { buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
+import { ALEX, buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
 import {
     createTaskDevice,
     getTimeEntries,
@@ -57,6 +57,12 @@ describe('completed tasks', () => {
         await pressButton('Done');
 
         expect(await screen.findByLabelText('Labor: 55m')).toBeOnTheScreen();
+    });
+
+    test('work on a task that was reassigned is offered for review', async () => {
+        await openSummary({ assigneeId: ALEX.id }, [buildTimeEntry({ taskId: TASK_ID })]);
+
+        expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
     });
 
     test('a reopened task leaves Summary', async () => {

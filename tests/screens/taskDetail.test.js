@@ -256,6 +256,14 @@ describe('manual time', () => {
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 45, workDate: TEST_DATE }]);
     });
 
+    test("warns against entering a running timer's time again", async () => {
+        await openTask({}, { timerMinutes: 42 });
+
+        await pressButton('Time');
+
+        expect(screen.getByText(/The timer logs its own time/)).toBeOnTheScreen();
+    });
+
     test('edits the duration and the date', async () => {
         const device = await openEntry();
 

@@ -27,7 +27,7 @@ async function completeTasks(control) {
     }, COMPLETED_TASK_IDS);
 }
 
-function buildResult({ submissionId, taskId, kind, entryIds }, index) {
+function buildResult({ submissionId, taskId, kind, entryIds }, index, acceptedAt) {
     if (index === 2) {
         const error = { code: 'CMMS_REFUSED', details: { reason: 'The cost center is locked.' } };
         return { submissionId, taskId, outcome: 'refused', error };
@@ -37,7 +37,7 @@ function buildResult({ submissionId, taskId, kind, entryIds }, index) {
         kind,
         entryIds,
         receiptNumber: `R-2048${index}`,
-        acceptedAt: Date.now(),
+        acceptedAt,
         laborMinutes: 101 - index * 20,
         partCount: 1,
         photoCount: 0,
@@ -60,17 +60,37 @@ export const scenarios = [
                 const { id, workDate } = entries.find((entry) => entry.type === 'timeEntry');
                 return entryService.updateTimeEntry({ entryId: id, minutes: 120, workDate });
             }, COMPLETED_TASK_IDS[0]);
+            await control.receiveDocument('tasks', {
+                id: COMPLETED_TASK_IDS[0],
+                description:
+                    'Tension and track the infeed belt, then inspect every return roller and both guards',
+            });
+            await control.runInApp(
+                async ({ userServices: { draftService, timerService } }, taskId) => {
+                    await timerService.pauseTimer();
+                    await draftService.saveDraft(`comment-${taskId}`, {
+                        text: 'One roller is noisy.',
+                    });
+                },
+                COMPLETED_TASK_IDS[0]
+            );
         },
     },
     {
-        name: 'summary-receipts',
+        name: 'summary-uploaded-task',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
-            await control.answerFunction('uploadTasks', ({ submissions }) => {
-                // The app reads a refused task again, and that request would stay pending.
-                control.setNetwork('unreachable');
-                return { results: submissions.map(buildResult) };
+            await control.answerFunction('uploadTasks', async ({ submissions }) => {
+                const now = await control.runInApp(({ adapters }) => adapters.clock.getTime());
+                const results = submissions.map((request, index) =>
+                    buildResult(request, index, now)
+                );
+                if (results.some((result) => result.error)) {
+                    // The app reads a refused task again, and that request would stay pending.
+                    control.setNetwork('unreachable');
+                }
+                return { results };
             });
             await completeTasks(control);
             await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
@@ -79,8 +99,28 @@ export const scenarios = [
             await page.getByRole('button', { name: 'Upload all' }).click();
             await page.getByText('2 of 3 uploaded').first().waitFor();
             await control.captureScreen('summary-upload-results');
+            control.setNetwork('online');
+            await page.getByRole('button', { name: 'Try again' }).click();
+            await page.getByText('3 of 3 uploaded').first().waitFor();
+            await control.captureScreen('summary-upload-retried');
             await page.getByRole('button', { name: 'Done' }).click();
+            await control.captureScreen('summary-all-uploaded');
             await page.getByRole('button', { name: /Receipts/ }).click();
+            await control.captureScreen('summary-receipts');
+            await page.getByRole('button', { name: /Tension and track the belt/ }).click();
+        },
+    },
+    {
+        name: 'summary-session-expired',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.acceptWrites();
+            await completeTasks(control);
+            await openSummary(control);
+            await control.closeTaskWorkOrder(COMPLETED_TASK_IDS[0]);
+            await page.getByRole('button', { name: /^Dismiss/ }).click();
+            await control.captureScreen('summary-needs-attention');
+            await control.expireSession();
         },
     },
     {

@@ -1,6 +1,10 @@
 const TASK_ID = 'task-1042-1';
 const CHECKLIST_TASK_ID = 'task-1058-1';
 const QUEUED_TASK_ID = 'task-998-1';
+const LONG_DESCRIPTION = [
+    'Replace the drive-end bearing and seal kit SKF-6205-2RSH/C3-GJN-WT-4006381333931-REV-B',
+    'Lock out at MCC-2 first, and drain the casing into the bund.',
+].join('\n');
 
 function pressControl(page, name, role = 'button') {
     return page.getByRole(role, { name, exact: true }).last().click();
@@ -37,6 +41,12 @@ export const scenarios = [
             await recordWork(control);
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await control.captureScreen('task-in-progress');
+            await pressControl(page, 'Time');
+            await page.getByLabel('Time worked').fill('24h');
+            await pressControl(page, 'Save time');
+            await control.captureScreen('task-time-limit');
+            await page.getByLabel('Time worked').fill('15');
+            await pressControl(page, 'Save time');
             await pressControl(page, /Entered for today/);
             await page.getByLabel('Time worked').fill('25h');
             await pressControl(page, 'Save time');
@@ -77,7 +87,7 @@ export const scenarios = [
         },
     },
     {
-        name: 'task-menu',
+        name: 'task-needs-attention',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
@@ -88,8 +98,24 @@ export const scenarios = [
             await control.captureScreen('task-duration-question');
             await pressControl(page, 'Later');
             await control.reassignTask(TASK_ID, 'user-alex');
-            await control.captureScreen('task-needs-attention');
-            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
+        },
+    },
+    {
+        name: 'task-menu',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.openRoute('TaskDetail', { taskId: 'task-not-downloaded' });
+            await control.captureScreen('task-loading');
+            await control.reassignTask(QUEUED_TASK_ID, 'user-alex');
+            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
+            await control.captureScreen('task-read-only');
+            await control.receiveDocument('tasks', { id: TASK_ID, description: LONG_DESCRIPTION });
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await pressControl(page, 'Start');
+            await page.getByRole('timer').waitFor();
+            await control.advanceClock(11 * 60);
+            await control.captureScreen('task-long-text');
+            await control.updateDeviceSettings({ isOffline: true });
             await pressControl(page, 'More actions');
         },
     },

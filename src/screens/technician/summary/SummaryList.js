@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import {
     ActionButton,
@@ -11,12 +12,17 @@ import {
 import { RouteName } from '../../../config/routeNames';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectAcceptedUploads, selectSummaryTotals } from '../../../store/selectors/summary';
+import { selectAttentionCount } from '../../../store/selectors/sync';
 import { selectCompletedTasks } from '../../../store/selectors/tasks';
 import { formatMinutes } from '../../../utils/durationFormat';
 import { formatCount } from '../../../utils/numberFormat';
+import AttentionBanner from '../sync/AttentionBanner';
 import CompletedTaskRow from './CompletedTaskRow';
 import UploadButton from './UploadButton';
 import YourDaySection from './YourDaySection';
+
+/** In a shorter window, "Your day" would push the tasks out of view, so it follows them. */
+const MIN_TIMELINE_FIRST_HEIGHT = 700;
 
 function buildMetrics({ taskCount, laborMinutes, partCount, photoCount }) {
     return [
@@ -32,16 +38,19 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const tasks = useSelector(selectCompletedTasks);
     const totals = useShallowSelector(selectSummaryTotals);
     const receiptCount = useSelector(selectAcceptedUploads).length;
+    const attentionCount = useSelector(selectAttentionCount);
+    const isTimelineFirst = useWindowDimensions().height >= MIN_TIMELINE_FIRST_HEIGHT;
     const hasTasks = tasks.length > 0;
     const emptyProps =
-        receiptCount > 0
+        receiptCount > 0 && attentionCount === 0
             ? { icon: 'cloud-check-outline', tone: 'success', title: 'Everything is uploaded' }
             : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
 
     return (
         <ScreenContainer edges={[]} footer={hasTasks ? <UploadButton /> : null} isFooterPlain>
+            <AttentionBanner />
             {hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null}
-            <YourDaySection />
+            {isTimelineFirst ? <YourDaySection /> : null}
             {hasTasks ? (
                 <ListSection title="Completed">
                     {tasks.map((task) => (
@@ -65,6 +74,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
                     />
                 </EmptyView>
             )}
+            {isTimelineFirst ? null : <YourDaySection />}
             {receiptCount > 0 ? (
                 <ListSection>
                     <ListRow

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ConfirmDialog, ScreenContainer, ScreenHeader, TextLink } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectEntries } from '../../../store/selectors/entries';
 import { selectCanAssignTask, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
@@ -36,12 +37,14 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
     const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
     const canWork = useSelector(selectCanWorkOnTask, taskId);
     const canAssign = useSelector(selectCanAssignTask, taskId);
+    const hasEntries = useSelector((state) => selectEntries(state, taskId).length > 0);
     const [sheetName, setSheetName] = useState(null);
     const { completeTask, scrollRef, checklistProps, dialogProps } = useTaskCompletion(
         taskId,
         onClose
     );
-    const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * useWindowDimensions().fontScale;
+    const isWide = width >= MIN_TWO_COLUMN_WIDTH * useWindowDimensions().fontScale;
+    const hasTwoColumns = isWide && (canWork || hasEntries);
 
     const openTimeSheet = () => {
         dialogProps.onCancel();

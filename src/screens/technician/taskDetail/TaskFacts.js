@@ -26,8 +26,8 @@ function describeWorkOrder(task, workOrder, openTaskCount) {
     if (workOrder === undefined) {
         return task.isNewWorkOrder ? 'Gets its number once it is sent' : NOT_DOWNLOADED_TEXT;
     }
-    const stateText = task.isWorkOrderClosed ? 'closed' : formatCount(openTaskCount, 'open task');
-    return `${workOrder.number} · ${stateText}`;
+    const countText = openTaskCount > 0 ? formatCount(openTaskCount, 'open task') : 'no open tasks';
+    return `${workOrder.number} · ${task.isWorkOrderClosed ? 'closed' : countText}`;
 }
 
 /** Without `onChangeStatus`, the status is read-only. */

@@ -31,7 +31,7 @@ const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose
                 ) : null}
                 <ActionButton
                     label="Assign to me"
-                    icon="account-plus-outline"
+                    icon="account-arrow-left-outline"
                     onPress={claimAction.runAction}
                 />
             </FooterActions>

@@ -7,6 +7,7 @@ import {
     ConfirmDialog,
     displayToast,
     FooterActions,
+    InlineBanner,
 } from '../../../components/common';
 import { DateField } from '../../../components/form';
 import DiscardDialog from '../../../components/form/DiscardDialog';
@@ -17,7 +18,7 @@ import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption, selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { formatMinutes, formatMinutesInWords } from '../../../utils/durationFormat';
 import DurationField from './DurationField';
 
@@ -25,6 +26,7 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
     const { entryService } = useServices();
     const today = useSelector(selectToday);
     const taskCaption = useSelector(selectTaskCaption, taskId);
+    const timer = useSelector(selectTaskTimer, taskId);
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const draftId = `time-${entry?.id ?? taskId}`;
     const initialValues = {
@@ -84,6 +86,12 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
                 footer={footer}
                 onClose={requestClose}
             >
+                {timer && !entry ? (
+                    <InlineBanner
+                        icon="timer-outline"
+                        message="The timer logs its own time. Enter only the time it missed."
+                    />
+                ) : null}
                 <DurationField
                     value={durationText}
                     error={saveAction.errorMessage}
