@@ -7,7 +7,7 @@ import {
     MAX_SIGNATURE_COUNT,
 } from '@shiftwrench/functions/shared/limits';
 import { formatMinutes } from '../utils/durationFormat';
-import { formatByteSize, formatNumber } from '../utils/numberFormat';
+import { formatByteSize, formatCount, formatNumber } from '../utils/numberFormat';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Your saved work is safe. Try again.';
 
@@ -56,7 +56,7 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.ASSIGNEE_UNAVAILABLE]: 'That person can no longer take tasks at this site',
     [ErrorCode.ASSIGNMENT_CHANGED]: 'This task changed hands before your change arrived',
     [ErrorCode.INVALID_STATUS_TRANSITION]:
-        'The task cannot go from its current status to that one.',
+        "The task's status has changed, so this is no longer possible.",
     [ErrorCode.REQUIRED_STEP_OPEN]: 'Finish the required checklist steps first.',
 
     [ErrorCode.TIME_CONFIRMATION_REQUIRED]: 'No time is logged on this task.',
@@ -98,7 +98,10 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.CHANGES_NOT_SENT]: ({ cause }) => appendCause('Some changes did not send.', cause),
     [ErrorCode.MEDIA_NOT_SENT]: ({ unsentCount, fileCount, cause }) =>
         unsentCount <= fileCount
-            ? appendCause(`${unsentCount} of ${fileCount} images did not send.`, cause)
+            ? appendCause(
+                  `${unsentCount} of ${formatCount(fileCount, 'image')} did not send.`,
+                  cause
+              )
             : appendCause('A photo or signature has not been sent yet.', cause),
     [ErrorCode.MANIFEST_MISMATCH]: 'This task just changed on another device. Try again.',
 

@@ -12,7 +12,7 @@ import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
 
 /** Keeps a transaction under the storage limit of 500 keys a call. */
-const MAX_ENTRIES_PER_TRANSACTION = 100;
+const MAX_RECORDS_PER_TRANSACTION = 100;
 
 function assertEntryMovable(entry, targetEntries) {
     if (!canMoveEntry(entry)) {
@@ -48,6 +48,13 @@ function discardCreation(transaction, item) {
         if (entry !== undefined && !entry.isDeleted && !entry.isSubmitted) {
             deleteEntry(transaction, entry);
         }
+    }
+}
+
+function markNoticeSeen(transaction, taskId) {
+    const notice = transaction.state.notices.get(taskId);
+    if (notice !== undefined && !notice.isSeen) {
+        transaction.putRecord(LocalTable.NOTICES, { ...notice, isSeen: true });
     }
 }
 
@@ -99,19 +106,16 @@ export class ConflictService {
         });
     }
 
-    markNoticesSeen(taskIds) {
-        return this.store.runTransaction((transaction) =>
-            transaction.state.notices
-                .getAll()
-                .filter((notice) => !notice.isSeen && taskIds.includes(notice.id))
-                .forEach((notice) =>
-                    transaction.putRecord(LocalTable.NOTICES, { ...notice, isSeen: true })
-                )
-        );
+    async markNoticesSeen(taskIds) {
+        for (const idBatch of chunk(taskIds, MAX_RECORDS_PER_TRANSACTION)) {
+            await this.store.runTransaction((transaction) =>
+                idBatch.forEach((taskId) => markNoticeSeen(transaction, taskId))
+            );
+        }
     }
 
     async updateEntries(entryIds, buildChanges) {
-        for (const idBatch of chunk(entryIds, MAX_ENTRIES_PER_TRANSACTION)) {
+        for (const idBatch of chunk(entryIds, MAX_RECORDS_PER_TRANSACTION)) {
             await this.store.runTransaction((transaction) => {
                 const entries = idBatch.map((id) => getEditableEntry(transaction.state, id));
                 buildChanges(transaction, entries);

@@ -60,6 +60,11 @@ const SERVER_FIELD_CHANGES = {
     submissionId: 'submission-1',
     isWorkOrderClosed: true,
     isDeleted: true,
+    importVersion: 99,
+    importedAssigneeId: OWNER.id,
+    importedAssignmentVersion: 99,
+    hasPendingAssignment: true,
+    lastSubmissionId: 'submission-1',
     unknownField: 1,
 };
 

@@ -3,7 +3,7 @@ import { Collection, SubmissionOutcome, TaskStatus } from '@shiftwrench/function
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
 import { RouteName } from '../../src/config/routeNames';
-import { ALEX, buildTimeEntry, SAM } from '../support/builders';
+import { ALEX, buildTask, buildTimeEntry, SAM } from '../support/builders';
 import {
     createTaskDevice,
     getTask,
@@ -11,6 +11,7 @@ import {
     OTHER_TASK_ID,
     TASK_ID,
 } from '../support/createTaskDevice';
+import { createTestServices } from '../support/createTestServices';
 import { addSignature } from '../support/mediaEntries';
 import { receiveChange } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
@@ -117,6 +118,27 @@ describe('the notice of a lost claim', () => {
             expect(screen.queryByLabelText('Dismiss notice')).toBeNull();
         }
     );
+});
+
+describe('the notice of five tasks lost for one reason', () => {
+    beforeEach(async () => {
+        const tasks = Array.from({ length: 5 }, () => buildTask());
+        const device = await createTestServices({ tasks });
+        for (const task of tasks) {
+            await changeTask(device, CLOSED, task.id);
+        }
+        await renderApp(device);
+    });
+
+    test('counts the tasks that it does not name', () => {
+        expect(screen.getByText('and 2 more tasks')).toBeOnTheScreen();
+    });
+
+    test('is dismissed with one tap', async () => {
+        await pressButton('Dismiss notice');
+
+        expect(screen.queryByText('Work order was closed')).toBeNull();
+    });
 });
 
 test.each([

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
     EntryType,
     HoldReason,
-    Priority,
     SubmissionKind,
     TaskStatus,
 } from '@shiftwrench/functions/shared/constants';
@@ -10,15 +9,7 @@ import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { RouteName } from '../../src/config/routeNames';
 import { prepareUpload } from '../../src/store/changes/uploadChanges';
 import { formatTime } from '../../src/utils/dateFormat';
-import {
-    ALEX,
-    buildPart,
-    buildTimeEntry,
-    DEFAULT_ASSET,
-    MANAGER,
-    TEST_DATE,
-    TEST_TIME,
-} from '../support/builders';
+import { ALEX, buildPart, buildTimeEntry, MANAGER, TEST_TIME } from '../support/builders';
 import {
     createTaskDevice,
     getTimeEntries,
@@ -29,6 +20,7 @@ import {
 import { addPhoto } from '../support/mediaEntries';
 import { refuseLastItem } from '../support/outboxItems';
 import { storePartsPage } from '../support/partBuilders';
+import { buildTaskInput } from '../support/planning';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
 import { buildError, connectIdleBackend, createDeferred, logTime } from '../support/syncControls';
 
@@ -255,22 +247,35 @@ describe('a refused change', () => {
 
         expect(getTimeEntries(device)).toEqual([]);
     });
+});
 
-    test('that is a new task opens in its form on Correct', async () => {
-        const device = await createTaskDevice({}, { user: MANAGER });
-        await device.assignmentService.createTask({
-            assetId: DEFAULT_ASSET.id,
-            description: 'Fit a guard',
-            priority: Priority.NORMAL,
-            dueDate: TEST_DATE,
-            assigneeId: ALEX.id,
-        });
-        await refuseLastItem(device, ErrorCode.ASSIGNEE_UNAVAILABLE);
+describe('a refused new task', () => {
+    let device;
+    let taskId;
+
+    beforeEach(async () => {
+        device = await createTaskDevice({}, { user: MANAGER });
+        taskId = await device.assignmentService.createTask(
+            buildTaskInput({ description: 'Fit a guard', assigneeId: MANAGER.id })
+        );
+        await refuseLastItem(device, ErrorCode.CMMS_REFUSED);
+    });
+
+    test('opens in its form on Correct', async () => {
         await openSyncStatus(device);
 
         await pressButton('Correct: New task');
 
         expect(screen.getByDisplayValue('Fit a guard')).toBeOnTheScreen();
+    });
+
+    test('shows the work on it as waiting for a decision', async () => {
+        await logTime(device, taskId, 30);
+        await connectIdleBackend(device);
+
+        await openSyncStatus(device);
+
+        expectTexts('Waiting for your decision', '30 minutes');
     });
 });
 

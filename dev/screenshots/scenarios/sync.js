@@ -1,10 +1,10 @@
+import { pressButton } from '../pageActions.js';
+
 const TASK_ID = 'task-1042-1';
 const OTHER_TASK_ID = 'task-987-1';
 const QUEUED_TASK_ID = 'task-998-1';
-
-function pressButton(page, name) {
-    return page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
+const LONG_TITLE =
+    'Replace the drive-end and non-drive-end bearings, realign the coupling and record the vibration';
 
 function recordWork(control, taskId) {
     return control.runInApp(async ({ userServices, advanceClock }, id) => {
@@ -23,6 +23,13 @@ function recordWork(control, taskId) {
         await advanceClock(6);
         await addEntry('comment', { text: 'The old bearing was pitted on the outer race.' });
     }, taskId);
+}
+
+function addComment(control, taskId, text) {
+    return control.runInApp(
+        ({ userServices }, input) => userServices.entryService.addEntry(input),
+        { type: 'comment', taskId, fields: { text } }
+    );
 }
 
 async function addMedia(page, control, taskId) {
@@ -48,6 +55,43 @@ function denyTaskReads(page) {
               })
             : route.fallback()
     );
+}
+
+/** Resolves to the task's id. */
+async function createRefusedTask(page, control) {
+    await denyTaskReads(page);
+    await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED', {
+        reason: 'The cost center is locked.',
+    });
+    return control.runInApp(({ userServices: { assignmentService, store } }, taskId) => {
+        const { assetId, workOrderId, dueDate, assigneeId } = store.getState().tasks.get(taskId);
+        return assignmentService.createTask({
+            assetId,
+            workOrderId,
+            dueDate,
+            assigneeId,
+            description: 'Replace the coupling guard',
+            priority: 'normal',
+        });
+    }, TASK_ID);
+}
+
+async function simulateCmmsOutage(control) {
+    await control.rejectFunction('releaseTask', 'CMMS_UNAVAILABLE');
+    await control.answerFunction('uploadTasks', ({ submissions }) => ({
+        results: submissions.map((submission) => ({
+            ...submission,
+            outcome: 'unknown',
+            error: { code: 'CMMS_UNAVAILABLE', details: {} },
+        })),
+    }));
+}
+
+function listOwnTaskIds(control) {
+    return control.runInApp(({ userServices }) => {
+        const { profile, tasks } = userServices.store.getState();
+        return tasks.getGroup('assigneeId', profile.id).map((task) => task.id);
+    });
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
@@ -78,37 +122,52 @@ export const scenarios = [
         },
     },
     {
-        name: 'sync-session-ended',
+        name: 'conflict-resolved',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
-            await denyTaskReads(page);
+            await simulateCmmsOutage(control);
+            await control.receiveDocument('tasks', { id: TASK_ID, description: LONG_TITLE });
+            await addComment(
+                control,
+                TASK_ID,
+                'The outer race was pitted over a third of its width, and the grease was black. '.repeat(
+                    3
+                )
+            );
+            for (const taskId of await listOwnTaskIds(control)) {
+                await control.reassignTask(taskId, 'user-alex');
+            }
+            await control.captureScreen('sync-many-reassigned');
+            await pressButton(page, 'Review your work');
+            await control.captureScreen('conflict-long-text');
+            await pressButton(page, 'Re-apply');
+            await control.captureScreen('conflict-no-target');
+            await pressButton(page, 'Close sheet', { position: { x: 5, y: 5 } });
+            await control.runInApp(
+                ({ userServices }, taskId) =>
+                    userServices.uploadService.sendAnyway(taskId).catch((error) => error.code),
+                TASK_ID
+            );
+            await control.captureScreen('conflict-sending');
+            await control.openRoute('ConflictReview', { taskId: OTHER_TASK_ID });
+        },
+    },
+    {
+        name: 'sync-session-banner',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.acceptWrites();
             await control.openRoute('SyncStatus');
             await control.captureScreen('sync-synced');
-            await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED', {
-                reason: 'The cost center is locked.',
-            });
-            await control.rejectFunction('releaseTask', 'CMMS_UNAVAILABLE');
-            await control.answerFunction('uploadTasks', ({ submissions }) => ({
-                results: submissions.map((submission) => ({
-                    ...submission,
-                    outcome: 'unknown',
-                    error: { code: 'CMMS_UNAVAILABLE', details: {} },
-                })),
-            }));
+            const refusedTaskId = await createRefusedTask(page, control);
+            await addComment(control, refusedTaskId, 'The old guard is cracked.');
+            await page.getByText('Waiting for your decision').waitFor();
+            await control.captureScreen('sync-refused');
+            await simulateCmmsOutage(control);
             await control.runInApp(
                 async ({ userServices }, [taskId, otherTaskId]) => {
-                    const { assignmentService, catalogService, store, taskService, uploadService } =
-                        userServices;
-                    const { assetId, workOrderId, dueDate } = store.getState().tasks.get(taskId);
-                    await assignmentService.createTask({
-                        assetId,
-                        workOrderId,
-                        dueDate,
-                        description: 'Replace the coupling guard',
-                        priority: 'normal',
-                        assigneeId: null,
-                    });
+                    const { catalogService, taskService, uploadService } = userServices;
                     await taskService.completeTask(taskId, { isConfirmedWithoutTime: true });
                     await uploadService.uploadAll();
                     await taskService.releaseTask(otherTaskId);
@@ -122,8 +181,12 @@ export const scenarios = [
                 },
                 [TASK_ID, OTHER_TASK_ID]
             );
-            await control.captureScreen('sync-refused');
+            await control.captureScreen('sync-retrying');
             await control.expireSession();
+            await control.runInApp(({ userServices }) =>
+                userServices.store.setState({ unreadableRecordCount: 2 })
+            );
+            await control.captureScreen('sync-session-ended');
             await pressButton(page, 'Back');
         },
     },

@@ -7,10 +7,10 @@ import { SHADOWS } from '../../theme/tokens';
 import { AppIcon, AppText, IconButton, TextLink } from '../common';
 
 /** Floats under the header until it is dismissed. The screen behind it stays usable. */
-const NoticeCard = ({ title, message, actionLabel, onAction, onDismiss }) => {
+const NoticeCard = ({ title, lines, actionLabel, onAction, onDismiss }) => {
     const styles = useStyles(createStyles);
     const { top, left, right } = useSafeAreaInsets();
-    useAnnouncement(`${title}. ${message}`);
+    useAnnouncement([title, ...lines].join('. '));
     return (
         <View style={[styles.layer, { top, left, right }]}>
             <View style={styles.card}>
@@ -18,9 +18,11 @@ const NoticeCard = ({ title, message, actionLabel, onAction, onDismiss }) => {
                 <View style={styles.body}>
                     <View accessible role="alert" style={styles.text}>
                         <AppText variant="cardTitle">{title}</AppText>
-                        <AppText variant="secondary" numberOfLines={6}>
-                            {message}
-                        </AppText>
+                        {lines.map((line, index) => (
+                            <AppText key={index} variant="secondary" numberOfLines={2}>
+                                {line}
+                            </AppText>
+                        ))}
                     </View>
                     {onAction ? (
                         <TextLink

@@ -1,11 +1,11 @@
 // What the sync pill, Sync status and Conflict review show.
-import { minBy } from 'es-toolkit';
 import { createSelector } from 'reselect';
+import { findSendableItems } from '../../domain/outbox';
 import { getNextAttemptTime } from '../../domain/retrySchedule';
 import { isTaskClaimable } from '../../domain/task';
 import { DOWNLOADED_COLLECTIONS } from '../initialState';
 import { selectIsOnline, selectSessionErrorCode } from './session';
-import { selectWaitingCount } from './sync';
+import { selectFailedItems, selectRefusedItems, selectWaitingCount } from './sync';
 import { selectIsTaskLocked, selectOwnTasks, selectTask } from './tasks';
 
 export const SyncStatus = Object.freeze({
@@ -14,6 +14,8 @@ export const SyncStatus = Object.freeze({
     /** The server answers, but an outbox item has failed and waits for its next attempt. */
     RETRYING: 'retrying',
     SENDING: 'sending',
+    /** Every waiting item depends on a refused one. */
+    BLOCKED: 'blocked',
     /** `state.syncError` has the reason. */
     FAILED: 'failed',
     /** No sync has finished since the app started. */
@@ -21,16 +23,19 @@ export const SyncStatus = Object.freeze({
     SYNCED: 'synced',
 });
 
-const MAX_DISPLAYED_NOTICE_COUNT = 3;
+const selectHasSendableItem = createSelector(
+    [(state) => state.outbox],
+    (outbox) => findSendableItems(outbox.getAll()).length > 0
+);
 
-function isAwaitingRetry(item) {
-    return item.attempts > 0 && !item.isRefused;
+function selectIsOutboxBlocked(state) {
+    return selectRefusedItems(state).length > 0 && !selectHasSendableItem(state);
 }
 
 /** The time of the earliest scheduled retry, or null. */
-export const selectNextAttemptTime = createSelector([(state) => state.outbox], (outbox) => {
-    const nextItem = minBy(outbox.getAll().filter(isAwaitingRetry), getNextAttemptTime);
-    return nextItem === undefined ? null : getNextAttemptTime(nextItem);
+export const selectNextAttemptTime = createSelector([selectFailedItems], (items) => {
+    const attemptTimes = items.filter((item) => !item.isRefused).map(getNextAttemptTime);
+    return attemptTimes.length === 0 ? null : Math.min(...attemptTimes);
 });
 
 export function selectSyncStatus(state) {
@@ -47,7 +52,7 @@ export function selectSyncStatus(state) {
         return SyncStatus.FAILED;
     }
     if (selectWaitingCount(state) > 0) {
-        return SyncStatus.SENDING;
+        return selectIsOutboxBlocked(state) ? SyncStatus.BLOCKED : SyncStatus.SENDING;
     }
     return state.lastSyncedAt === null ? SyncStatus.CONNECTING : SyncStatus.SYNCED;
 }
@@ -64,14 +69,11 @@ export function selectDownloadingCollection({ isCatalogLoaded, downloadProgress 
         : undefined;
 }
 
-/** The first few unseen notices that have the same code. */
-export const selectNextNotices = createSelector([(state) => state.notices], (notices) =>
-    notices
-        .getAll()
-        .filter((notice) => !notice.isSeen)
-        .filter((notice, _index, [firstNotice]) => notice.code === firstNotice.code)
-        .slice(0, MAX_DISPLAYED_NOTICE_COUNT)
-);
+/** The unseen notices that have the same code as the first of them. */
+export const selectNextNotices = createSelector([(state) => state.notices], (notices) => {
+    const unseenNotices = notices.getAll().filter((notice) => !notice.isSeen);
+    return unseenNotices.filter((notice) => notice.code === unseenNotices[0].code);
+});
 
 /** The tasks that can take the entries of `taskId`, itself included if queued. A new array. */
 export function selectReapplyTargets(state, taskId) {

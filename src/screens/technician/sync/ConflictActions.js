@@ -14,7 +14,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { formatCount } from '../../../utils/numberFormat';
 
 const listIds = (entries) => entries.map((entry) => entry.id);
-const countChanges = (entries) => formatCount(entries.length, 'change');
+const formatChangeCount = (entries) => formatCount(entries.length, 'change');
 
 /** `conflictCode` is null while the outcome of "Send anyway" is unknown. */
 const ConflictActions = ({
@@ -36,16 +36,16 @@ const ConflictActions = ({
     };
     const sendAction = useAsyncAction(async () => {
         await uploadService.sendAnyway(taskId, listIds(entries));
-        finishAction(`Sent ${countChanges(entries)}`);
+        finishAction(`Sent ${formatChangeCount(entries)}`);
     });
     const reapplyAction = useAsyncAction(async () => {
         await conflictService.reapplyEntries(listIds(movableEntries), targetTaskId);
-        finishAction(`Re-applied ${countChanges(movableEntries)}`);
+        finishAction(`Re-applied ${formatChangeCount(movableEntries)}`);
     });
     const discardAction = useAsyncAction(async () => {
         await conflictService.discardEntries(listIds(entriesToDiscard));
         setEntriesToDiscard([]);
-        finishAction(`Discarded ${countChanges(entriesToDiscard)}`);
+        finishAction(`Discarded ${formatChangeCount(entriesToDiscard)}`);
     });
 
     const isSendOffered = canSendAnyway(conflictCode);
@@ -63,7 +63,9 @@ const ConflictActions = ({
                 />
                 <ActionButton
                     label={
-                        hasCountInLabel ? `Re-apply ${countChanges(movableEntries)}` : 'Re-apply'
+                        hasCountInLabel
+                            ? `Re-apply ${formatChangeCount(movableEntries)}`
+                            : 'Re-apply'
                     }
                     variant={isSendPrimary ? 'secondary' : 'primary'}
                     isDisabled={isDisabled || movableEntries.length === 0}
@@ -81,7 +83,7 @@ const ConflictActions = ({
             </FooterActions>
             <ConfirmDialog
                 isVisible={entriesToDiscard.length > 0}
-                title={`Discard ${countChanges(entriesToDiscard)}?`}
+                title={`Discard ${formatChangeCount(entriesToDiscard)}?`}
                 message="This work is deleted and never reaches the maintenance system. This cannot be undone."
                 confirmLabel="Discard work"
                 cancelLabel="Keep"

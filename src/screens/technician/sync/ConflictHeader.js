@@ -1,18 +1,17 @@
 // The top of Conflict review: which task, why the user lost it, and any time not logged yet.
-import { compact } from 'es-toolkit';
-
 import { InlineBanner, ListSection, PageHeading } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { selectTask } from '../../../store/selectors/tasks';
+import { joinDetails } from '../parts/partText';
 import { CONFLICT_DISPLAY } from './conflictText';
 import DurationQuestionRow from './DurationQuestionRow';
 
 function selectSubtitle(state, taskId) {
     const task = selectTask(state, taskId);
     const asset = state.assets.get(task?.assetId);
-    return compact([task && selectWorkOrderLabel(state, taskId), asset?.name]).join(' · ');
+    return joinDetails([task && selectWorkOrderLabel(state, taskId), asset?.name]);
 }
 
 /** `conflictCode` is null while the outcome of "Send anyway" is unknown. */

@@ -25,6 +25,9 @@ function describeConnection(state, status) {
         waitingCount > 0
             ? describeChanges(waitingCount, 'saved on this device.')
             : 'You can keep working.';
+    const reconnectionText = connection.isConnected
+        ? 'the server answers again'
+        : 'you are back online';
     switch (status) {
         case SyncStatus.SIGN_IN_REQUIRED:
             return {
@@ -34,12 +37,17 @@ function describeConnection(state, status) {
         case SyncStatus.OFFLINE:
             return {
                 title: `Offline since ${formatTimestamp(connection.offlineSince, today)}`,
-                message: `${savedText} Sync continues by itself when ${connection.isConnected ? 'the server answers again' : 'you are back online'}.`,
+                message: `${savedText} Sync continues by itself when ${reconnectionText}.`,
             };
         case SyncStatus.RETRYING:
             return {
                 title: 'Not everything has been sent',
                 message: `${savedText} The app keeps trying.`,
+            };
+        case SyncStatus.BLOCKED:
+            return {
+                title: 'Waiting for your decision',
+                message: `${savedText} Sending continues once you retry or discard the refused change.`,
             };
         case SyncStatus.FAILED:
             return { title: 'The last sync did not finish', message: getUserMessage(syncError) };

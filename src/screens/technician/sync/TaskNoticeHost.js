@@ -5,13 +5,26 @@ import NoticeCard from '../../../components/sync/NoticeCard';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSelector } from '../../../hooks/useSelector';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectIsContentHidden } from '../../../store/selectors/lock';
 import { selectEntryConflictCode } from '../../../store/selectors/sync';
 import { selectNextNotices } from '../../../store/selectors/syncStatus';
 import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { formatCount } from '../../../utils/numberFormat';
 import { CONFLICT_DISPLAY } from './conflictText';
 import { useAttentionNavigation } from './useAttentionNavigation';
+
+const MAX_NAMED_TASK_COUNT = 3;
+
+function selectTaskLines(state, taskIds) {
+    const captions = taskIds
+        .slice(0, MAX_NAMED_TASK_COUNT)
+        .map((taskId) => selectTaskCaption(state, taskId));
+    const unnamedCount = taskIds.length - captions.length;
+    return unnamedCount > 0
+        ? [...captions, `and ${formatCount(unnamedCount, 'more task')}`]
+        : captions;
+}
 
 /** A notice counts as seen only when the user dismisses it, so that it cannot go unnoticed. */
 const TaskNotice = ({ notices }) => {
@@ -19,9 +32,7 @@ const TaskNotice = ({ notices }) => {
     const openAttentionItems = useAttentionNavigation();
     const [{ code }] = notices;
     const taskIds = notices.map((notice) => notice.id);
-    const captions = useSelector((state) =>
-        taskIds.map((taskId) => selectTaskCaption(state, taskId)).join('\n')
-    );
+    const lines = useShallowSelector(selectTaskLines, taskIds);
     const hasWorkToReview = useSelector((state) =>
         taskIds.some((taskId) => selectEntryConflictCode(state, taskId) !== null)
     );
@@ -34,7 +45,7 @@ const TaskNotice = ({ notices }) => {
     return (
         <NoticeCard
             title={CONFLICT_DISPLAY[code]?.label ?? getUserMessage({ code })}
-            message={captions}
+            lines={lines}
             actionLabel="Review your work"
             onAction={hasWorkToReview ? reviewWork : undefined}
             onDismiss={dismissAction.runAction}

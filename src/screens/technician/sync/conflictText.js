@@ -2,7 +2,6 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 
 const ALL_CHOICES = 'Send your work anyway under your name, or re-apply it to another task.';
-const REAPPLY_ONLY = 'Choose what to re-apply to another task.';
 
 export const CONFLICT_DISPLAY = Object.freeze({
     [ErrorCode.TASK_ALREADY_TAKEN]: {
@@ -23,11 +22,11 @@ export const CONFLICT_DISPLAY = Object.freeze({
     [ErrorCode.TASK_DELETED]: {
         label: 'Task was deleted',
         icon: 'delete-outline',
-        advice: `Your work is kept. ${REAPPLY_ONLY}`,
+        advice: 'Your work is kept. Choose what to re-apply to another task.',
     },
     [ErrorCode.WORK_ORDER_CLOSED]: {
         label: 'Work order was closed',
         icon: 'lock-outline',
-        advice: `It was closed before your work was uploaded. ${REAPPLY_ONLY}`,
+        advice: 'Your work is kept. Re-apply it to another task, or ask to have the work order reopened.',
     },
 });

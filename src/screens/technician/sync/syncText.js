@@ -15,6 +15,7 @@ export const SYNC_STATUS_DISPLAY = Object.freeze({
     [SyncStatus.OFFLINE]: { text: 'Offline', tone: 'warning', icon: 'cloud-off-outline' },
     [SyncStatus.RETRYING]: { text: 'Waiting', tone: 'warning', icon: 'cloud-clock-outline' },
     [SyncStatus.SENDING]: { text: 'Sending', tone: 'info', icon: 'cloud-upload-outline' },
+    [SyncStatus.BLOCKED]: { text: 'Waiting', tone: 'warning', icon: 'cloud-clock-outline' },
     [SyncStatus.FAILED]: { text: 'No sync', tone: 'warning', icon: 'cloud-alert-outline' },
     [SyncStatus.CONNECTING]: { text: 'Syncing', tone: 'info', icon: 'cloud-sync-outline' },
     [SyncStatus.SYNCED]: { text: 'Synced', tone: 'success', icon: 'cloud-check-outline' },
