@@ -278,6 +278,19 @@ describe('viewer', () => {
         expect(await listCapturedFiles(device)).toHaveLength(1);
     });
 
+    test('a failed transfer states its cause and opens Sync status', async () => {
+        const entryId = await addPhoto(device);
+        device.backend.commitWrites.mockResolvedValue();
+        device.mediaStore.shouldFail = true;
+        device.serverService.setConnected(true);
+        await device.syncService.pushChanges();
+        const { navigationRef } = await openViewer(entryId);
+
+        await pressButton(/The transfer was interrupted/);
+
+        expect(navigationRef.getCurrentRoute().name).toBe(RouteName.SYNC_STATUS);
+    });
+
     test('says so when the photo no longer exists', async () => {
         await openViewer('missing-entry');
 

@@ -166,7 +166,7 @@ describe('scanning a part', () => {
         expect(screen.getByText(/^2 of 900 are on this device/)).toBeOnTheScreen();
     });
 
-    test('withdraws "Part not found" when the download finishes', async () => {
+    test('removes "Part not found" when the download finishes', async () => {
         const device = await openAddPart({ parts: [GREASE] });
         await runAndSettle(() => storePartsPage(device, [], 2));
         await scanBarcode(BEARING.barcode);
@@ -398,7 +398,7 @@ describe("a task's parts", () => {
         expect(getRow('6205-2RS')).toHaveTextContent(/3 ea/);
     });
 
-    test('take a corrected quantity', async () => {
+    test('show an edited quantity', async () => {
         await openTask({ taskEntries: [buildBearingEntry()] });
 
         await pressButton('6205-2RS');
@@ -408,7 +408,7 @@ describe("a task's parts", () => {
         expect(getRow('6205-2RS')).toHaveTextContent(/4 ea/);
     });
 
-    test('lose a deleted part', async () => {
+    test('omit a deleted part', async () => {
         const device = await openTask({ taskEntries: [buildBearingEntry()] });
 
         await pressButton('6205-2RS');
@@ -426,7 +426,7 @@ describe("a task's parts", () => {
         expect(screen.queryByRole('button', { name: '6205-2RS' })).toBeNull();
     });
 
-    test("let the user edit only their own share of a part's total", async () => {
+    test("let the user edit only their own entry in a part's total", async () => {
         const taskEntries = [buildBearingEntry({ authorId: ALEX.id }), buildBearingEntry()];
         const device = await openTask({ taskEntries });
         await pressButton('6205-2RS');

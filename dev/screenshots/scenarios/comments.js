@@ -28,7 +28,6 @@ export const scenarios = [
             await control.captureScreen('comment-draft');
             await control.reassignTask(TASK_ID, 'user-alex');
             await control.runInApp(({ userServices }) => userServices.syncService.runSync());
-            await control.captureScreen('comment-draft-task-lost');
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
         },
     },

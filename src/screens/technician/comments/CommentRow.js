@@ -13,9 +13,10 @@ const CommentRow = ({ entry, onEdit }) => {
             title={entry.text}
             titleVariant="body"
             subtitle={byline}
-            trailing={canEdit && hasDraft ? <Badge label="Edit not saved" tone="warning" /> : null}
             onPress={canEdit ? onEdit : undefined}
-        />
+        >
+            {canEdit && hasDraft ? <Badge label="Edit not saved" tone="warning" /> : null}
+        </ListRow>
     );
 };
 

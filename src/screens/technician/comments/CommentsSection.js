@@ -41,10 +41,10 @@ const CommentsSection = ({ taskId }) => {
                         title={draftText}
                         titleVariant="body"
                         titleLineCount={2}
-                        subtitle="Not saved yet. Tap to finish it."
-                        trailing={<Badge label="Draft" tone="warning" />}
                         onPress={openNewComment}
-                    />
+                    >
+                        <Badge label="Draft · Not saved yet" tone="warning" />
+                    </ListRow>
                 ) : null}
                 {isEmpty ? (
                     <ListRow

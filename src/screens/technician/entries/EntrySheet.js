@@ -5,7 +5,6 @@ import {
     BottomSheet,
     ConfirmDialog,
     FooterActions,
-    TextLink,
 } from '../../../components/common';
 import DiscardDialog from '../../../components/form/DiscardDialog';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -81,10 +80,10 @@ const EntrySheet = ({
             />
             <DiscardDialog {...dialogProps}>
                 {canKeepDraft ? (
-                    <TextLink
+                    <ActionButton
                         label="Keep as a draft"
                         icon="file-edit-outline"
-                        variant="button"
+                        variant="tonal"
                         onPress={onClose}
                     />
                 ) : null}

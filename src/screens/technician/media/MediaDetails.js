@@ -6,16 +6,9 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectSendError, selectSendState } from '../../../store/selectors/media';
 import { useStyles } from '../../../theme';
 import { useEntryByline } from '../entries/useEntryByline';
-import { isSignature, SEND_STATE_DISPLAY } from './mediaDisplay';
+import { getEditLabel, isSignature, SEND_STATE_DISPLAY } from './mediaDisplay';
 import MediaTextSheet from './MediaTextSheet';
-import SendFailureBanner from './SendFailureBanner';
-
-function getEditLabel(entry) {
-    if (isSignature(entry)) {
-        return 'Change name';
-    }
-    return entry.caption ? 'Edit caption' : 'Add caption';
-}
+import SendFailureRow from './SendFailureRow';
 
 /** The viewer's text, author, send state and paging. A button without a callback is disabled. */
 const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
@@ -47,8 +40,8 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
                     <AppText variant="secondary">{byline}</AppText>
                     {sendError ? null : <Badge {...SEND_STATE_DISPLAY[sendState]} />}
                 </View>
-                {sendError ? <SendFailureBanner sendState={sendState} error={sendError} /> : null}
             </ScrollView>
+            {sendError ? <SendFailureRow sendState={sendState} error={sendError} /> : null}
             <View style={styles.actions}>
                 {renderPagingButton('Previous', 'chevron-left', onPrevious)}
                 <View style={styles.mainAction}>
@@ -75,7 +68,7 @@ const createStyles = ({ sizes, spacing }) => ({
         alignSelf: 'center',
         width: '100%',
         maxWidth: sizes.maxContentWidth,
-        maxHeight: '40%',
+        maxHeight: '55%',
     },
     sidePanel: { width: 300 },
     text: { gap: spacing.xs },

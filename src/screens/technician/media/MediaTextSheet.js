@@ -4,7 +4,7 @@ import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH } from '@shiftwrench/functions/shar
 import { TextField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import EntrySheet from '../entries/EntrySheet';
-import { isSignature } from './mediaDisplay';
+import { getEditLabel, isSignature } from './mediaDisplay';
 import { getMediaTextDraftId, getMediaTextDraftScope } from './mediaTextDraft';
 
 const CAPTION_FORM = {
@@ -30,7 +30,7 @@ const MediaTextSheet = ({ entry, onClose }) => {
     const renderField = (fieldProps) => <TextField {...inputProps} {...fieldProps} />;
     return (
         <EntrySheet
-            title={`Edit ${noun}`}
+            title={getEditLabel(entry)}
             noun={noun}
             draftId={draftId}
             draftScope={getMediaTextDraftScope(entry)}

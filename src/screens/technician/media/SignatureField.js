@@ -8,7 +8,7 @@ import { useStyles, useTheme } from '../../../theme';
 
 /**
  * Dark ink on white in both themes. `ref` is the SignatureCanvas. `onDrawingChange(isDrawing)` tells
- * the screen when it must not scroll, and `onStroke()` that the pad has ink.
+ * the screen when it must not scroll, and `onStroke()` that a stroke was drawn.
  */
 const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear, style }) => {
     const { views } = useServices();

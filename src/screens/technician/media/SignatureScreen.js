@@ -53,12 +53,12 @@ const SignatureScreen = ({ navigation, route }) => {
     // Read once, so that saving the last allowed signature does not display the warning.
     const [isAtLimit] = useState(signatures.length >= MAX_SIGNATURE_COUNT);
     const [isDrawing, setIsDrawing] = useState(false);
-    const [hasInk, setHasInk] = useState(false);
+    const [hasStrokes, setHasStrokes] = useState(false);
     const draftId = `signature-${taskId}`;
     const draft = useDraft(draftId, { signerName: '' }, { taskId });
     const { dialogProps, closeSavedForm } = useScreenDiscardGuard({
         ...draft,
-        isDirty: draft.isDirty || hasInk,
+        isDirty: draft.isDirty || hasStrokes,
     });
 
     const { runAction, error, clearError } = useAsyncAction(
@@ -77,7 +77,7 @@ const SignatureScreen = ({ navigation, route }) => {
     }
 
     function handleStroke() {
-        setHasInk(true);
+        setHasStrokes(true);
         // Clearing an error above the pad would move the pad between two strokes.
         if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
             clearError();
@@ -86,7 +86,7 @@ const SignatureScreen = ({ navigation, route }) => {
 
     function clearPad() {
         canvasRef.current.clearSignature();
-        setHasInk(false);
+        setHasStrokes(false);
     }
 
     const errorMessages = getErrorMessages(
@@ -128,7 +128,7 @@ const SignatureScreen = ({ navigation, route }) => {
                 error={errorMessages.pad}
                 onDrawingChange={setIsDrawing}
                 onStroke={handleStroke}
-                onClear={hasInk ? clearPad : undefined}
+                onClear={hasStrokes ? clearPad : undefined}
                 style={isLandscape && styles.padColumn}
             />
             <DiscardDialog {...dialogProps} />

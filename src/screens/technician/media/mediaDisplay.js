@@ -27,3 +27,10 @@ export function isSignature(entry) {
 export function formatPhotosTitle(photoCount) {
     return photoCount > 0 ? `Photos · ${photoCount} of ${MAX_PHOTO_COUNT}` : 'Photos';
 }
+
+export function getEditLabel(entry) {
+    if (isSignature(entry)) {
+        return 'Change name';
+    }
+    return entry.caption ? 'Edit caption' : 'Add caption';
+}

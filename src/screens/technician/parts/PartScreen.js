@@ -57,7 +57,7 @@ const PartScreen = ({ navigation, route }) => {
         />
     ) : (
         <AppText variant="secondary" isCentered>
-            Start a task's timer to add this part to it from here.
+            To add this part to a task, start that task's timer.
         </AppText>
     );
     return (

@@ -8,8 +8,8 @@ import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import { formatQuantity } from '../../../utils/numberFormat';
 import { joinDetails } from './partText';
 
-/** "1 ea by Alex Novak" for each colleague who has a share in the total. */
-function selectColleagueShares(state, { entries, unit }) {
+/** "1 ea by Alex Novak" for each colleague who has an entry in the total. */
+function selectColleagueUsageText(state, { entries, unit }) {
     const colleagueEntries = entries.filter((entry) => entry.authorId !== state.profile.id);
     const entriesByAuthorId = groupBy(colleagueEntries, (entry) => entry.authorId);
     return joinDetails(
@@ -24,7 +24,7 @@ function selectColleagueShares(state, { entries, unit }) {
 const PartTotalRow = ({ total, onEdit, onListEntries }) => {
     const { partId, partNumber, quantity, unit, entries } = total;
     const description = useSelector((state) => state.parts.get(partId)?.description);
-    const colleagueShares = useSelector(selectColleagueShares, total);
+    const colleagueUsageText = useSelector(selectColleagueUsageText, total);
     const canEdit = useSelector(selectCanEditEntry, entries[0]);
     const isScanned = entries.every((entry) => entry.scanned);
     const partText = joinDetails([description, isScanned && 'scanned']);
@@ -32,7 +32,7 @@ const PartTotalRow = ({ total, onEdit, onListEntries }) => {
     return (
         <ListRow
             title={partNumber}
-            subtitle={compact([partText, colleagueShares]).join('\n')}
+            subtitle={compact([partText, colleagueUsageText]).join('\n')}
             value={formatQuantity(quantity, unit)}
             onPress={entries.length > 1 ? () => onListEntries(partId) : editEntry}
         />

@@ -50,12 +50,7 @@ const QuantitySheet = ({ usage, draftId, renderFooter, onSave, onClose }) => {
                     error={saveAction.errorMessage}
                     onChangeText={updateQuantityText}
                 />
-                <StockWarning
-                    taskId={usage.taskId}
-                    partId={usage.partId}
-                    editedEntryId={usage.id}
-                    quantity={quantity}
-                />
+                <StockWarning usage={usage} quantity={quantity} />
             </BottomSheet>
             <DiscardDialog {...dialogProps} />
         </>

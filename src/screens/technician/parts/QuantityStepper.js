@@ -8,11 +8,15 @@ import { sumQuantities } from '../../../domain/quantity';
 import { useStyles } from '../../../theme';
 import { formatNumberInput } from '../../../utils/numberFormat';
 
+/** A longer unit would leave the number no space, and is displayed under the field. */
+const MAX_INLINE_UNIT_LENGTH = 4;
+
 /** `quantity` is the value of `text`, or null when that is not a valid quantity. */
 const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
     const styles = useStyles(createStyles);
     const smallerQuantity = sumQuantities([quantity ?? 0, -1]);
     const largerQuantity = sumQuantities([quantity ?? 0, 1]);
+    const isUnitInline = unit.length <= MAX_INLINE_UNIT_LENGTH;
     return (
         <FormField error={error}>
             <View style={styles.row}>
@@ -36,8 +40,8 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
                             disableFullscreenUI
                             style={styles.input}
                         />
-                        {unit ? (
-                            <AppText variant="secondary" numberOfLines={2} style={styles.unit}>
+                        {unit && isUnitInline ? (
+                            <AppText variant="secondary" style={styles.unit}>
                                 {unit}
                             </AppText>
                         ) : null}
@@ -52,6 +56,11 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
                     onPress={() => onChangeText(formatNumberInput(largerQuantity))}
                 />
             </View>
+            {isUnitInline ? null : (
+                <AppText variant="secondary" isCentered>
+                    {unit}
+                </AppText>
+            )}
         </FormField>
     );
 };
@@ -73,7 +82,7 @@ const createStyles = ({ spacing, typography }) => ({
         fontWeight: typography.heading.fontWeight,
         textAlign: 'center',
     },
-    unit: { maxWidth: '45%', paddingRight: spacing.md },
+    unit: { paddingRight: spacing.md },
 });
 
 export default QuantityStepper;

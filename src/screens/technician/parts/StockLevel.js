@@ -8,20 +8,25 @@ import { describeBin, describeStock } from './partText';
 const StockLevel = ({ part }) => (
     <View style={styles.column}>
         {part.qtyOnHand > 0 ? (
-            <AppText aria-label={describeStock(part)} isTabular>
+            <AppText aria-label={describeStock(part)} isTabular style={styles.text}>
                 {formatQuantity(part.qtyOnHand, part.unit)}
             </AppText>
         ) : (
-            <AppText variant="label" tone="warning">
+            <AppText variant="label" tone="warning" style={styles.text}>
                 {describeStock(part)}
             </AppText>
         )}
-        {part.binLocation ? <AppText variant="secondary">{describeBin(part)}</AppText> : null}
+        {part.binLocation ? (
+            <AppText variant="secondary" style={styles.text}>
+                {describeBin(part)}
+            </AppText>
+        ) : null}
     </View>
 );
 
 const styles = StyleSheet.create({
-    column: { flexShrink: 1, alignItems: 'flex-end' },
+    column: { maxWidth: '40%' },
+    text: { textAlign: 'right' },
 });
 
 export default StockLevel;

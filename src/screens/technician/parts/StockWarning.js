@@ -8,11 +8,11 @@ import { selectPartEntries, sumEntryQuantities } from '../../../store/selectors/
 import { formatNumber, formatQuantity } from '../../../utils/numberFormat';
 import { describeStock } from './partText';
 
-/** How much of the part the task already has, and whether `quantity` more exceeds the stock. */
-const StockWarning = ({ taskId, partId, editedEntryId, quantity }) => {
-    const part = useSelector(selectCatalogRecord, Collection.PARTS, partId);
-    const otherEntries = useSelector(selectPartEntries, taskId).filter(
-        (entry) => entry.partId === partId && entry.id !== editedEntryId
+/** The task's quantity of the part apart from `usage`, and whether `quantity` more exceeds the stock. */
+const StockWarning = ({ usage, quantity }) => {
+    const part = useSelector(selectCatalogRecord, Collection.PARTS, usage.partId);
+    const otherEntries = useSelector(selectPartEntries, usage.taskId).filter(
+        (entry) => entry.partId === usage.partId && entry.id !== usage.id
     );
     // The stock falls only at upload, so it still includes the unsubmitted entries.
     const reservedQuantity = sumEntryQuantities(otherEntries.filter((entry) => !entry.isSubmitted));
@@ -20,11 +20,12 @@ const StockWarning = ({ taskId, partId, editedEntryId, quantity }) => {
         part !== undefined &&
         quantity !== null &&
         sumQuantities([reservedQuantity, quantity]) > part.qtyOnHand;
+    const usedQuantity = sumEntryQuantities(otherEntries);
     return (
         <>
-            {otherEntries.length > 0 ? (
+            {usedQuantity > 0 ? (
                 <AppText variant="secondary" isCentered>
-                    {`Already on this task: ${formatQuantity(sumEntryQuantities(otherEntries), otherEntries[0].unit)}`}
+                    {`Already on this task: ${formatQuantity(usedQuantity, usage.unit)}`}
                 </AppText>
             ) : null}
             {isAboveStock ? (
