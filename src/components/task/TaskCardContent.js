@@ -3,15 +3,16 @@ import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { getWorkOrderLabel, HOLD_REASON_LABELS } from '../../config/labels';
+import { getListStatus } from '../../domain/listStatus';
 import { isTaskOverdue } from '../../domain/taskListMembership';
 import { isTimerRunning } from '../../domain/timer';
 import { useStyles } from '../../theme';
 import { formatDueDate } from '../../utils/dateFormat';
 import { formatMinutes } from '../../utils/durationFormat';
-import { AppIcon, AppText, Badge } from '../common';
+import { AppIcon, AppText, Badge, StatusIndicator } from '../common';
+import { LIST_STATUS_DISPLAY } from './listStatusDisplay';
 import PriorityBadge from './PriorityBadge';
 import SyncStateBadge from './SyncStateBadge';
-import TaskStatusIndicator from './TaskStatusIndicator';
 import TimerText from './TimerText';
 
 const TimeBadge = ({ row: { task, loggedMinutes }, timer, isEstimateVisible }) => {
@@ -93,7 +94,7 @@ const TaskCardContent = ({
                 </AppText>
             </View>
             <View style={[styles.line, { marginRight: bodyInset }]}>
-                <TaskStatusIndicator status={task.status} />
+                <StatusIndicator {...LIST_STATUS_DISPLAY[getListStatus(task)]} />
                 <AppText
                     variant="secondary"
                     tone={isTaskOverdue(task, today) ? 'danger' : 'secondary'}

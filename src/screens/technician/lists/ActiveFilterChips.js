@@ -6,7 +6,7 @@ import { PRIORITY_OPTIONS } from '../../../config/labels';
 import { DuePreset } from '../../../domain/taskListFilter';
 import { useStyles } from '../../../theme';
 import { formatDayMonth } from '../../../utils/dateFormat';
-import { getDueOptions, getOptionLabel, STATUS_OPTIONS } from './listOptions';
+import { getDueOptions, getOptionLabel, getStatusOptions } from './listOptions';
 import { useRecordFilterLabels } from './useRecordFilterLabels';
 
 function formatDueFilter({ listName, settings, today }) {
@@ -35,7 +35,7 @@ const ActiveFilterChips = ({ list }) => {
         }));
     const buildFieldChip = (field, label) => ({ key: field, label, changes: { [field]: null } });
     const chips = [
-        ...buildValueChips('statuses', STATUS_OPTIONS),
+        ...buildValueChips('statuses', getStatusOptions(list.listName)),
         ...buildValueChips('priorities', PRIORITY_OPTIONS),
         buildFieldChip('duePreset', formatDueFilter(list)),
         buildFieldChip('assetId', assetLabel),

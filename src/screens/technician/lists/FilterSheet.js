@@ -10,13 +10,12 @@ import {
 } from '../../../components/common';
 import { DateField, FormField, PickerField } from '../../../components/form';
 import { PRIORITY_OPTIONS } from '../../../config/labels';
-import { TaskListName } from '../../../domain/taskList';
 import { DuePreset } from '../../../domain/taskListFilter';
 import { DEFAULT_LIST_SETTINGS } from '../../../store/selectors/taskLists';
 import { formatCount } from '../../../utils/numberFormat';
 import AssetPickerSheet from '../asset/AssetPickerSheet';
 import WorkOrderPickerSheet from '../workOrder/WorkOrderPickerSheet';
-import { getDueOptions, getSortOptions, STATUS_OPTIONS } from './listOptions';
+import { getDueOptions, getSortOptions, getStatusOptions } from './listOptions';
 import { useRecordFilterLabels } from './useRecordFilterLabels';
 
 const ChipField = (chipGroupProps) => (
@@ -67,16 +66,13 @@ const FilterSheet = ({ list, onClose }) => {
                     value={sort}
                     onChange={(nextSort) => updateSettings({ sort: nextSort })}
                 />
-                {/* Every task in the queue has the same status. */}
-                {listName === TaskListName.QUEUE ? null : (
-                    <ChipField
-                        isMultiple
-                        label="Status"
-                        options={STATUS_OPTIONS}
-                        value={filters.statuses}
-                        onChange={(statuses) => updateFilters({ statuses })}
-                    />
-                )}
+                <ChipField
+                    isMultiple
+                    label="Status"
+                    options={getStatusOptions(listName)}
+                    value={filters.statuses}
+                    onChange={(statuses) => updateFilters({ statuses })}
+                />
                 <ChipField
                     isMultiple
                     label="Priority"

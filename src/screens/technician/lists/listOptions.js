@@ -1,14 +1,14 @@
 // The choices of the filter and sort sheet, in the user's wording.
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 
-import { STATUS_DISPLAY } from '../../../config/labels';
+import { LIST_STATUS_DISPLAY } from '../../../components/task/listStatusDisplay';
+import { HANDED_OVER_STATUS } from '../../../domain/listStatus';
 import { TaskListName } from '../../../domain/taskList';
 import { DuePreset } from '../../../domain/taskListFilter';
 import { TaskSort } from '../../../domain/taskListSort';
 
-export const STATUS_OPTIONS = [TaskStatus.ASSIGNED, TaskStatus.IN_PROGRESS, TaskStatus.ON_HOLD].map(
-    (value) => ({ value, label: STATUS_DISPLAY[value].label })
-);
+const OWN_TASK_STATUSES = [TaskStatus.ASSIGNED, TaskStatus.IN_PROGRESS, TaskStatus.ON_HOLD];
+const QUEUE_STATUSES = [TaskStatus.QUEUED, HANDED_OVER_STATUS];
 
 const FUTURE_DUE_OPTIONS = [
     { value: DuePreset.TOMORROW, label: 'Tomorrow' },
@@ -21,6 +21,11 @@ const DUE_OPTIONS = [
     { value: DuePreset.TODAY, label: 'Today' },
     ...FUTURE_DUE_OPTIONS,
 ];
+
+export function getStatusOptions(listName) {
+    const statuses = listName === TaskListName.QUEUE ? QUEUE_STATUSES : OWN_TASK_STATUSES;
+    return statuses.map((value) => ({ value, label: LIST_STATUS_DISPLAY[value].label }));
+}
 
 export function getDueOptions(listName) {
     return listName === TaskListName.UPCOMING ? FUTURE_DUE_OPTIONS : DUE_OPTIONS;
