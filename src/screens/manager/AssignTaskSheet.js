@@ -20,19 +20,25 @@ function selectActionLabel(state, selectedId) {
         : `Assign to ${selectColleagueName(state, selectedId) ?? 'me'}`;
 }
 
-/** The name of the colleague who has the task in progress, or null. */
-function selectWorkingColleagueName(state, taskId) {
+/** Null for a task that is queued or gone. */
+function selectAssigneeText(state, taskId) {
     const task = selectTask(state, taskId);
-    return task && isTaskInProgress(task) ? selectColleagueName(state, task.assigneeId) : null;
+    if (!task?.assigneeId) {
+        return null;
+    }
+    const name = selectColleagueName(state, task.assigneeId) ?? 'you';
+    return isTaskInProgress(task) ? `In progress with ${name}` : `Assigned to ${name}`;
 }
 
 const AssignTaskSheet = ({ taskId, onClose }) => {
     const { store, assignmentService } = useServices();
     const assigneeId = useSelector((state) => selectTask(state, taskId)?.assigneeId);
     const caption = useSelector(selectTaskCaption, taskId);
-    const workingColleagueName = useSelector(selectWorkingColleagueName, taskId);
-    // A user id, null for the queue, or undefined until the manager has chosen.
-    const [selectedId, setSelectedId] = useState(undefined);
+    const assigneeText = useSelector(selectAssigneeText, taskId);
+    const [selection, setSelection] = useState({});
+    // A user id, null for the queue, or undefined until the manager has chosen. If a sync changes
+    // the assignee, the manager must choose again, and so cannot override a claim unknowingly.
+    const selectedId = selection.previousAssigneeId === assigneeId ? selection.id : undefined;
     const actionLabel = useSelector(selectActionLabel, selectedId);
     const {
         runAction: assignTask,
@@ -49,7 +55,7 @@ const AssignTaskSheet = ({ taskId, onClose }) => {
 
     function changeSelection(id) {
         clearError();
-        setSelectedId(id);
+        setSelection({ id, previousAssigneeId: assigneeId });
     }
 
     const footer = (
@@ -62,11 +68,10 @@ const AssignTaskSheet = ({ taskId, onClose }) => {
             />
         </>
     );
-    const workingText = workingColleagueName && `In progress with ${workingColleagueName}`;
     return (
         <AssigneeSheet
             title={assigneeId ? 'Reassign' : 'Assign'}
-            subtitle={[caption, workingText].filter(Boolean).join('\n')}
+            subtitle={[caption, assigneeText].filter(Boolean).join('\n')}
             queueLabel={assigneeId ? 'Return to the queue' : null}
             excludedUserId={assigneeId}
             selectedId={selectedId}

@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../../components/common';
 import { FormField, LookupField } from '../../../components/form';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsManager, selectIsOnline } from '../../../store/selectors/session';
+import { joinDetails } from '../../technician/parts/partText';
 import ConnectionNote from '../../technician/workOrder/ConnectionNote';
 import WorkOrderPickerSheet from '../../technician/workOrder/WorkOrderPickerSheet';
 
@@ -12,7 +13,7 @@ const LABEL = 'Work order';
 
 function selectWorkOrderText(state, workOrderId) {
     const workOrder = state.workOrders.get(workOrderId);
-    return [workOrder?.number, workOrder?.title].filter(Boolean).join(' · ');
+    return joinDetails([workOrder?.number, workOrder?.title]);
 }
 
 /**
@@ -25,6 +26,8 @@ const WorkOrderField = ({ values, isFixed, error, onChange }) => {
     const isOnline = useSelector(selectIsOnline);
     const workOrderText = useSelector(selectWorkOrderText, workOrderId);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
+    // An asset that came from a work order follows the next one. One that the user chose stays.
+    const [inheritedAssetId, setInheritedAssetId] = useState(null);
     const canOpenWorkOrder = isManager && !isFixed;
 
     function changeKind(isNew) {
@@ -34,7 +37,12 @@ const WorkOrderField = ({ values, isFixed, error, onChange }) => {
 
     function changeWorkOrder(workOrder) {
         setIsPickerOpen(false);
-        onChange({ workOrderId: workOrder.id, assetId: assetId ?? workOrder.assetId });
+        if (assetId === inheritedAssetId) {
+            setInheritedAssetId(workOrder.assetId);
+            onChange({ workOrderId: workOrder.id, assetId: workOrder.assetId });
+        } else {
+            onChange({ workOrderId: workOrder.id });
+        }
     }
 
     return (

@@ -11,20 +11,23 @@ import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { selectToday } from '../../../store/selectors/session';
 import { describeAssignment } from '../assignmentText';
 
-/** Each use of the form has its own draft, so that one never appears in another. */
-function buildDraftId({ refusedTaskId, problemReportId, workOrderId, assetId }) {
-    return `newTask:${refusedTaskId ?? problemReportId ?? workOrderId ?? assetId ?? 'blank'}`;
+const SOURCE_PARAM_NAMES = ['refusedTaskId', 'problemReportId', 'workOrderId', 'assetId'];
+
+/** Each source has its own draft. A CMMS can give an asset and a work order the same id. */
+function buildDraftId(params) {
+    const paramName = SOURCE_PARAM_NAMES.find((name) => params[name]);
+    return paramName ? `newTask:${paramName}:${params[paramName]}` : 'newTask';
 }
 
 /** The result of useFormSubmission, with `values` and `dialogProps`. `params` are the route's. */
 export function useTaskForm(params, initialValues) {
-    const { refusedTaskId, problemReportId } = params;
+    const { refusedTaskId, problemReportId, workOrderId } = params;
     const navigation = useNavigation();
     const { store, assignmentService } = useServices();
     // The id is fixed for the form's lifetime, so a second press on Save cannot add a second task.
     const [taskId] = useState(() => refusedTaskId ?? generateUuid());
     const draftId = buildDraftId(params);
-    const draft = useDraft(draftId, initialValues);
+    const draft = useDraft(draftId, initialValues, { refusedTaskId, problemReportId, workOrderId });
     const { dialogProps, closeSavedForm } = useScreenDiscardGuard(draft);
 
     const submission = useFormSubmission(draft, async (values) => {
