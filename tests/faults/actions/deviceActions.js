@@ -49,7 +49,7 @@ export function setClock(step) {
     const { clock } = step.device;
     const hours = step.pickCandidate(CLOCK_JUMPS_HOURS);
     step.logAction();
-    step.device.recordFault(`clock jump of ${hours} hours`);
+    step.device.recordFault('clock jump', `${hours} hours`);
     clock.setTime(clock.getTime() + hours * millisecondsInHour);
 }
 

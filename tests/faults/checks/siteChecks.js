@@ -1,5 +1,10 @@
-// Checks of stock, submissions, created tasks and problem reports.
-import { ReportStatus, SubmissionKind, TaskStatus } from '@shiftwrench/functions/shared/constants';
+// Checks of stock, asset records, submissions, created tasks and problem reports.
+import {
+    EntryType,
+    ReportStatus,
+    SubmissionKind,
+    TaskStatus,
+} from '@shiftwrench/functions/shared/constants';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { ViolationType } from '../simulation/ScenarioReport';
 
@@ -21,6 +26,22 @@ function checkStock({ site, report }, { cmms, server }) {
             report.addViolation(DIVERGED, description);
         }
     }
+}
+
+function checkAssetRecords({ report }, { cmms, server }) {
+    const compareTotals = (name, total, expectedTotal) => {
+        if (total !== expectedTotal) {
+            const description = `The asset has ${total} ${name}, not ${expectedTotal}`;
+            report.addViolation(total > expectedTotal ? DUPLICATED : LOST, description);
+        }
+    };
+    compareTotals(
+        'labor minutes',
+        sumBy(server.assetHistory, (item) => item.laborMinutes),
+        sumBy(cmms.entries, (entry) => entry.minutes ?? 0)
+    );
+    const readings = cmms.entries.filter((entry) => entry.type === EntryType.METER_READING);
+    compareTotals('meter readings', server.meterReadings.length, readings.length);
 }
 
 function checkSubmissions({ report }, { cmms, server }) {
@@ -76,6 +97,7 @@ function checkProblemReports({ ledger, report }, { server }) {
 
 export function checkSiteRecords(scenario, records) {
     checkStock(scenario, records);
+    checkAssetRecords(scenario, records);
     checkSubmissions(scenario, records);
     checkCreatedTasks(scenario, records);
     checkProblemReports(scenario, records);

@@ -51,7 +51,7 @@ export class AppProcess {
         if (this.scheduledKill !== null && --this.scheduledKill.remainingWriteCount === 0) {
             const { isWriteCommitted } = this.scheduledKill;
             this.isKilled = true;
-            this.onFault(`app killed ${isWriteCommitted ? 'after' : 'before'} writing ${label}`);
+            this.onFault(`app killed ${isWriteCommitted ? 'after' : 'before'} a write`, label);
             if (!isWriteCommitted) {
                 return false;
             }

@@ -63,7 +63,7 @@ export class FaultyNetwork {
             return deliverRequest();
         }
         const fault = random.pickItem(faults);
-        this.onFault(`${fault}: ${label}`);
+        this.onFault(fault, label);
         switch (fault) {
             case NetworkFault.REPLY_LATE:
                 return deliverRequest().finally(() => this.delayReply(random));

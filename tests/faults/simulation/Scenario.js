@@ -109,6 +109,7 @@ export class Scenario {
     async tryAction(action, stepOptions) {
         try {
             await action(new Step({ ...stepOptions, scenario: this, actionName: action.name }));
+            this.report.actionNames.push(action.name);
         } catch (error) {
             if (error instanceof NoCandidateError) {
                 return false;

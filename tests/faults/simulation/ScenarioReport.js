@@ -16,12 +16,15 @@ export const ViolationType = Object.freeze({
 
 const UUID_PATTERN = /\b([\da-f]{8})(-[\da-f]{4}){3}-[\da-f]{12}\b/g;
 
-/** The action log, the fault count and the violations of one scenario. */
+/** The action log, the faults and the violations of one scenario. */
 export class ScenarioReport {
     constructor(seed) {
         this.seed = seed;
         this.logLines = [];
-        this.faultCount = 0;
+        this.faultTypes = [];
+        /** The actions that the app accepted, and the kinds of the submissions that the CMMS did. */
+        this.actionNames = [];
+        this.submissionKinds = [];
         /** Each is `{ type, description }`. */
         this.violations = [];
     }
@@ -30,9 +33,9 @@ export class ScenarioReport {
         this.logLines.push(`${source.padEnd(8)}${text}`);
     }
 
-    addFault(source, description) {
-        this.faultCount += 1;
-        this.addLogLine(source, `    fault: ${description}`);
+    addFault(source, type, detail = '') {
+        this.faultTypes.push(type);
+        this.addLogLine(source, `    fault "${type}" ${detail}`);
     }
 
     addViolation(type, description) {

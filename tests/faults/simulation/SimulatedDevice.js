@@ -18,7 +18,7 @@ export class SimulatedDevice extends TestDevice {
         this.users = users;
         this.ledger = ledger;
         this.hardwareAdapters = this.adapters;
-        this.recordFault = (description) => report.addFault(name, description);
+        this.recordFault = (type, detail) => report.addFault(name, type, detail);
         this.network = new FaultyNetwork({
             random,
             getUserId: () => this.getTokenUserId(),

@@ -125,8 +125,9 @@ export async function recoverAndCheck(scenario) {
 
     const cmms = await readCmmsRecords(site);
     for (const { route, recordId, faultType } of cmms.faultedRequests) {
-        report.addFault('cmms', `${faultType}: ${route} ${recordId}`);
+        report.addFault('cmms', `CMMS ${faultType}`, `${route} ${recordId}`);
     }
+    report.submissionKinds = cmms.submissions.map((submission) => submission.kind);
     const states = [alexState, ...scenario.devices.map((device) => device.getState())];
     checkEntries(scenario, { cmms, server, states, shouldSubmitAll });
     checkSiteRecords(scenario, { cmms, server });

@@ -1,4 +1,4 @@
-import { range, sumBy } from 'es-toolkit';
+import { countBy, identity, range, sumBy } from 'es-toolkit';
 import { Scenario } from './Scenario';
 import { ViolationType } from './ScenarioReport';
 
@@ -26,14 +26,27 @@ export async function runScenarios({ firstSeed, seedCount, stepCount, maxSeconds
     return reports;
 }
 
+function formatCounts(title, names) {
+    const counts = Object.entries(countBy(names.sort(), identity));
+    return `${title}: ${counts.map(([name, count]) => `${name} ${count}`).join(', ')}`;
+}
+
+/** The counts before the last line show an action that never succeeds, which no check would. */
 export function formatSummary(reports) {
     const violations = reports.flatMap((report) => report.violations);
     const countViolations = (type) =>
         sumBy(violations, (violation) => Number(violation.type === type));
-    return [
+    const totals = [
         `${reports.length} scenarios`,
-        `${sumBy(reports, (report) => report.faultCount)} faults`,
+        `${sumBy(reports, (report) => report.faultTypes.length)} faults`,
         `${countViolations(ViolationType.LOST)} lost`,
         `${countViolations(ViolationType.DUPLICATED)} duplicated`,
-    ].join(', ');
+    ];
+    const collectNames = (field) => reports.flatMap((report) => report[field]);
+    return [
+        formatCounts('Actions', collectNames('actionNames')),
+        formatCounts('Faults', collectNames('faultTypes')),
+        formatCounts('Submissions', collectNames('submissionKinds')),
+        totals.join(', '),
+    ].join('\n');
 }

@@ -1,20 +1,29 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
+import { zipObject } from 'es-toolkit';
 import { EMULATOR_PORTS, FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../../dev/devConfig';
 import { buildChangesQuery } from '../../../src/domain/queries';
 
 const DOCUMENTS_PATH = `projects/${FIREBASE_OPTIONS.projectId}/databases/(default)/documents`;
 const COMMIT_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}/v1/${DOCUMENTS_PATH}:commit`;
 
+const CHECKED_COLLECTIONS = [
+    Collection.TASKS,
+    Collection.TASK_ENTRIES,
+    Collection.PROBLEM_REPORTS,
+    Collection.PARTS,
+    Collection.ASSET_HISTORY,
+    Collection.METER_READINGS,
+];
+
 /** Reads Firestore with the session of `device`, past its store and its faults. */
 export async function readServerRecords(device) {
     const { id, siteId } = device.getState().profile;
-    const { TASKS, TASK_ENTRIES, PROBLEM_REPORTS, PARTS } = Collection;
-    const [tasks, taskEntries, problemReports, parts] = await Promise.all(
-        [TASKS, TASK_ENTRIES, PROBLEM_REPORTS, PARTS].map((collection) =>
+    const recordLists = await Promise.all(
+        CHECKED_COLLECTIONS.map((collection) =>
             device.backend.queryDocuments(id, buildChangesQuery({ siteId, collection }))
         )
     );
-    return { tasks, taskEntries, problemReports, parts };
+    return zipObject(CHECKED_COLLECTIONS, recordLists);
 }
 
 /** The emulator scans a whole collection for each query, so finished sites would slow a long run. */
