@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { AssetService } from './services/asset.service';
 import { AssignmentService } from './services/assignment.service';
 import { CatalogService } from './services/catalog.service';
@@ -27,50 +28,49 @@ import { WorkingSetService } from './services/workingSet.service';
 
 /** Builds the services of one signed-in user around their `store`. */
 export function createUserServices(adapters, store) {
-    const services = { store };
     // Each constructor takes what it needs from the adapters and the services built before it.
-    const getDependencies = () => ({ ...adapters, ...services });
+    const services = { ...adapters, store };
 
     // Local work.
-    services.preferenceService = new PreferenceService(getDependencies());
-    services.draftService = new DraftService(getDependencies());
-    services.checklistService = new ChecklistService(getDependencies());
-    services.taskService = new TaskService(getDependencies());
-    services.timerService = new TimerService(getDependencies());
-    services.entryService = new EntryService(getDependencies());
-    services.assignmentService = new AssignmentService(getDependencies());
-    services.conflictService = new ConflictService(getDependencies());
-    services.lockService = new LockService(getDependencies());
-    services.catalogSearchService = new CatalogSearchService(getDependencies());
+    services.preferenceService = new PreferenceService(services);
+    services.draftService = new DraftService(services);
+    services.checklistService = new ChecklistService(services);
+    services.taskService = new TaskService(services);
+    services.timerService = new TimerService(services);
+    services.entryService = new EntryService(services);
+    services.assignmentService = new AssignmentService(services);
+    services.conflictService = new ConflictService(services);
+    services.lockService = new LockService(services);
+    services.catalogSearchService = new CatalogSearchService(services);
 
     // Reading from the server.
-    services.serverService = new ServerService(getDependencies());
-    services.snapshotService = new SnapshotService(getDependencies());
-    services.changeFeedService = new ChangeFeedService(getDependencies());
-    services.workingSetService = new WorkingSetService(getDependencies());
-    services.catalogService = new CatalogService(getDependencies());
-    services.assetService = new AssetService(getDependencies());
-    services.pullService = new PullService(getDependencies());
-    services.problemReportService = new ProblemReportService(getDependencies());
+    services.serverService = new ServerService(services);
+    services.snapshotService = new SnapshotService(services);
+    services.changeFeedService = new ChangeFeedService(services);
+    services.workingSetService = new WorkingSetService(services);
+    services.catalogService = new CatalogService(services);
+    services.assetService = new AssetService(services);
+    services.pullService = new PullService(services);
+    services.problemReportService = new ProblemReportService(services);
 
     // Sending to the server.
-    services.mediaService = new MediaService(getDependencies());
-    services.deliveryService = new DeliveryService(getDependencies());
-    services.outboxService = new OutboxService(getDependencies());
-    services.uploadService = new UploadService(getDependencies());
+    services.mediaService = new MediaService(services);
+    services.deliveryService = new DeliveryService(services);
+    services.outboxService = new OutboxService(services);
+    services.uploadService = new UploadService(services);
 
     // Coordination.
     services.alertService = new AlertService({
-        ...getDependencies(),
+        ...services,
         onAssignment: () => services.syncService.runSync(),
     });
-    services.purgeService = new PurgeService(getDependencies());
-    services.syncService = new SyncService(getDependencies());
-    services.schedulerService = new SchedulerService(getDependencies());
+    services.purgeService = new PurgeService(services);
+    services.syncService = new SyncService(services);
+    services.schedulerService = new SchedulerService(services);
 
     const { lockService, alertService, schedulerService, catalogService } = services;
     return {
-        ...services,
+        ...omit(services, Object.keys(adapters)),
         async startServices({ hasJustSignedIn }) {
             lockService.startService({ hasJustSignedIn });
             await services.checklistService.saveValidDrafts();

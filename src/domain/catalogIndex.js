@@ -47,7 +47,7 @@ export async function buildCatalogIndex(collection, records) {
 
 /** Resolves to whether the RecordTable `table` has the same records and indexed fields as `index`. */
 export async function checkIsIndexCurrent(index, table) {
-    if (index.records.length !== table.getAll().length) {
+    if (index.records.length !== table.recordCount) {
         return false;
     }
     const { indexedFields } = DEFINITION_BY_COLLECTION[index.collection];

@@ -1,5 +1,9 @@
 const NO_RECORDS = Object.freeze([]);
 
+function isLiveRecord(record) {
+    return record ? !record.isDeleted : false;
+}
+
 /** On Hermes this is several times faster than `Array.from`, which allocates for each step. */
 function listValues(map) {
     const values = [];
@@ -43,7 +47,7 @@ class RecordIndex {
     }
 
     findKey(record) {
-        return record && !record.isDeleted ? this.getKey(record) : undefined;
+        return isLiveRecord(record) ? this.getKey(record) : undefined;
     }
 
     invalidateGroup(key) {
@@ -65,12 +69,14 @@ export class RecordTable {
             indexName,
             new RecordIndex(getKey),
         ]);
-        return new RecordTable(new Map(), new Map(indexEntries));
+        return new RecordTable(new Map(), new Map(indexEntries), 0);
     }
 
-    constructor(recordsById, indexesByName) {
+    constructor(recordsById, indexesByName, recordCount) {
         this.recordsById = recordsById;
         this.indexesByName = indexesByName;
+        /** The length of `getAll()`. */
+        this.recordCount = recordCount;
         this.records = null;
     }
 
@@ -95,21 +101,27 @@ export class RecordTable {
         return Array.from(this.indexesByName.get(indexName).groupsByKey.keys());
     }
 
+    hasGroup(indexName, key) {
+        return this.indexesByName.get(indexName).groupsByKey.has(key);
+    }
+
     countGroups(indexName) {
         return this.indexesByName.get(indexName).groupsByKey.size;
     }
 
     /** `changedRecordsById` is a Map in which null removes the record. */
     applyChanges(changedRecordsById) {
+        let { recordCount } = this;
         changedRecordsById.forEach((record, id) => {
             const previousRecord = this.recordsById.get(id);
             this.indexesByName.forEach((index) => index.replaceRecord(id, previousRecord, record));
+            recordCount += (isLiveRecord(record) ? 1 : 0) - (isLiveRecord(previousRecord) ? 1 : 0);
             if (record === null) {
                 this.recordsById.delete(id);
             } else {
                 this.recordsById.set(id, record);
             }
         });
-        return new RecordTable(this.recordsById, this.indexesByName);
+        return new RecordTable(this.recordsById, this.indexesByName, recordCount);
     }
 }

@@ -83,3 +83,9 @@ test('a group whose last record is removed is no longer listed or counted', () =
     expect(table.listGroupKeys('assetId')).toEqual(['pump']);
     expect(table.countGroups('assetId')).toBe(1);
 });
+
+test('recordCount omits tombstones and removed records, and counts an update once', () => {
+    const table = putRecords(buildTable(), { ...BEARING, isDeleted: true }, { ...SEAL });
+
+    expect(table.applyChanges(new Map([[BELT.id, null]])).recordCount).toBe(1);
+});

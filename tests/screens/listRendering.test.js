@@ -6,9 +6,11 @@ import TaskCard from '../../src/components/task/TaskCard';
 import { RouteName } from '../../src/config/routeNames';
 import { buildTaskList, TaskListName } from '../../src/domain/taskList';
 import { buildTaskRow } from '../../src/domain/taskListRow';
+import { RecordTable } from '../../src/store/RecordTable';
 import { buildAsset, buildTask, TEST_DATE } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { connectIdleBackend } from '../support/syncControls';
 import { getCardTitles, SEARCH_LABEL } from '../support/taskLists';
 
 function mockExport(modulePath, exportName) {
@@ -104,6 +106,40 @@ test('a download of unrelated assets rebuilds no list', async () => {
     await runAndSettle(() => device.catalogService.storePage('assets', [buildAsset()], {}));
 
     expect(buildTaskList).not.toHaveBeenCalled();
+});
+
+test('an idle poll renders nothing', async () => {
+    const { device } = await renderLists();
+    await runAndSettle(() => connectIdleBackend(device));
+    jest.clearAllMocks();
+
+    await runAndSettle(() => device.syncService.runSync());
+
+    expect(device.backend.queryDocuments).toHaveBeenCalled();
+    expect(AppText).not.toHaveBeenCalled();
+});
+
+test('an offline edit lists neither the outbox nor all tasks or entries', async () => {
+    const { device, ownTasks } = await renderLists();
+    const getAllSpy = jest.spyOn(RecordTable.prototype, 'getAll');
+
+    await addTime(device, ownTasks[1]);
+
+    const isListed = (tableName) => getAllSpy.mock.contexts.includes(device.getState()[tableName]);
+    expect(['outbox', 'tasks', 'taskEntries'].filter(isListed)).toEqual([]);
+    getAllSpy.mockRestore();
+});
+
+test('the first opening of the queue builds no row', async () => {
+    const tasks = [buildTask({ description: 'Grease the fan', assigneeId: null })];
+    const device = await createTestServices({ tasks });
+    await device.catalogSearchService.requestUpdate();
+    buildTaskRow.mockClear();
+
+    await renderApp(device, RouteName.QUEUE);
+
+    expect(getCardTitles()).toEqual(['Grease the fan']);
+    expect(buildTaskRow).not.toHaveBeenCalled();
 });
 
 describe('with 5,000 queued tasks', () => {

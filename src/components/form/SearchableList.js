@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { memoize } from 'es-toolkit';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useStyles } from '../../theme';
+import { processInSlices } from '../../utils/slicedIteration';
 import {
     buildSearchText,
     matchesSearchTerms,
@@ -26,6 +27,10 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
         () => memoize((item) => buildSearchText(getSearchFields(item))),
         [getSearchFields]
     );
+    useEffect(() => {
+        // Otherwise the first keystroke would normalize every item at once.
+        processInSlices(items, getSearchText);
+    }, [getSearchText, items]);
     const terms = useMemo(() => parseSearchQuery(deferredQuery), [deferredQuery]);
     const isSearching = terms.length > 0;
     const matches = useMemo(
@@ -34,6 +39,12 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
                 ? items.filter((item) => matchesSearchTerms(getSearchText(item), terms))
                 : items,
         [getSearchText, isSearching, items, terms]
+    );
+
+    const renderItem = useCallback(
+        ({ item, index }) =>
+            renderRow(item, { isFirst: index === 0, isLast: index === matches.length - 1 }),
+        [matches.length, renderRow]
     );
 
     function changeQuery(text) {
@@ -62,9 +73,7 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
                 ref={listRef}
                 data={matches}
                 keyExtractor={(item) => item.id}
-                renderItem={({ item, index }) =>
-                    renderRow(item, { isFirst: index === 0, isLast: index === matches.length - 1 })
-                }
+                renderItem={renderItem}
                 ListHeaderComponent={isSearching ? null : header}
                 ListHeaderComponentStyle={styles.header}
                 ListEmptyComponent={isSearching ? noMatchesView : emptyView}

@@ -3,7 +3,7 @@ import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { filterEntriesByType, sumLoggedMinutes } from '../../domain/entries';
 import { selectIsReleasePending, selectIsTaskLocked } from './tasks';
 
-function selectUnsortedEntries(state, parentId) {
+export function selectUnsortedEntries(state, parentId) {
     return state.taskEntries.getGroup('parentId', parentId);
 }
 

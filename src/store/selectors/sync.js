@@ -100,9 +100,7 @@ export function selectTaskSyncState(state, taskId) {
     if (selectEntryConflictCode(state, taskId) !== null) {
         return SyncState.CONFLICT;
     }
-    return state.outbox.getGroup('taskId', taskId).length > 0
-        ? SyncState.PENDING
-        : SyncState.SYNCED;
+    return state.outbox.hasGroup('taskId', taskId) ? SyncState.PENDING : SyncState.SYNCED;
 }
 
 /** Whether deleting the user's database could lose anything. */

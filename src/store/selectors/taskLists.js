@@ -14,7 +14,7 @@ import { selectCompletedTasks, selectOwnTasks, selectQueuedTasks, selectTask } f
 /** A null `sort` is the list's default order. */
 export const DEFAULT_LIST_SETTINGS = Object.freeze({ sort: null, filters: EMPTY_TASK_FILTERS });
 
-const NO_ROWS = Object.freeze([]);
+const NO_RECORDS = Object.freeze([]);
 
 function hasSameElements(first, second) {
     return first.length === second.length && first.every((value, index) => value === second[index]);
@@ -77,7 +77,7 @@ export function selectTaskDownload({ downloadProgress }) {
 
 /** Empty while the stored catalog loads, since each of its chunks would sort the queue again. */
 export function selectQueuedTaskRows(state) {
-    return selectTaskDownload(state) === undefined ? NO_ROWS : selectLoadedQueueRows(state);
+    return selectTaskDownload(state) === undefined ? NO_RECORDS : selectLoadedQueueRows(state);
 }
 
 /** Caches the queue's rows and their search texts in slices, before the user opens the queue. */
@@ -93,7 +93,10 @@ export function selectListSettings(state, listName) {
 
 /** `(state, task)` */
 export const selectChecklistProgress = createSelector(
-    [(_state, task) => task.checklist, (state, task) => selectEntries(state, task.id)],
+    [
+        (_state, task) => task.checklist,
+        (state, task) => (task.checklist.length > 0 ? selectEntries(state, task.id) : NO_RECORDS),
+    ],
     getChecklistProgress
 );
 
