@@ -21,19 +21,20 @@ Array.from(ALPHABET).forEach((character, symbol) => {
 });
 
 /** The characters of other scripts share the symbols, except that of the space. */
-function getSymbol(code) {
-    return SYMBOLS_BY_CODE[code] ?? 1 + (code % (SYMBOL_COUNT - 1));
+function getSharedSymbol(code) {
+    return 1 + (code % (SYMBOL_COUNT - 1));
 }
 
 /** Writes the hashes of `text` from `startIndex`, at most one a character. Returns the end index. */
 function writeHashes(text, hashes, startIndex, countsByHash) {
     let hashIndex = startIndex;
-    let first = getSymbol(TEXT_START.charCodeAt(0));
+    let first = ALPHABET.indexOf(TEXT_START[0]);
     let second = first;
     let isSecondWordStart = false;
     let isThirdWordStart = false;
     for (let index = 0; index < text.length; index += 1) {
-        const third = getSymbol(text.charCodeAt(index));
+        const code = text.charCodeAt(index);
+        const third = SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code);
         if (third === SPACE_SYMBOL) {
             isThirdWordStart = true;
             continue;
@@ -101,7 +102,8 @@ export function listGrams(text) {
 function getPostingRange({ offsets }, gram) {
     let hash = 0;
     for (let index = 0; index < gram.length; index += 1) {
-        hash = hash * SYMBOL_COUNT + getSymbol(gram.charCodeAt(index));
+        const code = gram.charCodeAt(index);
+        hash = hash * SYMBOL_COUNT + (SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code));
     }
     const hashCount = SYMBOL_COUNT ** (TRIGRAM_LENGTH - gram.length);
     return { start: offsets[hash * hashCount], end: offsets[(hash + 1) * hashCount] };
@@ -117,12 +119,19 @@ export function countPostings(trigramIndex, gram) {
  * Returns null if the caller should scan every text instead.
  */
 export function findCandidates(trigramIndex, grams) {
-    const rarestGram = minBy(grams, (gram) => countPostings(trigramIndex, gram));
-    const { start, end } = getPostingRange(trigramIndex, rarestGram);
-    const candidates = trigramIndex.postings.subarray(start, end);
-    if (rarestGram.length === TRIGRAM_LENGTH) {
-        return candidates;
+    const { postings, textCount } = trigramIndex;
+    const getCost = (gram) => {
+        const count = countPostings(trigramIndex, gram);
+        const isUsable =
+            gram.length === TRIGRAM_LENGTH || count <= textCount * MAX_SHORT_GRAM_FREQUENCY;
+        return isUsable ? count : Infinity;
+    };
+    const rarestGram = minBy(grams, getCost);
+    if (getCost(rarestGram) === Infinity) {
+        return null;
     }
-    const isRare = candidates.length <= trigramIndex.textCount * MAX_SHORT_GRAM_FREQUENCY;
-    return isRare ? candidates.slice().sort() : null;
+    const { start, end } = getPostingRange(trigramIndex, rarestGram);
+    return rarestGram.length === TRIGRAM_LENGTH
+        ? postings.subarray(start, end)
+        : postings.slice(start, end).sort();
 }

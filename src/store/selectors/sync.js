@@ -46,9 +46,15 @@ export const selectUnresolvedUploads = createSelector([(state) => state.uploads]
  * this device will finish. A new array on each call.
  */
 export function selectOtherDeviceSubmissions(state) {
+    // After a change of site, the server refuses every request about the previous one.
+    const isOnSite = (record) => record.siteId === state.profile.siteId;
     const locks = [
-        ...selectOwnTasks(state).map(({ id, submissionId }) => ({ taskId: id, submissionId })),
-        ...selectUnsubmittedEntries(state).map((entry) => pick(entry, ['taskId', 'submissionId'])),
+        ...selectOwnTasks(state)
+            .filter(isOnSite)
+            .map(({ id, submissionId }) => ({ taskId: id, submissionId })),
+        ...selectUnsubmittedEntries(state)
+            .filter(isOnSite)
+            .map((entry) => pick(entry, ['taskId', 'submissionId'])),
     ];
     const isRequestedHere = ({ taskId, submissionId }) =>
         selectUnresolvedUpload(state, taskId) !== undefined ||
