@@ -1,11 +1,11 @@
+import { createDeviceControl } from '../../dev/preview/automation/createDeviceControl';
 import { launchBrowser } from '../../dev/preview/automation/launchBrowser';
 import { openDevice } from '../../dev/preview/automation/openDevice';
 import { startPreviewServer } from '../../dev/preview/automation/startPreviewServer';
 
-/**
- * Registers the hooks that run the preview and Chromium for one test file. The returned function
- * starts the app on a new device; its options and result are those of `openDevice`.
- */
+const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+
+/** Registers the hooks that run the preview and Chromium for one test file. */
 export function setUpBrowser() {
     let server;
     let browser;
@@ -20,9 +20,21 @@ export function setUpBrowser() {
         server?.stopServer();
     });
 
-    return async function startDevice(options) {
-        const device = await openDevice(browser, { url: server.url, ...options });
+    /** Starts the app on a new phone, and returns the result of `openDevice`. */
+    async function startDevice() {
+        const device = await openDevice(browser, { url: server.url });
         await device.control.startApp();
         return device;
-    };
+    }
+
+    /** Starts the app on a new device beside the control panel. */
+    async function startPanel() {
+        const { page } = await openDevice(browser, { url: server.url, viewport: DESKTOP_VIEWPORT });
+        await page.goto('/?view=panel');
+        await page.waitForFunction(() => window.frames.app?.previewControl !== undefined);
+        const appFrame = page.frame('app');
+        return { page, appFrame, control: createDeviceControl(appFrame) };
+    }
+
+    return { startDevice, startPanel };
 }

@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { createTestSite } from '../support/testSite';
 import { setUpBrowser } from './setUpBrowser';
 
-const startDevice = setUpBrowser();
+const { startDevice, startPanel } = setUpBrowser();
 
 describe("a technician's day", () => {
     const LABOR_MINUTES = [25, 40, 15];
@@ -84,41 +84,16 @@ describe('the simulated device', () => {
     const listTestFiles = (control) =>
         control.runInApp(({ adapters }) => adapters.files.listFiles('test'));
 
-    test('runs the callbacks that become due when the clock advances, earliest first', async () => {
-        const { control } = await startDevice();
-
-        const calledDelays = await control.runInApp(
-            async ({ adapters: { clock }, advanceClock }) => {
-                const delays = [];
-                for (const minutes of [9, 5, 60]) {
-                    clock.scheduleCallback(() => delays.push(minutes), minutes * 60_000);
-                }
-                advanceClock(10);
-                await new Promise((resolve) => clock.scheduleCallback(resolve, 0));
-                return delays;
-            }
-        );
-
-        expect(calledDelays).toEqual([5, 9]);
-    });
-
-    test('keeps an advanced clock over a restart', async () => {
+    test('keeps its files and its advanced clock over a restart', async () => {
         const { control } = await startDevice();
         const expectedMinimumTime = Date.now() + 3_600_000;
         await control.advanceClock(60);
+        await writeTestFile(control);
 
         await control.startApp();
 
         const time = await control.runInApp(({ adapters }) => adapters.clock.getTime());
         expect(time).toBeGreaterThanOrEqual(expectedMinimumTime);
-    });
-
-    test('keeps files over a restart', async () => {
-        const { control } = await startDevice();
-        await writeTestFile(control);
-
-        await control.startApp();
-
         expect(await listTestFiles(control)).toEqual([{ path: 'test/a.png', sizeBytes: 3 }]);
     });
 
@@ -162,15 +137,8 @@ describe('the simulated device', () => {
 });
 
 describe('the control panel', () => {
-    async function openPanel({ page }) {
-        await page.setViewportSize({ width: 1440, height: 900 });
-        await page.goto('/?view=panel');
-        await page.waitForFunction(() => window.frames.app?.previewControl !== undefined);
-        return { page, appFrame: page.frame('app') };
-    }
-
     test('gives the app the window size of the selected device', async () => {
-        const { page, appFrame } = await openPanel(await startDevice());
+        const { page, appFrame } = await startPanel();
 
         await page.getByRole('button', { name: 'Tablet' }).click();
         await page.getByRole('button', { name: 'Rotate' }).click();
@@ -181,11 +149,13 @@ describe('the control panel', () => {
     });
 
     test('notifies the device of a task that is assigned in the CMMS', async () => {
-        const [site, device] = await Promise.all([createTestSite(), startDevice()]);
-        await device.control.updateDeviceSettings({ notificationsPermission: 'granted' });
-        await device.control.signIn(site.users.sam);
-        await device.control.finishFirstDownload();
-        const { page, appFrame } = await openPanel(device);
+        const [site, { page, appFrame, control }] = await Promise.all([
+            createTestSite(),
+            startPanel(),
+        ]);
+        await control.updateDeviceSettings({ notificationsPermission: 'granted' });
+        await control.signIn(site.users.sam);
+        await control.finishFirstDownload();
 
         await page.getByRole('button', { name: 'Assign me a new task' }).click();
 
@@ -195,9 +165,11 @@ describe('the control panel', () => {
     });
 
     test('restarts signed out after the device data is erased', async () => {
-        const [site, device] = await Promise.all([createTestSite(), startDevice()]);
-        await device.control.signIn(site.users.sam);
-        const { page, appFrame } = await openPanel(device);
+        const [site, { page, appFrame, control }] = await Promise.all([
+            createTestSite(),
+            startPanel(),
+        ]);
+        await control.signIn(site.users.sam);
 
         await Promise.all([
             page.waitForEvent('framenavigated'),

@@ -14,7 +14,8 @@ const config = {
     mode: 'development',
     logLevel: 'error',
     build: { outDir: outputDirectory, minify: false, reportCompressedSize: false },
-    preview: { port: 0 },
+    // Without this header, Vite compresses the bundle again for every page load.
+    preview: { port: 0, headers: { 'Content-Encoding': 'identity' } },
 };
 
 try {
