@@ -13,7 +13,7 @@ import {
     updateEntry,
 } from '../store/changes/entryChanges';
 import { acquireTask, assertTaskUnlocked } from '../store/changes/taskChanges';
-import { selectEntries } from '../store/selectors/entries';
+import { selectUnsortedEntries } from '../store/selectors/entries';
 import { selectTask } from '../store/selectors/tasks';
 
 /** Adds, edits and deletes the user's entries of every type. */
@@ -34,7 +34,7 @@ export class EntryService {
                 acquireTask(transaction, taskId);
             }
             const entryId = createEntry(transaction, { id, type, taskId, fields });
-            const otherEntries = selectEntries(state, taskId ?? fields.reportId);
+            const otherEntries = selectUnsortedEntries(state, taskId ?? fields.reportId);
             assertEntryCapacity(otherEntries, type);
             if (type === EntryType.TIME_ENTRY) {
                 assertDailyMinutes(otherEntries, fields);
@@ -68,7 +68,7 @@ export class EntryService {
             }
             // Timers can exceed the daily limit, and shortening such an entry must stay possible.
             if (changedFields.minutes > entry.minutes || 'workDate' in changedFields) {
-                const entries = selectEntries(transaction.state, entry.taskId);
+                const entries = selectUnsortedEntries(transaction.state, entry.taskId);
                 assertDailyMinutes(
                     entries.filter(({ id }) => id !== entryId),
                     nextFields
