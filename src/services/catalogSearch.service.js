@@ -12,7 +12,10 @@ import { coalesceCalls } from '../utils/concurrency';
 /** During a download, the pages of this interval share one build. */
 const DOWNLOAD_UPDATE_DELAY_MS = 30_000;
 
-/** Keeps a search index of the assets and one of the parts, for as long as `store` is open. */
+/**
+ * Keeps a search index of the assets and one of the parts, for as long as `store` is open. It also
+ * prepares the queue for its first opening and search.
+ */
 export class CatalogSearchService {
     constructor({ store, clock, crashReporter }) {
         this.store = store;

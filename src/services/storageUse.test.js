@@ -1,4 +1,5 @@
 // Counts the storage calls and bytes of edits and of a start.
+import { Buffer } from 'node:buffer';
 import { range, sumBy } from 'es-toolkit';
 import { buildPart, buildTask, SAM } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';

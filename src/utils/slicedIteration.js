@@ -7,6 +7,12 @@ const SLICE_DURATION_MS = 8;
 /** Shared by all loops, so that consecutive short ones do not add up to one long block. */
 let sliceEndTime = 0;
 
+/** Also for a step that cannot be divided, so that it does not extend a slice that is nearly over. */
+export async function startNextSlice() {
+    await delay(0);
+    sliceEndTime = Date.now() + SLICE_DURATION_MS;
+}
+
 /** Processes at least one item, and returns the index of the next. */
 function processSlice(items, startIndex, processItem) {
     let index = startIndex;
@@ -22,8 +28,7 @@ export async function processInSlices(items, processItem) {
     let index = 0;
     while (index < items.length) {
         if (Date.now() >= sliceEndTime) {
-            await delay(0);
-            sliceEndTime = Date.now() + SLICE_DURATION_MS;
+            await startNextSlice();
         }
         index = processSlice(items, index, processItem);
     }

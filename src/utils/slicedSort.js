@@ -1,8 +1,8 @@
-import { chunk } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { compareSortKeys, getNaturalSortKey } from './naturalSort';
 import { mapInSlices } from './slicedIteration';
 
-const INITIAL_RUN_LENGTH = 250;
+const INITIAL_RUN_LENGTH = 100;
 
 function mergeRuns(firstRun, secondRun) {
     let firstIndex = 0;
@@ -21,12 +21,11 @@ function mergeRuns(firstRun, secondRun) {
 
 /** Like `sortNaturally`, as a merge sort that runs in slices. */
 export async function sortNaturallyInSlices(items, getText) {
-    const keyedItems = await mapInSlices(items, (item) => ({
-        item,
-        key: getNaturalSortKey(getText(item)),
-    }));
-    const runs = await mapInSlices(chunk(keyedItems, INITIAL_RUN_LENGTH), (run) =>
-        run.sort((first, second) => compareSortKeys(first.key, second.key))
+    const runs = await mapInSlices(range(0, items.length, INITIAL_RUN_LENGTH), (startIndex) =>
+        items
+            .slice(startIndex, startIndex + INITIAL_RUN_LENGTH)
+            .map((item) => ({ item, key: getNaturalSortKey(getText(item)) }))
+            .sort((first, second) => compareSortKeys(first.key, second.key))
     );
     while (runs.length > 1) {
         runs.push(await mergeRuns(runs.shift(), runs.shift()));

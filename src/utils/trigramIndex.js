@@ -3,7 +3,7 @@
 // kinds of trigram mark positions: each text starts with "^^", and each word adds a space followed
 // by its first two characters. A hash collision adds candidates and never removes one.
 import { minBy, range } from 'es-toolkit';
-import { mapInSlices, processInSlices } from './slicedIteration';
+import { mapInSlices, processInSlices, startNextSlice } from './slicedIteration';
 
 export const TEXT_START = '^^';
 
@@ -73,6 +73,7 @@ export async function buildTrigramIndex(texts) {
     await processInSlices(texts, (text) => {
         characterCount += text.length;
     });
+    await startNextSlice();
     const hashes = new Uint16Array(characterCount);
     const countsByHash = new Uint32Array(SYMBOL_COUNT ** TRIGRAM_LENGTH);
     let postingCount = 0;
@@ -81,6 +82,7 @@ export async function buildTrigramIndex(texts) {
         return postingCount;
     });
 
+    await startNextSlice();
     const offsets = computeOffsets(countsByHash);
     const postings = new (texts.length <= 2 ** 16 ? Uint16Array : Uint32Array)(postingCount);
     const nextOffsets = offsets.slice();

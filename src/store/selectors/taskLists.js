@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { createSelector, createSelectorCreator, lruMemoize } from 'reselect';
-import { Collection, EntryType, SubmissionKind } from '@shiftwrench/functions/shared/constants';
+import { Collection, SubmissionKind } from '@shiftwrench/functions/shared/constants';
 import { getChecklistProgress } from '../../domain/checklist';
 import { sumLoggedMinutes } from '../../domain/entries';
 import { EMPTY_TASK_FILTERS, getRowSearchText } from '../../domain/taskListFilter';
