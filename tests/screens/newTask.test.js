@@ -16,6 +16,7 @@ import {
 import { createTestServices } from '../support/createTestServices';
 import { buildTaskInput, refuseNextCall } from '../support/planning';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { DEFAULT_WINDOW, resizeWindow, TABLET_LANDSCAPE } from '../support/windowSize';
 
 const TITLE = 'Tighten the coupling guard';
 const CONVEYOR = buildAsset({ code: 'CV-3', name: 'Infeed conveyor CV-3' });
@@ -140,6 +141,36 @@ describe("a manager's New task", () => {
         expect(getRequests()).toMatchObject([
             { workOrderId: BELT_WORK_ORDER.id, isNewWorkOrder: false, assetId: CONVEYOR.id },
         ]);
+    });
+
+    test('takes the asset of the second work order when the first was a mistake', async () => {
+        await renderForm({ params: {}, isOnline: true });
+        await pressButton('Existing', 'radio');
+        await pressButton('Pump overhaul');
+
+        await pressButton(/WO-1042/);
+        await pressButton('Belt service');
+
+        expect(screen.getByRole('button', { name: `Asset: ${CONVEYOR.name}` })).toBeOnTheScreen();
+    });
+
+    test("keeps a scanned asset in another asset's work order", async () => {
+        await renderForm({ isOnline: true });
+
+        await pressButton('Existing', 'radio');
+        await pressButton('Belt service');
+
+        expect(screen.getByLabelText(`Asset: ${DEFAULT_ASSET.name}`)).toBeOnTheScreen();
+    });
+
+    test("does not restore an asset's draft for a work order with the same id", async () => {
+        const workOrder = buildWorkOrder({ id: DEFAULT_ASSET.id });
+        await renderForm({ workOrders: [DEFAULT_WORK_ORDER, workOrder] });
+        screen.unmount();
+
+        await renderApp(device, RouteName.NEW_TASK, { workOrderId: workOrder.id });
+
+        expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
     });
 
     test('restores its input after the app is killed, and is then due on the new day', async () => {
@@ -274,6 +305,26 @@ describe('Work order view', () => {
         expect(screen.getByText('Replace drive-end bearing')).toBeOnTheScreen();
         expect(screen.queryByText('Track the belt')).not.toBeOnTheScreen();
         expect(screen.getByLabelText('Planned: 1h 30m')).toBeOnTheScreen();
+    });
+
+    test('shows when each task is due and who has it', async () => {
+        await renderWorkOrder({ tasks: [buildTask({ assigneeId: ALEX.id, dueDate: TEST_DATE })] });
+
+        expect(screen.getByText('Due today · Alex Novak')).toBeOnTheScreen();
+    });
+
+    describe('on a tablet', () => {
+        beforeEach(() => resizeWindow(TABLET_LANDSCAPE));
+        afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+        test('opens a task beside the list', async () => {
+            await renderWorkOrder({ tasks: [buildTask({ description: TITLE })] });
+
+            await pressButton(TITLE);
+
+            expect(screen.getByRole('button', { name: TITLE, selected: true })).toBeOnTheScreen();
+            expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+        });
     });
 
     test('disables adding a task offline', async () => {

@@ -22,6 +22,12 @@ import {
     scanBarcode,
     typeWithHardwareScanner,
 } from '../support/scanning';
+import {
+    DEFAULT_WINDOW,
+    resizeWindow,
+    TABLET_LANDSCAPE,
+    TABLET_PORTRAIT,
+} from '../support/windowSize';
 
 const SEARCH_LABEL = 'Type a code, asset or part';
 const BEARING = buildPart({ description: 'Pump bearing' });
@@ -188,6 +194,56 @@ describe('the Scan tab', () => {
         await pressButton('6205-2RS');
 
         expect(screen.getByText(BEARING.barcode)).toBeOnTheScreen();
+    });
+});
+
+describe('on a tablet', () => {
+    beforeEach(() => resizeWindow(TABLET_LANDSCAPE));
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+    async function openSearchResult(name) {
+        await typeText(SEARCH_LABEL, 'pump');
+        await pressButton(name);
+    }
+
+    test.each([DEFAULT_ASSET.name, '6205-2RS'])('"%s" opens beside the results', async (name) => {
+        await openScanTab();
+
+        await openSearchResult(name);
+
+        expect(screen.getByRole('button', { name, selected: true })).toBeOnTheScreen();
+        expect(getHeading(name)).toBeOnTheScreen();
+    });
+
+    test('clearing the search closes the open result', async () => {
+        await openScanTab();
+        await openSearchResult('6205-2RS');
+
+        await pressButton('Clear search');
+
+        expect(screen.queryByRole('heading', { name: '6205-2RS' })).toBeNull();
+    });
+
+    test('a typed quantity survives a rotation', async () => {
+        const task = buildTask();
+        const device = await openScanTab({ tasks: [task] });
+        await runAndSettle(() => device.timerService.startTimer(task.id));
+        await openSearchResult('6205-2RS');
+        await pressButton('Add to WO-1042');
+        await typeText('Quantity', '7');
+
+        await resizeWindow(TABLET_PORTRAIT);
+
+        expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
+    });
+
+    test('a part opens beside the inventory', async () => {
+        await renderApp(await createDevice(), RouteName.INVENTORY);
+
+        await pressButton('6205-2RS');
+
+        expect(screen.getByRole('button', { name: '6205-2RS', selected: true })).toBeOnTheScreen();
+        expect(getHeading('6205-2RS')).toBeOnTheScreen();
     });
 });
 

@@ -1,6 +1,6 @@
 import { HoldReason, Priority, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { formatRelativeDateHeading } from '../../src/utils/dateFormat';
 import {
@@ -24,6 +24,12 @@ import {
     getCardTitles,
     SEARCH_LABEL,
 } from '../support/taskLists';
+import {
+    DEFAULT_WINDOW,
+    resizeWindow,
+    TABLET_LANDSCAPE,
+    TABLET_PORTRAIT,
+} from '../support/windowSize';
 
 const BEARING = 'Replace drive-end bearing';
 const BELT = 'Tension the belt';
@@ -118,12 +124,38 @@ describe('Queue', () => {
         expect(getCard(BEARING)).toHaveTextContent(/From Alex Novak · End of shift: Guard is off/);
     });
 
+    test.each([
+        ['Queued', BEARING],
+        ['Handed over', BELT],
+    ])('the status filter "%s" keeps "%s"', async (statusLabel, expectedTitle) => {
+        const [bearingTask, beltTask] = buildRecords(null).tasks;
+        await renderQueue({ tasks: [bearingTask, { ...beltTask, releasedBy: ALEX.id }] });
+
+        await applyFilter(statusLabel);
+
+        expect(getCardTitles()).toEqual([expectedTitle]);
+        expect(getCard(expectedTitle)).toHaveTextContent(statusLabel, { exact: false });
+    });
+
     test('"Assign" offers a manager the people of the site', async () => {
         await renderQueue({ user: MANAGER });
 
         await pressButton(`Assign: ${BELT}`);
 
         expect(screen.getByRole('radio', { name: /Alex/ })).toBeOnTheScreen();
+    });
+
+    test('a claim that arrives while "Assign" is open makes the manager choose again', async () => {
+        const task = buildTask({ assigneeId: null });
+        const claimedTask = { ...task, ...buildAssignmentFields(SAM.id, 1), updatedAtMicros: 2 };
+        const device = await renderQueue({ user: MANAGER, tasks: [task] });
+        await pressButton(`Assign: ${BEARING}`);
+        await pressButton(/Alex/, 'radio');
+
+        await runAndSettle(() => device.snapshotService.storeDocuments('tasks', [claimedTask]));
+
+        expect(screen.getByText(/Assigned to Sam Rivera/)).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Choose a person' })).toBeDisabled();
     });
 
     test('a technician has only "Assign to me"', async () => {
@@ -311,21 +343,13 @@ describe('search, filters and sort', () => {
 });
 
 describe('on a tablet', () => {
-    const initialWindow = Dimensions.get('window');
-    const LANDSCAPE = { width: 1180, height: 820 };
-    const PORTRAIT = { width: 820, height: 1180 };
-
-    function resizeWindow(size) {
-        return runAndSettle(() => Dimensions.set({ window: { ...initialWindow, ...size } }));
-    }
-
     beforeEach(async () => {
-        await resizeWindow(LANDSCAPE);
+        await resizeWindow(TABLET_LANDSCAPE);
         await renderUpcoming();
         await pressButton(BELT);
     });
 
-    afterEach(() => resizeWindow(initialWindow));
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
 
     test('a card opens its task beside the list', () => {
         expect(screen.getByRole('button', { name: BELT, selected: true })).toBeOnTheScreen();
@@ -333,8 +357,8 @@ describe('on a tablet', () => {
     });
 
     test('the selection survives a rotation there and back', async () => {
-        await resizeWindow(PORTRAIT);
-        await resizeWindow(LANDSCAPE);
+        await resizeWindow(TABLET_PORTRAIT);
+        await resizeWindow(TABLET_LANDSCAPE);
 
         expect(screen.getByRole('button', { name: BELT, selected: true })).toBeOnTheScreen();
     });
@@ -343,20 +367,20 @@ describe('on a tablet', () => {
         await pressButton('Comment');
         await typeText('Your comment', 'Lacing is worn');
 
-        await resizeWindow(PORTRAIT);
+        await resizeWindow(TABLET_PORTRAIT);
 
         expect(screen.getByDisplayValue('Lacing is worn')).toBeOnTheScreen();
     });
 
     test('in portrait the task covers the list', async () => {
-        await resizeWindow(PORTRAIT);
+        await resizeWindow(TABLET_PORTRAIT);
 
         expect(screen.getByRole('heading', { name: BELT })).toBeOnTheScreen();
         expect(getCardTitles()).toEqual([]);
     });
 
     test('Back uncovers the list', async () => {
-        await resizeWindow(PORTRAIT);
+        await resizeWindow(TABLET_PORTRAIT);
 
         await pressButton('Back');
 

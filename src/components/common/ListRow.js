@@ -28,6 +28,7 @@ const ListRow = ({
     onPress,
     hasChevron = Boolean(onPress),
     isDisabled,
+    isSelected,
     isFirst,
     isLast,
     style,
@@ -38,8 +39,13 @@ const ListRow = ({
     const pressProps = onPress ? { onPress, isDisabled, feedback: 'highlight' } : null;
 
     const row = (
-        <View style={styles.row}>
-            <Container style={[styles.content, style]} {...pressProps} {...containerProps}>
+        <View style={[styles.row, isSelected && styles.selected]}>
+            <Container
+                aria-selected={isSelected}
+                style={[styles.content, style]}
+                {...pressProps}
+                {...containerProps}
+            >
                 {leading}
                 {icon ? <AppIcon name={icon} tone={isDisabled ? 'tertiary' : iconTone} /> : null}
                 <View style={styles.body}>
@@ -84,8 +90,9 @@ const ListRow = ({
     );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ colors, spacing }) => ({
     row: { flexDirection: 'row' },
+    selected: { backgroundColor: colors.accentTint },
     content: {
         flex: 1,
         flexDirection: 'row',

@@ -1,8 +1,9 @@
-import { RefreshControl, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles, useTheme } from '../../theme';
 import { SIZES } from '../../theme/tokens';
+import AppRefreshControl from './AppRefreshControl';
 import FormScrollView from './FormScrollView';
 import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
 
@@ -53,13 +54,7 @@ const ScreenContainer = ({
         </View>
     );
     const refreshControl = onRefresh ? (
-        <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-        />
+        <AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
     ) : undefined;
 
     return (

@@ -1,6 +1,7 @@
 export { default as ActionButton } from './ActionButton';
 export { default as AppIcon } from './AppIcon';
 export { default as AppLogo } from './AppLogo';
+export { default as AppRefreshControl } from './AppRefreshControl';
 export { default as AppText } from './AppText';
 export { default as Badge } from './Badge';
 export { default as BottomSheet } from './BottomSheet';

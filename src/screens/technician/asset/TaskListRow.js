@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { displayToast, ListRow, TextLink } from '../../../components/common';
+import { ListRow, TextLink } from '../../../components/common';
 import SyncStateBadge from '../../../components/task/SyncStateBadge';
 import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
 import { RouteName } from '../../../config/routeNames';
-import { useServices } from '../../../context/ServicesContext';
 import { isTaskClaimable } from '../../../domain/task';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { isTaskUnfinished } from '../../../domain/taskListMembership';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectToday } from '../../../store/selectors/session';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
 import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask, selectTask, SyncState } from '../../../store/selectors/tasks';
+import { formatDueDate } from '../../../utils/dateFormat';
+import { useClaimTask } from '../lists/useClaimTask';
+import { joinDetails } from '../parts/partText';
 
 function selectAssigneeLabel(state, assigneeId) {
     if (assigneeId === null) {
@@ -22,36 +25,43 @@ function selectAssigneeLabel(state, assigneeId) {
         : (state.users.get(assigneeId)?.displayName ?? 'A colleague');
 }
 
-/** A task that opens on a press and, while queued, can be claimed. `rowProps` go to ListRow. */
-const TaskListRow = ({ taskId, ...rowProps }) => {
+/**
+ * A task that opens on a press and, while queued, can be claimed. `onOpen(taskId)` replaces the
+ * navigation to Task detail. `isInWorkOrder` replaces the work order's number with the due date.
+ * `rowProps` go to ListRow.
+ */
+const TaskListRow = ({ taskId, isInWorkOrder = false, onOpen, ...rowProps }) => {
     const navigation = useNavigation();
-    const { taskService } = useServices();
+    const today = useSelector(selectToday);
     const task = useSelector(selectTask, taskId);
     const title = useSelector(selectTaskTitle, taskId);
     const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
     const assigneeLabel = useSelector(selectAssigneeLabel, task?.assigneeId);
     const syncState = useSelector(selectTaskSyncState, taskId);
     const canClaim = useSelector(selectCanWorkOnTask, taskId) && isTaskClaimable(task);
-    const { runAction: claimTask } = useAsyncAction(async () => {
-        await taskService.claimTask(taskId);
-        displayToast({ message: 'Assigned to you and added to Today' });
-    });
+    const openTask = onOpen ?? (() => navigation.navigate(RouteName.TASK_DETAIL, { taskId }));
+    const claimTask = useClaimTask(openTask);
 
     if (task === undefined) {
         return null;
     }
+    const dueLabel = isTaskUnfinished(task) ? formatDueDate(task.dueDate, today) : null;
     const claimLink = (
-        <TextLink label="Assign to me" aria-label={`Assign to me: ${title}`} onPress={claimTask} />
+        <TextLink
+            label="Assign to me"
+            aria-label={`Assign to me: ${title}`}
+            onPress={() => claimTask(taskId)}
+        />
     );
     return (
         <ListRow
             title={title}
             titleLineCount={3}
-            subtitle={`${workOrderLabel} · ${assigneeLabel}`}
+            subtitle={joinDetails([isInWorkOrder ? dueLabel : workOrderLabel, assigneeLabel])}
             trailing={canClaim ? null : <TaskStatusIndicator status={task.status} />}
             action={canClaim ? claimLink : null}
             hasChevron={false}
-            onPress={() => navigation.navigate(RouteName.TASK_DETAIL, { taskId })}
+            onPress={() => openTask(taskId)}
             {...rowProps}
         >
             {syncState === SyncState.SYNCED ? null : (

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { AppRefreshControl } from '../../../components/common';
 import { SectionKey, TaskListName } from '../../../domain/taskList';
 import { TaskSort } from '../../../domain/taskListSort';
 import { useStyles } from '../../../theme';
@@ -11,7 +12,7 @@ import { formatRelativeDateHeading } from '../../../utils/dateFormat';
 import PinnedTasks from './PinnedTasks';
 import TaskListCard from './TaskListCard';
 import TaskSectionHeader from './TaskSectionHeader';
-import { useRefreshControl } from './useRefreshControl';
+import { useTaskRefresh } from './useTaskRefresh';
 
 // FlashList would otherwise scroll after the first visible card when a change of order moves it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -39,7 +40,7 @@ const TaskList = ({
     hasFloatingButton,
     onOpenSearch,
 }) => {
-    const refreshControl = useRefreshControl();
+    const { runAction: refreshTasks, isRunning: isRefreshing } = useTaskRefresh();
     const styles = useStyles(createStyles);
     const { listName, sections, settings, appliedQuery, today } = list;
     const listRef = useAnimatedRef();
@@ -107,7 +108,9 @@ const TaskList = ({
                 </View>
             }
             ListEmptyComponent={pinnedSection ? null : emptyView}
-            refreshControl={refreshControl}
+            refreshControl={
+                <AppRefreshControl refreshing={isRefreshing} onRefresh={refreshTasks} />
+            }
         />
     );
 };

@@ -5,6 +5,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { useTimerControls } from '../../../hooks/useTimerControls';
 import { selectIsManager, selectToday } from '../../../store/selectors/session';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
+import { selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { selectChecklistProgress } from '../../../store/selectors/taskLists';
 
 /** Connects a TaskCard to the state of its own task. `actions` comes from useCardActions. */
@@ -14,7 +15,7 @@ const TaskListCard = ({ row, actions, ...cardProps }) => {
     const isManager = useSelector(selectIsManager);
     const syncState = useSelector(selectTaskSyncState, id);
     const checklistProgress = useSelector(selectChecklistProgress, task);
-    const timer = useSelector((state) => (state.timer?.taskId === id ? state.timer : null));
+    const timer = useSelector(selectTaskTimer, id);
     const releasedByName = useSelector((state) => state.users.get(task.releasedBy)?.displayName);
     const { toggleTimer } = useTimerControls(id);
 

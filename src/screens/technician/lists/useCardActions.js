@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useClaimTask } from './useClaimTask';
 
 /**
  * Returns the actions that all cards of a list share. Claiming, pinning and starting a timer each
@@ -12,14 +13,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 export function useCardActions({ openTask, openAssignSheet }) {
     const { taskService } = useServices();
 
-    const { runAction: claimTask } = useAsyncAction(async (taskId) => {
-        await taskService.claimTask(taskId);
-        displayToast({
-            message: 'Assigned to you and added to Today',
-            actionLabel: 'Open',
-            onAction: () => openTask(taskId),
-        });
-    });
+    const claimTask = useClaimTask(openTask);
     const { runAction: setPinned } = useAsyncAction(async (taskId, isPinned) => {
         await taskService.setPinned(taskId, isPinned);
         if (isPinned) {

@@ -4,22 +4,39 @@ import { useCallback } from 'react';
 import { ScreenContainer, ScreenHeader } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useStyles } from '../../../theme';
+import TwoPaneLayout from '../lists/TwoPaneLayout';
+import { useDetailPane } from '../lists/useDetailPane';
 import PartSearch from './PartSearch';
+import PartView from './PartView';
+
+const EMPTY_DETAIL_PROPS = {
+    icon: 'nut',
+    title: 'No part open',
+    message: 'Choose a part from the list to see what is on hand, and where.',
+};
 
 const InventoryScreen = ({ navigation }) => {
     const styles = useStyles(createStyles);
+    const { detailParams, openDetail, closeDetail } = useDetailPane();
+    const partId = detailParams?.partId;
     const openPart = useCallback(
-        (part) => navigation.navigate(RouteName.PART, { partId: part.id }),
-        [navigation]
+        (part) => openDetail(RouteName.PART, { partId: part.id }),
+        [openDetail]
     );
     return (
-        <ScreenContainer
-            header={<ScreenHeader title="Parts" onBack={navigation.goBack} />}
-            isScrollable={false}
-            contentStyle={styles.content}
+        <TwoPaneLayout
+            detail={partId ? <PartView key={partId} partId={partId} onClose={closeDetail} /> : null}
+            emptyDetailProps={EMPTY_DETAIL_PROPS}
+            onCloseDetail={closeDetail}
         >
-            <PartSearch onSelect={openPart} />
-        </ScreenContainer>
+            <ScreenContainer
+                header={<ScreenHeader title="Parts" onBack={navigation.goBack} />}
+                isScrollable={false}
+                contentStyle={styles.content}
+            >
+                <PartSearch selectedId={partId} onSelect={openPart} />
+            </ScreenContainer>
+        </TwoPaneLayout>
     );
 };
 

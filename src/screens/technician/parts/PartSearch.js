@@ -6,7 +6,7 @@ import CatalogList from '../scan/CatalogList';
 import CatalogSearchBar from '../scan/CatalogSearchBar';
 
 /** The searchable inventory. `children` stand above the list until something is typed. */
-const PartSearch = ({ onSelect, children }) => {
+const PartSearch = ({ selectedId, onSelect, children }) => {
     const styles = useStyles(createStyles);
     const [query, setQuery] = useState('');
     const isBrowsing = query.trim() === '';
@@ -23,6 +23,7 @@ const PartSearch = ({ onSelect, children }) => {
             <CatalogList
                 collection={Collection.PARTS}
                 query={query}
+                selectedId={selectedId}
                 title={isBrowsing ? 'All parts' : undefined}
                 onSelect={onSelect}
             >

@@ -12,7 +12,7 @@ import DownloadNotice from './DownloadNotice';
 import NoMatchesView from './NoMatchesView';
 
 /** Each query has its own ranking, so FlashList must not follow a row that moved. */
-const POSITION_TRACKING = { disabled: true };
+const SCROLL_ANCHORING = { disabled: true };
 
 function getRecordId(record) {
     return record.id;
@@ -21,8 +21,18 @@ function getRecordId(record) {
 /**
  * The records of `collection` that match `query`, or all of them for a blank one. `children` stand
  * above them, and `noMatchesView` replaces the default view for a query without results.
+ * `selectedId` is the record that is open beside the list.
  */
-const CatalogList = ({ collection, query, title, hasIcons, noMatchesView, onSelect, children }) => {
+const CatalogList = ({
+    collection,
+    query,
+    selectedId,
+    title,
+    hasIcons,
+    noMatchesView,
+    onSelect,
+    children,
+}) => {
     const styles = useStyles(createStyles);
     const listRef = useRef(null);
     const deferredQuery = useDeferredValue(query.trim());
@@ -41,12 +51,13 @@ const CatalogList = ({ collection, query, title, hasIcons, noMatchesView, onSele
                 collection={collection}
                 record={item}
                 hasIcon={hasIcons}
+                isSelected={item.id === selectedId}
                 isFirst={index === 0}
                 isLast={index === recordCount - 1}
                 onSelect={onSelect}
             />
         ),
-        [collection, hasIcons, onSelect, recordCount]
+        [collection, hasIcons, onSelect, recordCount, selectedId]
     );
 
     function renderEmptyState() {
@@ -86,7 +97,7 @@ const CatalogList = ({ collection, query, title, hasIcons, noMatchesView, onSele
             ListHeaderComponent={header}
             ListEmptyComponent={renderEmptyState()}
             ListFooterComponent={isTruncated ? footer : null}
-            maintainVisibleContentPosition={POSITION_TRACKING}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}

@@ -1,97 +1,131 @@
-// The Scan tab: opens an asset or a part by its code, by search, or from the recent ones.
+// The Scan tab: opens an asset or a part by its code, by search, or from the recent ones. In a wide
+// window, a search result opens beside the results.
 import { Collection } from '@shiftwrench/functions/shared/constants';
-import { isEqual, uniqWith } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ScreenContainer } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
-import { useServices } from '../../../context/ServicesContext';
 import { INDEXED_COLLECTIONS } from '../../../domain/catalogIndex';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { selectRecentScans } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
+import AssetView from '../asset/AssetView';
+import TwoPaneLayout from '../lists/TwoPaneLayout';
+import { useDetailPane } from '../lists/useDetailPane';
+import PartView from '../parts/PartView';
 import CatalogScanner from './CatalogScanner';
 import CatalogSearchBar from './CatalogSearchBar';
 import RecentScans from './RecentScans';
 import ScanSearchResults from './ScanSearchResults';
+import { useAddRecentScan } from './useAddRecentScan';
 
-const MAX_RECENT_SCAN_COUNT = 8;
+const EMPTY_DETAIL_PROPS = {
+    icon: 'engine-outline',
+    title: 'Nothing open',
+    message: 'Choose an asset or a part to see it here.',
+};
+
+/** Returns the `[routeName, params]` that open the record. */
+function buildRoute({ id }, collection, isScanned = false) {
+    return collection === Collection.ASSETS
+        ? [RouteName.ASSET, { assetId: id }]
+        : [RouteName.PART, { partId: id, isScanned }];
+}
+
+const ResultDetail = ({ assetId, partId, onClose }) =>
+    assetId ? (
+        <AssetView assetId={assetId} isEmbedded onClose={onClose} />
+    ) : (
+        <PartView key={partId} partId={partId} isEmbedded onClose={onClose} />
+    );
 
 const ScanScreen = ({ navigation }) => {
-    const { store, preferenceService } = useServices();
     const styles = useStyles(createStyles);
     const searchBarRef = useRef(null);
     const [query, setQuery] = useState('');
     const [isSearchFocused, setIsSearchFocused] = useState(false);
+    const { detailParams, openDetail, closeDetail } = useDetailPane();
+    const addRecentScan = useAddRecentScan();
+    const isSearching = query.trim() !== '';
 
-    // A press on the tab always leads to the camera, whatever was searched for before.
-    useEffect(() => navigation.addListener('tabPress', () => setQuery('')), [navigation]);
-
-    const { runAction: addRecentScan } = useAsyncAction(
-        (scan) => {
-            const scans = uniqWith([scan, ...selectRecentScans(store.getState())], isEqual);
-            const recentScans = scans.slice(0, MAX_RECENT_SCAN_COUNT);
-            return preferenceService.updatePreferences({ recentScans });
+    const changeQuery = useCallback(
+        (text) => {
+            setQuery(text);
+            if (text.trim() === '') {
+                closeDetail();
+            }
         },
-        { repeatIntervalMs: 0 }
+        [closeDetail]
+    );
+    // A press on the tab always leads to the camera, whatever was searched for before.
+    useEffect(
+        () => navigation.addListener('tabPress', () => changeQuery('')),
+        [changeQuery, navigation]
     );
 
-    const openRecord = useCallback(
-        ({ id }, collection, { isScanned = false } = {}) => {
-            searchBarRef.current.blur();
-            if (collection === Collection.ASSETS) {
-                navigation.navigate(RouteName.ASSET, { assetId: id });
-            } else {
-                navigation.navigate(RouteName.PART, { partId: id, isScanned });
-            }
-            addRecentScan({ collection, id });
+    function openRecord(record, collection, { isScanned } = {}) {
+        searchBarRef.current.blur();
+        navigation.navigate(...buildRoute(record, collection, isScanned));
+        addRecentScan({ collection, id: record.id });
+    }
+
+    const openResult = useCallback(
+        (record, collection) => {
+            openDetail(...buildRoute(record, collection));
+            addRecentScan({ collection, id: record.id });
         },
-        [addRecentScan, navigation]
+        [addRecentScan, openDetail]
     );
 
     return (
-        <ScreenContainer edges={[]} isScrollable={false} maxWidth={null}>
-            <View style={[styles.column, styles.searchArea]}>
-                <CatalogSearchBar
-                    ref={searchBarRef}
-                    collections={INDEXED_COLLECTIONS}
-                    placeholder="Type a code, asset or part"
-                    value={query}
-                    onChangeText={setQuery}
-                    onFocus={() => setIsSearchFocused(true)}
-                    onBlur={() => setIsSearchFocused(false)}
-                    onSelect={openRecord}
-                />
-            </View>
-            {query.trim() === '' ? (
-                <CatalogScanner
-                    collections={INDEXED_COLLECTIONS}
-                    hint="Scan an asset tag or a part"
-                    isOtherInputFocused={isSearchFocused}
-                    onSelect={(record, collection) =>
-                        openRecord(record, collection, { isScanned: true })
-                    }
-                    onSearch={() => searchBarRef.current.focus()}
-                >
-                    <RecentScans
+        <TwoPaneLayout
+            isEmbedded
+            detail={detailParams && <ResultDetail {...detailParams} onClose={closeDetail} />}
+            emptyDetailProps={isSearching ? EMPTY_DETAIL_PROPS : null}
+            onCloseDetail={closeDetail}
+        >
+            <ScreenContainer edges={[]} isScrollable={false} maxWidth={null}>
+                <View style={styles.searchArea}>
+                    <CatalogSearchBar
+                        ref={searchBarRef}
+                        collections={INDEXED_COLLECTIONS}
+                        placeholder="Type a code, asset or part"
+                        value={query}
+                        onChangeText={changeQuery}
+                        onFocus={() => setIsSearchFocused(true)}
+                        onBlur={() => setIsSearchFocused(false)}
                         onSelect={openRecord}
-                        onBrowseParts={() => navigation.navigate(RouteName.INVENTORY)}
                     />
-                </CatalogScanner>
-            ) : (
-                <View style={[styles.column, styles.results]}>
-                    <ScanSearchResults query={query} onSelect={openRecord} />
                 </View>
-            )}
-        </ScreenContainer>
+                {isSearching ? (
+                    <ScanSearchResults
+                        query={query}
+                        selectedAssetId={detailParams?.assetId}
+                        selectedPartId={detailParams?.partId}
+                        onSelect={openResult}
+                    />
+                ) : (
+                    <CatalogScanner
+                        collections={INDEXED_COLLECTIONS}
+                        hint="Scan an asset tag or a part"
+                        isOtherInputFocused={isSearchFocused}
+                        onSelect={(record, collection) =>
+                            openRecord(record, collection, { isScanned: true })
+                        }
+                        onSearch={() => searchBarRef.current.focus()}
+                    >
+                        <RecentScans
+                            onSelect={openRecord}
+                            onBrowseParts={() => navigation.navigate(RouteName.INVENTORY)}
+                        />
+                    </CatalogScanner>
+                )}
+            </ScreenContainer>
+        </TwoPaneLayout>
     );
 };
 
-const createStyles = ({ sizes, spacing }) => ({
-    column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+const createStyles = ({ spacing }) => ({
     searchArea: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    results: { flex: 1 },
 });
 
 export default ScanScreen;

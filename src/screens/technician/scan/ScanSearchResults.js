@@ -14,7 +14,7 @@ import NoMatchesView from './NoMatchesView';
 const MAX_ASSET_ROW_COUNT = 4;
 
 /** The best asset matches of `query`, followed by its part matches. */
-const ScanSearchResults = ({ query, onSelect }) => {
+const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, onSelect }) => {
     const { records: assets } = useCatalogSearch(Collection.ASSETS, useDeferredValue(query));
     const [isListingAssets, setIsListingAssets] = useState(false);
     const hasAssets = assets.length > 0;
@@ -29,6 +29,7 @@ const ScanSearchResults = ({ query, onSelect }) => {
             <CatalogList
                 collection={Collection.PARTS}
                 query={query}
+                selectedId={selectedPartId}
                 title="Parts"
                 hasIcons
                 noMatchesView={
@@ -50,6 +51,7 @@ const ScanSearchResults = ({ query, onSelect }) => {
                                 collection={Collection.ASSETS}
                                 record={asset}
                                 hasIcon
+                                isSelected={asset.id === selectedAssetId}
                                 onSelect={onSelect}
                             />
                         ))}

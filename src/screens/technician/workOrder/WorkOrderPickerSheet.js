@@ -9,6 +9,7 @@ import {
     selectHasOwnWorkOrderTask,
     selectOpenWorkOrders,
 } from '../../../store/selectors/workOrders';
+import { joinDetails } from '../parts/partText';
 import DownloadNotice from '../scan/DownloadNotice';
 
 function selectOptions(state, assetId, isOwnOnly) {
@@ -43,7 +44,7 @@ const WorkOrderPickerSheet = ({
             <ListRow
                 title={title || number}
                 titleLineCount={2}
-                subtitle={[number, assetName].filter(Boolean).join(' · ')}
+                subtitle={joinDetails([number, assetName])}
                 hasChevron={false}
                 onPress={() => onSelect(workOrder)}
                 {...frameProps}

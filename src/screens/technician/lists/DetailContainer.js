@@ -1,0 +1,19 @@
+import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+
+/**
+ * The ScreenContainer of a view that is a screen or a detail pane. With `isEmbedded` it is inside a
+ * tab, which takes the safe area, and has no header while its list is beside it.
+ */
+const DetailContainer = ({ title, isEmbedded = false, onClose, ...containerProps }) => {
+    const isBesideList = useIsWideLayout() && isEmbedded;
+    return (
+        <ScreenContainer
+            header={isBesideList ? null : <ScreenHeader title={title} onBack={onClose} />}
+            edges={isEmbedded ? [] : undefined}
+            {...containerProps}
+        />
+    );
+};
+
+export default DetailContainer;
