@@ -99,11 +99,14 @@ export const scenarios = [
         },
     },
     {
-        name: 'queue-manager',
+        name: 'queue-assign',
         user: 'manager',
         async prepareScreen(page, control) {
             await control.captureScreen('home-manager');
             await openTab(page, 'Queue');
+            await control.captureScreen('queue-manager');
+            await pressControl(page, /^Assign: /);
+            await pressControl(page, /^Jo /, 'radio');
         },
     },
     {
@@ -139,9 +142,10 @@ export const scenarios = [
         network: 'offline',
         async prepareScreen(page, control) {
             await recordMorningWork(control);
-            await control.runInApp(({ userServices }) =>
-                userServices.taskService.completeTask('task-1042-1')
-            );
+            await control.runInApp(async ({ userServices: { taskService } }) => {
+                await taskService.completeTask('task-1042-1');
+                await taskService.completeTask('task-987-1');
+            });
             await removeUnfinishedTasks(control, 'user-sam');
             await control.captureScreen('home-empty');
             await openTab(page, 'Upcoming');

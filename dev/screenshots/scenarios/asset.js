@@ -1,0 +1,83 @@
+import { pressButton, scrollToHeading } from '../pageActions.js';
+
+const ASSET_ID = 'asset-P-101';
+const WORK_ORDER_ID = 'wo-1042';
+
+async function receiveLongTexts(control) {
+    await control.receiveDocument('assets', {
+        id: ASSET_ID,
+        code: 'RIV-UTIL-CW-PMP-000101-A',
+        name: 'Primary closed-loop cooling water circulation pump, east header P-101',
+        location: 'Pump house, lower level, behind the chemical dosing skid',
+    });
+    await control.receiveDocument('workOrders', {
+        id: WORK_ORDER_ID,
+        number: 'WO-2027-RIV-0001042',
+        title: 'Annual overhaul of the east header pumps during the planned shutdown',
+    });
+    await control.receiveDocument('tasks', {
+        id: 'task-1042-1',
+        description:
+            'Replace the drive-end and non-drive-end bearings, renew both lip seals, realign the coupling and record the vibration at full speed',
+    });
+}
+
+/** @type {import('../loadScenarios.js').Scenario[]} */
+export const scenarios = [
+    {
+        name: 'asset-long-text',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+            await control.captureScreen('asset');
+            await scrollToHeading(page, /^Labor/);
+            await control.captureScreen('asset-history');
+            await control.openRoute('Asset', { assetId: 'asset-removed' });
+            await control.captureScreen('asset-missing');
+            await pressButton(page, 'Go back');
+            await receiveLongTexts(control);
+            await control.runInApp(({ userServices }) =>
+                userServices.timerService.startTimer('task-1042-1')
+            );
+            await control.captureScreen('home-long-text');
+            await control.openRoute('WorkOrder', { workOrderId: WORK_ORDER_ID });
+            await control.captureScreen('work-order-long-text');
+            await control.openRoute('NewTask', { workOrderId: WORK_ORDER_ID });
+            await control.captureScreen('add-task-long-text');
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+        },
+    },
+    {
+        name: 'asset-loading',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await control.receiveDocument('assets', {
+                id: 'asset-new',
+                code: 'F-9',
+                name: 'Extraction fan F-9',
+                location: 'Welding bay',
+            });
+            await control.openRoute('Asset', { assetId: 'asset-new' });
+            await page.getByText('No services yet').waitFor();
+            await control.captureScreen('asset-no-services');
+            await control.setNetwork('pending');
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+            await scrollToHeading(page, /^History/);
+        },
+    },
+    {
+        name: 'work-order-task',
+        user: 'manager',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+            await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+            await control.captureScreen('asset-not-downloaded');
+            await control.openRoute('WorkOrder', { workOrderId: 'wo-removed' });
+            await control.captureScreen('work-order-missing');
+            await control.openRoute('WorkOrder', { workOrderId: WORK_ORDER_ID });
+            await pressButton(page, /^Repack the gland/);
+        },
+    },
+];
