@@ -362,7 +362,7 @@ components:
                 assetId: { $ref: '#/components/schemas/Id' }
                 name:
                     $ref: '#/components/schemas/Name'
-                    description: An asset's readings with the same name form one meter.
+                    description: An asset's readings with the same name, ignoring case, and the same unit form one meter.
                 value: { $ref: '#/components/schemas/Reading' }
                 unit: { type: [string, 'null'], maxLength: 40, default: '' }
                 readAt: { type: string, format: date-time }
@@ -455,7 +455,10 @@ components:
                         - need_help
                         - end_of_shift
                         - null
-                holdNote: { type: string, maxLength: 500, description: Only in a `handover`. }
+                holdNote:
+                    type: string
+                    maxLength: 500
+                    description: Only in a `handover`. A note that this user wrote is also a `comment` entry.
                 entries:
                     type: array
                     maxItems: 400
@@ -551,7 +554,10 @@ components:
                 signedAt: { type: string, format: date-time }
 
         ChecklistAnswerEntry:
-            description: It holds the step as the user saw it. Accept it even if the step has changed since.
+            description: |
+                It holds the step as the user saw it. Accept it even if the step has changed since.
+                A step can have several answers, in one submission or in several. The one with the
+                latest `answeredAt` counts, and the greater `id` breaks a tie.
             allOf: [{ $ref: '#/components/schemas/Entry' }]
             required: [stepId, stepLabel, stepType, unit, value, answeredAt]
             properties:
@@ -563,7 +569,11 @@ components:
                 value:
                     type: [boolean, number, string]
                     maxLength: 500
-                    description: For a `pass_fail` step it is `pass`, `fail` or `not_applicable`.
+                    description: |
+                        `true` for a `check` step; `pass`, `fail` or `not_applicable` for a
+                        `pass_fail` step; a number for a `number` step; a string for a `text` step.
+                        `false` (check) and `''` (number, text) mean that the user cleared the
+                        answer. The step is then unanswered: do not store a failure or a zero.
                 answeredAt: { type: string, format: date-time }
 
         MeterReadingEntry:
