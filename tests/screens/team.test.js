@@ -1,11 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { Dimensions } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { ALEX, buildTask, MANAGER, SAM } from '../support/builders';
 import { getTask } from '../support/createTaskDevice';
 import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import {
+    DEFAULT_WINDOW,
+    resizeWindow,
+    TABLET_LANDSCAPE,
+    TABLET_PORTRAIT,
+} from '../support/windowSize';
 
 const BEARING = buildTask({ status: 'in_progress', estimatedMinutes: 120 });
 const BELT = buildTask({
@@ -109,24 +114,33 @@ describe('Team', () => {
         expect(getMemberRow('Fitter 299')).toHaveTextContent(/16 open/);
     });
 
-    test('opens a task beside the list on a tablet', async () => {
-        const window = Dimensions.get('window');
-        await renderTeam();
-        await runAndSettle(() => Dimensions.set({ window: { ...window, width: 1180 } }));
-
-        await pressButton(BELT.description);
-
-        expect(
-            within(screen.getByTestId('task-detail')).getByText(BELT.description)
-        ).toBeOnTheScreen();
-        expect(getMemberRow('Alex Novak')).toBeOnTheScreen();
-        await runAndSettle(() => Dimensions.set({ window }));
-    });
-
     test('is closed to a technician', async () => {
         await renderTeam({ user: SAM });
 
         expect(screen.getByText('For managers only')).toBeOnTheScreen();
+    });
+});
+
+describe('a task opened on a tablet', () => {
+    beforeEach(async () => {
+        await resizeWindow(TABLET_LANDSCAPE);
+        await renderTeam();
+        await pressButton(BELT.description);
+    });
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+    test('is beside the list', () => {
+        expect(
+            within(screen.getByTestId('task-detail')).getByText(BELT.description)
+        ).toBeOnTheScreen();
+        expect(getMemberRow('Alex Novak')).toBeOnTheScreen();
+    });
+
+    test('has the only header after a rotation to portrait', async () => {
+        await resizeWindow(TABLET_PORTRAIT);
+
+        expect(screen.getByRole('heading', { name: BELT.description })).toBeOnTheScreen();
+        expect(screen.getAllByRole('button', { name: 'Back' })).toHaveLength(1);
     });
 });
 

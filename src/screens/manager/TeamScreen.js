@@ -25,9 +25,14 @@ const TeamScreen = ({ navigation }) => {
         );
     }
     return (
-        <ScreenContainer header={header} isScrollable={false} maxWidth={null}>
-            <ListDetailLayout renderList={(selectionProps) => <TeamList {...selectionProps} />} />
-        </ScreenContainer>
+        <ListDetailLayout
+            isEmbedded={false}
+            renderList={(selectionProps) => (
+                <ScreenContainer header={header} isScrollable={false}>
+                    <TeamList {...selectionProps} />
+                </ScreenContainer>
+            )}
+        />
     );
 };
 

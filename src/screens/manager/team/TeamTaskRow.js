@@ -2,7 +2,7 @@ import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AppText, IconButton, ListItemFrame, ListRow } from '../../../components/common';
+import { AppText, IconButton, ListRow } from '../../../components/common';
 import SyncStateBadge from '../../../components/task/SyncStateBadge';
 import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
 import { HOLD_REASON_LABELS } from '../../../config/labels';
@@ -34,35 +34,31 @@ const TeamTaskRow = ({ task, isSelected, isLast, onOpen, onReassign }) => {
         />
     );
     return (
-        <ListItemFrame isLast={isLast}>
-            <View style={isSelected && styles.selected}>
-                <ListRow
-                    title={title}
-                    titleLineCount={2}
-                    subtitle={[workOrderLabel, holdLabel ?? assetName].filter(Boolean).join(' · ')}
-                    action={reassignButton}
-                    hasChevron={false}
-                    aria-selected={isSelected}
-                    onPress={() => onOpen(task.id)}
+        <ListRow
+            title={title}
+            titleLineCount={2}
+            subtitle={[workOrderLabel, holdLabel ?? assetName].filter(Boolean).join(' · ')}
+            action={reassignButton}
+            hasChevron={false}
+            isSelected={isSelected}
+            isLast={isLast}
+            onPress={() => onOpen(task.id)}
+        >
+            <View style={styles.details}>
+                <TaskStatusIndicator status={task.status} />
+                <AppText
+                    variant="secondary"
+                    tone={isTaskOverdue(task, today) ? 'danger' : 'secondary'}
                 >
-                    <View style={styles.details}>
-                        <TaskStatusIndicator status={task.status} />
-                        <AppText
-                            variant="secondary"
-                            tone={isTaskOverdue(task, today) ? 'danger' : 'secondary'}
-                        >
-                            {formatDueDate(task.dueDate, today)}
-                        </AppText>
-                        <SyncStateBadge syncState={syncState} />
-                    </View>
-                </ListRow>
+                    {formatDueDate(task.dueDate, today)}
+                </AppText>
+                <SyncStateBadge syncState={syncState} />
             </View>
-        </ListItemFrame>
+        </ListRow>
     );
 };
 
-const createStyles = ({ colors, spacing }) => ({
-    selected: { backgroundColor: colors.accentTint },
+const createStyles = ({ spacing }) => ({
     details: {
         flexDirection: 'row',
         flexWrap: 'wrap',
