@@ -1,6 +1,6 @@
 // In this module, `entries` are one task's entries, of any type and by any author.
 import { EntryType, InspectionResult, StepType } from '@shiftwrench/functions/shared/constants';
-import { sortBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 
 /**
  * @typedef {object} ChecklistItem
@@ -34,8 +34,13 @@ export function isValueOutOfRange(step, value) {
     return value < (step.minValue ?? -Infinity) || value > (step.maxValue ?? Infinity);
 }
 
+/** An unchecked box or an emptied field, which supersedes the earlier answers to its step. */
+export function isAnswerCleared({ value }) {
+    return value === false || value === '';
+}
+
 function buildChecklistItem(step, answer) {
-    const isAnswered = answer !== null && answer.value !== false && answer.value !== '';
+    const isAnswered = answer !== null && !isAnswerCleared(answer);
     return {
         step,
         answer,
@@ -74,4 +79,10 @@ export function findOrphanedAnswers(checklist, entries) {
     return getAnswersNewestFirst(entries).filter(
         (answer) => !checklist.some((step) => isAnswerToStep(answer, step))
     );
+}
+
+/** The longest label wins, so that a `text` about "Belt 12" does not match the step "Belt 1". */
+export function findStepNamedInText(checklist, text) {
+    const namedSteps = checklist.filter((step) => text.includes(step.label));
+    return maxBy(namedSteps, (step) => step.label.length);
 }

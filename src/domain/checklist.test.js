@@ -3,6 +3,7 @@ import {
     buildChecklistItems,
     findOpenRequiredStep,
     findOrphanedAnswers,
+    findStepNamedInText,
     getChecklistProgress,
 } from './checklist';
 
@@ -120,4 +121,13 @@ describe('after the CMMS edits the checklist', () => {
             { answer, isOutOfRange: true },
         ]);
     });
+});
+
+test.each([
+    ['Failed check: Belt 1', 'Belt 1'],
+    ['Failed check: Belt 12. It is frayed.', 'Belt 12'],
+    ['Oil on the floor', undefined],
+])('the text "%s" names the step %s', (text, expectedLabel) => {
+    const checklist = [{ label: 'Belt 1' }, { label: 'Belt 12' }];
+    expect(findStepNamedInText(checklist, text)?.label).toBe(expectedLabel);
 });

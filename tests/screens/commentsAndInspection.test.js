@@ -26,6 +26,7 @@ import {
 } from '../support/checklistSteps';
 import { createTaskDevice, getTask, TASK_ID } from '../support/createTaskDevice';
 import { getEntries } from '../support/mediaEntries';
+import { receiveChange } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 
 let device;
@@ -51,6 +52,13 @@ describe('comments', () => {
         await openTask();
         await pressButton('Comment');
         await typeText('Your comment', text);
+    }
+
+    function reassignTask() {
+        return runAndSettle(async () => {
+            await receiveChange(device, Collection.TASKS, getTask(device), { assigneeId: ALEX.id });
+            await device.purgeService.purgeRecords();
+        });
     }
 
     function openTaskWithComment(fields) {
@@ -110,6 +118,26 @@ describe('comments', () => {
         await pressButton(/Not saved yet/);
 
         expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(TEXT);
+    });
+
+    test('a kept draft becomes a comment when the task is reassigned', async () => {
+        await typeComment(TEXT);
+        await pressButton('Close sheet');
+        await pressButton('Keep as a draft');
+
+        await reassignTask();
+
+        expect(getComments()).toMatchObject([{ text: TEXT }]);
+    });
+
+    test('a comment is saved once when the task is reassigned while it is typed', async () => {
+        await typeComment('Outer race');
+        await reassignTask();
+
+        await typeText('Your comment', TEXT);
+        await pressButton('Save comment');
+
+        expect(getComments()).toMatchObject([{ text: TEXT }]);
     });
 
     test('discarding removes the draft', async () => {
@@ -271,6 +299,17 @@ describe('checklist', () => {
         expect(
             screen.getByRole('button', { name: `Asset: ${DEFAULT_ASSET.name}` })
         ).toBeOnTheScreen();
+    });
+
+    test('a reported step links to its report', async () => {
+        await openChecklist();
+        await pressButton('Fail', 'radio');
+        await pressButton(`Report this problem: ${PASS_FAIL_STEP.label}`);
+        await pressButton('Send report');
+
+        await pressButton(`Problem reported: ${PASS_FAIL_STEP.label}`);
+
+        expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
     });
 
     test('text typed while the CMMS changes its step stays with the earlier step', async () => {

@@ -1,5 +1,10 @@
 import { createSelector } from 'reselect';
-import { buildChecklistItems, findOrphanedAnswers } from '../../domain/checklist';
+import {
+    buildChecklistItems,
+    findOrphanedAnswers,
+    findStepNamedInText,
+    isAnswerCleared,
+} from '../../domain/checklist';
 import { getAnswerDraftId } from '../../domain/checklistAnswer';
 import { buildMeterSeries, getMeterKey } from '../../domain/meter';
 import { selectEntries, selectOwnEntries } from './entries';
@@ -21,9 +26,7 @@ export const selectChecklistItems = createSelector(
 export const selectOrphanedAnswers = createSelector(
     [selectChecklist, selectEntries],
     (checklist, entries) =>
-        findOrphanedAnswers(checklist, entries).filter(
-            ({ value }) => value !== false && value !== ''
-        )
+        findOrphanedAnswers(checklist, entries).filter((answer) => !isAnswerCleared(answer))
 );
 
 /** The typed answers that are not saved yet. Their `values` are `{ taskId, step, text }`. */
@@ -48,11 +51,11 @@ export function selectOrphanedDrafts(state, taskId) {
 
 /** The problem report from the task that names `step`, if any. */
 export function selectStepReport(state, taskId, step) {
+    const checklist = selectChecklist(state, taskId);
     return state.problemReports
         .getAll()
-        .find(
-            (report) => report.sourceTaskId === taskId && report.description.includes(step.label)
-        );
+        .filter((report) => report.sourceTaskId === taskId)
+        .find((report) => findStepNamedInText(checklist, report.description)?.label === step.label);
 }
 
 /** `(state, assetId, taskId)`: includes the user's own readings, and those on the optional task. */

@@ -51,6 +51,7 @@ const MeterSheet = ({ taskId, assetId, meter, entry, onClose }) => {
             subtitle={entry ? 'Edit your reading' : assetName}
             noun="reading"
             draftId={draftId}
+            draftScope={{ entryId: entry?.id, taskId }}
             initialText={entry ? formatNumberInput(entry.value) : ''}
             renderForm={renderForm}
             onSave={saveReading}

@@ -1,3 +1,5 @@
+import { StepType } from '@shiftwrench/functions/shared/constants';
+
 import { displayToast } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
@@ -20,6 +22,7 @@ export function useAnswerField(taskId, { step, answer }, isHighlighted) {
     const value = answer?.value ?? '';
     return useAutosavedText({
         draftId: getAnswerDraftId(taskId, step),
+        draftScope: step.type === StepType.TEXT ? { taskId, commentField: 'text' } : { taskId },
         shouldValidate: isHighlighted,
         draftValues: { taskId, step },
         savedText: typeof value === 'number' ? formatNumberInput(value) : String(value),
