@@ -10,6 +10,12 @@ jest.mock(
 
 setUpTests();
 
+// React captures a stack trace for each element. Jest raises the limit from Node's 10 frames to 100.
+Error.stackTraceLimit = 10;
+
+// React reads this clock for each fiber, and the preset's jest.fn(Date.now) records every call.
+performance.now = Date.now;
+
 // Reanimated needs a view tag to follow the scroll offset, and the mock of ScrollView has none.
 ScrollView.prototype.getScrollableNode = () => 1;
 
