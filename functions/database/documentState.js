@@ -5,6 +5,10 @@ export function isLiveOnSite(document, siteId) {
     return document !== null && document.siteId === siteId && !document.isDeleted;
 }
 
+export function isUserActiveOnSite(user, siteId) {
+    return isLiveOnSite(user, siteId) && user.isActive;
+}
+
 export function isWorkOrderClosed(workOrder) {
     return workOrder.isDeleted || workOrder.status === WorkOrderStatus.CLOSED;
 }

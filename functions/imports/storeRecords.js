@@ -10,6 +10,8 @@ import { isWorkOrderClosed } from '../database/documentState.js';
 import { writeAssignmentEvent } from '../notifications/assignmentEvents.js';
 import { Collection } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
+import { checkIsCompletionOrphaned } from '../tasks/orphanedCompletion.js';
+import { resolvePendingAssignment } from './importedAssignment.js';
 import { hasContentChanges, mergeRecord } from './mergeRecord.js';
 
 /** Only a user can move. For other records, a second site means that two records share an id. */
@@ -46,6 +48,18 @@ async function addWorkOrderState(transaction, taskRecords, workOrderMerges) {
         const workOrder = workOrdersById.get(record.workOrderId);
         return { ...record, isWorkOrderClosed: workOrder ? isWorkOrderClosed(workOrder) : false };
     });
+}
+
+/** Ends the deferral of a completed task's new assignee if the present one cannot upload it. */
+async function reassignOrphanedCompletions(transaction, taskMerges) {
+    const deferredMerges = taskMerges.filter(({ document }) => document.hasPendingAssignment);
+    for (const { changes, document } of deferredMerges) {
+        if (await checkIsCompletionOrphaned(transaction, document)) {
+            const assignmentFields = resolvePendingAssignment(document);
+            Object.assign(changes, assignmentFields);
+            Object.assign(document, assignmentFields);
+        }
+    }
 }
 
 function writeMerge(transaction, { collection, previous, changes, document }) {
@@ -88,6 +102,7 @@ export function storeRecords(siteId, recordsByCollection, assignedBy = null) {
             const merges = await mergeCollection(transaction, siteId, collection, records);
             mergesByCollection[collection] = merges;
         }
+        await reassignOrphanedCompletions(transaction, mergesByCollection.tasks);
 
         const allMerges = Object.values(mergesByCollection).flat();
         allMerges.forEach((merge) => writeMerge(transaction, merge));

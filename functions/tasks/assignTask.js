@@ -6,6 +6,7 @@ import { Collection } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
 import { buildAssignmentFields } from '../shared/taskDocument.js';
 import { finishSubmission } from '../submissions/processSubmission.js';
+import { checkIsCompletionOrphaned } from './orphanedCompletion.js';
 import { assertAssigneeAvailable, assertTaskOpen, assertTaskUnfinished } from './taskChecks.js';
 
 function buildLockedError(task) {
@@ -28,14 +29,16 @@ async function finishLockingSubmission(taskId, { caller, cmms }) {
     }
 }
 
-function assertAssignable(task, assignmentVersion) {
+async function assertAssignable(transaction, task, assignmentVersion) {
     if (task.assignmentVersion !== assignmentVersion) {
         throw new AppError(
             ErrorCode.ASSIGNMENT_CHANGED,
             `Task ${task.id} has assignmentVersion ${task.assignmentVersion}, not ${assignmentVersion}`
         );
     }
-    assertTaskUnfinished(task);
+    if (!(await checkIsCompletionOrphaned(transaction, task))) {
+        assertTaskUnfinished(task);
+    }
     if (task.submissionId !== null) {
         throw buildLockedError(task);
     }
@@ -56,7 +59,7 @@ export async function assignTask({ taskId, assigneeId, assignmentVersion }, { ca
             return;
         }
         assertTaskOpen(task, taskId, caller.siteId);
-        assertAssignable(task, assignmentVersion);
+        await assertAssignable(transaction, task, assignmentVersion);
         if (assigneeId !== null) {
             const assignee = await readDocument(Collection.USERS, assigneeId, transaction);
             assertAssigneeAvailable(assignee, assigneeId, caller.siteId);

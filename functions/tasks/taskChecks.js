@@ -1,4 +1,4 @@
-import { isLiveOnSite } from '../database/documentState.js';
+import { isLiveOnSite, isUserActiveOnSite } from '../database/documentState.js';
 import { TaskStatus } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
 
@@ -21,7 +21,7 @@ export function assertTaskUnfinished(task) {
 }
 
 export function assertAssigneeAvailable(assignee, assigneeId, siteId) {
-    if (!isLiveOnSite(assignee, siteId) || !assignee.isActive) {
+    if (!isUserActiveOnSite(assignee, siteId)) {
         throw new AppError(
             ErrorCode.ASSIGNEE_UNAVAILABLE,
             `User ${assigneeId} is not active on site ${siteId}`
