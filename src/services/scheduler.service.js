@@ -50,6 +50,7 @@ export class SchedulerService {
     /** Repeats while the app is in front. Returning to the front starts it again. */
     pollServer() {
         if (this.appLifecycle.getState() !== 'active') {
+            this.syncService.storeSyncTime();
             return;
         }
         this.updateToday();

@@ -43,6 +43,8 @@ export class SyncService {
         if (hasExchanged) {
             await Promise.all([this.pushChanges(), this.requestDownload()]);
         }
+        // On an offline start, the purge would otherwise run before Home first renders.
+        await this.loadCatalog();
         await this.runStep(() => this.purgeService.purgeRecords());
     }
 
@@ -52,6 +54,18 @@ export class SyncService {
 
     loadCatalog() {
         return this.runStep(() => this.catalogService.loadCatalog());
+    }
+
+    /** Not part of a sync, so that an idle poll writes nothing. */
+    async storeSyncTime() {
+        const { lastSyncedAt, storedSyncTime } = this.store.getState();
+        if (lastSyncedAt !== null && lastSyncedAt !== storedSyncTime) {
+            await this.runStep(() =>
+                this.store.runTransaction((transaction) =>
+                    transaction.setValue('storedSyncTime', lastSyncedAt)
+                )
+            );
+        }
     }
 
     async exchangeChanges() {

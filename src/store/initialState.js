@@ -116,6 +116,8 @@ export function buildInitialState({ profile, today }) {
         /** The ChangeFeed of the user's own entries. */
         entryFeed: null,
         hasStartedWorking: false,
+        /** The value of `lastSyncedAt` when the app last left the foreground. */
+        storedSyncTime: null,
 
         // In memory only.
         connection: { isConnected: true, offlineSince: null, sessionErrorCode: null },

@@ -279,6 +279,19 @@ describe('a refused new task', () => {
     });
 });
 
+test('the time of the last sync is shown after an offline restart', async () => {
+    const device = await createOnlineDevice();
+    device.goOffline();
+    device.appLifecycle.setState('background');
+    device.clock.advanceHours(2);
+    await device.restartApp();
+    device.appLifecycle.setState('active');
+
+    await openSyncStatus(device);
+
+    expectTexts(`Last synced ${formatTime(TEST_TIME)}`);
+});
+
 test('a deferred duration question opens its form', async () => {
     const device = await createTaskDevice();
     await runTimer(device, 13 * 60);

@@ -143,7 +143,7 @@ export const scenarios = [
             await control.captureScreen('conflict-long-text');
             await pressButton(page, 'Re-apply');
             await control.captureScreen('conflict-no-target');
-            await pressButton(page, 'Close sheet', { position: { x: 5, y: 5 } });
+            await pressButton(page, 'Close');
             await control.runInApp(
                 ({ userServices }, taskId) =>
                     userServices.uploadService.sendAnyway(taskId).catch((error) => error.code),

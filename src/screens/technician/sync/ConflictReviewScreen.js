@@ -46,15 +46,16 @@ const ConflictReviewScreen = ({ navigation, route }) => {
     const header = <ScreenHeader title="Review your changes" onBack={navigation.goBack} />;
     if (conflictCode === null && !isSending) {
         return (
-            <ScreenContainer header={header}>
+            <ScreenContainer
+                header={header}
+                footer={<ActionButton label="Done" onPress={navigation.goBack} />}
+            >
                 <EmptyView
                     icon="check-all"
                     tone="success"
                     title="Nothing left to review"
                     message="None of your work on this task needs a decision."
-                >
-                    <ActionButton label="Done" onPress={navigation.goBack} />
-                </EmptyView>
+                />
             </ScreenContainer>
         );
     }

@@ -14,7 +14,13 @@ import {
 import { useStyles } from '../../../theme';
 import { formatTimestamp } from '../../../utils/dateFormat';
 import { formatCount } from '../../../utils/numberFormat';
-import { describeChanges, describeSessionEnd, formatDelay, SYNC_STATUS_DISPLAY } from './syncText';
+import {
+    describeChanges,
+    describeLastSync,
+    describeSessionEnd,
+    formatDelay,
+    SYNC_STATUS_DISPLAY,
+} from './syncText';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
@@ -64,12 +70,6 @@ function describeConnection(state, status) {
                         : 'Your changes are backed up as you make them.',
             };
     }
-}
-
-function describeLastSync({ lastSyncedAt, today }) {
-    return lastSyncedAt === null
-        ? 'Not synced since the app opened'
-        : `Last synced ${formatTimestamp(lastSyncedAt, today)}`;
 }
 
 const RetryCountdown = ({ attemptTime }) => {

@@ -1,7 +1,7 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { useMemo } from 'react';
 
-import { BottomSheet, EmptyView, RadioRow } from '../../../components/common';
+import { ActionButton, BottomSheet, EmptyView, RadioRow } from '../../../components/common';
 import SearchableList from '../../../components/form/SearchableList';
 import { getWorkOrderLabel } from '../../../config/labels';
 import { buildTaskRow } from '../../../domain/taskListRow';
@@ -55,13 +55,21 @@ const TargetTaskSheet = ({ taskId, targetTaskId, onSelect, onClose }) => {
             {...position}
         />
     );
-    const emptyView = (
-        <EmptyView
-            icon="clipboard-text-off-outline"
-            title="You have no other task"
-            message="Take a task from the queue or ask your manager for one. Your work stays here until then."
-        />
-    );
+    if (rows.length === 0) {
+        return (
+            <BottomSheet
+                title="Re-apply to"
+                footer={<ActionButton label="Close" variant="secondary" onPress={onClose} />}
+                onClose={onClose}
+            >
+                <EmptyView
+                    icon="clipboard-text-off-outline"
+                    title="You have no other task"
+                    message="Take a task from the queue or ask your manager for one. Your work stays here until then."
+                />
+            </BottomSheet>
+        );
+    }
     return (
         <BottomSheet title="Re-apply to" isScrollable={false} onClose={onClose}>
             <SearchableList
@@ -69,7 +77,6 @@ const TargetTaskSheet = ({ taskId, targetTaskId, onSelect, onClose }) => {
                 placeholder="Task, work order or asset"
                 getSearchFields={getSearchFields}
                 renderRow={renderRow}
-                emptyView={emptyView}
             />
         </BottomSheet>
     );

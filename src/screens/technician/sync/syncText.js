@@ -4,6 +4,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 import { getUserMessage } from '../../../config/userMessages';
 import { SyncStatus } from '../../../store/selectors/syncStatus';
+import { formatTimestamp } from '../../../utils/dateFormat';
 import { formatCount } from '../../../utils/numberFormat';
 
 export const SYNC_STATUS_DISPLAY = Object.freeze({
@@ -28,6 +29,13 @@ export function describeChanges(changeCount, predicate) {
 
 export function describeAttentionCount(attentionCount) {
     return `${formatCount(attentionCount, 'item needs', 'items need')} your attention`;
+}
+
+export function describeLastSync({ lastSyncedAt, storedSyncTime, today }) {
+    const syncTime = lastSyncedAt ?? storedSyncTime;
+    return syncTime === null
+        ? 'Not synced since the app opened'
+        : `Last synced ${formatTimestamp(syncTime, today)}`;
 }
 
 /** "in 25 seconds", "in 2 minutes" */
