@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RouteName } from '../config/routeNames';
 import SessionRenewalScreen from '../screens/auth/SessionRenewalScreen';
 import NewTaskScreen from '../screens/manager/NewTaskScreen';
@@ -26,42 +27,52 @@ import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 
-// Not a modal presentation: on iOS that would cover the app lock, sheets and toasts.
-const FORM_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
+const SignedInNavigator = () => {
+    const isMotionReduced = useReducedMotion();
+    const screenOptions = { headerShown: false, animation: isMotionReduced ? 'fade' : 'default' };
+    // Not a modal presentation: on iOS that would cover the app lock, sheets and toasts.
+    const formScreenOptions = {
+        animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+        gestureEnabled: false,
+    };
 
-const SignedInNavigator = () => (
-    <>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name={RouteName.MAIN_TABS} component={MainTabs} />
-            <Stack.Screen name={RouteName.TASK_DETAIL} component={TaskDetailScreen} />
-            <Stack.Screen name={RouteName.ASSET} component={AssetScreen} />
-            <Stack.Screen name={RouteName.WORK_ORDER} component={WorkOrderScreen} />
-            <Stack.Screen name={RouteName.PART} component={PartScreen} />
-            <Stack.Screen name={RouteName.INVENTORY} component={InventoryScreen} />
-            <Stack.Screen name={RouteName.RECEIPTS} component={ReceiptsScreen} />
-            <Stack.Screen name={RouteName.SYNC_STATUS} component={SyncStatusScreen} />
-            <Stack.Screen name={RouteName.CONFLICT_REVIEW} component={ConflictReviewScreen} />
-            <Stack.Screen name={RouteName.SETTINGS} component={SettingsScreen} />
-            <Stack.Screen name={RouteName.PROBLEM_REPORTS} component={ProblemReportsScreen} />
-            <Stack.Screen name={RouteName.PROBLEM_REPORT} component={ProblemReportScreen} />
-            <Stack.Screen name={RouteName.TEAM} component={TeamScreen} />
-            <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
-                <Stack.Screen name={RouteName.ADD_PART} component={AddPartScreen} />
-                <Stack.Screen name={RouteName.PHOTO_CAPTURE} component={PhotoCaptureScreen} />
-                <Stack.Screen name={RouteName.MEDIA_VIEWER} component={MediaViewerScreen} />
-                <Stack.Screen name={RouteName.SIGNATURE} component={SignatureScreen} />
-                <Stack.Screen name={RouteName.UPLOAD_RESULTS} component={UploadResultsScreen} />
-                <Stack.Screen
-                    name={RouteName.NEW_PROBLEM_REPORT}
-                    component={NewProblemReportScreen}
-                />
-                <Stack.Screen name={RouteName.NEW_TASK} component={NewTaskScreen} />
-                <Stack.Screen name={RouteName.SESSION_RENEWAL} component={SessionRenewalScreen} />
-            </Stack.Group>
-        </Stack.Navigator>
-        <DurationQuestionSheet />
-        <TaskNoticeHost />
-    </>
-);
+    return (
+        <>
+            <Stack.Navigator screenOptions={screenOptions}>
+                <Stack.Screen name={RouteName.MAIN_TABS} component={MainTabs} />
+                <Stack.Screen name={RouteName.TASK_DETAIL} component={TaskDetailScreen} />
+                <Stack.Screen name={RouteName.ASSET} component={AssetScreen} />
+                <Stack.Screen name={RouteName.WORK_ORDER} component={WorkOrderScreen} />
+                <Stack.Screen name={RouteName.PART} component={PartScreen} />
+                <Stack.Screen name={RouteName.INVENTORY} component={InventoryScreen} />
+                <Stack.Screen name={RouteName.RECEIPTS} component={ReceiptsScreen} />
+                <Stack.Screen name={RouteName.SYNC_STATUS} component={SyncStatusScreen} />
+                <Stack.Screen name={RouteName.CONFLICT_REVIEW} component={ConflictReviewScreen} />
+                <Stack.Screen name={RouteName.SETTINGS} component={SettingsScreen} />
+                <Stack.Screen name={RouteName.PROBLEM_REPORTS} component={ProblemReportsScreen} />
+                <Stack.Screen name={RouteName.PROBLEM_REPORT} component={ProblemReportScreen} />
+                <Stack.Screen name={RouteName.TEAM} component={TeamScreen} />
+                <Stack.Group screenOptions={formScreenOptions}>
+                    <Stack.Screen name={RouteName.ADD_PART} component={AddPartScreen} />
+                    <Stack.Screen name={RouteName.PHOTO_CAPTURE} component={PhotoCaptureScreen} />
+                    <Stack.Screen name={RouteName.MEDIA_VIEWER} component={MediaViewerScreen} />
+                    <Stack.Screen name={RouteName.SIGNATURE} component={SignatureScreen} />
+                    <Stack.Screen name={RouteName.UPLOAD_RESULTS} component={UploadResultsScreen} />
+                    <Stack.Screen
+                        name={RouteName.NEW_PROBLEM_REPORT}
+                        component={NewProblemReportScreen}
+                    />
+                    <Stack.Screen name={RouteName.NEW_TASK} component={NewTaskScreen} />
+                    <Stack.Screen
+                        name={RouteName.SESSION_RENEWAL}
+                        component={SessionRenewalScreen}
+                    />
+                </Stack.Group>
+            </Stack.Navigator>
+            <DurationQuestionSheet />
+            <TaskNoticeHost />
+        </>
+    );
+};
 
 export default SignedInNavigator;
