@@ -22,15 +22,18 @@ import { selectEntriesOfType } from '../store/selectors/entries';
  */
 
 /** The task is usually lost or uploaded, so the comment appears under "Needs your attention". */
-function recoverDraftText(transaction, { values, scope: { entryId, taskId, commentField } }) {
+function recoverDraftText(transaction, { values, scope }) {
     const { state } = transaction;
-    if (!taskId || !commentField || state.taskEntries.get(entryId)?.isDeleted) {
+    const entry = state.taskEntries.get(scope.entryId);
+    // The entry may have been re-applied to another task since the draft was stored.
+    const taskId = entry?.taskId ?? scope.taskId;
+    if (!taskId || !scope.commentField || entry?.isDeleted) {
         return;
     }
     const savedTexts = selectEntriesOfType(state, taskId, EntryType.COMMENT).map(
         ({ text }) => text
     );
-    for (const text of difference(splitCommentText(values[commentField]), savedTexts)) {
+    for (const text of difference(splitCommentText(values[scope.commentField]), savedTexts)) {
         createEntry(transaction, { type: EntryType.COMMENT, taskId, fields: { text } });
     }
 }

@@ -8,7 +8,7 @@ import {
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_COMMENT_LENGTH } from '@shiftwrench/functions/shared/limits';
 import { ALEX, buildSnapshot, buildWorkOrder } from '../../tests/support/builders';
-import { createTaskDevice, TASK_ID } from '../../tests/support/createTaskDevice';
+import { createTaskDevice, OTHER_TASK_ID, TASK_ID } from '../../tests/support/createTaskDevice';
 import { createTestServices } from '../../tests/support/createTestServices';
 import { buildPhoto, getEntries } from '../../tests/support/mediaEntries';
 import { selectDraftText } from '../store/selectors/drafts';
@@ -181,6 +181,15 @@ describe('purgeDrafts', () => {
 
         expect(hasDraft(device)).toBe(expected.hasDraft);
         expect(getComments(device)).toHaveLength(expected.commentCount);
+    });
+
+    test("recovers the draft of a re-applied entry on the entry's new task", async () => {
+        const photo = buildPhoto({ taskId: OTHER_TASK_ID, isSubmitted: true });
+        const device = await createTaskDevice({}, { taskEntries: [photo] });
+
+        await saveAndPurgeDraft(device, { ...COMMENT_SCOPE, entryId: photo.id });
+
+        expect(getEntries(device, EntryType.COMMENT, OTHER_TASK_ID)).toHaveLength(1);
     });
 
     test.each([

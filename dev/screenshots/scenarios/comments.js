@@ -29,6 +29,7 @@ export const scenarios = [
             await control.reassignTask(TASK_ID, 'user-alex');
             await control.runInApp(({ userServices }) => userServices.syncService.runSync());
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
+            await page.getByRole('button', { name: /Send .*anyway/ }).waitFor();
         },
     },
 ];

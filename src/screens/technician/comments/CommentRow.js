@@ -1,4 +1,4 @@
-import { Badge, ListRow } from '../../../components/common';
+import { ListRow, StatusIndicator } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { getCommentDraftId, selectDraftText } from '../../../store/selectors/drafts';
 import { selectCanEditEntry } from '../../../store/selectors/entries';
@@ -15,7 +15,7 @@ const CommentRow = ({ entry, onEdit }) => {
             subtitle={byline}
             onPress={canEdit ? onEdit : undefined}
         >
-            {canEdit && hasDraft ? <Badge label="Edit not saved" tone="warning" /> : null}
+            {canEdit && hasDraft ? <StatusIndicator label="Edit not saved" tone="warning" /> : null}
         </ListRow>
     );
 };

@@ -2,7 +2,7 @@
 import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { useState } from 'react';
 
-import { Badge, ListRow, ListSection } from '../../../components/common';
+import { ListRow, ListSection, StatusIndicator } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCommentDraftText } from '../../../store/selectors/drafts';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
@@ -43,7 +43,7 @@ const CommentsSection = ({ taskId }) => {
                         titleLineCount={2}
                         onPress={openNewComment}
                     >
-                        <Badge label="Draft · Not saved yet" tone="warning" />
+                        <StatusIndicator label="Draft · Not saved yet" tone="warning" />
                     </ListRow>
                 ) : null}
                 {isEmpty ? (

@@ -62,7 +62,7 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
     );
 };
 
-const createStyles = ({ sizes, spacing }) => ({
+const createStyles = ({ colors, sizes, spacing }) => ({
     panel: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     bottomPanel: {
         alignSelf: 'center',
@@ -70,7 +70,7 @@ const createStyles = ({ sizes, spacing }) => ({
         maxWidth: sizes.maxContentWidth,
         maxHeight: '55%',
     },
-    sidePanel: { width: 300 },
+    sidePanel: { width: 300, borderLeftWidth: 1, borderLeftColor: colors.border },
     text: { gap: spacing.xs },
     byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -27,7 +27,8 @@ import SignatureField from './SignatureField';
 import SignedWorkSummary from './SignedWorkSummary';
 
 const MIN_PAD_HEIGHT = 150;
-const MAX_PAD_HEIGHT = 280;
+const MAX_PAD_HEIGHT = 400;
+const MIN_PAD_ASPECT_RATIO = 1.4;
 /** The height of everything above and below the pad. */
 const RESERVED_HEIGHT = { portrait: 380, landscape: 220 };
 
@@ -95,6 +96,7 @@ const SignatureScreen = ({ navigation, route }) => {
     const isLandscape = width > height;
     const freeHeight =
         height - (isLandscape ? RESERVED_HEIGHT.landscape : RESERVED_HEIGHT.portrait);
+    const maxPadHeight = Math.min(MAX_PAD_HEIGHT, width / MIN_PAD_ASPECT_RATIO);
     return (
         <ScreenContainer
             header={<ScreenHeader title="Signature" onClose={() => navigation.goBack()} />}
@@ -124,7 +126,7 @@ const SignatureScreen = ({ navigation, route }) => {
             </View>
             <SignatureField
                 ref={canvasRef}
-                height={clamp(freeHeight, MIN_PAD_HEIGHT, MAX_PAD_HEIGHT)}
+                height={clamp(freeHeight, MIN_PAD_HEIGHT, maxPadHeight)}
                 error={errorMessages.pad}
                 onDrawingChange={setIsDrawing}
                 onStroke={handleStroke}
