@@ -85,8 +85,15 @@ const getCodeIndex = weakMapMemoize(
     (records, getCode) => new CodeIndex(records, (record) => normalizeCode(getCode(record) ?? ''))
 );
 
-/** Returns the matches of the first of `codeGetters` that has any. */
-function findFirstMatches(scannedText, records, codeGetters) {
+/**
+ * Returns the records whose code equals `scannedText` or encodes the same GTIN. If there are none,
+ * it returns those whose code is embedded in it, as GS1 data or in a URL. Case, spaces and control
+ * characters are ignored. Leading zeros are significant except in a valid GTIN.
+ *
+ * Each of `codeGetters` returns a record's code, and the first one with a match decides. The
+ * normalized codes are cached by the identity of `records` and the getter.
+ */
+export function findBarcodeMatches(scannedText, records, ...codeGetters) {
     if (scannedText.length > MAX_SCAN_LENGTH) {
         return [];
     }
@@ -106,17 +113,6 @@ function findFirstMatches(scannedText, records, codeGetters) {
     return [];
 }
 
-/**
- * Returns the records whose code equals `scannedText` or encodes the same GTIN. If there are none,
- * it returns those whose code is embedded in it, as GS1 data or in a URL. Case, spaces and control
- * characters are ignored. Leading zeros are significant except in a valid GTIN.
- *
- * The normalized codes are cached by the identity of `records` and `getCode`.
- */
-export function findBarcodeMatches(scannedText, records, getCode) {
-    return findFirstMatches(scannedText, records, [getCode]);
-}
-
 /** Fills the cache of normalized codes in slices. Otherwise the first scan fills it at once. */
 export async function prepareCodeLookup(records, codeGetters) {
     for (const getCode of codeGetters) {
@@ -130,9 +126,9 @@ export const ASSET_CODE_GETTERS = [(asset) => asset.code];
 export const PART_CODE_GETTERS = [(part) => part.barcode, (part) => part.partNumber];
 
 export function findScannedAssets(scannedText, assets) {
-    return findFirstMatches(scannedText, assets, ASSET_CODE_GETTERS);
+    return findBarcodeMatches(scannedText, assets, ...ASSET_CODE_GETTERS);
 }
 
 export function findScannedParts(scannedText, parts) {
-    return findFirstMatches(scannedText, parts, PART_CODE_GETTERS);
+    return findBarcodeMatches(scannedText, parts, ...PART_CODE_GETTERS);
 }

@@ -10,7 +10,7 @@ import {
     PART_CODE_GETTERS,
     prepareCodeLookup,
 } from './barcode';
-import { buildAssetIndex, buildPartIndex, searchRecords } from './partSearch';
+import { buildAssetIndex, buildPartIndex, searchParts, searchRecords } from './partSearch';
 
 /** Part numbers that differ only in case or punctuation have the same rank in a search. */
 const PART_NUMBER_CANDIDATE_COUNT = 3;
@@ -74,7 +74,7 @@ export function searchCatalogIndex(index, query) {
 }
 
 export function findPartByNumber(partIndex, partNumber) {
-    return searchRecords(partIndex, partNumber, PART_NUMBER_CANDIDATE_COUNT).find(
+    return searchParts(partIndex, partNumber, PART_NUMBER_CANDIDATE_COUNT).find(
         (part) => part.partNumber === partNumber
     );
 }

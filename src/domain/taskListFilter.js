@@ -38,7 +38,7 @@ export const EMPTY_TASK_FILTERS = Object.freeze({
 });
 
 /** Returns the inclusive `[from, to]` dates of the due filter. Null leaves that end open. */
-export function getDueRange({ duePreset, dueFrom, dueTo }, today) {
+function getDueRange({ duePreset, dueFrom, dueTo }, today) {
     switch (duePreset) {
         case DuePreset.OVERDUE:
             return [null, addDaysToDateString(today, -1)];
