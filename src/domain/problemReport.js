@@ -1,11 +1,30 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { orderBy } from 'es-toolkit';
-import { Priority, ReportStatus } from '@shiftwrench/functions/shared/constants';
+import { ReportStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { PRIORITY_ORDER } from './taskListRow';
 
-const PRIORITY_ORDER = Object.values(Priority);
+/** How long a device keeps and lists a resolved report. */
+export const REPORT_RETENTION_MS = 14 * millisecondsInDay;
+
+const DRAFT_ID_PREFIX = 'problemReport:';
 
 export function isReportOpen(report) {
     return report.status === ReportStatus.OPEN;
+}
+
+/** Whether the server has started the conversion and the CMMS has not yet created the task. */
+export function isConversionUnconfirmed(report) {
+    return report.status === ReportStatus.CONVERTED && report.convertedTaskId === null;
+}
+
+/** Each set of route parameters has its own draft, so that an older draft never replaces a prefill. */
+export function getReportDraftId({ assetId, sourceTaskId, description }) {
+    return DRAFT_ID_PREFIX + [assetId, sourceTaskId, description].join(':');
+}
+
+export function isReportDraft(draft) {
+    return draft.id.startsWith(DRAFT_ID_PREFIX);
 }
 
 /** Whether `error` refused a task because its report can no longer be converted. */

@@ -1,6 +1,7 @@
 import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/entrySchemas';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
+import { isAnswerCleared } from '../domain/checklist';
 import { findLatestAnswer, getAnswerDraftId, parseAnswerText } from '../domain/checklistAnswer';
 import { isTaskClaimable } from '../domain/task';
 import { removeDraft } from '../store/changes/draftChanges';
@@ -16,9 +17,7 @@ function writeAnswer(transaction, { taskId, step, value }) {
     const { state, now } = transaction;
     const entries = selectEntries(state, taskId);
     const latestAnswer = findLatestAnswer(step, entries);
-    const isUnchanged = latestAnswer
-        ? value === latestAnswer.value
-        : value === '' || value === false;
+    const isUnchanged = latestAnswer ? value === latestAnswer.value : isAnswerCleared({ value });
     if (isUnchanged) {
         return;
     }

@@ -5,7 +5,12 @@ import { selectEntries, selectOwnEntries } from '../../src/store/selectors/entri
 import { selectTaskCreations } from '../../src/store/selectors/taskCreations';
 import { ALEX, buildTask, DEFAULT_ASSET, MANAGER, SAM, TEST_TIME } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
-import { buildReport, buildTaskInput, refuseNextCall } from '../support/planning';
+import {
+    buildReport,
+    buildTaskInput,
+    buildUnconfirmedConversion,
+    refuseNextCall,
+} from '../support/planning';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { buildJpegBytes } from '../support/sampleImages';
 
@@ -103,6 +108,37 @@ describe('the form', () => {
     });
 });
 
+describe('a report left unfinished when the app was killed', () => {
+    const params = { ...ASSET_PARAMS, sourceTaskId: 'task-boiler', description: 'Valve failed' };
+    const description = 'Valve failed and is stuck open';
+
+    beforeEach(async () => {
+        await renderRoute(RouteName.NEW_PROBLEM_REPORT, params);
+        await typeText(DESCRIPTION_LABEL, description);
+        screen.unmount();
+        await device.restartApp();
+    });
+
+    test('can be sent from Home without its source task', async () => {
+        await renderApp(device);
+
+        await pressButton('1 unfinished');
+        await pressButton(description);
+        await pressButton('Send report');
+
+        expect(getReports()).toMatchObject([{ ...params, description }]);
+        expect(device.getState().drafts.getAll()).toEqual([]);
+    });
+
+    test('does not replace the prefilled description of another step', async () => {
+        const otherParams = { ...params, description: 'Pressure is high' };
+
+        await renderApp(device, RouteName.NEW_PROBLEM_REPORT, otherParams);
+
+        expect(screen.getByLabelText(DESCRIPTION_LABEL)).toHaveDisplayValue('Pressure is high');
+    });
+});
+
 describe('the list', () => {
     const problemReports = [LEAK, NOISE, DRIP];
 
@@ -162,6 +198,15 @@ describe('a report', () => {
         expect(
             screen.queryByRole('button', { name: /^(Create task|Dismiss)$/ })
         ).not.toBeOnTheScreen();
+    });
+
+    test('claims no task while the CMMS has not confirmed the conversion', async () => {
+        const problemReports = [buildUnconfirmedConversion({ id: LEAK.id })];
+
+        await renderRoute(RouteName.PROBLEM_REPORT, { reportId: LEAK.id }, { problemReports });
+
+        expect(screen.getByText('The task is not created yet')).toBeOnTheScreen();
+        expect(screen.queryByText('Task created')).not.toBeOnTheScreen();
     });
 
     test('keeps the form when another manager converts it first', async () => {

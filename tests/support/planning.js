@@ -1,7 +1,7 @@
 // Builders and actions for the tests of task creation and problem reports.
 import { Priority, ReportStatus } from '@shiftwrench/functions/shared/constants';
 import { AppError } from '@shiftwrench/functions/shared/errors';
-import { buildSnapshot, DEFAULT_ASSET, SAM, TEST_DATE, TEST_TIME } from './builders';
+import { buildSnapshot, DEFAULT_ASSET, MANAGER, SAM, TEST_DATE, TEST_TIME } from './builders';
 
 export function buildReportInput(fields) {
     return {
@@ -25,6 +25,16 @@ export function buildReport(fields) {
         convertedTaskId: null,
         dismissalReason: '',
         sequenceNumberByDeviceId: {},
+        ...fields,
+    });
+}
+
+/** A report that MANAGER converted, and whose task the CMMS has not confirmed. */
+export function buildUnconfirmedConversion(fields) {
+    return buildReport({
+        status: ReportStatus.CONVERTED,
+        resolvedBy: MANAGER.id,
+        resolvedAt: TEST_TIME,
         ...fields,
     });
 }

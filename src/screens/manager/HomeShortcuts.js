@@ -23,10 +23,15 @@ function selectTeamSummary(state) {
         : activityText;
 }
 
-function describeOwnReports({ openCount, resolvedCount }) {
+function describeReportCount(count, label) {
+    return count > 0 ? `${formatNumber(count)}\u00a0${label}` : null;
+}
+
+function describeOwnReports({ draftCount, openCount, resolvedCount }) {
     return [
-        openCount > 0 && `${formatNumber(openCount)} waiting`,
-        resolvedCount > 0 && `${formatNumber(resolvedCount)} handled`,
+        describeReportCount(draftCount, 'unfinished'),
+        describeReportCount(openCount, 'waiting'),
+        describeReportCount(resolvedCount, 'handled'),
     ]
         .filter(Boolean)
         .join(' · ');
@@ -43,7 +48,7 @@ const HomeShortcuts = () => {
     const navigation = useNavigation();
     const isManager = useSelector(selectIsManager);
     const reportCounts = useShallowSelector(selectReportCounts);
-    const { openCount, resolvedCount } = reportCounts;
+    const { draftCount, openCount, resolvedCount } = reportCounts;
     const openReports = () => navigation.navigate(RouteName.PROBLEM_REPORTS);
 
     if (isManager) {
@@ -54,13 +59,14 @@ const HomeShortcuts = () => {
                 <ListRow
                     icon="alert-outline"
                     title="Reported problems"
+                    subtitle={describeReportCount(draftCount, 'unfinished')}
                     trailing={openCount > 0 ? newBadge : null}
                     onPress={openReports}
                 />
             </ListSection>
         );
     }
-    if (openCount + resolvedCount === 0) {
+    if (draftCount + openCount + resolvedCount === 0) {
         return null;
     }
     return (

@@ -3,11 +3,15 @@ import { orderBy, partition } from 'es-toolkit';
 import { createSelector } from 'reselect';
 import {
     applyPendingConversion,
+    isConversionUnconfirmed,
+    isReportDraft,
     isReportOpen,
     isReportRefusal,
+    REPORT_RETENTION_MS,
     sortOpenReports,
 } from '../../domain/problemReport';
-import { selectIsManager } from './session';
+import { parseDateString } from '../../utils/calendarDate';
+import { selectIsManager, selectToday } from './session';
 import { selectReportConversion, selectTaskCreations } from './taskCreations';
 import { SyncState } from './tasks';
 
@@ -27,26 +31,43 @@ export const selectOpenReports = createSelector([selectReports], (reports) =>
     sortOpenReports(reports.filter(isReportOpen))
 );
 
-/** All reports for a manager and their own for a technician. The open ones come first. */
+/** The open reports, then the recently resolved ones. A technician has only their own. */
 export const selectListedReports = createSelector(
-    [selectReports, selectIsManager, (state) => state.profile.id],
-    (reports, isManager, userId) => {
+    [selectReports, selectIsManager, (state) => state.profile.id, selectToday],
+    (reports, isManager, userId, today) => {
         const [openReports, resolvedReports] = partition(
             reports.filter((report) => isManager || report.authorId === userId),
             isReportOpen
         );
+        const minResolvedAt = parseDateString(today).getTime() - REPORT_RETENTION_MS;
+        const recentReports = resolvedReports.filter(
+            ({ resolvedAt }) => resolvedAt >= minResolvedAt
+        );
         return [
             ...sortOpenReports(openReports),
-            ...orderBy(resolvedReports, ['resolvedAt'], ['desc']),
+            ...orderBy(recentReports, ['resolvedAt'], ['desc']),
         ];
     }
 );
 
-/** Counts the listed reports. A new object on each call. */
+/** The report forms that were neither sent nor discarded. A new array on each call. */
+export function selectReportDrafts(state) {
+    return state.drafts.getAll().filter(isReportDraft);
+}
+
+/** Counts the drafts and the listed reports. A new object on each call. */
 export function selectReportCounts(state) {
     const reports = selectListedReports(state);
     const openCount = reports.filter(isReportOpen).length;
-    return { openCount, resolvedCount: reports.length - openCount };
+    const draftCount = selectReportDrafts(state).length;
+    return { draftCount, openCount, resolvedCount: reports.length - openCount };
+}
+
+/** The reports with an unconfirmed conversion that this device's outbox does not retry. */
+export function selectOtherDeviceConversions(state) {
+    return selectReports(state)
+        .filter(isConversionUnconfirmed)
+        .filter((report) => selectReportSyncState(state, report.id) !== SyncState.PENDING);
 }
 
 /** Whether the refused task creation `item` names a report that can no longer be converted. */

@@ -15,7 +15,7 @@ const REASON_OPTIONS = COMMON_REASONS.map((reason) => ({ value: reason, label: r
 const DismissReportSheet = ({ reportId, onClose }) => {
     const { problemReportService } = useServices();
     const draftId = `reportDismissal:${reportId}`;
-    const draft = useDraft(draftId, { dismissalReason: '' });
+    const draft = useDraft(draftId, { dismissalReason: '' }, { problemReportId: reportId });
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
     const form = useFormSubmission(draft, async ({ dismissalReason }) => {
         await problemReportService.dismissReport({ reportId, dismissalReason, draftId });

@@ -14,11 +14,13 @@ import { useServices } from '../../../context/ServicesContext';
 import { isReportOpen } from '../../../domain/problemReport';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
-import { selectListedReports } from '../../../store/selectors/reports';
+import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
+import { selectListedReports, selectReportDrafts } from '../../../store/selectors/reports';
 import { selectIsManager } from '../../../store/selectors/session';
 import { useStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
 import DownloadNotice from '../scan/DownloadNotice';
+import ReportDraftsSection from './ReportDraftsSection';
 import ReportRow from './ReportRow';
 
 const MANAGER_TEXT = {
@@ -36,6 +38,8 @@ const ProblemReportsScreen = ({ navigation }) => {
     const { syncService } = useServices();
     const styles = useStyles(createStyles);
     const reports = useShallowSelector(selectListedReports);
+    const hasDrafts = useSelector((state) => selectReportDrafts(state).length > 0);
+    const hasAllReports = useSelector(selectIsDownloadComplete, Collection.PROBLEM_REPORTS);
     const text = useSelector(selectIsManager) ? MANAGER_TEXT : TECHNICIAN_TEXT;
     const refreshAction = useAsyncAction(() => syncService.refreshTasks());
     const openCount = reports.filter(isReportOpen).length;
@@ -65,7 +69,7 @@ const ProblemReportsScreen = ({ navigation }) => {
     );
     const downloadNotice = <DownloadNotice collections={[Collection.PROBLEM_REPORTS]} />;
 
-    if (reports.length === 0) {
+    if (reports.length === 0 && !hasDrafts) {
         return (
             <ScreenContainer
                 header={header}
@@ -74,12 +78,14 @@ const ProblemReportsScreen = ({ navigation }) => {
                 onRefresh={refreshAction.runAction}
             >
                 {downloadNotice}
-                <EmptyView
-                    icon="check-circle-outline"
-                    tone="success"
-                    title="No reported problems"
-                    message={text.emptyMessage}
-                />
+                {hasAllReports ? (
+                    <EmptyView
+                        icon="check-circle-outline"
+                        tone="success"
+                        title="No reported problems"
+                        message={text.emptyMessage}
+                    />
+                ) : null}
             </ScreenContainer>
         );
     }
@@ -89,7 +95,12 @@ const ProblemReportsScreen = ({ navigation }) => {
                 data={reports}
                 keyExtractor={(report) => report.id}
                 renderItem={renderReport}
-                ListHeaderComponent={downloadNotice}
+                ListHeaderComponent={
+                    <>
+                        {downloadNotice}
+                        <ReportDraftsSection />
+                    </>
+                }
                 refreshing={refreshAction.isRunning}
                 onRefresh={refreshAction.runAction}
                 maintainVisibleContentPosition={{ disabled: true }}

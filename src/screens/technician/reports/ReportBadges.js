@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StatusIndicator } from '../../../components/common';
 import PriorityBadge from '../../../components/task/PriorityBadge';
 import SyncStateBadge from '../../../components/task/SyncStateBadge';
+import { isConversionUnconfirmed } from '../../../domain/problemReport';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectReportSyncState } from '../../../store/selectors/reports';
 import { useStyles } from '../../../theme';
@@ -13,6 +14,11 @@ const STATUS_DISPLAY = {
     [ReportStatus.CONVERTED]: { label: 'Task created', tone: 'success' },
     [ReportStatus.DISMISSED]: { label: 'Dismissed', tone: 'neutral' },
 };
+const UNCONFIRMED_DISPLAY = { label: 'Creating the task', tone: 'warning' };
+
+function getStatusDisplay(report) {
+    return isConversionUnconfirmed(report) ? UNCONFIRMED_DISPLAY : STATUS_DISPLAY[report.status];
+}
 
 /** A report's priority, outcome and sync state. */
 const ReportBadges = ({ report }) => {
@@ -21,7 +27,7 @@ const ReportBadges = ({ report }) => {
     return (
         <View style={styles.badges}>
             <PriorityBadge priority={report.priority} />
-            <StatusIndicator {...STATUS_DISPLAY[report.status]} />
+            <StatusIndicator {...getStatusDisplay(report)} />
             <SyncStateBadge syncState={syncState} />
         </View>
     );

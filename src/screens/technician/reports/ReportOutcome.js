@@ -1,6 +1,7 @@
 import { ReportStatus } from '@shiftwrench/functions/shared/constants';
 
 import { AppText, ListRow, ListSection } from '../../../components/common';
+import { isConversionUnconfirmed } from '../../../domain/problemReport';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectTask } from '../../../store/selectors/tasks';
 import TaskListRow from '../asset/TaskListRow';
@@ -22,6 +23,22 @@ const ReportOutcome = ({ report }) => {
                     subtitle={`Dismissed ${byline}`}
                 >
                     <AppText selectable>{report.dismissalReason}</AppText>
+                </ListRow>
+            </ListSection>
+        );
+    }
+    if (isConversionUnconfirmed(report)) {
+        return (
+            <ListSection title="Outcome">
+                <ListRow
+                    icon="progress-clock"
+                    iconTone="warning"
+                    title="The task is not created yet"
+                    subtitle={`Approved ${byline}`}
+                >
+                    <AppText variant="secondary">
+                        The maintenance system has not confirmed it. It is sent again automatically.
+                    </AppText>
                 </ListRow>
             </ListSection>
         );

@@ -4,6 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
+import { getReportDraftId } from '../../../domain/problemReport';
 import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
@@ -15,8 +16,11 @@ import { selectIsOnline } from '../../../store/selectors/session';
 export function useReportForm({ assetId = null, sourceTaskId = null, description = '' } = {}) {
     const { store, problemReportService } = useServices();
     const [newReportId] = useState(() => generateUuid());
-    const draftId = `problemReport:${sourceTaskId ?? assetId ?? 'blank'}`;
+    const routeParams = { assetId, sourceTaskId, description };
+    const draftId = getReportDraftId(routeParams);
     const draft = useDraft(draftId, {
+        // ReportDraftsSection reopens the form with these.
+        routeParams,
         reportId: newReportId,
         assetId,
         description,
