@@ -1,9 +1,9 @@
+import { scrollToHeading } from '../pageActions.js';
+
 const CHECKLIST_TASK_ID = 'task-1058-1';
 
 function scrollToChecklist(page) {
-    return page
-        .getByRole('heading', { name: /^Checklist/ })
-        .evaluate((heading) => heading.scrollIntoView());
+    return scrollToHeading(page, /^Checklist/);
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
@@ -56,6 +56,9 @@ export const scenarios = [
             await page.getByRole('button', { name: 'Add a reading: Vibration' }).click();
             await readingField.fill('74');
             await control.captureScreen('meter-warning');
+            await readingField.fill('high');
+            await page.getByRole('button', { name: 'Save reading' }).click();
+            await control.captureScreen('meter-invalid-number');
             await readingField.fill('4,2');
             await page.getByRole('button', { name: 'Save reading' }).click();
             await page.getByText('Recorded 4.2').click();

@@ -29,11 +29,12 @@ const TeamMemberRow = ({ member, isLast }) => {
                 title={formatMemberName(member, userId)}
                 titleVariant="cardTitle"
                 subtitle={describeWorkload(member.workload)}
-                trailing={badges.length > 0 ? <View style={styles.badges}>{badges}</View> : null}
                 isFirst
                 isLast={isLast}
                 style={styles.row}
-            />
+            >
+                {badges.length > 0 ? <View style={styles.badges}>{badges}</View> : null}
+            </ListRow>
         </View>
     );
 };
@@ -41,7 +42,7 @@ const TeamMemberRow = ({ member, isLast }) => {
 const createStyles = ({ spacing }) => ({
     group: { paddingTop: spacing.md },
     row: { paddingVertical: spacing.md },
-    badges: { alignItems: 'flex-start', gap: spacing.xs },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
 
 export default memo(TeamMemberRow);
