@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Collection, FunctionName, ReportStatus } from '@shiftwrench/functions/shared/constants';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import {
@@ -6,17 +7,25 @@ import {
 } from '@shiftwrench/functions/shared/requestSchemas';
 import { Operation, Transport } from '../domain/outbox';
 import { buildReportPhotosQuery } from '../domain/queries';
+import { hasDelayElapsed } from '../domain/retrySchedule';
 import { removeDraft } from '../store/changes/draftChanges';
 import { deleteEntry } from '../store/changes/entryChanges';
 import { selectEntries } from '../store/selectors/entries';
-import { selectQueryScope } from '../store/selectors/session';
+import { selectOtherDeviceConversions } from '../store/selectors/reports';
+import { selectIsManager, selectQueryScope } from '../store/selectors/session';
 import { assertAssetExists, assertManager, assertReportOpen } from './planningChecks';
+
+/** The delay before the first attempt to resume a conversion, and between attempts. */
+const RESUME_DELAY_MS = 10 * millisecondsInMinute;
 
 /** Problem reports. A manager converts one with AssignmentService.createTask. */
 export class ProblemReportService {
-    constructor({ store, snapshotService }) {
+    constructor({ store, clock, serverService, snapshotService }) {
         this.store = store;
+        this.clock = clock;
+        this.serverService = serverService;
         this.snapshotService = snapshotService;
+        this.lastResumedAt = 0;
     }
 
     /** The form chooses `reportId`, because its photos are saved as entries before the report. */
@@ -84,6 +93,22 @@ export class ProblemReportService {
             });
             removeDraft(transaction, draftId);
         });
+    }
+
+    /** The device that started a conversion may be lost, and its report would then get no task. */
+    async resumeConversions() {
+        const state = this.store.getState();
+        const now = this.clock.getTime();
+        if (!selectIsManager(state) || !hasDelayElapsed(this.lastResumedAt, RESUME_DELAY_MS, now)) {
+            return;
+        }
+        const stalledReports = selectOtherDeviceConversions(state).filter(
+            (report) => now - report.resolvedAt >= RESUME_DELAY_MS
+        );
+        for (const { id: reportId } of stalledReports) {
+            this.lastResumedAt = now;
+            await this.serverService.callFunction(FunctionName.RESUME_CONVERSION, { reportId });
+        }
     }
 
     /** No feed carries a colleague's photos, and the catalog holds only open reports. */

@@ -1,12 +1,18 @@
-import { ReportStatus } from '@shiftwrench/functions/shared/constants';
+import { millisecondsInDay } from 'date-fns/constants';
+import { Collection, FunctionName, ReportStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_NOTE_LENGTH } from '@shiftwrench/functions/shared/limits';
-import { MANAGER, SAM } from '../../tests/support/builders';
+import { MANAGER, SAM, TEST_TIME } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';
-import { buildReport, buildReportInput, buildTaskInput } from '../../tests/support/planning';
+import {
+    buildReport,
+    buildReportInput,
+    buildTaskInput,
+    buildUnconfirmedConversion,
+} from '../../tests/support/planning';
 import { buildJpegBytes } from '../../tests/support/sampleImages';
 import { selectEntries } from '../store/selectors/entries';
-import { selectReport } from '../store/selectors/reports';
+import { selectListedReports, selectReport } from '../store/selectors/reports';
 
 const REPORT_ID = 'report-leak';
 
@@ -122,5 +128,73 @@ describe('dismissReport', () => {
         await expect(dismissReport()).rejects.toMatchObject({
             code: ErrorCode.MANAGER_ROLE_REQUIRED,
         });
+    });
+});
+
+describe('resumeConversions', () => {
+    async function createDeviceWithCallSpy(user) {
+        const problemReports = [buildUnconfirmedConversion({ id: REPORT_ID })];
+        device = await createTestServices({ user, problemReports });
+        return jest.spyOn(device.serverService, 'callFunction').mockResolvedValue({});
+    }
+
+    async function resumeAfterMinutes(minutes) {
+        device.clock.advanceMinutes(minutes);
+        await device.problemReportService.resumeConversions();
+    }
+
+    test("resumes another device's conversion after 10 minutes", async () => {
+        const callFunction = await createDeviceWithCallSpy(MANAGER);
+
+        await resumeAfterMinutes(10);
+
+        expect(callFunction.mock.calls).toEqual([
+            [FunctionName.RESUME_CONVERSION, { reportId: REPORT_ID }],
+        ]);
+    });
+
+    test.each([
+        ['within 10 minutes of the conversion', MANAGER, 9],
+        ["on a technician's device", SAM, 10],
+    ])('makes no call %s', async (_title, user, minutes) => {
+        const callFunction = await createDeviceWithCallSpy(user);
+
+        await resumeAfterMinutes(minutes);
+
+        expect(callFunction).not.toHaveBeenCalled();
+    });
+
+    test('waits 10 minutes between attempts', async () => {
+        const callFunction = await createDeviceWithCallSpy(MANAGER);
+
+        for (const minutes of [10, 9, 1]) {
+            await resumeAfterMinutes(minutes);
+        }
+
+        expect(callFunction).toHaveBeenCalledTimes(2);
+    });
+});
+
+describe('a report that another manager dismissed', () => {
+    async function receiveDismissal(resolvedAt) {
+        const outcome = { status: ReportStatus.DISMISSED, resolvedBy: 'robin', resolvedAt };
+        device = await createTestServices({ user: MANAGER });
+        await device.snapshotService.storeDocuments(Collection.PROBLEM_REPORTS, [
+            buildReport({ id: REPORT_ID, ...outcome }),
+        ]);
+    }
+
+    test('stays listed after a restart', async () => {
+        await receiveDismissal(TEST_TIME);
+
+        await device.restartApp();
+
+        expect(selectListedReports(device.getState())).toMatchObject([{ id: REPORT_ID }]);
+    });
+
+    test('is not listed after 15 days', async () => {
+        await receiveDismissal(TEST_TIME - 15 * millisecondsInDay);
+
+        expect(selectListedReports(device.getState())).toEqual([]);
     });
 });

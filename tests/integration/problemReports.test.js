@@ -1,7 +1,8 @@
 // A report made offline with a photo, followed to the managers, the CMMS and back to its author.
 import { randomUUID } from 'node:crypto';
-import { ReportStatus } from '@shiftwrench/functions/shared/constants';
+import { FunctionName, ReportStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { CmmsRoute, FaultType } from '../../dev/cmms/faults';
 import { selectEntries } from '../../src/store/selectors/entries';
 import { selectListedReports, selectReport } from '../../src/store/selectors/reports';
 import { selectRefusedItems } from '../../src/store/selectors/sync';
@@ -108,6 +109,7 @@ test('two managers converting one report make one task, and the other is told wh
     await Promise.all(devices.map((device) => convertOffline(device)));
 
     await Promise.all(devices.map((device) => device.goOnline()));
+    await Promise.all(devices.map((device) => device.syncService.runSync()));
 
     const cmmsTasks = await site.cmms.getRecords('tasks');
     const states = devices.map((device) => device.getState());
@@ -118,4 +120,53 @@ test('two managers converting one report make one task, and the other is told wh
     for (const state of states) {
         expect(selectReport(state, reportId).convertedTaskId).toBe(cmmsTasks[0].id);
     }
+});
+
+describe('an interrupted conversion that its device never retries', () => {
+    let robinDevice;
+    let taskId;
+
+    async function resumeConversion(device) {
+        await device.serverService.callFunction(FunctionName.RESUME_CONVERSION, { reportId });
+        await device.syncService.runSync();
+    }
+
+    beforeEach(async () => {
+        await site.cmms.injectFault({ route: CmmsRoute.TASKS, type: FaultType.ERROR_STATUS });
+        taskId = await convertOffline(managerDevice);
+        managerDevice.serverService.setConnected(true);
+        await managerDevice.syncService.pushChanges();
+        managerDevice.goOffline();
+        robinDevice = await createTestDevice({ user: site.users.robin });
+    });
+
+    test('shows its author no task', async () => {
+        await samDevice.syncService.runSync();
+
+        expect(selectReport(samDevice.getState(), reportId)).toMatchObject({
+            status: ReportStatus.CONVERTED,
+            convertedTaskId: null,
+        });
+    });
+
+    test('is finished by another manager', async () => {
+        await resumeConversion(robinDevice);
+
+        expect(await site.cmms.getRecords('tasks')).toMatchObject([{ id: taskId }]);
+        expect(selectReport(robinDevice.getState(), reportId).convertedTaskId).toBe(taskId);
+    });
+
+    test('reopens its report when the CMMS refuses the task', async () => {
+        await site.cmms.injectFault({ route: CmmsRoute.TASKS, type: FaultType.REFUSAL });
+
+        await resumeConversion(robinDevice);
+
+        expect(selectReport(robinDevice.getState(), reportId).status).toBe(ReportStatus.OPEN);
+    });
+
+    test('cannot be resumed by a technician', async () => {
+        await expect(resumeConversion(samDevice)).rejects.toMatchObject({
+            code: ErrorCode.MANAGER_ROLE_REQUIRED,
+        });
+    });
 });
