@@ -32,18 +32,15 @@ function setTaskDownload(control, download) {
     }, download);
 }
 
-/** Removes the tasks of `assigneeId` from memory, except the completed ones. */
-function removeUnfinishedTasks(control, assigneeId) {
-    return control.runInApp(
-        ({ userServices }, key) =>
-            userServices.store.runTransaction((transaction) =>
-                transaction.state.tasks
-                    .getGroup('assigneeId', key)
-                    .filter((task) => task.status !== 'completed')
-                    .forEach((task) => transaction.setInMemory('tasks', task.id, null))
-            ),
+/** Gives the unfinished tasks of `assigneeId` to a colleague. Null is the queue. */
+async function reassignUnfinishedTasks(control, assigneeId) {
+    const tasks = await control.runInApp(
+        ({ userServices }, key) => userServices.store.getState().tasks.getGroup('assigneeId', key),
         assigneeId
     );
+    for (const task of tasks.filter(({ status }) => status !== 'completed')) {
+        await control.reassignTask(task.id, 'user-alex');
+    }
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
@@ -141,12 +138,13 @@ export const scenarios = [
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
-            await recordMorningWork(control);
-            await control.runInApp(async ({ userServices: { taskService } }) => {
-                await taskService.completeTask('task-1042-1');
-                await taskService.completeTask('task-987-1');
+            await control.runInApp(async ({ userServices, advanceClock }) => {
+                await userServices.timerService.startTimer('task-1042-1');
+                await advanceClock(42);
+                await userServices.taskService.completeTask('task-1042-1');
             });
-            await removeUnfinishedTasks(control, 'user-sam');
+            await reassignUnfinishedTasks(control, 'user-sam');
+            await pressControl(page, 'Dismiss');
             await control.captureScreen('home-empty');
             await openTab(page, 'Upcoming');
             await control.captureScreen('upcoming-empty');
@@ -157,7 +155,7 @@ export const scenarios = [
                 isComplete: false,
             });
             await control.captureScreen('queue-partial');
-            await removeUnfinishedTasks(control, null);
+            await reassignUnfinishedTasks(control, null);
             await control.captureScreen('queue-not-downloaded');
             await setTaskDownload(control, undefined);
             await control.captureScreen('queue-loading');
