@@ -24,7 +24,10 @@ import { releaseTask as handleReleaseTask } from './submissions/releaseTask.js';
 import { resumeSubmission as handleResumeSubmission } from './submissions/resumeSubmission.js';
 import { uploadTasks as handleUploadTasks } from './submissions/uploadTasks.js';
 import { assignTask as handleAssignTask } from './tasks/assignTask.js';
-import { createWorkOrderTask as handleCreateWorkOrderTask } from './tasks/createWorkOrderTask.js';
+import {
+    createWorkOrderTask as handleCreateWorkOrderTask,
+    resumeConversion as handleResumeConversion,
+} from './tasks/createWorkOrderTask.js';
 
 /** Requests per instance for the functions that hold bodies of several megabytes in memory. */
 const LARGE_BODY_CONCURRENCY = 8;
@@ -99,6 +102,11 @@ export const resumeSubmission = defineSignedInCallable(
 export const createWorkOrderTask = defineSignedInCallable(
     schemas.createWorkOrderTaskCallSchema,
     handleCreateWorkOrderTask
+);
+
+export const resumeConversion = defineSignedInCallable(
+    schemas.resumeConversionSchema,
+    handleResumeConversion
 );
 
 export const assignTask = defineSignedInCallable(schemas.assignTaskSchema, handleAssignTask);

@@ -3,6 +3,7 @@ import { addUpdatedAt, findDocuments, getReference, readDocument } from '../data
 import { buildRemoteKey } from '../media/remoteKey.js';
 import { Collection, ReportStatus } from '../shared/constants.js';
 
+/** `taskId` is null until the CMMS has created the task. */
 export function markReportConverted(transaction, reportId, { taskId, createdBy }) {
     transaction.update(
         getReference(Collection.PROBLEM_REPORTS, reportId),

@@ -19,6 +19,7 @@ export const FunctionName = Object.freeze({
     UPLOAD_TASKS: 'uploadTasks',
     RESUME_SUBMISSION: 'resumeSubmission',
     CREATE_WORK_ORDER_TASK: 'createWorkOrderTask',
+    RESUME_CONVERSION: 'resumeConversion',
     ASSIGN_TASK: 'assignTask',
     RELEASE_TASK: 'releaseTask',
     DISMISS_PROBLEM_REPORT: 'dismissProblemReport',

@@ -91,6 +91,8 @@ export const problemReportSchema = z.object({
     priority: z.enum(Priority),
 });
 
+export const resumeConversionSchema = z.object({ reportId: idSchema });
+
 export const dismissProblemReportSchema = z.object({
     reportId: idSchema,
     dismissalReason: buildTextSchema(MAX_NOTE_LENGTH).min(1, ErrorCode.REASON_EMPTY),

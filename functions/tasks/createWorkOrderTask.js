@@ -1,13 +1,16 @@
 // A validated request is stored until the CMMS has answered it. A retry sends the stored request
 // without validating it again, because the CMMS may already have created the task.
 import { attemptAsync, omit } from 'es-toolkit';
+import { assertManager } from '../auth/authorizeCaller.js';
 import {
     addUpdatedAt,
+    findDocuments,
     getReference,
     readDocument,
     runTransaction,
     ServerCollection,
 } from '../database/documents.js';
+import { reportError } from '../http/errorResponses.js';
 import { storeRecords } from '../imports/storeRecords.js';
 import {
     findReportAttachmentKeys,
@@ -54,7 +57,7 @@ async function startCreation(input, caller) {
         transaction.create(getReference(TASK_CREATIONS, taskId), creation);
         // Converting before the CMMS call keeps a second manager's task from reaching the CMMS.
         if (problemReportId !== null) {
-            markReportConverted(transaction, problemReportId, creation);
+            markReportConverted(transaction, problemReportId, { ...creation, taskId: null });
         }
         return { creation };
     });
@@ -105,7 +108,7 @@ async function finishCreation(creation, { task, workOrder }) {
             problemReportId &&
             (await readDocument(Collection.PROBLEM_REPORTS, problemReportId, transaction));
         // The CMMS may have refused a concurrent duplicate of this call, which reopens the report.
-        if (report?.status === ReportStatus.OPEN) {
+        if (report?.convertedTaskId === null && report.status !== ReportStatus.DISMISSED) {
             markReportConverted(transaction, problemReportId, creation);
         }
         const fields = addUpdatedAt({ createdBy, problemReportId });
@@ -119,6 +122,21 @@ export async function createWorkOrderTask(input, { caller, cmms }) {
     const creation = await startCreation(input, caller);
     if (creation !== null) {
         await finishCreation(creation, await sendCreation(creation, cmms));
+    }
+    return {};
+}
+
+/** Sends the stored task of a report again, for a device that may never repeat its own call. */
+export async function resumeConversion({ reportId }, { caller, cmms }) {
+    assertManager(caller);
+    const filters = { siteId: caller.siteId, problemReportId: reportId };
+    for (const creation of await findDocuments(TASK_CREATIONS, filters)) {
+        try {
+            await finishCreation(creation, await sendCreation(creation, cmms));
+        } catch (error) {
+            // The caller reads the outcome from the report, which a refusal reopens.
+            reportError(error);
+        }
     }
     return {};
 }

@@ -1,12 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { Collection } from '@shiftwrench/functions/shared/constants';
+import { REPORT_RETENTION_MS } from '../domain/problemReport';
 import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
 import { selectTask, selectTaskConflictCode } from '../store/selectors/tasks';
 
 const RETENTION_MS = millisecondsInDay;
-/** How long a reporter sees the outcome of a problem report. */
-const REPORT_RETENTION_MS = 14 * millisecondsInDay;
 /** Keeps a purge under the storage limit of 500 keys a call. The next sync continues it. */
 const MAX_REMOVALS_PER_PURGE = 400;
 

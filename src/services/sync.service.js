@@ -15,6 +15,7 @@ export class SyncService {
         this.serverService = dependencies.serverService;
         this.outboxService = dependencies.outboxService;
         this.uploadService = dependencies.uploadService;
+        this.problemReportService = dependencies.problemReportService;
         this.workingSetService = dependencies.workingSetService;
         this.pullService = dependencies.pullService;
         this.catalogService = dependencies.catalogService;
@@ -79,6 +80,7 @@ export class SyncService {
         this.store.setState({ lastSyncedAt: this.clock.getTime(), syncError: null });
         await this.runStep(() => this.alertService.fetchNotifications());
         await this.runStep(() => this.uploadService.resolveUploads());
+        await this.runStep(() => this.problemReportService.resumeConversions());
     }
 
     async downloadOfflineData() {

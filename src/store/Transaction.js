@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import { Collection } from '@shiftwrench/functions/shared/constants';
+import { Collection, Role } from '@shiftwrench/functions/shared/constants';
 import { Transport, UNATTEMPTED_FIELDS } from '../domain/outbox';
 import { isNewerSnapshot, isOwnSnapshot } from '../domain/snapshots';
 import { LocalTable } from './initialState';
@@ -85,6 +85,10 @@ export class Transaction {
         const isInWorkingSet =
             this.store.isStored(collection, id) ||
             isOwnSnapshot(collection, document, profile.id) ||
+            // The catalog drops a resolved report, but a manager's list still shows it.
+            (collection === Collection.PROBLEM_REPORTS &&
+                profile.role === Role.MANAGER &&
+                document.resolvedAt !== null) ||
             (collection === Collection.TASK_ENTRIES &&
                 this.store.isStored(Collection.TASKS, document.taskId));
         if (isInWorkingSet) {
