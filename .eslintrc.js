@@ -29,6 +29,12 @@ const ADAPTER_ONLY_PACKAGES = [
     'react-native-vision-camera*',
 ];
 
+const LOCALE_FORMAT_RESTRICTIONS = [
+    'ImportDeclaration[source.value=/^date-fns.(format|lightFormat|intlFormat)/]',
+    'MemberExpression[object.name="Intl"]',
+    'MemberExpression[property.name=/^to(Locale|Date|Time)[A-Za-z]*String$/]',
+].map((selector) => ({ selector, message: 'Use the locale formatters in src/utils.' }));
+
 const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
     target: `./src/${layer}`,
     from: forbiddenLayers.map((forbiddenLayer) => `./src/${forbiddenLayer}`),
@@ -53,6 +59,11 @@ module.exports = {
             files: ['src/**/*.js'],
             excludedFiles: ['src/adapters/**', '*.test.js'],
             rules: { 'no-restricted-imports': ['error', { patterns: ADAPTER_ONLY_PACKAGES }] },
+        },
+        {
+            files: ['src/**/*.js'],
+            excludedFiles: ['src/utils/**', '*.test.js'],
+            rules: { 'no-restricted-syntax': ['error', ...LOCALE_FORMAT_RESTRICTIONS] },
         },
         {
             files: ['{benchmarks,dev,functions,scripts,tests}/**/*.js'],

@@ -99,7 +99,7 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.MEDIA_NOT_SENT]: ({ unsentCount, fileCount, cause }) =>
         unsentCount <= fileCount
             ? appendCause(
-                  `${unsentCount} of ${formatCount(fileCount, 'image')} did not send.`,
+                  `${formatNumber(unsentCount)} of ${formatCount(fileCount, 'image')} did not send.`,
                   cause
               )
             : appendCause('A photo or signature has not been sent yet.', cause),

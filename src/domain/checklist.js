@@ -30,7 +30,7 @@ function isAnswerToStep(answer, step) {
 }
 
 /** The limits are inclusive, and either may be null. */
-export function isValueOutOfRange(step, value) {
+function isValueOutOfRange(step, value) {
     return value < (step.minValue ?? -Infinity) || value > (step.maxValue ?? Infinity);
 }
 
@@ -64,7 +64,6 @@ export function getChecklistProgress(checklist, entries) {
     return {
         stepCount: items.length,
         answeredCount: items.filter((item) => item.isAnswered).length,
-        problemCount: items.filter((item) => item.isFailed || item.isOutOfRange).length,
     };
 }
 

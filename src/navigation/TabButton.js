@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { AppIcon, AppText, Touchable } from '../components/common';
 import { useStyles } from '../theme';
+import { formatBadgeCount } from '../utils/labelFormat';
 
-const MAX_BADGE_COUNT = 99;
 /** The five one-word labels share 320 dp and cannot wrap. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -26,7 +26,7 @@ const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
                     <View style={styles.badgeAnchor}>
                         <View style={styles.badge}>
                             <AppText variant="badge" tone="onFill" allowFontScaling={false}>
-                                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+                                {formatBadgeCount(badgeCount)}
                             </AppText>
                         </View>
                     </View>

@@ -1,5 +1,7 @@
 import { selectPreference } from '../store/selectors/preferences';
 import { createSerialQueue } from '../utils/concurrency';
+import { joinDetails } from '../utils/labelFormat';
+import { formatNumber } from '../utils/numberFormat';
 
 const MAX_SUMMARY_TITLE_COUNT = 3;
 
@@ -10,14 +12,14 @@ function buildNotification({ userId, assignments }) {
         return {
             id,
             title: `${workOrderNumber || 'New task'} assigned to you`,
-            body: [taskTitle, assetName].filter(Boolean).join(' · '),
+            body: joinDetails([taskTitle, assetName]),
             data: { userId, taskId },
         };
     }
     const titles = assignments.slice(0, MAX_SUMMARY_TITLE_COUNT).map((item) => item.taskTitle);
     return {
         id,
-        title: `${assignments.length} tasks assigned to you`,
+        title: `${formatNumber(assignments.length)} tasks assigned to you`,
         body: titles.join(', ') + (assignments.length > titles.length ? '…' : ''),
         data: { userId },
     };

@@ -13,6 +13,7 @@ import {
 } from '../../tests/support/builders';
 import { getTask, getTimeEntries, runTimer } from '../../tests/support/createTaskDevice';
 import { createTestServices } from '../../tests/support/createTestServices';
+import { getOutboxItems } from '../../tests/support/outboxItems';
 import { buildReport, buildTaskInput, refuseNextCall } from '../../tests/support/planning';
 import { selectReport } from '../store/selectors/reports';
 
@@ -35,10 +36,6 @@ function createDevice(options) {
 
 function createTask(device, fields) {
     return device.assignmentService.createTask(buildTaskInput(fields));
-}
-
-function getOutboxItems(device) {
-    return device.getState().outbox.getAll();
 }
 
 describe('createTask', () => {

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { buildPart } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';
-import { receiveChange, storePartsPage } from '../../tests/support/partBuilders';
+import { storePartsPage } from '../../tests/support/partBuilders';
+import { receiveChange } from '../../tests/support/syncControls';
 import { searchCatalogIndex } from '../domain/catalogIndex';
 
 const BEARING = buildPart();

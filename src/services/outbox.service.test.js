@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { SAM } from '../../tests/support/builders';
 import { createTaskDevice, getTimeEntries, TASK_ID } from '../../tests/support/createTaskDevice';
 import { addPhoto } from '../../tests/support/mediaEntries';
 import { getOutboxItems } from '../../tests/support/outboxItems';
+import { acceptSignIn, CREDENTIALS } from '../../tests/support/sessionControls';
 import {
     buildError,
     connectIdleBackend,
@@ -10,6 +12,8 @@ import {
     flushPromises,
     logTime,
 } from '../../tests/support/syncControls';
+import { selectTaskSyncState } from '../store/selectors/sync';
+import { SyncState } from '../store/selectors/tasks';
 
 let device;
 
@@ -68,6 +72,18 @@ test('a refused batch is sent singly, and only the refused item remains', async 
     expect(getOutboxItems(device)).toMatchObject([{ payload: { minutes: 2 }, isRefused: true }]);
 });
 
+test('a permission refusal stores lastError and gives the task the error state', async () => {
+    device.backend.commitWrites.mockRejectedValue(buildError(ErrorCode.PERMISSION_DENIED));
+    await device.taskService.startTask(TASK_ID);
+
+    await device.goOnline();
+
+    expect(getOutboxItems(device)).toMatchObject([
+        { lastError: { code: ErrorCode.PERMISSION_DENIED } },
+    ]);
+    expect(selectTaskSyncState(device.getState(), TASK_ID)).toBe(SyncState.ERROR);
+});
+
 test('a file transfer in progress delays no document', async () => {
     await device.goOnline();
     jest.spyOn(device.mediaStore, 'put').mockReturnValue(createDeferred().promise);
@@ -116,6 +132,20 @@ describe('an item that keeps failing', () => {
 
     test('gets one attempt at once from "Try now"', async () => {
         await device.syncService.refreshTasks();
+
+        expect(getBatches()).toHaveLength(2);
+    });
+
+    test('gets one attempt at once from "Upload all"', async () => {
+        await device.uploadService.uploadAll();
+
+        expect(getBatches()).toHaveLength(2);
+    });
+
+    test('gets one attempt at once on signing in', async () => {
+        acceptSignIn(device, SAM);
+
+        await device.signIn(CREDENTIALS);
 
         expect(getBatches()).toHaveLength(2);
     });

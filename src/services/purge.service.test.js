@@ -6,7 +6,7 @@ import {
     OTHER_TASK_ID,
     TASK_ID,
 } from '../../tests/support/createTaskDevice';
-import { receiveChange } from '../../tests/support/partBuilders';
+import { receiveChange } from '../../tests/support/syncControls';
 import { prepareUpload, storeReceipt } from '../store/changes/uploadChanges';
 
 const ENTRY = buildTimeEntry({ taskId: TASK_ID });

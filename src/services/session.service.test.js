@@ -1,8 +1,18 @@
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { millisecondsInDay } from 'date-fns/constants';
-import { ALEX, buildTask, SAM, TEST_DATE, TEST_TIME } from '../../tests/support/builders';
+import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import {
+    ALEX,
+    buildTask,
+    buildTimeEntry,
+    SAM,
+    TEST_DATE,
+    TEST_TIME,
+} from '../../tests/support/builders';
+import { createTaskDevice, TASK_ID } from '../../tests/support/createTaskDevice';
 import { createTestServices } from '../../tests/support/createTestServices';
 import { acceptSignIn, CREDENTIALS } from '../../tests/support/sessionControls';
+import { selectDraftText } from '../store/selectors/drafts';
 import { selectTimeEntries } from '../store/selectors/entries';
 import { selectSessionErrorCode } from '../store/selectors/session';
 import { SessionStatus } from '../store/sessionStore';
@@ -203,6 +213,33 @@ describe('signOut', () => {
 
         const storedKeys = [...device.storage.getValues('user-sam').keys()];
         expect(storedKeys.sort()).toEqual(['schemaVersion', 'values/preferences']);
+    });
+
+    test('keeps a draft that is the only unsent work', async () => {
+        const device = await createDevice();
+        await device.draftService.saveDraft('draft-1', { text: 'Guard bolt is missing.' });
+
+        await device.sessionService.signOut();
+        await signInAs(device, SAM);
+
+        expect(selectDraftText(device.getState(), 'draft-1')).toBe('Guard bolt is missing.');
+    });
+
+    test('keeps a completed task that is the only unsent work', async () => {
+        const device = await createTaskDevice({ status: TaskStatus.COMPLETED });
+
+        await device.sessionService.signOut();
+
+        expect(device.storage.getValues('user-sam').has(`tasks/${TASK_ID}`)).toBe(true);
+    });
+
+    test('keeps a synced entry that is not submitted', async () => {
+        const entry = buildTimeEntry({ taskId: TASK_ID });
+        const device = await createTaskDevice({}, { taskEntries: [entry] });
+
+        await device.sessionService.signOut();
+
+        expect(device.storage.getValues('user-sam').has(`taskEntries/${entry.id}`)).toBe(true);
     });
 
     test('keeps the user signed in when the timer cannot be saved', async () => {

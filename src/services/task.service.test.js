@@ -309,3 +309,14 @@ describe('pinning', () => {
         expect(getPinOrders(device)).toEqual([2, 1]);
     });
 });
+
+test.each([TaskStatus.ASSIGNED, TaskStatus.IN_PROGRESS, TaskStatus.ON_HOLD])(
+    'a task with status %s can be completed',
+    async (status) => {
+        const device = await createTaskDevice({ status });
+
+        await device.taskService.completeTask(TASK_ID, { isConfirmedWithoutTime: true });
+
+        expect(getTask(device).status).toBe(TaskStatus.COMPLETED);
+    }
+);

@@ -61,7 +61,7 @@ test('twenty clients racing for one task give one winner and nineteen "Task alre
     expect(losers.map(getClaimOutcome)).toEqual(Array(CLIENT_COUNT - 1).fill(LOSER_OUTCOME));
 });
 
-test('a winner whose reply was lost is still the winner after a restart and a rival claim', async () => {
+test('a winner whose reply was lost is still the winner after a restart and a competing claim', async () => {
     const site = await createTestSite({ tasks: [{ assignee: null }] });
     const samDevice = await claimOffline(site.users.sam, site.tasks[0]);
     const alexDevice = await claimOffline(site.users.alex, site.tasks[0]);

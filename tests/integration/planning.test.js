@@ -1,9 +1,9 @@
 // Tasks that are created and assigned offline, followed to the CMMS and the assignee's device.
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { selectWorkOrderLabel } from '../../src/store/selectors/displayNames';
 import { selectConflictTaskIds } from '../../src/store/selectors/sync';
 import { selectRefusedCreation } from '../../src/store/selectors/taskCreations';
-import { selectWorkOrderLabel } from '../../src/store/selectors/taskDetail';
 import { selectOwnTasks } from '../../src/store/selectors/tasks';
 import { getTask, getTimeEntries, runTimer } from '../support/createTaskDevice';
 import { createTestDevice } from '../support/createTestDevice';

@@ -26,8 +26,8 @@ import {
 } from '../support/checklistSteps';
 import { createTaskDevice, getTask, TASK_ID } from '../support/createTaskDevice';
 import { getEntries } from '../support/mediaEntries';
-import { receiveChange } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { receiveChange } from '../support/syncControls';
 
 let device;
 
@@ -363,11 +363,16 @@ describe('meters', () => {
         await typeText('Reading', text);
     }
 
-    test('a meter shows its latest value, unit and date, and a trend from two readings', async () => {
+    test('a meter shows its latest value, unit and date', async () => {
         await openTask({}, { meterReadings });
 
         const name = `Add a reading: Dew point, -38 °C, ${formatDayMonth(READ_AT, TEST_DATE)}`;
         expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    });
+
+    test('only a meter with two readings has a trend', async () => {
+        await openTask({}, { meterReadings });
+
         expect(screen.getAllByTestId('sparkline', { includeHiddenElements: true })).toHaveLength(1);
     });
 

@@ -13,9 +13,8 @@ import {
 } from '../support/createTaskDevice';
 import { createTestServices } from '../support/createTestServices';
 import { addSignature } from '../support/mediaEntries';
-import { receiveChange } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
-import { connectIdleBackend, logTime } from '../support/syncControls';
+import { connectIdleBackend, logTime, receiveChange } from '../support/syncControls';
 
 const REASSIGNED = buildAssignmentFields(ALEX.id, 1);
 const CLOSED = { isWorkOrderClosed: true };

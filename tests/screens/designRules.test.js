@@ -1,8 +1,15 @@
 // The rules that apply to every screen: roles, accessible names, touch targets and reduced motion.
 import { screen } from '@testing-library/react-native';
 import { Animated, Pressable } from 'react-native';
+import { Menu } from 'react-native-paper';
 import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
-import { ActionButton, AppIcon, BottomSheet, displayToast } from '../../src/components/common';
+import {
+    ActionButton,
+    AppIcon,
+    BottomSheet,
+    displayToast,
+    OverflowMenu,
+} from '../../src/components/common';
 import { RouteName } from '../../src/config/routeNames';
 import { DEFAULT_ASSET, DEFAULT_WORK_ORDER } from '../support/builders';
 import { listControlViolations } from '../support/controlRules';
@@ -174,6 +181,14 @@ describe('with reduced motion', () => {
         await runAndSettle(() => displayToast({ message: 'Completed' }));
 
         expect(timingSpy.mock.lastCall[1]).toMatchObject({ toValue: 1, duration: 0 });
+    });
+
+    test('a menu opens without scaling', async () => {
+        renderWithTheme(<OverflowMenu items={[]} />);
+
+        await pressButton('More actions');
+
+        expect(screen.UNSAFE_getByType(Menu).props.theme.animation.scale).toBe(0);
     });
 
     test.each([RouteName.SETTINGS, RouteName.NEW_PROBLEM_REPORT])(

@@ -1,8 +1,6 @@
 import {
-    EntryType,
     HoldReason,
     Priority,
-    StepType,
     SubmissionKind,
     TaskStatus,
 } from '@shiftwrench/functions/shared/constants';
@@ -10,17 +8,11 @@ import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { prepareUpload, storeReceipt } from '../../src/store/changes/uploadChanges';
-import { LocalTable } from '../../src/store/initialState';
 import { formatDateHeading } from '../../src/utils/dateFormat';
-import {
-    buildEntry,
-    buildTask,
-    buildTimeEntry,
-    MANAGER,
-    SAM,
-    TEST_TIME,
-} from '../support/builders';
+import { buildTask, buildTimeEntry, MANAGER, SAM, TEST_TIME } from '../support/builders';
+import { buildAnswer, CHECK_STEP, TEXT_STEP } from '../support/checklistSteps';
 import { createTestServices } from '../support/createTestServices';
+import { refuseLastItem } from '../support/outboxItems';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { closeFilterSheet, getCard, getCardTitles, SEARCH_LABEL } from '../support/taskLists';
 
@@ -70,18 +62,8 @@ describe('a card', () => {
     });
 
     test('shows the checklist progress', async () => {
-        const buildStep = (id) => ({ id, label: id, type: StepType.CHECK, unit: '' });
-        const task = buildTask({ checklist: [buildStep('lockout'), buildStep('guard')] });
-        const answer = buildEntry({
-            type: EntryType.CHECKLIST_ANSWER,
-            taskId: task.id,
-            stepId: 'lockout',
-            stepLabel: 'lockout',
-            stepType: StepType.CHECK,
-            unit: '',
-            value: true,
-            answeredAt: TEST_TIME,
-        });
+        const task = buildTask({ checklist: [CHECK_STEP, TEXT_STEP] });
+        const answer = buildAnswer(CHECK_STEP, { taskId: task.id, value: true });
         await renderHome({ tasks: [task], taskEntries: [answer] });
 
         expect(screen.getByLabelText('Checklist: 1 of 2')).toBeOnTheScreen();
@@ -90,18 +72,8 @@ describe('a card', () => {
     test('reads "Not sent" after the server refused one of its changes', async () => {
         const { device } = await renderHome({ tasks: [buildTask()] });
         await pressButton(`Start timer for ${BEARING}`);
-        const [item] = device.getState().outbox.getAll();
-        const refusedItem = {
-            ...item,
-            isRefused: true,
-            lastError: { code: ErrorCode.PERMISSION_DENIED },
-        };
 
-        await runAndSettle(() =>
-            device.store.runTransaction((transaction) =>
-                transaction.putRecord(LocalTable.OUTBOX, refusedItem)
-            )
-        );
+        await runAndSettle(() => refuseLastItem(device, ErrorCode.PERMISSION_DENIED));
 
         expect(getCard(BEARING)).toHaveTextContent(/Not sent/);
     });

@@ -13,9 +13,11 @@ import {
     SAM,
     TEST_DATE,
 } from '../support/builders';
+import { pressButtonTwice } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
 import { buildTaskInput, refuseNextCall } from '../support/planning';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { receiveChange } from '../support/syncControls';
 import { DEFAULT_WINDOW, resizeWindow, TABLET_LANDSCAPE } from '../support/windowSize';
 
 const TITLE = 'Tighten the coupling guard';
@@ -53,11 +55,6 @@ async function renderWorkOrder(options) {
 async function chooseAssignee(name) {
     await pressButton(/^Assign to:/);
     await pressButton(name, 'radio');
-}
-
-function receiveChange(collection, record, changes) {
-    const document = { ...record, ...changes, updatedAtMicros: 2 };
-    return runAndSettle(() => device.snapshotService.storeDocuments(collection, [document]));
 }
 
 function getRequests() {
@@ -112,12 +109,8 @@ describe("a manager's New task", () => {
 
     test('creates one task for a double tap on Save', async () => {
         await renderForm();
-        const saveButton = screen.getByRole('button', { name: 'Save task' });
 
-        await runAndSettle(() => {
-            fireEvent.press(saveButton);
-            fireEvent.press(saveButton);
-        });
+        await pressButtonTwice('Save task');
 
         expect(getRequests()).toHaveLength(1);
     });
@@ -173,7 +166,17 @@ describe("a manager's New task", () => {
         expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
     });
 
-    test('restores its input after the app is killed, and is then due on the new day', async () => {
+    test('restores its input after the app is killed', async () => {
+        await renderForm();
+        screen.unmount();
+
+        await device.restartApp();
+        await renderApp(device, RouteName.NEW_TASK, { assetId: DEFAULT_ASSET.id });
+
+        expect(screen.getByLabelText('Description')).toHaveDisplayValue(TITLE);
+    });
+
+    test('is due on the new day when its draft is restored after midnight', async () => {
         await renderForm();
         screen.unmount();
         device.clock.advanceHours(12);
@@ -230,14 +233,18 @@ describe('invalid input', () => {
 
     test('a work order that closes while the form is open is refused', async () => {
         await renderForm({ params: { workOrderId: DEFAULT_WORK_ORDER.id }, isOnline: true });
-        await receiveChange('workOrders', DEFAULT_WORK_ORDER, { status: 'closed' });
+        await runAndSettle(() =>
+            receiveChange(device, 'workOrders', DEFAULT_WORK_ORDER, { status: 'closed' })
+        );
 
         await expectRefusal(/This work order was closed/);
     });
 
     test('a task typed for a work order that has closed can open a new one', async () => {
         await renderForm({ params: { workOrderId: DEFAULT_WORK_ORDER.id }, isOnline: true });
-        await receiveChange('workOrders', DEFAULT_WORK_ORDER, { status: 'closed' });
+        await runAndSettle(() =>
+            receiveChange(device, 'workOrders', DEFAULT_WORK_ORDER, { status: 'closed' })
+        );
 
         await pressButton('New', 'radio');
         await pressButton('Save task');
@@ -248,7 +255,7 @@ describe('invalid input', () => {
     test('an assignee who is disabled while the form is open is refused', async () => {
         await renderForm();
         await chooseAssignee('Alex Novak');
-        await receiveChange('users', ALEX, { isActive: false });
+        await runAndSettle(() => receiveChange(device, 'users', ALEX, { isActive: false }));
 
         await expectRefusal(/can no longer take tasks/);
     });

@@ -1,16 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { selectPartEntries } from '../../src/store/selectors/partUsage';
 import { ALEX, buildPart, buildTask } from '../support/builders';
+import { getButton, pressButtonTwice } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import {
-    buildHistoryItem,
-    buildPartEntry,
-    receiveChange,
-    storePartsPage,
-} from '../support/partBuilders';
+import { buildHistoryItem, buildPartEntry, storePartsPage } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { scanBarcode, typeWithHardwareScanner } from '../support/scanning';
+import { receiveChange } from '../support/syncControls';
 
 const SEARCH_LABEL = 'Part number or description';
 const TASK = buildTask();
@@ -37,7 +34,6 @@ async function openRoute(routeName, { cameraPermission = 'granted', ...records }
 const openAddPart = (options) => openRoute(RouteName.ADD_PART, options);
 const openTask = (options) => openRoute(RouteName.TASK_DETAIL, options);
 const getEntries = (device) => selectPartEntries(device.getState(), TASK.id);
-const getRow = (name) => screen.getByRole('button', { name });
 const buildBearingEntry = (fields) => buildPartEntry(BEARING, { taskId: TASK.id, ...fields });
 
 async function openQuantitySheet(options) {
@@ -59,7 +55,7 @@ describe('scanning a part', () => {
         await scanBarcode(BEARING.barcode);
         await pressButton('Add part');
 
-        expect(getRow('6205-2RS')).toHaveTextContent(/scanned1 ea/);
+        expect(getButton('6205-2RS')).toHaveTextContent(/scanned1 ea/);
     });
 
     test.each([
@@ -107,7 +103,7 @@ describe('scanning a part', () => {
     test('offers a choice between parts that share a barcode', async () => {
         const shieldedBearing = buildPart({ partNumber: '6205-ZZ' });
         const device = await openQuantitySheet({ parts: [BEARING, shieldedBearing] });
-        expect(getRow('6205-2RS')).toBeOnTheScreen();
+        expect(getButton('6205-2RS')).toBeOnTheScreen();
 
         await pressButton('6205-ZZ');
         await pressButton('Add part');
@@ -258,7 +254,7 @@ describe('searching for a part', () => {
 
         await runAndSettle(() => receiveChange(device, 'parts', BEARING, { qtyOnHand: 0 }));
 
-        expect(getRow('6205-2RS')).toHaveTextContent(/None on hand/);
+        expect(getButton('6205-2RS')).toHaveTextContent(/None on hand/);
     });
 });
 
@@ -334,12 +330,8 @@ describe('the quantity sheet', () => {
 
     test('saves once on a double tap', async () => {
         const device = await openQuantitySheet();
-        const button = screen.getByRole('button', { name: 'Add part' });
 
-        await runAndSettle(() => {
-            fireEvent.press(button);
-            fireEvent.press(button);
-        });
+        await pressButtonTwice('Add part');
 
         expect(getEntries(device)).toHaveLength(1);
     });
@@ -395,7 +387,7 @@ describe("a task's parts", () => {
         await scanBarcode(BEARING.barcode);
         await pressButton('Add part');
 
-        expect(getRow('6205-2RS')).toHaveTextContent(/3 ea/);
+        expect(getButton('6205-2RS')).toHaveTextContent(/3 ea/);
     });
 
     test('show an edited quantity', async () => {
@@ -405,7 +397,7 @@ describe("a task's parts", () => {
         await typeText('Quantity', '4');
         await pressButton('Save quantity');
 
-        expect(getRow('6205-2RS')).toHaveTextContent(/4 ea/);
+        expect(getButton('6205-2RS')).toHaveTextContent(/4 ea/);
     });
 
     test('omit a deleted part', async () => {
@@ -416,7 +408,7 @@ describe("a task's parts", () => {
         await pressButton('Delete part');
 
         expect(getEntries(device)).toEqual([]);
-        expect(getRow('Scan or search for a part')).toBeOnTheScreen();
+        expect(getButton('Scan or search for a part')).toBeOnTheScreen();
     });
 
     test("name a colleague's usage and keep it read-only", async () => {

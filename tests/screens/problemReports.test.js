@@ -47,7 +47,7 @@ describe('the form', () => {
         await runAndSettle(() => navigationRef.goBack());
     }
 
-    test('saves a prefilled report offline, and Home then leads to it', async () => {
+    test('lists a prefilled report that was saved offline as pending', async () => {
         const params = {
             ...ASSET_PARAMS,
             sourceTaskId: 'task-boiler',

@@ -13,8 +13,9 @@ import {
     TEST_DATE,
     TEST_TIME,
 } from '../support/builders';
+import { getButton } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import { buildAssetDownload, buildHistoryItem, receiveChange } from '../support/partBuilders';
+import { buildAssetDownload, buildHistoryItem } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import {
     findCameraScanner,
@@ -22,6 +23,7 @@ import {
     scanBarcode,
     typeWithHardwareScanner,
 } from '../support/scanning';
+import { receiveChange } from '../support/syncControls';
 import {
     DEFAULT_WINDOW,
     resizeWindow,
@@ -33,7 +35,6 @@ const SEARCH_LABEL = 'Type a code, asset or part';
 const BEARING = buildPart({ description: 'Pump bearing' });
 
 const getHeading = (name) => screen.getByRole('heading', { name });
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function createDevice({ cameraPermission = 'granted', ...options } = {}) {
     const device = await createTestServices({ parts: [BEARING], ...options });

@@ -1,15 +1,16 @@
 // Settings, the notification prompt, the tabs and pressed notifications.
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { selectPreference } from '../../src/store/selectors/preferences';
 import { THEMES } from '../../src/theme';
-import { buildPart, buildTask, SAM, TEST_DATE, TEST_TIME } from '../support/builders';
+import { buildPart, buildTask, SAM, TEST_TIME } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
 import { buildJpegBytes } from '../support/sampleImages';
 import { suspendApp } from '../support/sessionControls';
+import { logTime } from '../support/syncControls';
+import { DEFAULT_WINDOW, resizeWindow, TABLET_LANDSCAPE } from '../support/windowSize';
 
 const task = buildTask();
 const queuedTask = buildTask({ assigneeId: null });
@@ -32,10 +33,6 @@ function getSwitch(name) {
     return screen.getByRole('switch', { name });
 }
 
-function addTime(taskId) {
-    return device.entryService.addManualTime({ taskId, minutes: 30, workDate: TEST_DATE });
-}
-
 describe('tabs', () => {
     test('select the pressed tab', async () => {
         await renderApp(device);
@@ -48,10 +45,9 @@ describe('tabs', () => {
     test('keep their screens mounted when a rotation turns the bar into the rail', async () => {
         await renderApp(device);
         const titleElement = screen.getByText(task.description);
-        const window = Dimensions.get('window');
 
-        await runAndSettle(() => Dimensions.set({ window: { ...window, width: 1180 } }));
-        await runAndSettle(() => Dimensions.set({ window }));
+        await resizeWindow(TABLET_LANDSCAPE);
+        await resizeWindow(DEFAULT_WINDOW);
 
         expect(titleElement).toBeOnTheScreen();
     });
@@ -133,7 +129,7 @@ describe('Settings', () => {
     });
 
     test('opens sync status from the count of waiting changes', async () => {
-        await addTime(task.id);
+        await logTime(device, task.id, 30);
         const { navigationRef } = await openSettings();
 
         await pressButton(/1 waiting/);
@@ -182,8 +178,8 @@ describe('clearing the cache', () => {
 
 describe('sign-out', () => {
     test('warns about the waiting changes and the completed tasks', async () => {
-        await addTime(task.id);
-        await addTime(completedTask.id);
+        await logTime(device, task.id, 30);
+        await logTime(device, completedTask.id, 30);
         await openSettings();
 
         await pressButton('Sign out');

@@ -129,6 +129,15 @@ describe('Upload all', () => {
         expect(screen.getByText('WO-1042 · The connection dropped.')).toBeOnTheScreen();
     });
 
+    test('includes only the completed tasks', async () => {
+        const device = await openSummary(COMPLETED, [buildTimeEntry({ taskId: OTHER_TASK_ID })]);
+        await runAndSettle(() => device.goOnline());
+
+        await pressButton('Upload all');
+
+        expect(device.getState().uploadRun.taskIds).toEqual([TASK_ID]);
+    });
+
     test('first saves a comment draft', async () => {
         const device = await openSummary(COMPLETED);
         const values = { text: 'Guard bolt is missing.' };

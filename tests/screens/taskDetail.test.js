@@ -1,9 +1,4 @@
-import {
-    Collection,
-    HoldReason,
-    StepType,
-    TaskStatus,
-} from '@shiftwrench/functions/shared/constants';
+import { Collection, HoldReason, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
@@ -17,6 +12,8 @@ import {
     MANAGER,
     TEST_DATE,
 } from '../support/builders';
+import { getButton, pressButtonTwice } from '../support/buttons';
+import { CHECK_STEP, NUMBER_STEP } from '../support/checklistSteps';
 import {
     createTaskDevice,
     getTask,
@@ -25,6 +22,7 @@ import {
     TASK_ID,
 } from '../support/createTaskDevice';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { connectIdleBackend } from '../support/syncControls';
 
 const IN_PROGRESS = { status: TaskStatus.IN_PROGRESS };
 const NOTE = 'Pump is still locked out.';
@@ -37,10 +35,6 @@ async function openTask(taskFields, { timerMinutes, taskId = TASK_ID, ...options
     }
     await renderApp(device, RouteName.TASK_DETAIL, { taskId });
     return device;
-}
-
-function getButton(name) {
-    return screen.getByRole('button', { name });
 }
 
 describe('task facts', () => {
@@ -68,6 +62,43 @@ describe('task facts', () => {
         });
         expect(menuItem).toBeDisabled();
         expect(menuItem).toHaveTextContent(/Needs a connection/);
+    });
+
+    test('online, a task can be added to the work order', async () => {
+        const device = await openTask();
+        await runAndSettle(() => connectIdleBackend(device));
+
+        await pressButton('More actions');
+        await pressButton('Add task to this work order', 'menuitem');
+
+        expect(getButton(/^Work order: WO-1042/)).toBeOnTheScreen();
+    });
+
+    test('"Asset history" opens Asset view', async () => {
+        await openTask();
+
+        await pressButton('More actions');
+        await pressButton('Asset history', 'menuitem');
+
+        expect(screen.getByRole('heading', { name: DEFAULT_ASSET.name })).toBeOnTheScreen();
+    });
+
+    test('a manual change to "In progress" starts no timer', async () => {
+        const device = await openTask();
+
+        await pressButton('Status: Assigned');
+        await pressButton('In progress', 'radio');
+
+        expect(getTask(device)).toMatchObject(IN_PROGRESS);
+        expect(device.getState().timer).toBeNull();
+    });
+
+    test('a completed task still offers time, parts, photos, comments and signatures', async () => {
+        await openTask({ status: TaskStatus.COMPLETED });
+
+        expect(
+            screen.getAllByRole('button', { name: /^(Time|Part|Photo|Comment|Sign)$/ })
+        ).toHaveLength(5);
     });
 
     test('the pin button pins the task', async () => {
@@ -166,13 +197,7 @@ describe('Complete', () => {
     });
 
     test('scrolls to an open required step', async () => {
-        const step = {
-            id: 'lockout',
-            type: StepType.CHECK,
-            label: 'Lock out',
-            isRequired: true,
-            unit: '',
-        };
+        const step = { ...CHECK_STEP, isRequired: true };
         await openTask({ checklist: [step] }, { timerMinutes: 25 });
         View.prototype.measureLayout.mockImplementationOnce((ancestor, onSuccess) =>
             onSuccess(0, 900)
@@ -246,12 +271,8 @@ describe('manual time', () => {
         const device = await openTask();
         await pressButton('Time');
         await pressButton('45m', 'radio');
-        const saveButton = getButton('Save time');
 
-        await runAndSettle(() => {
-            fireEvent.press(saveButton);
-            fireEvent.press(saveButton);
-        });
+        await pressButtonTwice('Save time');
 
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 45, workDate: TEST_DATE }]);
     });
@@ -371,6 +392,18 @@ describe('hold and handover', () => {
 
         expect(screen.getByText('How long did you work?')).toBeOnTheScreen();
         expect(getTask(device)).toMatchObject(IN_PROGRESS);
+    });
+
+    test('a handover is refused while a typed checklist answer is invalid', async () => {
+        const device = await openTask({ checklist: [NUMBER_STEP] });
+        await typeText(NUMBER_STEP.label, '7..3');
+        await pressButton('More actions');
+        await pressButton('Return to the queue', 'menuitem');
+
+        await pressButton('Return to the queue');
+
+        expect(screen.getByText(/^A checklist answer is not saved/)).toBeOnTheScreen();
+        expect(getTask(device).status).toBe(TaskStatus.ASSIGNED);
     });
 
     test('the next person sees who handed the task over, and the note', async () => {

@@ -36,16 +36,33 @@ function resolveSize(size = 0) {
     return typeof size === 'string' ? (parseFloat(size) / 100) * MIN_PARENT_SIZE : size;
 }
 
+function getStyle(element) {
+    return StyleSheet.flatten(element.props.style) ?? {};
+}
+
+function getHostParent({ parent }) {
+    return typeof parent.type === 'string' ? parent : getHostParent(parent);
+}
+
+function isAbsoluteFill(element) {
+    const style = getStyle(element);
+    return (
+        style.position === 'absolute' && EDGES.every((edge) => (style[edge] ?? style.inset) === 0)
+    );
+}
+
+function isBackdrop(control) {
+    return isAbsoluteFill(getStyle(control).flex === 1 ? getHostParent(control) : control);
+}
+
 /** Jest computes no layout, so this is the size that the style and `hitSlop` guarantee. */
-function getTargetSize({ props }) {
-    const style = StyleSheet.flatten(props.style) ?? {};
-    const isFillingParent =
-        style.position === 'absolute' && EDGES.every((edge) => (style[edge] ?? style.inset) === 0);
-    if (isFillingParent) {
+function getTargetSize(control) {
+    if (isBackdrop(control)) {
         return { width: MIN_PARENT_SIZE, height: MIN_PARENT_SIZE };
     }
-    const getHitSlop = (edge) =>
-        typeof props.hitSlop === 'number' ? props.hitSlop : (props.hitSlop?.[edge] ?? 0);
+    const style = getStyle(control);
+    const { hitSlop } = control.props;
+    const getHitSlop = (edge) => (typeof hitSlop === 'number' ? hitSlop : (hitSlop?.[edge] ?? 0));
     const width = Math.max(resolveSize(style.width), resolveSize(style.minWidth));
     const height = Math.max(resolveSize(style.height), resolveSize(style.minHeight));
     return {

@@ -37,9 +37,3 @@ export function storePartsPage(device, parts, totalCount) {
     const download = { loadedCount, totalCount, isComplete: loadedCount === totalCount };
     return device.catalogService.storePage('parts', parts, { download });
 }
-
-/** Applies a change to `record` as a sync does. */
-export function receiveChange(device, collection, record, changes) {
-    const document = { ...record, ...changes, updatedAtMicros: record.updatedAtMicros + 1 };
-    return device.catalogService.storePage(collection, [document], {});
-}

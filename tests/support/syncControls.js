@@ -52,3 +52,9 @@ export function createDeferred() {
 export function flushPromises() {
     return new Promise((resolve) => setImmediate(resolve));
 }
+
+/** Applies a change to `record` as a sync does. */
+export function receiveChange(device, collection, record, changes) {
+    const document = { ...record, ...changes, updatedAtMicros: record.updatedAtMicros + 1 };
+    return device.catalogService.storePage(collection, [document], {});
+}

@@ -1,7 +1,7 @@
 // The FileTransfer of HttpMediaStore. File contents stay in native code.
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import BlobUtil from 'react-native-blob-util';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { files, resolveExistingPath } from './files';
 
 async function waitForResponse(task, { url, signal }) {
@@ -23,7 +23,7 @@ export const fileTransfer = {
 
     async downloadFile(request) {
         // The body goes to a temporary file first, so `path` never holds a partial or error body.
-        const temporaryPath = `${BlobUtil.fs.dirs.CacheDir}/${createUuid()}`;
+        const temporaryPath = `${BlobUtil.fs.dirs.CacheDir}/${generateUuid()}`;
         const task = BlobUtil.config({ path: temporaryPath }).fetch(
             'GET',
             request.url,

@@ -1,6 +1,6 @@
 import { AppError } from '@shiftwrench/functions/shared/errors';
 import { Mutex, pick } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import {
     buildLatestNotificationQuery,
     buildNotificationsQuery,
@@ -59,7 +59,7 @@ export class PollingPushChannel {
         if (storedToken) {
             return storedToken;
         }
-        const deviceToken = createUuid();
+        const deviceToken = generateUuid();
         await this.writeValue(DEVICE_TOKEN_KEY, deviceToken);
         try {
             await this.fetchMessages();

@@ -4,11 +4,11 @@ import { useStyles, useTheme } from '../../theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
-const Badge = ({ label, tone = 'neutral', icon, 'aria-label': ariaLabel, style }) => {
+const Badge = ({ label, tone = 'neutral', icon, 'aria-label': ariaLabel }) => {
     const { tones } = useTheme();
     const styles = useStyles(createStyles);
     return (
-        <View style={[styles.badge, { backgroundColor: tones[tone].tint }, style]}>
+        <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
             {icon ? <AppIcon name={icon} size={14} tone={tone} /> : null}
             <AppText
                 variant="badge"

@@ -15,7 +15,6 @@ const ConfirmDialog = ({
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive = false,
-    isBusy = false,
     onConfirm,
     onCancel,
     children,
@@ -31,12 +30,7 @@ const ConfirmDialog = ({
     const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * spacing.xl);
     return (
         <ModalPortal>
-            <Dialog
-                visible
-                dismissable={!isBusy}
-                onDismiss={onCancel}
-                style={[styles.dialog, { width }]}
-            >
+            <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
                     <AppText variant="title" role="heading">
                         {title}
@@ -46,16 +40,10 @@ const ConfirmDialog = ({
                 </ScrollView>
                 <View style={styles.actions}>
                     <FooterActions>
-                        <ActionButton
-                            label={cancelLabel}
-                            variant="secondary"
-                            isDisabled={isBusy}
-                            onPress={onCancel}
-                        />
+                        <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
                         <ActionButton
                             label={confirmLabel}
                             variant={isDestructive ? 'danger' : 'primary'}
-                            isBusy={isBusy}
                             onPress={onConfirm}
                         />
                     </FooterActions>

@@ -2,9 +2,9 @@ import { useStyles } from '../../theme';
 import ActionButton from './ActionButton';
 
 /** Content that scrolls under it needs `sizes.floatingButtonClearance` of bottom padding. */
-const FloatingButton = ({ style, ...buttonProps }) => {
+const FloatingButton = (buttonProps) => {
     const styles = useStyles(createStyles);
-    return <ActionButton style={[styles.button, style]} {...buttonProps} />;
+    return <ActionButton style={styles.button} {...buttonProps} />;
 };
 
 const createStyles = ({ radii, shadows, spacing }) => ({

@@ -6,7 +6,7 @@ import AppText from './AppText';
 import Panel from './Panel';
 
 /** `metrics` is `[{ label, value, tone }]`. They wrap in pairs at large text sizes. */
-const MetricBar = ({ metrics, style }) => {
+const MetricBar = ({ metrics }) => {
     const styles = useStyles(createStyles);
 
     const renderMetric = ({ label, value, tone }) => (
@@ -21,7 +21,7 @@ const MetricBar = ({ metrics, style }) => {
     );
 
     return (
-        <Panel isPadded={false} style={style}>
+        <Panel isPadded={false}>
             <View style={styles.metrics}>
                 {chunk(metrics, 2).map((pair) => (
                     <View key={pair[0].label} style={[styles.pair, { flexGrow: pair.length }]}>

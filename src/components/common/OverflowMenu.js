@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Menu } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getPaperTheme, ThemeProvider, useStyles, useTheme } from '../../theme';
 import IconButton from './IconButton';
@@ -7,9 +8,10 @@ import ListRow from './ListRow';
 import { useOverlayRegistration } from './OverlayContext';
 
 /** `items` is `[{ label, icon, onPress, tone, hint, isDisabled }]`. Falsy items are skipped. */
-const OverflowMenu = ({ items, label = 'More actions' }) => {
+const OverflowMenu = ({ items }) => {
     const theme = useTheme();
     const styles = useStyles(createStyles);
+    const isMotionReduced = useReducedMotion();
     const [isOpen, setIsOpen] = useState(false);
     useOverlayRegistration(isOpen);
 
@@ -21,7 +23,7 @@ const OverflowMenu = ({ items, label = 'More actions' }) => {
     const button = (
         <IconButton
             icon="dots-vertical"
-            label={label}
+            label="More actions"
             tone="primary"
             onPress={() => setIsOpen(true)}
         />
@@ -36,7 +38,8 @@ const OverflowMenu = ({ items, label = 'More actions' }) => {
             onDismiss={() => setIsOpen(false)}
             anchor={button}
             anchorPosition="bottom"
-            theme={getPaperTheme(theme)}
+            // Paper follows the reduce-motion setting only with its default theme.
+            theme={{ ...getPaperTheme(theme), animation: { scale: isMotionReduced ? 0 : 1 } }}
             contentStyle={styles.menu}
         >
             <ThemeProvider colorScheme={theme.colorScheme}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStyles, useTheme } from '../../theme';
 
 /** `progress` is from 0 to 1. NaN, the result of 0 / 0, displays as 0. */
-const ProgressMeter = ({ progress, label, tone = 'accent', style }) => {
+const ProgressMeter = ({ progress, label, tone = 'accent' }) => {
     const { textColors } = useTheme();
     const styles = useStyles(createStyles);
     const percentage = Math.round(clamp(progress || 0, 0, 1) * 100);
@@ -16,7 +16,7 @@ const ProgressMeter = ({ progress, label, tone = 'accent', style }) => {
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percentage}
-            style={[styles.track, style]}
+            style={styles.track}
         >
             <View
                 style={[

@@ -24,7 +24,6 @@ const ScreenContainer = ({
     maxWidth = SIZES.maxContentWidth,
     isScrollable = true,
     isScrollEnabled = true,
-    isPadded = isScrollable,
     isFooterPlain = false,
     isRefreshing = false,
     onRefresh,
@@ -46,7 +45,7 @@ const ScreenContainer = ({
             style={[
                 columnStyle,
                 isScrollable ? styles.grow : styles.fill,
-                isPadded && styles.padded,
+                isScrollable && styles.padded,
                 contentStyle,
             ]}
         >

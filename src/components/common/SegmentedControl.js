@@ -7,20 +7,19 @@ import Touchable from './Touchable';
 const SEGMENT_INSET = 3;
 
 /** `options` is `[{ value, label, tone, isDisabled }]`. `tone` colors the label when selected. */
-const SegmentedControl = ({ label, options, value, onChange, isDisabled, style }) => {
+const SegmentedControl = ({ label, options, value, onChange }) => {
     const styles = useStyles(createStyles);
 
     const renderSegment = (option) => {
         const isSelected = option.value === value;
-        const isSegmentDisabled = isDisabled || option.isDisabled;
         return (
             <Touchable
                 key={option.value}
                 role="radio"
                 aria-checked={isSelected}
-                isDisabled={isSegmentDisabled}
+                isDisabled={option.isDisabled}
                 onPress={() => onChange(option.value)}
-                style={[styles.target, isSegmentDisabled && !isSelected && styles.disabled]}
+                style={[styles.target, option.isDisabled && !isSelected && styles.disabled]}
             >
                 <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                     <AppText
@@ -36,7 +35,7 @@ const SegmentedControl = ({ label, options, value, onChange, isDisabled, style }
     };
 
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+        <View role="radiogroup" aria-label={label} style={styles.track}>
             {options.map(renderSegment)}
         </View>
     );

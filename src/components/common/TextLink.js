@@ -8,16 +8,14 @@ const TextLink = ({
     icon,
     tone = 'accent',
     variant = 'label',
-    isDisabled,
     style,
     ...touchableProps
 }) => {
     const styles = useStyles(createStyles);
-    const textTone = isDisabled ? 'tertiary' : tone;
     return (
-        <Touchable isDisabled={isDisabled} style={[styles.link, style]} {...touchableProps}>
-            {icon ? <AppIcon name={icon} size={18} tone={textTone} /> : null}
-            <AppText variant={variant} tone={textTone} style={styles.label}>
+        <Touchable style={[styles.link, style]} {...touchableProps}>
+            {icon ? <AppIcon name={icon} size={18} tone={tone} /> : null}
+            <AppText variant={variant} tone={tone} style={styles.label}>
                 {label}
             </AppText>
         </Touchable>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useStyles } from '../../theme';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatCountOfTotal } from '../../utils/labelFormat';
 import { AppText } from '../common';
 import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
@@ -20,7 +20,7 @@ function renderCounter(characterCount, characterLimit) {
             tone={characterCount > characterLimit ? 'danger' : 'secondary'}
             isTabular
         >
-            {`${formatNumber(characterCount)} of ${formatNumber(characterLimit)}`}
+            {formatCountOfTotal(characterCount, characterLimit)}
         </AppText>
     );
 }

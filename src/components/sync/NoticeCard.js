@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../theme';
-import { SHADOWS } from '../../theme/tokens';
 import { AppIcon, AppText, IconButton, TextLink } from '../common';
 
 /** Floats under the header until it is dismissed. The screen behind it stays usable. */
@@ -39,7 +38,7 @@ const NoticeCard = ({ title, lines, actionLabel, onAction, onDismiss }) => {
     );
 };
 
-const createStyles = ({ colors, radii, sizes, spacing }) => ({
+const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
     layer: {
         position: 'absolute',
         alignItems: 'center',
@@ -56,7 +55,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
         borderWidth: 1,
         borderColor: colors.controlBorder,
         backgroundColor: colors.surfaceRaised,
-        boxShadow: SHADOWS.floating,
+        boxShadow: shadows.floating,
     },
     icon: { margin: spacing.md },
     body: { flex: 1, paddingVertical: spacing.md },

@@ -1,9 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
+import { formatBadgeCount } from '../../utils/labelFormat';
 import { AppIcon, AppText, Touchable } from '../common';
 
-const MAX_DISPLAYED_COUNT = 99;
 /** In a narrower window, the top bar has no space for both an icon and a count. */
 const MIN_FULL_LAYOUT_WIDTH = 360;
 
@@ -12,13 +12,12 @@ const StatusPill = ({ text, count = 0, icon, tone, hasAlertDot, ...touchableProp
     const styles = useStyles(createStyles);
     const { width, fontScale } = useWindowDimensions();
     const hasIcon = count === 0 || width / fontScale >= MIN_FULL_LAYOUT_WIDTH;
-    const countText = count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count;
     return (
         <Touchable style={styles.target} {...touchableProps}>
             <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
                 {hasIcon ? <AppIcon name={icon} size={17} tone={tone} /> : null}
                 <AppText variant="label" tone={tone} isTabular>
-                    {count > 0 ? `${text} · ${countText}` : text}
+                    {count > 0 ? `${text} · ${formatBadgeCount(count)}` : text}
                 </AppText>
                 {hasAlertDot ? <View style={styles.alertDot} /> : null}
             </View>

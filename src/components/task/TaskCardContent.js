@@ -9,6 +9,7 @@ import { isTimerRunning } from '../../domain/timer';
 import { useStyles } from '../../theme';
 import { formatDueDate } from '../../utils/dateFormat';
 import { formatMinutes } from '../../utils/durationFormat';
+import { formatCountOfTotal, joinDetails } from '../../utils/labelFormat';
 import { AppIcon, AppText, Badge, StatusIndicator } from '../common';
 import { LIST_STATUS_DISPLAY } from './listStatusDisplay';
 import PriorityBadge from './PriorityBadge';
@@ -37,8 +38,8 @@ const ChecklistBadge = ({ answeredCount, stepCount }) =>
         <Badge
             icon="format-list-checks"
             tone={answeredCount === stepCount ? 'success' : 'neutral'}
-            label={`${answeredCount} of ${stepCount}`}
-            aria-label={`Checklist: ${answeredCount} of ${stepCount}`}
+            label={formatCountOfTotal(answeredCount, stepCount)}
+            aria-label={`Checklist: ${formatCountOfTotal(answeredCount, stepCount)}`}
         />
     ) : null;
 
@@ -88,9 +89,7 @@ const TaskCardContent = ({
                     {title}
                 </AppText>
                 <AppText variant="secondary">
-                    {asset
-                        ? compact([asset.name, asset.location]).join(' · ')
-                        : 'Asset not downloaded yet'}
+                    {asset ? joinDetails([asset.name, asset.location]) : 'Asset not downloaded yet'}
                 </AppText>
             </View>
             <View style={[styles.line, { marginRight: bodyInset }]}>

@@ -2,7 +2,9 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ListRow, ListSection, ProgressMeter } from '../../components/common';
 import { useSelector } from '../../hooks/useSelector';
 import { selectHasWorkingSet } from '../../store/selectors/firstDownload';
-import { selectOwnTasks, selectQueuedTasks } from '../../store/selectors/tasks';
+import { selectQueuedCount } from '../../store/selectors/taskLists';
+import { selectOwnTasks } from '../../store/selectors/tasks';
+import { formatCountOfTotal } from '../../utils/labelFormat';
 import { formatNumber } from '../../utils/numberFormat';
 
 /** `totalCount` is unknown until the first page has arrived. */
@@ -37,7 +39,7 @@ const DownloadStepRow = ({ step, isCurrent, isPaused }) => {
     return (
         <ListRow
             title={title}
-            subtitle={hasProgress && `${formatNumber(loadedCount)} of ${formatNumber(totalCount)}`}
+            subtitle={hasProgress && formatCountOfTotal(loadedCount, totalCount)}
             icon={isPaused ? 'pause-circle-outline' : 'progress-download'}
             iconTone={isPaused ? 'warning' : 'accent'}
             value={hasProgress ? null : status}
@@ -50,7 +52,7 @@ const DownloadStepRow = ({ step, isCurrent, isPaused }) => {
 const DownloadStepList = ({ isPaused }) => {
     const hasWorkingSet = useSelector(selectHasWorkingSet);
     const ownTaskCount = useSelector((state) => selectOwnTasks(state).length);
-    const queuedTaskCount = useSelector((state) => selectQueuedTasks(state).length);
+    const queuedTaskCount = useSelector(selectQueuedCount);
     const progressByCollection = useSelector((state) => state.downloadProgress);
 
     const steps = [

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { isTaskInProgress } from '../../domain/workload';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSelector } from '../../hooks/useSelector';
-import { selectColleagueName, selectTaskCaption } from '../../store/selectors/taskDetail';
+import { selectColleagueName, selectTaskCaption } from '../../store/selectors/displayNames';
 import { selectTask } from '../../store/selectors/tasks';
 import AssigneeSheet from './AssigneeSheet';
 import { describeAssignment } from './assignmentText';

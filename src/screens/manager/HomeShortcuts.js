@@ -7,6 +7,7 @@ import { useSelector, useShallowSelector } from '../../hooks/useSelector';
 import { selectReportCounts } from '../../store/selectors/reports';
 import { selectIsManager } from '../../store/selectors/session';
 import { selectTeamFigures } from '../../store/selectors/team';
+import { joinDetails } from '../../utils/labelFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 
 function selectTeamSummary(state) {
@@ -28,13 +29,11 @@ function describeReportCount(count, label) {
 }
 
 function describeOwnReports({ draftCount, openCount, resolvedCount }) {
-    return [
+    return joinDetails([
         describeReportCount(draftCount, 'unfinished'),
         describeReportCount(openCount, 'waiting'),
         describeReportCount(resolvedCount, 'handled'),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    ]);
 }
 
 const TeamRow = ({ onPress }) => {

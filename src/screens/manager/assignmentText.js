@@ -1,5 +1,5 @@
+import { selectColleagueName } from '../../store/selectors/displayNames';
 import { selectIsOnline } from '../../store/selectors/session';
-import { selectColleagueName } from '../../store/selectors/taskDetail';
 import { formatMinutes } from '../../utils/durationFormat';
 import { formatNumber } from '../../utils/numberFormat';
 

@@ -27,6 +27,11 @@ export function selectSessionErrorCode(state) {
     return state.connection.sessionErrorCode;
 }
 
+/** Whether a read from the server can be expected to succeed. */
+export function selectCanDownload(state) {
+    return selectIsOnline(state) && selectSessionErrorCode(state) === null;
+}
+
 /** The arguments that most queries need. */
 export function selectQueryScope({ profile }) {
     return { siteId: profile.siteId, userId: profile.id };

@@ -90,12 +90,17 @@ export function selectConflictTaskIds(state) {
         .filter((taskId) => selectEntryConflictCode(state, taskId) !== null);
 }
 
+export const selectDeferredQuestions = createSelector(
+    [(state) => state.durationQuestions],
+    (questions) => questions.getAll().filter((question) => question.isDeferred)
+);
+
 /** The number of rows under "Needs your attention". */
 export function selectAttentionCount(state) {
     return (
         selectConflictTaskIds(state).length +
         selectRefusedItems(state).length +
-        state.durationQuestions.getAll().filter((question) => question.isDeferred).length
+        selectDeferredQuestions(state).length
     );
 }
 

@@ -57,11 +57,6 @@ export function selectSyncStatus(state) {
     return state.lastSyncedAt === null ? SyncStatus.CONNECTING : SyncStatus.SYNCED;
 }
 
-export const selectDeferredQuestions = createSelector(
-    [(state) => state.durationQuestions],
-    (questions) => questions.getAll().filter((question) => question.isDeferred)
-);
-
 /** The collection that is being downloaded, or undefined. */
 export function selectDownloadingCollection({ isCatalogLoaded, downloadProgress }) {
     return isCatalogLoaded

@@ -1,10 +1,11 @@
 import { Collection, EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { selectAttentionCount, selectEntryConflictCode } from '../../../src/store/selectors/sync';
 import {
+    selectAttentionCount,
     selectDeferredQuestions,
-    selectNextNotices,
-} from '../../../src/store/selectors/syncStatus';
+    selectEntryConflictCode,
+} from '../../../src/store/selectors/sync';
+import { selectNextNotices } from '../../../src/store/selectors/syncStatus';
 import { selectOwnTasks } from '../../../src/store/selectors/tasks';
 import { getTask, getTimeEntries, runTimer } from '../../support/createTaskDevice';
 import { createTestDevice } from '../../support/createTestDevice';

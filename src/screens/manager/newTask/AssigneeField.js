@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { SegmentedControl } from '../../../components/common';
 import { FormField, LookupField } from '../../../components/form';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectIsManager } from '../../../store/selectors/session';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import AssigneeSheet from '../AssigneeSheet';
 
 const LABEL = 'Assign to';

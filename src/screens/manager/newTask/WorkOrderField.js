@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../components/common';
 import { FormField, LookupField } from '../../../components/form';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsManager, selectIsOnline } from '../../../store/selectors/session';
-import { joinDetails } from '../../technician/parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 import ConnectionNote from '../../technician/workOrder/ConnectionNote';
 import WorkOrderPickerSheet from '../../technician/workOrder/WorkOrderPickerSheet';
 

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
-import { ActionButton, EmptyView, ListRow } from '../../../components/common';
+import { ActionButton, AppRefreshControl, EmptyView, ListRow } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { buildTeamItems, TeamItemType } from '../../../domain/teamList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -94,8 +94,12 @@ const TeamList = ({ selectedTaskId, openTask }) => {
                     />
                 }
                 ListEmptyComponent={members.length > 0 ? noMatchesView : null}
-                refreshing={refreshAction.isRunning}
-                onRefresh={refreshAction.runAction}
+                refreshControl={
+                    <AppRefreshControl
+                        refreshing={refreshAction.isRunning}
+                        onRefresh={refreshAction.runAction}
+                    />
+                }
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"

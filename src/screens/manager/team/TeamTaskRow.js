@@ -9,11 +9,12 @@ import { HOLD_REASON_LABELS } from '../../../config/labels';
 import { isTaskOverdue } from '../../../domain/taskListMembership';
 import { isTaskHeld } from '../../../domain/workload';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
-import { selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { useStyles } from '../../../theme';
 import { formatDueDate } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 
 /** `onOpen` and `onReassign` receive the task's id. */
 const TeamTaskRow = ({ task, isSelected, isLast, onOpen, onReassign }) => {
@@ -37,7 +38,7 @@ const TeamTaskRow = ({ task, isSelected, isLast, onOpen, onReassign }) => {
         <ListRow
             title={title}
             titleLineCount={2}
-            subtitle={[workOrderLabel, holdLabel ?? assetName].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([workOrderLabel, holdLabel ?? assetName])}
             action={reassignButton}
             hasChevron={false}
             isSelected={isSelected}

@@ -6,7 +6,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import AssetPickerSheet from './AssetPickerSheet';
 
 /** A form field whose asset is searched for or scanned. It calls `onChange(assetId)`. */
-const AssetField = ({ assetId, error, isDisabled, onChange }) => {
+const AssetField = ({ assetId, error, onChange }) => {
     const asset = useSelector((state) => state.assets.get(assetId));
     /** 'search', 'scan', or null while the picker is closed. */
     const [pickerMode, setPickerMode] = useState(null);
@@ -30,8 +30,7 @@ const AssetField = ({ assetId, error, isDisabled, onChange }) => {
                 value={assetId ? (asset?.name ?? 'Not downloaded yet') : ''}
                 placeholder="Choose or scan"
                 error={error}
-                isDisabled={isDisabled}
-                trailing={isDisabled ? null : scanButton}
+                trailing={scanButton}
                 onPress={() => setPickerMode('search')}
             />
             {pickerMode ? (

@@ -13,9 +13,9 @@ import { useStyles } from '../../../theme';
 import { toDateString } from '../../../utils/calendarDate';
 import { formatDayMonth, formatTimestamp } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatNumber } from '../../../utils/numberFormat';
 import MetersSection from '../inspection/MetersSection';
-import { joinDetails } from '../parts/partText';
 import OpenTasksSection from './OpenTasksSection';
 
 function buildMetrics(history, download, today) {

@@ -1,7 +1,7 @@
 import { ListRow } from '../../../components/common';
 import { formatDayMonthYear } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
-import { joinDetails } from '../parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 
 const HistoryRow = ({ historyItem, isFirst, isLast }) => {
     const { summary, date, technicianName, laborMinutes, parts } = historyItem;

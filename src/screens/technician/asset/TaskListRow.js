@@ -8,13 +8,13 @@ import { RouteName } from '../../../config/routeNames';
 import { isTaskClaimable } from '../../../domain/task';
 import { isTaskUnfinished } from '../../../domain/taskListMembership';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask, selectTask, SyncState } from '../../../store/selectors/tasks';
 import { formatDueDate } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { useClaimTask } from '../lists/useClaimTask';
-import { joinDetails } from '../parts/partText';
 
 function selectAssigneeLabel(state, assigneeId) {
     if (assigneeId === null) {

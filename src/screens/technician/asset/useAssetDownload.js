@@ -4,11 +4,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectAssetDownload } from '../../../store/selectors/catalog';
-import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
-
-function selectCanDownload(state) {
-    return selectIsOnline(state) && selectSessionErrorCode(state) === null;
-}
+import { selectCanDownload } from '../../../store/selectors/session';
 
 /**
  * Refreshes the asset's history and meters on mount and on each reconnection, without a toast on

@@ -6,8 +6,8 @@ import { displayToast } from '../../../components/common';
 import { TextField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { getCommentDraftId } from '../../../store/selectors/drafts';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import EntrySheet from '../entries/EntrySheet';
 

@@ -7,6 +7,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectCommentDraftText } from '../../../store/selectors/drafts';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { formatNumber } from '../../../utils/numberFormat';
 import CommentRow from './CommentRow';
 import CommentSheet from './CommentSheet';
 
@@ -24,7 +25,9 @@ const CommentsSection = ({ taskId }) => {
     return (
         <>
             <ListSection
-                title={comments.length > 0 ? `Comments · ${comments.length}` : 'Comments'}
+                title={
+                    comments.length > 0 ? `Comments · ${formatNumber(comments.length)}` : 'Comments'
+                }
                 actionLabel="Add"
                 actionAriaLabel="Write a comment"
                 onAction={canWork && !isEmpty ? openNewComment : undefined}

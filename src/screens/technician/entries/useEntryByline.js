@@ -1,8 +1,8 @@
 import { upperFirst } from 'es-toolkit';
 
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import { formatTimestamp } from '../../../utils/dateFormat';
 
 /** "You · 1:31 PM" */

@@ -3,6 +3,7 @@ import { getAnswerDraftId } from '../../../domain/checklistAnswer';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectChecklistItems } from '../../../store/selectors/inspection';
 import { selectCanWorkOnTask, selectTask } from '../../../store/selectors/tasks';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import ChecklistStep from './ChecklistStep';
 import OrphanedAnswers from './OrphanedAnswers';
 
@@ -31,7 +32,9 @@ const ChecklistSection = ({ taskId, highlightedStepId, highlightedStepRef }) => 
     return (
         <>
             {items.length > 0 ? (
-                <ListSection title={`Checklist · ${answeredCount} of ${items.length}`}>
+                <ListSection
+                    title={`Checklist · ${formatCountOfTotal(answeredCount, items.length)}`}
+                >
                     {items.map(renderStep)}
                 </ListSection>
             ) : null}

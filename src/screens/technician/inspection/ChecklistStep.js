@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useSelector } from '../../../hooks/useSelector';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { useStyles } from '../../../theme';
 import CheckStep from './CheckStep';
 import NumberStep from './NumberStep';

@@ -8,6 +8,7 @@ import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectMeterSeries } from '../../../store/selectors/inspection';
 import { selectIsOnline } from '../../../store/selectors/session';
 import { selectCanWorkOnTask, selectTask } from '../../../store/selectors/tasks';
+import { formatNumber } from '../../../utils/numberFormat';
 import MeterRow from './MeterRow';
 import MeterSheet from './MeterSheet';
 import ReadingRow from './ReadingRow';
@@ -52,7 +53,7 @@ const MetersSection = ({ taskId, assetId: viewedAssetId }) => {
                 </ListSection>
             ) : null}
             {entries.length > 0 ? (
-                <ListSection title={`Readings on this task · ${entries.length}`}>
+                <ListSection title={`Readings on this task · ${formatNumber(entries.length)}`}>
                     {entries.map((entry) => (
                         <ReadingRow
                             key={entry.id}

@@ -1,4 +1,5 @@
 import { ListRow } from '../../../components/common';
+import { joinDetails } from '../../../utils/labelFormat';
 import AnswerRow from './AnswerRow';
 import { formatExpectedRange } from './checklistText';
 
@@ -6,7 +7,7 @@ const ANSWERED_ROW_PROPS = { icon: 'check-circle-outline', iconTone: 'success' }
 const PROBLEM_ROW_PROPS = { icon: 'alert-circle-outline', iconTone: 'danger', valueTone: 'danger' };
 
 const ReadOnlyStep = ({ item: { step, answer, isAnswered, isFailed, isOutOfRange }, note }) => {
-    const subtitle = [note, formatExpectedRange(step)].filter(Boolean).join(' · ');
+    const subtitle = joinDetails([note, formatExpectedRange(step)]);
     if (!isAnswered) {
         return (
             <ListRow icon="circle-outline" title={step.label} subtitle={subtitle} value="Open" />

@@ -12,6 +12,7 @@ import { selectProfile, selectToday } from '../../../store/selectors/session';
 import { selectCompletionTimes, selectOwnTaskCounts } from '../../../store/selectors/taskLists';
 import { formatDateHeading } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
@@ -53,13 +54,13 @@ const DayOverview = () => {
             />
             <MetricBar
                 metrics={[
-                    { label: 'To do', value: todoCount },
+                    { label: 'To do', value: formatNumber(todoCount) },
                     {
                         label: 'Overdue',
-                        value: overdueCount,
+                        value: formatNumber(overdueCount),
                         tone: overdueCount > 0 ? 'danger' : undefined,
                     },
-                    { label: 'Done', value: doneCount },
+                    { label: 'Done', value: formatNumber(doneCount) },
                     { label: 'Logged', value: formatMinutes(totalMinutes) },
                 ]}
             />

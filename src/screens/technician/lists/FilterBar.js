@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, Chip } from '../../../components/common';
 import { useStyles } from '../../../theme';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
 import { getOptionLabel, getSortOptions } from './listOptions';
 
@@ -14,7 +15,7 @@ const FilterBar = ({ list, onOpenFilters }) => {
         <View style={styles.bar}>
             <Chip
                 icon="filter-variant"
-                label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+                label={filterCount > 0 ? `Filters · ${formatNumber(filterCount)}` : 'Filters'}
                 isSelected={filterCount > 0}
                 onPress={onOpenFilters}
             />
@@ -28,7 +29,7 @@ const FilterBar = ({ list, onOpenFilters }) => {
                 <AppText variant="secondary" isTabular aria-live="polite" style={styles.count}>
                     {matchCount === totalCount
                         ? formatCount(totalCount, 'task')
-                        : `${formatNumber(matchCount)} of ${formatNumber(totalCount)}`}
+                        : formatCountOfTotal(matchCount, totalCount)}
                 </AppText>
             ) : null}
         </View>

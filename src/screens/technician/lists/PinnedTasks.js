@@ -9,6 +9,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLatestRef } from '../../../hooks/useLatestRef';
 import { selectOwnTaskRows } from '../../../store/selectors/taskLists';
 import { useTheme } from '../../../theme';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import PinnedTaskCard from './PinnedTaskCard';
 
 const DRAGGED_CARD_SCALE = 1.03;
@@ -36,7 +37,7 @@ const PinnedTasks = ({ rows, listRef, getCardProps }) => {
                 throw error;
             }
             AccessibilityInfo.announceForAccessibility(
-                `Moved to position ${toIndex + 1} of ${visibleIds.length}`
+                `Moved to position ${formatCountOfTotal(toIndex + 1, visibleIds.length)}`
             );
         },
         { repeatIntervalMs: 0 }

@@ -5,7 +5,7 @@ import { TaskListName } from '../../../domain/taskList';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
 import { selectQueuedCount, selectTaskDownload } from '../../../store/selectors/taskLists';
-import { formatNumber } from '../../../utils/numberFormat';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import ListDetailLayout from './ListDetailLayout';
 import TaskListPane from './TaskListPane';
 
@@ -30,7 +30,7 @@ function selectDownloadMessage(state) {
     const { loadedCount, totalCount } = download;
     return totalCount === null
         ? 'Downloading the site’s tasks.'
-        : `Downloading the site’s tasks: ${formatNumber(loadedCount)} of ${formatNumber(totalCount)}.`;
+        : `Downloading the site’s tasks: ${formatCountOfTotal(loadedCount, totalCount)}.`;
 }
 
 const DownloadBanner = () => {

@@ -19,7 +19,7 @@ import { useTaskList } from './useTaskList';
 const MIN_FIXED_TOOLBAR_HEIGHT = 480;
 
 /**
- * A task list with its search, filters and sheets. An `overview` node takes the place of the search
+ * A task list with its search, filters and sheets. An `overview` node replaces the search
  * toolbar until the user opens that. `banner` is a node above the cards, and `emptyView` is for a
  * list that has no task even without filters.
  */

@@ -33,7 +33,7 @@ const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
         );
     }
     if (uri === null) {
-        return <LoadingView message="Loading…" />;
+        return <LoadingView />;
     }
 
     const renderImage = (style) => (

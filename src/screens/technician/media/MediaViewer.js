@@ -14,6 +14,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanEditMediaEntry } from '../../../store/selectors/media';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import MediaDetails from './MediaDetails';
 import { isSignature } from './mediaDisplay';
 import MediaPager from './MediaPager';
@@ -57,7 +58,7 @@ const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
     ) : null;
     const title =
         entries.length > 1
-            ? `${upperFirst(noun)} ${index + 1} of ${entries.length}`
+            ? `${upperFirst(noun)} ${formatCountOfTotal(index + 1, entries.length)}`
             : upperFirst(noun);
     return (
         <ScreenContainer

@@ -15,10 +15,11 @@ import {
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectPhotos, selectSendState, SendState } from '../../../store/selectors/media';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
+import { formatNumber } from '../../../utils/numberFormat';
 import { formatPhotosTitle, SEND_STATE_DISPLAY } from './mediaDisplay';
 import PhotoTile from './PhotoTile';
 
@@ -35,7 +36,7 @@ function selectPhotoNote(state, photo) {
 function selectPhotosSummary(state, photos) {
     const notes = photos.map((photo) => selectPhotoNote(state, photo)).filter(Boolean);
     return Object.entries(countBy(notes, (note) => note))
-        .map(([note, photoCount]) => `${photoCount} ${note}`)
+        .map(([note, photoCount]) => `${formatNumber(photoCount)} ${note}`)
         .join(' · ');
 }
 

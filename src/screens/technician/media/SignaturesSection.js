@@ -7,6 +7,7 @@ import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import SignatureRow from './SignatureRow';
 
 const SignaturesSection = ({ taskId }) => {
@@ -31,7 +32,7 @@ const SignaturesSection = ({ taskId }) => {
     }
     return (
         <ListSection
-            title={`Signatures · ${signatures.length} of ${MAX_SIGNATURE_COUNT}`}
+            title={`Signatures · ${formatCountOfTotal(signatures.length, MAX_SIGNATURE_COUNT)}`}
             actionLabel="Add"
             actionAriaLabel="Collect a signature"
             onAction={canAdd ? openSignaturePad : undefined}

@@ -1,9 +1,10 @@
 import { ListRow, ListSection } from '../../../components/common';
 import { summarizeEntries } from '../../../domain/entries';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectEntries } from '../../../store/selectors/entries';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { formatMinutes } from '../../../utils/durationFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount } from '../../../utils/numberFormat';
 import { useTaskTime } from '../time/useTaskTime';
 
@@ -20,11 +21,7 @@ const SignedWorkSummary = ({ taskId }) => {
     ];
     return (
         <ListSection>
-            <ListRow
-                title={title}
-                titleLineCount={3}
-                subtitle={details.filter(Boolean).join(' · ')}
-            />
+            <ListRow title={title} titleLineCount={3} subtitle={joinDetails(details)} />
         </ListSection>
     );
 };

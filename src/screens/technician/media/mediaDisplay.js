@@ -3,6 +3,7 @@ import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
 
 import { SendState } from '../../../store/selectors/media';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 
 export const SEND_STATE_DISPLAY = Object.freeze({
     [SendState.WAITING]: {
@@ -25,7 +26,9 @@ export function isSignature(entry) {
 }
 
 export function formatPhotosTitle(photoCount) {
-    return photoCount > 0 ? `Photos · ${photoCount} of ${MAX_PHOTO_COUNT}` : 'Photos';
+    return photoCount > 0
+        ? `Photos · ${formatCountOfTotal(photoCount, MAX_PHOTO_COUNT)}`
+        : 'Photos';
 }
 
 export function getEditLabel(entry) {

@@ -4,7 +4,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
+import { selectCanDownload } from '../../../store/selectors/session';
 
 const OFFLINE_CODES = [ErrorCode.CONNECTION_REQUIRED, ErrorCode.NETWORK_UNREACHABLE];
 const LOADING_RESULT = { uri: null, notice: null };
@@ -33,10 +33,6 @@ function buildFailureNotice(error) {
         message: getUserMessage(error),
         canRetry: true,
     };
-}
-
-function selectCanDownload(state) {
-    return selectIsOnline(state) && selectSessionErrorCode(state) === null;
 }
 
 /**

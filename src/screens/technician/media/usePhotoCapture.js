@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 
 function describePickErrors(errors, pickedCount) {
     if (errors.length === 0) {
@@ -12,7 +13,7 @@ function describePickErrors(errors, pickedCount) {
     const cause = getUserMessage(errors[0]);
     return pickedCount === 1
         ? cause
-        : `${errors.length} of ${pickedCount} photos could not be added. ${cause}`;
+        : `${formatCountOfTotal(errors.length, pickedCount)} photos could not be added. ${cause}`;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { ListRow, ListSection } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectPartTotals } from '../../../store/selectors/partUsage';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 import { formatQuantity } from '../../../utils/numberFormat';
 
 /** The task that has the timer, with the quantity of `part` that it has used. */

@@ -1,11 +1,11 @@
 import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectCanEditEntry } from '../../../store/selectors/entries';
 import { selectToday } from '../../../store/selectors/session';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import { formatTimestamp } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
-import { joinDetails } from './partText';
 
 const PartEntryRow = ({ entry, onEdit }) => {
     const today = useSelector(selectToday);

@@ -2,11 +2,11 @@ import { compact, groupBy } from 'es-toolkit';
 
 import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectCanEditEntry } from '../../../store/selectors/entries';
 import { sumEntryQuantities } from '../../../store/selectors/partUsage';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
-import { joinDetails } from './partText';
 
 /** "1 ea by Alex Novak" for each colleague who has an entry in the total. */
 function selectColleagueUsageText(state, { entries, unit }) {

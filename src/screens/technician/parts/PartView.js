@@ -14,7 +14,7 @@ import {
 import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCatalogRecord } from '../../../store/selectors/catalog';
-import { selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { formatQuantity } from '../../../utils/numberFormat';
 import DetailContainer from '../lists/DetailContainer';
 import MissingRecordView from '../scan/MissingRecordView';

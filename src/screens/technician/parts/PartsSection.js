@@ -7,6 +7,7 @@ import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectPartTotals } from '../../../store/selectors/partUsage';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
+import { formatNumber } from '../../../utils/numberFormat';
 import EditPartSheet from './EditPartSheet';
 import PartEntriesSheet from './PartEntriesSheet';
 import PartTotalRow from './PartTotalRow';
@@ -32,7 +33,7 @@ const PartsSection = ({ taskId }) => {
     return (
         <>
             <ListSection
-                title={hasParts ? `Parts · ${totals.length}` : 'Parts'}
+                title={hasParts ? `Parts · ${formatNumber(totals.length)}` : 'Parts'}
                 actionLabel="Add"
                 actionAriaLabel="Add another part"
                 onAction={canWork && hasParts ? openAddPart : undefined}

@@ -1,12 +1,8 @@
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 
 const NO_BREAK_SPACE = '\u00A0';
 const NO_BREAK_HYPHEN = '\u2011';
-
-/** Joins the texts that are not empty: "Ball bearing · Bin A-14". */
-export function joinDetails(texts) {
-    return texts.filter(Boolean).join(' · ');
-}
 
 /** "Bin A-14", which does not break across lines. Empty for a part without a bin. */
 export function describeBin({ binLocation }) {

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 
 import {
     ActionButton,
+    AppRefreshControl,
     EmptyView,
     ScreenContainer,
     ScreenHeader,
@@ -101,8 +102,12 @@ const ProblemReportsScreen = ({ navigation }) => {
                         <ReportDraftsSection />
                     </>
                 }
-                refreshing={refreshAction.isRunning}
-                onRefresh={refreshAction.runAction}
+                refreshControl={
+                    <AppRefreshControl
+                        refreshing={refreshAction.isRunning}
+                        onRefresh={refreshAction.runAction}
+                    />
+                }
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
             />

@@ -4,7 +4,7 @@ import { AppText, ListRow, ListSection, Panel } from '../../../components/common
 import { RouteName } from '../../../config/routeNames';
 import { isReportOpen } from '../../../domain/problemReport';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { selectTask } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
 import AssetLinkRow from '../asset/AssetLinkRow';

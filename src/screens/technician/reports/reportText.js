@@ -1,4 +1,4 @@
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { formatTimestamp } from '../../../utils/dateFormat';
 
 /** "by Alex Novak · 9:41 AM" */

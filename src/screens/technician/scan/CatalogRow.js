@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCatalogRecord } from '../../../store/selectors/catalog';
-import { joinDetails } from '../parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 import StockLevel from '../parts/StockLevel';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 

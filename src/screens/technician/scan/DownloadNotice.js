@@ -2,7 +2,7 @@ import { InlineBanner } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { selectIsOnline } from '../../../store/selectors/session';
-import { formatNumber } from '../../../utils/numberFormat';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 
 /** Names the first of `collections` that is not completely on the device, if there is one. */
@@ -27,7 +27,7 @@ const DownloadNotice = ({ collections }) => {
         );
     }
     const countText = progress?.totalCount
-        ? `${formatNumber(progress.loadedCount)} of ${formatNumber(progress.totalCount)} are on this device.`
+        ? `${formatCountOfTotal(progress.loadedCount, progress.totalCount)} are on this device.`
         : 'Not all are on this device yet.';
     return (
         <InlineBanner

@@ -9,8 +9,9 @@ import {
     selectUnfinishedAssetTasks,
 } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount } from '../../../utils/numberFormat';
-import { describeBin, describeStock, joinDetails } from '../parts/partText';
+import { describeBin, describeStock } from '../parts/partText';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 
 /** Under the camera, the list has one row for each multiple of this window height. */

@@ -5,12 +5,8 @@ import { ConfirmDialog, displayToast, InlineBanner, ListRow } from '../../../com
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
+import { selectCanDownload } from '../../../store/selectors/session';
 import { formatByteSize } from '../../../utils/numberFormat';
-
-function selectCanDownload(state) {
-    return selectIsOnline(state) && selectSessionErrorCode(state) === null;
-}
 
 /** Measures again whenever the download's progress changes, which includes clearing the cache. */
 function useCacheSizeText() {

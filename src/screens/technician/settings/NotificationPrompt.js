@@ -6,7 +6,7 @@ import { useStyles } from '../../../theme';
 import { useNotificationSetting } from './useNotificationSetting';
 
 /** Says what notifications are for before the system asks, which iOS does only once. */
-const NotificationPrompt = ({ style }) => {
+const NotificationPrompt = () => {
     const styles = useStyles(createStyles);
     const hasAnswered = useSelector(selectPreference, 'hasAnsweredNotificationPrompt');
     const { permissionStatus, setNotificationsEnabled } = useNotificationSetting();
@@ -14,7 +14,7 @@ const NotificationPrompt = ({ style }) => {
         return null;
     }
     return (
-        <Panel style={[styles.panel, style]}>
+        <Panel style={styles.panel}>
             <AppIcon name="bell-ring-outline" tone="accent" />
             <View style={styles.body}>
                 <AppText variant="button">Know when work is assigned to you</AppText>

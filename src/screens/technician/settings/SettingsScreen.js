@@ -14,11 +14,12 @@ import { ROLE_LABELS } from '../../../config/labels';
 import { RouteName } from '../../../config/routeNames';
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectIsManager, selectProfile, selectToday } from '../../../store/selectors/session';
+import { selectIsManager, selectProfile } from '../../../store/selectors/session';
 import { selectAttentionCount, selectWaitingCount } from '../../../store/selectors/sync';
 import { useStyles } from '../../../theme';
-import { formatTimestamp } from '../../../utils/dateFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 import SignOutDialog from '../../auth/SignOutDialog';
+import { describeLastSync } from '../sync/syncText';
 import AppearanceRow from './AppearanceRow';
 import AppLockRow from './AppLockRow';
 import CacheRow from './CacheRow';
@@ -28,18 +29,15 @@ const SyncBadge = () => {
     const attentionCount = useSelector(selectAttentionCount);
     const waitingCount = useSelector(selectWaitingCount);
     if (attentionCount > 0) {
-        return <Badge tone="danger" label={`${attentionCount} to review`} />;
+        return <Badge tone="danger" label={`${formatNumber(attentionCount)} to review`} />;
     }
-    return waitingCount > 0 ? <Badge tone="warning" label={`${waitingCount} waiting`} /> : null;
+    return waitingCount > 0 ? (
+        <Badge tone="warning" label={`${formatNumber(waitingCount)} waiting`} />
+    ) : null;
 };
 
 const SyncRow = ({ onPress }) => {
-    const lastSyncedAt = useSelector((state) => state.lastSyncedAt);
-    const today = useSelector(selectToday);
-    const subtitle =
-        lastSyncedAt === null
-            ? 'Not synced since the app opened'
-            : `Last synced ${formatTimestamp(lastSyncedAt, today)}`;
+    const subtitle = useSelector(describeLastSync);
     return (
         <ListRow
             title="Sync"

@@ -3,17 +3,18 @@ import { View } from 'react-native';
 
 import { Badge, ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectTaskTotals } from '../../../store/selectors/summary';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
 import {
     selectHasCommentDraft,
     selectHasDurationQuestion,
-    selectWorkOrderLabel,
 } from '../../../store/selectors/taskDetail';
 import { selectIsTaskLocked, SyncState } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
 import { formatMinutes } from '../../../utils/durationFormat';
-import { formatCount } from '../../../utils/numberFormat';
+import { joinDetails } from '../../../utils/labelFormat';
+import { formatCount, formatNumber } from '../../../utils/numberFormat';
 
 function selectNeedsAttention(state, taskId) {
     return (
@@ -23,7 +24,9 @@ function selectNeedsAttention(state, taskId) {
 }
 
 function buildCountBadge(count, noun, icon) {
-    return count > 0 && { icon, label: String(count), 'aria-label': formatCount(count, noun) };
+    return (
+        count > 0 && { icon, label: formatNumber(count), 'aria-label': formatCount(count, noun) }
+    );
 }
 
 const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
@@ -48,12 +51,11 @@ const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
         <ListRow
             title={getTaskTitle(task)}
             titleLineCount={2}
-            subtitle={[workOrderLabel, assetName].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([workOrderLabel, assetName])}
             value={hasTime ? formatMinutes(totals.laborMinutes) : 'No time'}
             valueTone={hasTime ? 'secondary' : 'warning'}
-            aria-selected={isSelected}
+            isSelected={isSelected}
             onPress={() => onOpen(task.id)}
-            style={isSelected && styles.selected}
         >
             {badges.length > 0 ? (
                 <View style={styles.badges}>
@@ -66,8 +68,7 @@ const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
     );
 };
 
-const createStyles = ({ colors, spacing }) => ({
-    selected: { backgroundColor: colors.accentTint },
+const createStyles = ({ spacing }) => ({
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
 

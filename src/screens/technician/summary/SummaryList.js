@@ -15,7 +15,7 @@ import { selectAcceptedUploads, selectSummaryTotals } from '../../../store/selec
 import { selectAttentionCount } from '../../../store/selectors/sync';
 import { selectCompletedTasks } from '../../../store/selectors/tasks';
 import { formatMinutes } from '../../../utils/durationFormat';
-import { formatCount } from '../../../utils/numberFormat';
+import { formatCount, formatNumber } from '../../../utils/numberFormat';
 import AttentionBanner from '../sync/AttentionBanner';
 import CompletedTaskRow from './CompletedTaskRow';
 import UploadButton from './UploadButton';
@@ -26,10 +26,10 @@ const MIN_TIMELINE_FIRST_HEIGHT = 700;
 
 function buildMetrics({ taskCount, laborMinutes, partCount, photoCount }) {
     return [
-        { label: 'To upload', value: taskCount },
+        { label: 'To upload', value: formatNumber(taskCount) },
         { label: 'Labor', value: formatMinutes(laborMinutes) },
-        { label: 'Parts', value: partCount },
-        { label: 'Photos', value: photoCount },
+        { label: 'Parts', value: formatNumber(partCount) },
+        { label: 'Photos', value: formatNumber(photoCount) },
     ];
 }
 

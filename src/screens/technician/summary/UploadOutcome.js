@@ -1,5 +1,7 @@
 import { PageHeading, ProgressMeter } from '../../../components/common';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 
 function describeRemainder(uploadedCount, remainingCount) {
     if (remainingCount === 0) {
@@ -10,13 +12,13 @@ function describeRemainder(uploadedCount, remainingCount) {
     }
     return remainingCount === 1
         ? 'The other one is safe on this device.'
-        : `The other ${remainingCount} are safe on this device.`;
+        : `The other ${formatNumber(remainingCount)} are safe on this device.`;
 }
 
 /** The heading of an upload run that has ended. */
 const UploadOutcome = ({ uploadRun: { taskIds, resultsByTaskId } }) => {
     const uploadedCount = taskIds.filter((taskId) => resultsByTaskId[taskId]?.receipt).length;
-    const title = `${uploadedCount} of ${taskIds.length} uploaded`;
+    const title = `${formatCountOfTotal(uploadedCount, taskIds.length)} uploaded`;
     useAnnouncement(title);
     return (
         <>

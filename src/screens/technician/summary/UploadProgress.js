@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { PageHeading, ProgressMeter } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectUnsentItemCount } from '../../../store/selectors/summary';
-import { formatCount } from '../../../utils/numberFormat';
+import { formatCountOfTotal } from '../../../utils/labelFormat';
+import { formatCount, formatNumber } from '../../../utils/numberFormat';
 
 /** Each unsent change or file of the run's tasks is one step, and so is each task's submission. */
 const UploadProgress = ({ uploadRun: { taskIds, resultsByTaskId } }) => {
@@ -18,8 +19,8 @@ const UploadProgress = ({ uploadRun: { taskIds, resultsByTaskId } }) => {
                 title={`Uploading ${formatCount(taskIds.length, 'task')}`}
                 subtitle={
                     isSendingChanges
-                        ? `Sending changes and photos first: ${unsentCount} left.`
-                        : `${resultCount} of ${taskIds.length} done. You can keep working meanwhile.`
+                        ? `Sending changes and photos first: ${formatNumber(unsentCount)} left.`
+                        : `${formatCountOfTotal(resultCount, taskIds.length)} done. You can keep working meanwhile.`
                 }
             />
             <ProgressMeter label="Upload progress" progress={1 - remainingStepCount / stepCount} />

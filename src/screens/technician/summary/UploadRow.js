@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectEntryConflictCode } from '../../../store/selectors/sync';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
 
 /** A task with the `detail` of its upload. It opens the task, or the review of its conflict. */
 const UploadRow = ({ taskId, detail, ...rowProps }) => {

@@ -2,9 +2,9 @@
 import { InlineBanner, ListSection, PageHeading } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectTask } from '../../../store/selectors/tasks';
-import { joinDetails } from '../parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 import { CONFLICT_DISPLAY } from './conflictText';
 import DurationQuestionRow from './DurationQuestionRow';
 

@@ -2,7 +2,7 @@ import { ListRow } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 
 const DurationQuestionRow = ({ question }) => {
     const { timerService } = useServices();

@@ -9,7 +9,7 @@ import { sortRowsByUrgency } from '../../../domain/taskListSort';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { selectReapplyTargets } from '../../../store/selectors/syncStatus';
-import { joinDetails } from '../parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 
 const NOTE_BY_STATUS = {
     [TaskStatus.QUEUED]: 'Take it back from the queue',

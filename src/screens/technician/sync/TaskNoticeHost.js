@@ -1,15 +1,14 @@
 // Tells the user, over any screen, that they lost a task or that an assignment was refused.
-import { useSyncExternalStore } from 'react';
 
 import NoticeCard from '../../../components/sync/NoticeCard';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsAppVisible } from '../../../hooks/useIsAppVisible';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
-import { selectIsContentHidden } from '../../../store/selectors/lock';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { selectEntryConflictCode } from '../../../store/selectors/sync';
 import { selectNextNotices } from '../../../store/selectors/syncStatus';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
 import { formatCount } from '../../../utils/numberFormat';
 import { CONFLICT_DISPLAY } from './conflictText';
 import { useAttentionNavigation } from './useAttentionNavigation';
@@ -54,11 +53,9 @@ const TaskNotice = ({ notices }) => {
 };
 
 const TaskNoticeHost = () => {
-    const { appLifecycle } = useServices();
-    const appState = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.getState);
-    const isContentHidden = useSelector(selectIsContentHidden);
+    const isAppVisible = useIsAppVisible();
     const notices = useSelector(selectNextNotices);
-    const isVisible = notices.length > 0 && appState === 'active' && !isContentHidden;
+    const isVisible = notices.length > 0 && isAppVisible;
     return isVisible ? <TaskNotice notices={notices} /> : null;
 };
 

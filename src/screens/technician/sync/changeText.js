@@ -3,7 +3,7 @@ import { Collection, EntryType, FunctionName } from '@shiftwrench/functions/shar
 
 import { ENTRY_ICONS, HOLD_REASON_LABELS, STATUS_DISPLAY } from '../../../config/labels';
 import { isMediaItem, isReleaseItem, Operation, Transport } from '../../../domain/outbox';
-import { selectColleagueName, selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectColleagueName, selectTaskCaption } from '../../../store/selectors/displayNames';
 import { formatTimeRange, formatTimestamp, formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatMinutesInWords } from '../../../utils/durationFormat';
 import { formatQuantity } from '../../../utils/numberFormat';

@@ -4,14 +4,12 @@ import { useMemo } from 'react';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import {
     selectConflictTaskIds,
+    selectDeferredQuestions,
     selectRefusedItems,
     selectUnresolvedUploads,
     selectWaitingItems,
 } from '../../../store/selectors/sync';
-import {
-    selectDeferredQuestions,
-    selectDownloadingCollection,
-} from '../../../store/selectors/syncStatus';
+import { selectDownloadingCollection } from '../../../store/selectors/syncStatus';
 import { formatNumber } from '../../../utils/numberFormat';
 
 export const RowType = Object.freeze({

@@ -3,7 +3,8 @@ import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { InlineBanner } from '../../../components/common';
 import { HOLD_REASON_LABELS } from '../../../config/labels';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
+import { joinDetails } from '../../../utils/labelFormat';
 
 function describeOrigin(task, releaserName) {
     if (task.status === TaskStatus.ON_HOLD) {
@@ -24,7 +25,7 @@ const HoldNoteBanner = ({ task }) => {
         <InlineBanner
             tone="warning"
             icon={task.status === TaskStatus.ON_HOLD ? 'pause-circle-outline' : 'swap-horizontal'}
-            title={titleParts.filter(Boolean).join(' · ')}
+            title={joinDetails(titleParts)}
             message={task.holdNote}
         />
     );

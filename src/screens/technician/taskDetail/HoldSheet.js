@@ -22,7 +22,8 @@ import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
 import { useSelector } from '../../../hooks/useSelector';
 import { useTimerTime } from '../../../hooks/useTimerTime';
-import { selectTaskCaption, selectTaskTimer } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
+import { selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { formatMinutesInWords } from '../../../utils/durationFormat';
 
 const REASON_OPTIONS = Object.entries(HOLD_REASON_LABELS).map(([value, label]) => ({
@@ -74,6 +75,7 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
 
     const saveAction = useAsyncAction(isRelease ? releaseTask : holdTask, { isErrorInline: true });
 
+    const isAnswerInvalid = saveAction.error?.details?.stepId !== undefined;
     const changeNote = (holdNote) => {
         saveAction.clearError();
         draft.updateValues({ holdNote });
@@ -106,7 +108,11 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
                     isMultiline
                     characterLimit={MAX_NOTE_LENGTH}
                     value={draft.values.holdNote}
-                    error={saveAction.errorMessage}
+                    error={
+                        isAnswerInvalid
+                            ? `A checklist answer is not saved. ${saveAction.errorMessage}`
+                            : saveAction.errorMessage
+                    }
                     onChangeText={changeNote}
                 />
                 {isReleaseOnly ? null : (

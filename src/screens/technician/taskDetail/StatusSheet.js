@@ -6,7 +6,7 @@ import { STATUS_DISPLAY } from '../../../config/labels';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 
 const { QUEUED, ASSIGNED, IN_PROGRESS, ON_HOLD, COMPLETED } = TaskStatus;
 

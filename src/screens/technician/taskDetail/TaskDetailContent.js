@@ -4,8 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ConfirmDialog, ScreenContainer, ScreenHeader, TextLink } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectEntries } from '../../../store/selectors/entries';
-import { selectCanAssignTask, selectWorkOrderLabel } from '../../../store/selectors/taskDetail';
+import { selectCanAssignTask } from '../../../store/selectors/taskDetail';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
 import CommentsSection from '../comments/CommentsSection';

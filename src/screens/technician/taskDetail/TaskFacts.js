@@ -6,9 +6,10 @@ import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
 import { getWorkOrderLabel, STATUS_DISPLAY } from '../../../config/labels';
 import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectAssetHistory } from '../../../store/selectors/catalog';
 import { selectToday } from '../../../store/selectors/session';
-import { selectLastServiceDate } from '../../../store/selectors/taskDetail';
 import { formatDayMonth } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount } from '../../../utils/numberFormat';
 
 const NOT_DOWNLOADED_TEXT = 'Not downloaded yet';
@@ -19,7 +20,7 @@ function describeAsset(asset, lastServiceDate, today) {
     }
     const serviceText =
         lastServiceDate && `last serviced ${formatDayMonth(lastServiceDate, today)}`;
-    return [asset.location || asset.code, serviceText].filter(Boolean).join(' · ');
+    return joinDetails([asset.location || asset.code, serviceText]);
 }
 
 function describeWorkOrder(task, workOrder, openTaskCount) {
@@ -40,7 +41,7 @@ const TaskFacts = ({ task, onChangeStatus }) => {
     const openTaskCount = useSelector(
         (state) => state.tasks.getGroup('workOrderId', workOrderId).length
     );
-    const lastServiceDate = useSelector(selectLastServiceDate, assetId);
+    const lastServiceDate = useSelector(selectAssetHistory, assetId)[0]?.date;
     const openWorkOrder = () => navigation.navigate(RouteName.WORK_ORDER, { workOrderId });
     return (
         <ListSection>

@@ -12,7 +12,7 @@ const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose
     const { toggleTimer } = useTimerControls(task.id);
     const claimAction = useAsyncAction(async () => {
         await taskService.claimTask(task.id);
-        displayToast({ message: 'Added to your tasks for today' });
+        displayToast({ message: 'Assigned to you and added to Today' });
     });
     const reopenAction = useAsyncAction(async () => {
         await taskService.startTask(task.id);

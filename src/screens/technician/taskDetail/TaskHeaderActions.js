@@ -8,10 +8,10 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline } from '../../../store/selectors/session';
 import {
-    selectCanAddToWorkOrder,
     selectCanAssignTask,
     selectIsOwnUnfinishedTask,
 } from '../../../store/selectors/taskDetail';
+import { selectCanAddWorkOrderTask } from '../../../store/selectors/workOrders';
 import { TaskSheetName } from './taskSheetNames';
 
 const TaskHeaderActions = ({ task, onOpenSheet }) => {
@@ -20,7 +20,8 @@ const TaskHeaderActions = ({ task, onOpenSheet }) => {
     const isOnline = useSelector(selectIsOnline);
     const isOwnUnfinishedTask = useSelector(selectIsOwnUnfinishedTask, task.id);
     const canAssign = useSelector(selectCanAssignTask, task.id);
-    const canAddToWorkOrder = useSelector(selectCanAddToWorkOrder, task.id);
+    const canAddToWorkOrder =
+        useSelector(selectCanAddWorkOrderTask, task.workOrderId) && !task.isWorkOrderClosed;
     const pinAction = useAsyncAction(() => taskService.setPinned(task.id, !task.pinned), {
         repeatIntervalMs: 0,
     });

@@ -6,9 +6,9 @@ import { InlineBanner } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { getUserMessage } from '../../../config/userMessages';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
 import { selectEntryConflictCode } from '../../../store/selectors/sync';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import {
     selectIsReleasePending,
     selectIsTaskLocked,

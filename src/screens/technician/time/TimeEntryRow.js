@@ -1,10 +1,11 @@
 import { ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectCanEditEntry } from '../../../store/selectors/entries';
 import { selectToday } from '../../../store/selectors/session';
-import { selectColleagueName } from '../../../store/selectors/taskDetail';
 import { formatTimeRange, formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 
 const TimeEntryRow = ({ entry, onEdit }) => {
     const today = useSelector(selectToday);
@@ -21,7 +22,7 @@ const TimeEntryRow = ({ entry, onEdit }) => {
                     ? formatTimeRange(entry.start, entry.end)
                     : `Entered for ${dateText ?? 'today'}`
             }
-            subtitle={details.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(details)}
             value={formatMinutes(entry.minutes)}
             onPress={canEdit ? () => onEdit(entry) : undefined}
         />

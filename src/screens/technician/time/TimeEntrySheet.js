@@ -17,8 +17,9 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
-import { selectTaskCaption, selectTaskTimer } from '../../../store/selectors/taskDetail';
+import { selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { formatMinutes, formatMinutesInWords } from '../../../utils/durationFormat';
 import DurationField from './DurationField';
 

@@ -7,7 +7,7 @@ import TimerText from '../../../components/task/TimerText';
 import { RouteName } from '../../../config/routeNames';
 import { isTimerRunning } from '../../../domain/timer';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskCaption } from '../../../store/selectors/taskDetail';
+import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { useStyles } from '../../../theme';
 import TimerButtons from './TimerButtons';
 

@@ -9,7 +9,7 @@ import {
     selectHasOwnWorkOrderTask,
     selectOpenWorkOrders,
 } from '../../../store/selectors/workOrders';
-import { joinDetails } from '../parts/partText';
+import { joinDetails } from '../../../utils/labelFormat';
 import DownloadNotice from '../scan/DownloadNotice';
 
 function selectOptions(state, assetId, isOwnOnly) {
