@@ -107,7 +107,7 @@ export class TaskService {
 
     /** Returns the task to the queue. The server submits the user's entries on it. */
     async releaseTask(taskId, hold = {}) {
-        await this.checklistService.saveValidDrafts();
+        await this.checklistService.saveTaskDrafts(taskId);
         await this.store.runTransaction((transaction) => {
             if (isTaskClaimable(selectTask(transaction.state, taskId))) {
                 throw new AppError(ErrorCode.TASK_REASSIGNED, `Task ${taskId} is already queued`);
