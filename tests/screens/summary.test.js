@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getCommentDraftId } from '../../src/store/selectors/drafts';
 import { selectEntriesOfType } from '../../src/store/selectors/entries';
 import { ALEX, buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
+import { NUMBER_STEP } from '../support/checklistSteps';
 import {
     createTaskDevice,
     getTimeEntries,
@@ -63,6 +64,16 @@ describe('completed tasks', () => {
         await openSummary({ assigneeId: ALEX.id }, [buildTimeEntry({ taskId: TASK_ID })]);
 
         expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+    });
+
+    test('a task with an invalid typed answer needs attention', async () => {
+        await openSummary({ ...COMPLETED, checklist: [NUMBER_STEP] });
+        await pressButton(/Replace drive-end bearing/);
+
+        await typeText(NUMBER_STEP.label, '7..3');
+        await pressButton('Done');
+
+        expect(await screen.findByText('Needs attention')).toBeOnTheScreen();
     });
 
     test('a reopened task leaves Summary', async () => {

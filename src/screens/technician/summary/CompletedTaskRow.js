@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, ListRow } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
+import { selectAnswerDrafts } from '../../../store/selectors/inspection';
 import { selectTaskTotals } from '../../../store/selectors/summary';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
 import {
@@ -19,6 +20,7 @@ import { formatCount, formatNumber } from '../../../utils/numberFormat';
 function selectNeedsAttention(state, taskId) {
     return (
         selectHasDurationQuestion(state, taskId) ||
+        selectAnswerDrafts(state).some((draft) => draft.values.taskId === taskId) ||
         selectTaskSyncState(state, taskId) === SyncState.ERROR
     );
 }
