@@ -5,6 +5,10 @@ export function pressButton(page, name, clickOptions) {
     return page.getByRole('button', { name, exact: true }).last().click(clickOptions);
 }
 
+export function pressControl(page, name, role = 'button') {
+    return page.getByRole(role, { name, exact: true }).last().click();
+}
+
 export function scrollToHeading(page, name) {
     return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }

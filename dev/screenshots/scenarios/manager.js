@@ -1,6 +1,4 @@
-function pressControl(page, name, role = 'button') {
-    return page.getByRole(role, { name, exact: true }).last().click();
-}
+import { pressControl } from '../pageActions.js';
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [

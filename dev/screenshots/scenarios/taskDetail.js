@@ -1,3 +1,5 @@
+import { pressControl } from '../pageActions.js';
+
 const TASK_ID = 'task-1042-1';
 const CHECKLIST_TASK_ID = 'task-1058-1';
 const QUEUED_TASK_ID = 'task-998-1';
@@ -5,10 +7,6 @@ const LONG_DESCRIPTION = [
     'Replace the drive-end bearing and seal kit SKF-6205-2RSH/C3-GJN-WT-4006381333931-REV-B',
     'Lock out at MCC-2 first, and drain the casing into the bund.',
 ].join('\n');
-
-function pressControl(page, name, role = 'button') {
-    return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 function dismissToast(page, text) {
     return page.getByRole('alert').filter({ hasText: text }).click();

@@ -18,7 +18,7 @@ const POLL_INTERVAL_MS = 50;
 const POLL_TIMEOUT_MS = 30_000;
 
 export const WORK_DATE = '2027-03-10';
-export const CREATED_AT = Date.parse('2027-03-10T08:00:00Z');
+const CREATED_AT = Date.parse('2027-03-10T08:00:00Z');
 
 const adminApp = initializeApp({ projectId: FIREBASE_OPTIONS.projectId }, randomUUID());
 const database = getFirestore(adminApp);

@@ -22,7 +22,7 @@ export const WORK_TIME = Date.parse('2027-03-10T09:00:00Z');
 
 const PHOTO_FIELDS = { remoteKey: null, caption: 'Worn seal', takenAt: WORK_TIME };
 
-export const FIELDS_BY_ENTRY_TYPE = {
+const FIELDS_BY_ENTRY_TYPE = {
     [EntryType.TIME_ENTRY]: {
         start: WORK_TIME,
         end: Date.parse('2027-03-10T09:30:00Z'),
