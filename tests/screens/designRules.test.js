@@ -1,6 +1,6 @@
 // The rules that apply to every screen: roles, accessible names, touch targets and reduced motion.
 import { screen } from '@testing-library/react-native';
-import { Animated, Pressable } from 'react-native';
+import { Animated, Pressable, ScrollView } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import {
@@ -189,6 +189,14 @@ describe('with reduced motion', () => {
         await pressButton('More actions');
 
         expect(screen.UNSAFE_getByType(Menu).props.theme.animation.scale).toBe(0);
+    });
+
+    test('a form scrolls to its invalid field without animation', async () => {
+        await renderApp(await createTestServices(), RouteName.NEW_PROBLEM_REPORT);
+
+        await pressButton('Send report');
+
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: false });
     });
 
     test.each([RouteName.SETTINGS, RouteName.NEW_PROBLEM_REPORT])(

@@ -206,7 +206,7 @@ describe('Complete', () => {
         await pressButton('Complete');
 
         expect(screen.getByText('Finish the required checklist steps first.')).toBeOnTheScreen();
-        expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 780 });
+        expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 780, animated: true });
     });
 });
 

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createContext, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Space under the focused input for its hint or error. */
 const INPUT_CLEARANCE = 40;
@@ -10,6 +11,7 @@ export const FocusedInputContext = createContext(noop);
 
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
 const FormScrollView = ({ ref, ...scrollViewProps }) => {
+    const isMotionReduced = useReducedMotion();
     const scrollViewRef = useRef(null);
     const [focusedInputRef, setFocusedInputRef] = useState(null);
     const scrollOffsetRef = useRef(0);
@@ -30,7 +32,10 @@ const FormScrollView = ({ ref, ...scrollViewProps }) => {
             (x, y, width, height) => {
                 const requiredOffset = y + height + INPUT_CLEARANCE - viewportHeight;
                 if (requiredOffset > scrollOffsetRef.current) {
-                    scrollView.scrollTo({ y: Math.min(requiredOffset, y) });
+                    scrollView.scrollTo({
+                        y: Math.min(requiredOffset, y),
+                        animated: !isMotionReduced,
+                    });
                 }
             }
         );

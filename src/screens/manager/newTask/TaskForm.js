@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionButton, InlineBanner, ScreenContainer } from '../../../components/common';
 import { DateField } from '../../../components/form';
@@ -25,16 +26,17 @@ const TaskForm = ({ header, params, initialValues }) => {
     const isWorkOrderFixed =
         canAddTask && values.workOrderId === params.workOrderId && !values.isNewWorkOrder;
     const isConnectionNeeded = !values.isNewWorkOrder && !isOnline;
+    const isMotionReduced = useReducedMotion();
     const scrollRef = useRef(null);
 
     // On a small screen, the field with the error may be out of view.
     useEffect(() => {
         if (invalidField === 'assigneeId') {
-            scrollRef.current.scrollToEnd();
+            scrollRef.current.scrollToEnd({ animated: !isMotionReduced });
         } else if (invalidField === 'assetId' || invalidField === 'workOrderId') {
-            scrollRef.current.scrollTo({ y: 0 });
+            scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced });
         }
-    }, [invalidField]);
+    }, [invalidField, isMotionReduced]);
 
     const footer = (
         <>

@@ -1,5 +1,6 @@
 // Any user reports a problem. A report is a request to the managers and creates no task.
 import { useEffect, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
     ActionButton,
@@ -17,14 +18,15 @@ import { useReportForm } from './useReportForm';
 const NewProblemReportScreen = ({ navigation, route }) => {
     const form = useReportForm(route.params);
     const { values, updateValues, getFieldError, invalidField, formError } = form;
+    const isMotionReduced = useReducedMotion();
     const scrollRef = useRef(null);
 
     // The fields are above the asset's open work, which can be longer than the screen.
     useEffect(() => {
         if (invalidField !== null) {
-            scrollRef.current.scrollTo({ y: 0 });
+            scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced });
         }
-    }, [invalidField]);
+    }, [invalidField, isMotionReduced]);
 
     const footer = (
         <>

@@ -1,5 +1,6 @@
 // The user's unsubmitted work on a task that they have lost, and their choices for it.
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { LookupField } from '../../../components/form';
@@ -22,6 +23,7 @@ const ConflictReviewScreen = ({ navigation, route }) => {
     const conflictCode = useSelector(selectEntryConflictCode, taskId);
     const isSending = useSelector(selectUnresolvedUpload, taskId) !== undefined;
     const entries = useSelector(selectUnsubmittedTaskEntries, taskId);
+    const isMotionReduced = useReducedMotion();
     const listRef = useRef(null);
     const [uncheckedIds, setUncheckedIds] = useState([]);
     const [chosenTaskId, setChosenTaskId] = useState(null);
@@ -70,7 +72,7 @@ const ConflictReviewScreen = ({ navigation, route }) => {
         setChosenTaskId(id);
         setIsChoosingTarget(false);
         // The field that shows the choice is under the entries.
-        listRef.current.scrollToEnd();
+        listRef.current.scrollToEnd({ animated: !isMotionReduced });
     };
     const actions = (
         <ConflictActions

@@ -1,5 +1,6 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
@@ -18,6 +19,7 @@ export function useTaskCompletion(taskId, onCompleted) {
     const { taskService } = useServices();
     const hasCommentDraft = useSelector(selectHasCommentDraft, taskId);
     const [isConfirming, setIsConfirming] = useState(false);
+    const isMotionReduced = useReducedMotion();
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
 
@@ -52,10 +54,13 @@ export function useTaskCompletion(taskId, onCompleted) {
         const scrollView = scrollRef.current;
         if (highlightedStepId !== null) {
             highlightedStepRef.current?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
-                scrollView.scrollTo({ y: Math.max(0, y - STEP_SCROLL_MARGIN) })
+                scrollView.scrollTo({
+                    y: Math.max(0, y - STEP_SCROLL_MARGIN),
+                    animated: !isMotionReduced,
+                })
             );
         }
-    }, [error, highlightedStepId]);
+    }, [error, highlightedStepId, isMotionReduced]);
 
     return {
         completeTask: () => runAction(),
