@@ -24,7 +24,6 @@ export const FunctionName = Object.freeze({
     RELEASE_TASK: 'releaseTask',
     DISMISS_PROBLEM_REPORT: 'dismissProblemReport',
     TRANSFER_MEDIA: 'transferMedia',
-    IMPORT_RECORDS: 'importRecords',
 });
 
 export const Role = Object.freeze({ TECHNICIAN: 'technician', MANAGER: 'manager' });

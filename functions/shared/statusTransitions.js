@@ -6,7 +6,7 @@ const { QUEUED, ASSIGNED, IN_PROGRESS, ON_HOLD, COMPLETED, UPLOADED } = TaskStat
  * The status changes that a client may write. firestore.rules holds the same table. Only the
  * functions set `uploaded` or return a task to `queued`.
  */
-export const NEXT_STATUSES_BY_STATUS = Object.freeze({
+const NEXT_STATUSES_BY_STATUS = Object.freeze({
     [QUEUED]: [ASSIGNED],
     [ASSIGNED]: [IN_PROGRESS, COMPLETED],
     [IN_PROGRESS]: [ON_HOLD, COMPLETED],

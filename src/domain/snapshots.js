@@ -7,6 +7,8 @@ import {
 } from '@shiftwrench/functions/shared/constants';
 import { isTaskOpen } from './task';
 
+export const MICROS_PER_MILLISECOND = 1000;
+
 /** Returns the number of the last write by `deviceId` that the snapshot contains. */
 export function getSequenceNumber(snapshot, deviceId) {
     return snapshot?.sequenceNumberByDeviceId?.[deviceId] ?? 0;

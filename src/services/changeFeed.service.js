@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { getCursor } from '../domain/queries';
 import { hasDelayElapsed } from '../domain/retrySchedule';
+import { MICROS_PER_MILLISECOND } from '../domain/snapshots';
 
 /**
  * The position in a query that is ordered by `updatedAt`. A write can become visible after one with
@@ -13,7 +14,6 @@ import { hasDelayElapsed } from '../domain/retrySchedule';
  */
 
 const VERIFICATION_DELAY_MS = 120_000;
-const MICROS_PER_MILLISECOND = 1000;
 
 export function buildInitialFeed(serverTime) {
     return {

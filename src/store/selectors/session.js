@@ -1,6 +1,5 @@
 import { Role } from '@shiftwrench/functions/shared/constants';
-
-const MICROS_PER_MILLISECOND = 1000;
+import { MICROS_PER_MILLISECOND } from '../../domain/snapshots';
 
 export function selectProfile(state) {
     return state.profile;
