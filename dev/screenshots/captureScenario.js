@@ -5,6 +5,8 @@ import { loadSavedDevice } from './savedDevices.js';
 
 export const OUTPUT_DIRECTORY = 'build/screenshots';
 
+/** Concurrent scenarios compete for the CPU, above all while each one evaluates the bundle. */
+const ACTION_TIMEOUT_MS = 60_000;
 const ANIMATION_DURATION_MS = 450;
 const SCREENSHOT_STYLE = '.preview-hint { display: none } * { outline: none !important }';
 
@@ -26,6 +28,7 @@ export async function captureScenario(browser, { url, scenario, profileName, the
         deviceScaleFactor: scale,
         ...(await loadSavedDevice(url, user, { isOffline: network === 'offline', ...settings })),
     });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const screenshots = [];
     // A theme change renders the whole app, so each capture starts with the theme that is active.
     const themeOrder = [...themes];

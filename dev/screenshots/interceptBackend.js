@@ -57,6 +57,14 @@ export async function interceptBackend(context, initialNetwork) {
         acceptWrites() {
             handlersByOperation.set('commit', () => ({ commitTime: new Date().toISOString() }));
         },
+        /** The app reads a task after its creation is refused. The rules deny a missing document. */
+        denyTaskReads() {
+            return context.route(/:batchGet/, (route, request) =>
+                request.postData()?.includes('/documents/tasks/')
+                    ? route.fulfill({ status: 403, json: {}, headers: RESPONSE_HEADERS })
+                    : route.fallback()
+            );
+        },
         /** Answers the callable `functionName` with `buildResult(request)`. */
         answerFunction(functionName, buildResult) {
             handlersByOperation.set(functionName, async ({ data }) => ({

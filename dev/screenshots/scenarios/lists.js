@@ -43,6 +43,24 @@ async function reassignUnfinishedTasks(control, assigneeId) {
     }
 }
 
+async function receiveLongNames(control) {
+    await control.receiveDocument('tasks', {
+        id: 'task-987-1',
+        assetId: 'asset-P-101',
+        description:
+            'Replace the drive-end and non-drive-end bearings, realign the coupling and record the vibration',
+    });
+    await control.receiveDocument('assets', {
+        id: 'asset-P-101',
+        name: 'Secondary cooling water circulation pump P-101, standby',
+        location: 'Pump house, lower level, behind the heat exchangers',
+    });
+    await control.receiveDocument('workOrders', {
+        id: 'wo-1042',
+        title: 'Annual overhaul of the secondary cooling water circulation pumps',
+    });
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -131,6 +149,22 @@ export const scenarios = [
             await pressControl(page, /^Show \d/);
             await control.captureScreen('queue-filtered');
             await page.getByRole('searchbox', { name: SEARCH_LABEL }).fill('turbine');
+        },
+    },
+    {
+        name: 'work-order-long-text',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await receiveLongNames(control);
+            await control.captureScreen('home-long-text');
+            await openTab(page, 'Queue');
+            await pressControl(page, 'Filters');
+            await pressControl(page, /^Work order/);
+            await pressControl(page, /^Annual overhaul/);
+            await control.captureScreen('filter-sheet-work-order');
+            await pressControl(page, /^Show \d/);
+            await control.openRoute('WorkOrder', { workOrderId: 'wo-1042' });
         },
     },
     {

@@ -1,4 +1,7 @@
+import { MAX_DESCRIPTION_LENGTH } from '@shiftwrench/functions/shared/limits';
 import { pressControl } from '../pageActions.js';
+
+const OVERLONG_DESCRIPTION = ''.padEnd(MAX_DESCRIPTION_LENGTH + 1, 'The guard is loose. ');
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
@@ -18,6 +21,20 @@ export const scenarios = [
         },
     },
     {
+        name: 'new-task-discard',
+        user: 'manager',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('WorkOrder', { workOrderId: 'wo-missing' });
+            await control.captureScreen('work-order-missing');
+            await control.openRoute('NewTask', { assetId: 'asset-P-101' });
+            await page.getByLabel('Description').fill(OVERLONG_DESCRIPTION);
+            await pressControl(page, 'Save task');
+            await control.captureScreen('new-task-limit');
+            await pressControl(page, 'Close');
+        },
+    },
+    {
         name: 'new-task-refused',
         user: 'manager',
         async prepareScreen(page, control) {
@@ -29,6 +46,7 @@ export const scenarios = [
             await pressControl(page, /^Assign to:/);
             await control.captureScreen('new-task-assignee');
             await pressControl(page, /^Jo /, 'radio');
+            await control.denyTaskReads();
             await control.rejectFunction('createWorkOrderTask', 'WORK_ORDER_CLOSED');
             await pressControl(page, 'Save task');
             await page.getByText(/^Task assigned to/).click();

@@ -1,6 +1,4 @@
-function pressButton(page, name) {
-    return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../pageActions.js';
 
 function setUserState(control, changes) {
     return control.runInApp(

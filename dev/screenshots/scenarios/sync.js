@@ -44,22 +44,9 @@ async function addMedia(page, control, taskId) {
     await page.getByText('Signature saved').waitFor({ state: 'detached' });
 }
 
-/** The app reads a task after its creation is refused, and the rules deny a missing document. */
-function denyTaskReads(page) {
-    return page.route(/:batchGet/, (route, request) =>
-        request.postData()?.includes('/documents/tasks/')
-            ? route.fulfill({
-                  status: 403,
-                  json: {},
-                  headers: { 'Access-Control-Allow-Origin': '*' },
-              })
-            : route.fallback()
-    );
-}
-
 /** Resolves to the task's id. */
-async function createRefusedTask(page, control) {
-    await denyTaskReads(page);
+async function createRefusedTask(control) {
+    await control.denyTaskReads();
     await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED', {
         reason: 'The cost center is locked.',
     });
@@ -160,7 +147,7 @@ export const scenarios = [
             await control.acceptWrites();
             await control.openRoute('SyncStatus');
             await control.captureScreen('sync-synced');
-            const refusedTaskId = await createRefusedTask(page, control);
+            const refusedTaskId = await createRefusedTask(control);
             await addComment(control, refusedTaskId, 'The old guard is cracked.');
             await page.getByText('Waiting for your decision').waitFor();
             await control.captureScreen('sync-refused');
