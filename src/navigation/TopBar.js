@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppLogo, AppText, IconButton } from '../components/common';
 import { RouteName } from '../config/routeNames';
@@ -7,12 +7,19 @@ import SyncPill from '../screens/technician/sync/SyncPill';
 import { useStyles, useTheme } from '../theme';
 import { TAB_BY_ROUTE_NAME } from './tabs';
 
+/** The window width, in dp at font scale 1, from which the app's name fits beside the sync pill. */
+const MIN_APP_NAME_WIDTH = 320;
+/** The one-word title shares its line with the sync pill and cannot wrap. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 const TopBar = ({ routeName }) => {
     const navigation = useNavigation();
     const { isDark } = useTheme();
     const styles = useStyles(createStyles);
     const { top, left, right } = useSafeAreaInsets();
     const isHome = routeName === RouteName.HOME;
+    const { width, fontScale } = useWindowDimensions();
+    const hasAppName = isHome && width >= MIN_APP_NAME_WIDTH * fontScale;
     return (
         <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
@@ -20,12 +27,13 @@ const TopBar = ({ routeName }) => {
                 <View style={styles.titleGroup}>
                     {isHome ? <AppLogo size={28} /> : null}
                     <AppText
-                        variant={isHome ? 'title' : 'metric'}
+                        variant={hasAppName ? 'title' : 'metric'}
                         role="heading"
                         numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                         style={styles.title}
                     >
-                        {isHome ? 'ShiftWrench' : TAB_BY_ROUTE_NAME[routeName].label}
+                        {hasAppName ? 'ShiftWrench' : TAB_BY_ROUTE_NAME[routeName].label}
                     </AppText>
                 </View>
                 <SyncPill />

@@ -1,9 +1,19 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 
-import { useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 
-/** A decorative icon. The control or text beside it carries the accessible name. */
-const AppIcon = ({ name, size = 22, tone = 'secondary', color, style }) => {
+/**
+ * A decorative icon. The control or text beside it carries the accessible name. With
+ * `allowFontScaling`, an icon at the top of a paragraph stays level with the first line.
+ */
+const AppIcon = ({
+    name,
+    size = 22,
+    tone = 'secondary',
+    color,
+    allowFontScaling = false,
+    style,
+}) => {
     const { textColors } = useTheme();
     return (
         <MaterialDesignIcons
@@ -11,6 +21,8 @@ const AppIcon = ({ name, size = 22, tone = 'secondary', color, style }) => {
             name={name}
             size={size}
             color={color ?? textColors[tone]}
+            allowFontScaling={allowFontScaling}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={style}
         />
     );

@@ -5,10 +5,10 @@ import AppIcon from './AppIcon';
 import AppText from './AppText';
 
 const Badge = ({ label, tone = 'neutral', icon, 'aria-label': ariaLabel }) => {
-    const { tones } = useTheme();
+    const { tint, border } = useTheme().tones[tone];
     const styles = useStyles(createStyles);
     return (
-        <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+        <View style={[styles.badge, { backgroundColor: tint, borderColor: border }]}>
             {icon ? <AppIcon name={icon} size={14} tone={tone} /> : null}
             <AppText
                 variant="badge"
@@ -29,9 +29,10 @@ const createStyles = ({ radii, spacing }) => ({
         alignItems: 'center',
         gap: spacing.xs,
         maxWidth: '100%',
-        paddingHorizontal: 7,
-        paddingVertical: 3,
+        paddingHorizontal: 6,
+        paddingVertical: 2,
         borderRadius: radii.badge,
+        borderWidth: 1,
     },
     label: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import AppText from './AppText';
 import FooterActions from './FooterActions';
 import ModalPortal from './ModalPortal';
 
+/** `children` follow the message. `alternativeButton` is a third choice, above the other two. */
 const ConfirmDialog = ({
     isVisible = true,
     title,
@@ -17,9 +18,10 @@ const ConfirmDialog = ({
     isDestructive = false,
     onConfirm,
     onCancel,
+    alternativeButton,
     children,
 }) => {
-    const { sizes, spacing } = useTheme();
+    const { colors, sizes, spacing } = useTheme();
     const styles = useStyles(createStyles);
     const windowWidth = useWindowDimensions().width;
     useAnnouncement(isVisible ? title : null);
@@ -30,7 +32,12 @@ const ConfirmDialog = ({
     const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * spacing.xl);
     return (
         <ModalPortal>
-            <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
+            <Dialog
+                visible
+                theme={{ colors: { backdrop: colors.backdrop } }}
+                onDismiss={onCancel}
+                style={[styles.dialog, { width }]}
+            >
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
                     <AppText variant="title" role="heading">
                         {title}
@@ -39,6 +46,7 @@ const ConfirmDialog = ({
                     {children}
                 </ScrollView>
                 <View style={styles.actions}>
+                    {alternativeButton}
                     <FooterActions>
                         <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
                         <ActionButton
@@ -65,7 +73,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
         backgroundColor: colors.surface,
     },
     body: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-    actions: { padding: spacing.xl },
+    actions: { gap: spacing.sm, padding: spacing.xl },
 });
 
 export default ConfirmDialog;

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
@@ -6,11 +7,18 @@ import AppText from './AppText';
 
 /** Says why there is no content. `children` are the buttons that offer the next step. */
 const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) => {
-    const { tones } = useTheme();
+    const { colors, tones } = useTheme();
+    // The neutral tint is indistinguishable from the light canvas.
+    const circleColor = tone === 'neutral' ? colors.mutedFill : tones[tone].tint;
     const styles = useStyles(createStyles);
+    const buttons = Children.toArray(children).map((button) => (
+        <View key={button.key} style={styles.action}>
+            {button}
+        </View>
+    ));
     return (
         <View style={[styles.container, style]}>
-            <View style={[styles.iconCircle, { backgroundColor: tones[tone].tint }]}>
+            <View style={[styles.iconCircle, { backgroundColor: circleColor }]}>
                 <AppIcon name={icon} size={34} tone={tone} />
             </View>
             <AppText variant="title" role="heading" isCentered>
@@ -21,7 +29,7 @@ const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) =
                     {message}
                 </AppText>
             ) : null}
-            {children ? <View style={styles.actions}>{children}</View> : null}
+            {buttons.length > 0 ? <View style={styles.actions}>{buttons}</View> : null}
         </View>
     );
 };
@@ -52,6 +60,7 @@ const createStyles = ({ radii, spacing }) => ({
         gap: spacing.sm,
         marginTop: spacing.md,
     },
+    action: { minWidth: 140, maxWidth: '100%' },
 });
 
 export default EmptyView;

@@ -1,57 +1,66 @@
 import { noop } from 'es-toolkit';
-import { createContext, useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Space under the focused input for its hint or error. */
-const INPUT_CLEARANCE = 40;
+/** Space under an input for its hint or error, in dp at font scale 1. */
+const INPUT_CLEARANCE = 48;
 
-/** A function that AppTextInput calls with its ref on focus, and with null on blur. */
-export const FocusedInputContext = createContext(noop);
+/** AppTextInput passes its ref to both functions, and null to `setFocusedInput` on blur. */
+export const FormScrollContext = createContext({ setFocusedInput: noop, scrollToInput: noop });
 
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
 const FormScrollView = ({ ref, ...scrollViewProps }) => {
     const isMotionReduced = useReducedMotion();
+    const clearance = INPUT_CLEARANCE * useWindowDimensions().fontScale;
     const scrollViewRef = useRef(null);
     const [focusedInputRef, setFocusedInputRef] = useState(null);
     const scrollOffsetRef = useRef(0);
+    const viewportHeightRef = useRef(null);
     useImperativeHandle(ref, () => scrollViewRef.current);
 
-    const storeScrollOffset = (event) => {
-        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-    };
-
-    const scrollToFocusedInput = (event) => {
-        const viewportHeight = event.nativeEvent.layout.height;
-        const scrollView = scrollViewRef.current;
-        if (!scrollView || !focusedInputRef?.current) {
-            return;
-        }
-        focusedInputRef.current.measureLayout(
-            scrollView.getInnerViewRef(),
-            (x, y, width, height) => {
-                const requiredOffset = y + height + INPUT_CLEARANCE - viewportHeight;
+    const scrollToInput = useCallback(
+        (inputRef) => {
+            const scrollView = scrollViewRef.current;
+            if (!scrollView || !inputRef?.current || viewportHeightRef.current === null) {
+                return;
+            }
+            inputRef.current.measureLayout(scrollView.getInnerViewRef(), (x, y, width, height) => {
+                const requiredOffset = y + height + clearance - viewportHeightRef.current;
                 if (requiredOffset > scrollOffsetRef.current) {
                     scrollView.scrollTo({
                         y: Math.min(requiredOffset, y),
                         animated: !isMotionReduced,
                     });
                 }
-            }
-        );
+            });
+        },
+        [clearance, isMotionReduced]
+    );
+    const contextValue = useMemo(
+        () => ({ setFocusedInput: setFocusedInputRef, scrollToInput }),
+        [scrollToInput]
+    );
+
+    const storeScrollOffset = (event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+    };
+    const handleLayout = (event) => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        scrollToInput(focusedInputRef);
     };
 
     return (
-        <FocusedInputContext value={setFocusedInputRef}>
+        <FormScrollContext value={contextValue}>
             <ScrollView
                 ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={100}
                 onScroll={storeScrollOffset}
-                onLayout={scrollToFocusedInput}
+                onLayout={handleLayout}
                 {...scrollViewProps}
             />
-        </FocusedInputContext>
+        </FormScrollContext>
     );
 };
 

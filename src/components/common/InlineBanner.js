@@ -22,7 +22,7 @@ const InlineBanner = ({
     const styles = useStyles(createStyles);
     return (
         <View style={[styles.banner, { backgroundColor: tint, borderColor: border }, style]}>
-            <AppIcon name={icon} size={20} tone={tone} />
+            <AppIcon name={icon} size={20} tone={tone} allowFontScaling />
             <View style={styles.body}>
                 <View
                     accessible

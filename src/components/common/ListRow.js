@@ -1,11 +1,14 @@
 import { isNil } from 'es-toolkit';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import ListItemFrame from './ListItemFrame';
 import Touchable from './Touchable';
+
+/** From this font scale, a single word can be wider than half of a row. */
+const LARGE_FONT_SCALE = 1.2;
 
 /**
  * `trailing` is part of the row's touch target. `action` is a control beside that target, so that
@@ -35,6 +38,7 @@ const ListRow = ({
     ...containerProps
 }) => {
     const styles = useStyles(createStyles);
+    const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
     const Container = onPress ? Touchable : View;
     const pressProps = onPress ? { onPress, isDisabled, feedback: 'highlight' } : null;
 
@@ -49,7 +53,7 @@ const ListRow = ({
                 {leading}
                 {icon ? <AppIcon name={icon} tone={isDisabled ? 'tertiary' : iconTone} /> : null}
                 <View style={styles.body}>
-                    <View style={styles.textColumn}>
+                    <View style={[styles.textColumn, isTextLarge && styles.wideTextColumn]}>
                         <AppText
                             variant={titleVariant}
                             tone={isDisabled ? 'tertiary' : tone}
@@ -112,6 +116,7 @@ const createStyles = ({ colors, spacing }) => ({
         rowGap: spacing.xs,
     },
     textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+    wideTextColumn: { flexBasis: '65%' },
     details: { paddingVertical: spacing.xs },
     value: { flexShrink: 1 },
     chevron: { marginHorizontal: -spacing.xs },

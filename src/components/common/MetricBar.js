@@ -1,16 +1,26 @@
 import { chunk } from 'es-toolkit';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import AppText from './AppText';
 import Panel from './Panel';
 
+/** The window width, in dp at font scale 1, that each metric needs on a single line. */
+const MIN_WIDTH_PER_METRIC = 70;
+
 /** `metrics` is `[{ label, value, tone }]`. They wrap in pairs at large text sizes. */
 const MetricBar = ({ metrics }) => {
     const styles = useStyles(createStyles);
+    const { width, fontScale } = useWindowDimensions();
+    const isGrid = width < metrics.length * MIN_WIDTH_PER_METRIC * fontScale;
 
     const renderMetric = ({ label, value, tone }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.metric}>
+        <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            style={[styles.metric, isGrid && styles.gridCell]}
+        >
             <AppText variant="metric" tone={tone} isCentered>
                 {value}
             </AppText>
@@ -24,7 +34,10 @@ const MetricBar = ({ metrics }) => {
         <Panel isPadded={false}>
             <View style={styles.metrics}>
                 {chunk(metrics, 2).map((pair) => (
-                    <View key={pair[0].label} style={[styles.pair, { flexGrow: pair.length }]}>
+                    <View
+                        key={pair[0].label}
+                        style={[styles.pair, isGrid ? styles.gridRow : { flexGrow: pair.length }]}
+                    >
                         {pair.map(renderMetric)}
                     </View>
                 ))}
@@ -43,6 +56,8 @@ const createStyles = ({ colors, spacing }) => ({
         paddingVertical: 10,
     },
     pair: { flexDirection: 'row', maxWidth: '100%' },
+    gridRow: { width: '100%' },
+    gridCell: { flexBasis: 0 },
     metric: {
         flexGrow: 1,
         flexShrink: 1,

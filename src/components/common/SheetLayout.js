@@ -68,7 +68,7 @@ const SheetLayout = ({
                             <View collapsable={false} style={styles.header}>
                                 <View style={styles.handle} />
                                 <View style={styles.titleRow}>
-                                    <View style={styles.fill}>
+                                    <View style={styles.titleColumn}>
                                         <AppText variant="title" role="heading" numberOfLines={3}>
                                             {title}
                                         </AppText>
@@ -92,7 +92,7 @@ const SheetLayout = ({
                         ) : (
                             <View style={styles.fill}>{children}</View>
                         )}
-                        {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
+                        {footer ? <View style={styles.footer}>{footer}</View> : null}
                     </Animated.View>
                 </Animated.View>
             </KeyboardAvoidingContainer>
@@ -133,13 +133,20 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
         gap: spacing.md,
         minHeight: sizes.touchTarget,
     },
+    titleColumn: { flex: 1, paddingVertical: spacing.xs },
     body: {
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.sm,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.lg,
     },
-    footer: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+    footer: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+    },
 });
 
 export default SheetLayout;

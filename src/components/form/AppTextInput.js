@@ -1,16 +1,37 @@
-import { useContext, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+    useContext,
+    useEffect,
+    useImperativeHandle,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
 import { TextInput } from 'react-native';
 
 import { MAX_FONT_SCALE, useStyles, useTheme } from '../../theme';
-import { FocusedInputContext } from '../common/FormScrollView';
+import { FormScrollContext } from '../common/FormScrollView';
 
-/** A themed TextInput without a frame or label. */
-const AppTextInput = ({ ref, value, onChangeText, onFocus, onBlur, style, ...inputProps }) => {
+/** A themed TextInput without a frame or label. `isInvalid` scrolls the error under it into view. */
+const AppTextInput = ({
+    ref,
+    value,
+    isInvalid,
+    onChangeText,
+    onFocus,
+    onBlur,
+    style,
+    ...inputProps
+}) => {
     const { colors, colorScheme } = useTheme();
     const styles = useStyles(createStyles);
     const inputRef = useRef(null);
-    const setFocusedInput = useContext(FocusedInputContext);
+    const { setFocusedInput, scrollToInput } = useContext(FormScrollContext);
     useImperativeHandle(ref, () => inputRef.current);
+    useEffect(() => {
+        if (isInvalid) {
+            scrollToInput(inputRef);
+        }
+    }, [isInvalid, scrollToInput]);
 
     // Inside a Portal, the new `value` arrives one commit after the change. Without the pending
     // text, TextInput would restore the old value during that commit and move the cursor.

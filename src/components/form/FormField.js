@@ -18,7 +18,14 @@ const FormField = ({ label, hint, error, counter, children, style }) => {
             {children}
             {error || hint || counter ? (
                 <View style={styles.footer}>
-                    {error ? <AppIcon name="alert-circle-outline" size={18} tone="danger" /> : null}
+                    {error ? (
+                        <AppIcon
+                            name="alert-circle-outline"
+                            size={18}
+                            tone="danger"
+                            allowFontScaling
+                        />
+                    ) : null}
                     <AppText
                         variant="secondary"
                         tone={error ? 'danger' : 'secondary'}

@@ -67,6 +67,7 @@ const TextField = ({
                     aria-label={label}
                     accessibilityHint={error || hint}
                     value={value}
+                    isInvalid={Boolean(error)}
                     multiline={isMultiline}
                     editable={!isDisabled}
                     onFocus={handleFocus}

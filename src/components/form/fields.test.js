@@ -3,6 +3,7 @@ import { Profiler, useState } from 'react';
 
 import { renderWithTheme } from '../../../tests/support/renderWithTheme';
 import { ActionButton, BottomSheet } from '../common';
+import { FormScrollContext } from '../common/FormScrollView';
 import DropdownPickerField from './DropdownPickerField';
 import { DateField, PasswordField, PickerField, SearchBar, TextField } from './index';
 
@@ -35,6 +36,21 @@ describe('TextField', () => {
 
         expect(screen.getByDisplayValue('Bearing is worn')).not.toHaveProp('maxLength');
         expect(screen.getByText('15 of 10')).toBeVisible();
+    });
+
+    test.each([
+        { error: 'Enter a note.', scrollCount: 1 },
+        { error: undefined, scrollCount: 0 },
+    ])('scrolls into view $scrollCount times when error is $error', ({ error, scrollCount }) => {
+        const scrollToInput = jest.fn();
+
+        renderWithTheme(
+            <FormScrollContext value={{ scrollToInput }}>
+                <NoteField error={error} />
+            </FormScrollContext>
+        );
+
+        expect(scrollToInput).toHaveBeenCalledTimes(scrollCount);
     });
 
     test('has no counter far from the limit', () => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { isTimerRunning } from '../../domain/timer';
 import { useStyles, useTheme } from '../../theme';
-import { ActionButton, IconButton, Panel, Touchable } from '../common';
+import { ActionButton, FooterActions, IconButton, Panel, Touchable } from '../common';
 import TaskCardContent from './TaskCardContent';
 
 const TimerButton = ({ title, timer, onPress }) => {
@@ -60,22 +60,23 @@ const TaskCard = ({
             </Touchable>
             {isQueued ? (
                 <View style={styles.queueActions}>
-                    {onAssign ? (
+                    <FooterActions>
+                        {onAssign ? (
+                            <ActionButton
+                                label="Assign"
+                                aria-label={`Assign: ${title}`}
+                                variant="secondary"
+                                onPress={onAssign}
+                            />
+                        ) : null}
                         <ActionButton
-                            label="Assign"
-                            aria-label={`Assign: ${title}`}
-                            variant="secondary"
-                            onPress={onAssign}
+                            label="Assign to me"
+                            aria-label={`Assign to me: ${title}`}
+                            icon="account-arrow-left-outline"
+                            variant="tonal"
+                            onPress={onClaim}
                         />
-                    ) : null}
-                    <ActionButton
-                        label="Assign to me"
-                        aria-label={`Assign to me: ${title}`}
-                        icon="account-arrow-left-outline"
-                        variant="tonal"
-                        onPress={onClaim}
-                        style={styles.claimButton}
-                    />
+                    </FooterActions>
                 </View>
             ) : (
                 <>
@@ -104,14 +105,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
     pinControls: { position: 'absolute', top: 0, right: 0, flexDirection: 'row' },
     aboveTimer: { right: spacing.md },
     timerControl: { position: 'absolute', top: sizes.touchTarget, right: spacing.md },
-    queueActions: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.md,
-    },
-    claimButton: { flexGrow: 1 },
+    queueActions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
 
 export default TaskCard;

@@ -53,7 +53,11 @@ const HoldNote = ({ task, releasedByName }) => {
     const isHandover = task.status !== TaskStatus.ON_HOLD;
     return (
         <View style={styles.note}>
-            <AppIcon name={isHandover ? 'swap-horizontal' : 'pause-circle-outline'} size={18} />
+            <AppIcon
+                name={isHandover ? 'swap-horizontal' : 'pause-circle-outline'}
+                size={18}
+                allowFontScaling
+            />
             <AppText variant="secondary" numberOfLines={3} style={styles.noteText}>
                 {isHandover && releasedByName ? `From ${releasedByName} · ${note}` : note}
             </AppText>

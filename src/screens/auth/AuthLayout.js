@@ -4,7 +4,8 @@ import { AppLogo, AppText, ScreenContainer } from '../../components/common';
 import { useStyles } from '../../theme';
 
 const MAX_WIDTH = 440;
-// The heights above the keyboard from which a form and its button fit under these elements.
+// The heights above the keyboard, in dp at font scale 1, from which a form and its button fit
+// under these elements.
 const MIN_HEIGHT_FOR_LOGO = 560;
 const MIN_HEIGHT_FOR_HEADING = 440;
 
@@ -25,7 +26,8 @@ function useKeyboardHeight() {
 const AuthHeading = ({ title, subtitle }) => {
     const styles = useStyles(createStyles);
     const keyboardHeight = useKeyboardHeight();
-    const visibleHeight = useWindowDimensions().height - keyboardHeight;
+    const { height, fontScale } = useWindowDimensions();
+    const visibleHeight = (height - keyboardHeight) / fontScale;
     if (keyboardHeight > 0 && visibleHeight < MIN_HEIGHT_FOR_HEADING) {
         return null;
     }

@@ -4,7 +4,6 @@ import { Badge, BottomSheet, ListSection, RadioRow } from '../../components/comm
 import SearchableList from '../../components/form/SearchableList';
 import { useSelector, useShallowSelector } from '../../hooks/useSelector';
 import { selectTeamMembers } from '../../store/selectors/team';
-import { useStyles } from '../../theme';
 import { formatNumber } from '../../utils/numberFormat';
 import DownloadNotice from '../technician/scan/DownloadNotice';
 import { describeWorkload, formatMemberName } from './assignmentText';
@@ -27,7 +26,6 @@ function getSearchFields(member) {
  * it also offers the queue, whose id is null. `sheetProps` go to BottomSheet.
  */
 const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sheetProps }) => {
-    const styles = useStyles(createStyles);
     const members = useShallowSelector(selectCandidates, excludedUserId);
     const userId = useSelector((state) => state.profile.id);
 
@@ -61,7 +59,7 @@ const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sh
         return (
             <BottomSheet {...sheetProps}>
                 {downloadNotice}
-                <ListSection style={styles.shortList}>
+                <ListSection>
                     {members.map((member) => renderMember(member))}
                     {queueRow}
                 </ListSection>
@@ -85,9 +83,5 @@ const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sh
         </BottomSheet>
     );
 };
-
-const createStyles = ({ spacing }) => ({
-    shortList: { marginTop: spacing.xs },
-});
 
 export default AssigneeSheet;

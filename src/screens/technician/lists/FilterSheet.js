@@ -12,6 +12,7 @@ import { DateField, FormField, PickerField } from '../../../components/form';
 import { PRIORITY_OPTIONS } from '../../../config/labels';
 import { DuePreset } from '../../../domain/taskListFilter';
 import { DEFAULT_LIST_SETTINGS } from '../../../store/selectors/taskLists';
+import { useStyles } from '../../../theme';
 import { formatCount } from '../../../utils/numberFormat';
 import AssetPickerSheet from '../asset/AssetPickerSheet';
 import WorkOrderPickerSheet from '../workOrder/WorkOrderPickerSheet';
@@ -26,6 +27,7 @@ const ChipField = (chipGroupProps) => (
 
 /** Each change applies to the list, and is stored, at once. */
 const FilterSheet = ({ list, onClose }) => {
+    const styles = useStyles(createStyles);
     const { listName, matchCount, updateFilters, updateSettings } = list;
     const { filters, sort } = list.settings;
     const { assetLabel, workOrderLabel } = useRecordFilterLabels(filters);
@@ -51,6 +53,7 @@ const FilterSheet = ({ list, onClose }) => {
                         label="Reset"
                         variant="button"
                         onPress={() => updateSettings(DEFAULT_LIST_SETTINGS)}
+                        style={styles.resetLink}
                     />
                 }
                 footer={
@@ -106,7 +109,7 @@ const FilterSheet = ({ list, onClose }) => {
                         />
                     </>
                 ) : null}
-                <ListSection>
+                <ListSection style={styles.recordFilters}>
                     <ListRow
                         title="Asset"
                         value={assetLabel ?? 'Any'}
@@ -124,5 +127,10 @@ const FilterSheet = ({ list, onClose }) => {
         </>
     );
 };
+
+const createStyles = ({ spacing }) => ({
+    resetLink: { justifyContent: 'flex-end' },
+    recordFilters: { marginTop: spacing.sm },
+});
 
 export default FilterSheet;

@@ -8,7 +8,7 @@ import { useDetailPane } from './useDetailPane';
 const EMPTY_DETAIL_PROPS = {
     icon: 'clipboard-text-outline',
     title: 'No task open',
-    message: 'Choose a task from the list to work on it here.',
+    message: 'When you open a task, it appears here.',
 };
 
 /**

@@ -5,6 +5,7 @@ import { TaskListName } from '../../../domain/taskList';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
 import { selectQueuedCount, selectTaskDownload } from '../../../store/selectors/taskLists';
+import { useTheme } from '../../../theme';
 import { formatCountOfTotal } from '../../../utils/labelFormat';
 import ListDetailLayout from './ListDetailLayout';
 import TaskListPane from './TaskListPane';
@@ -34,6 +35,7 @@ function selectDownloadMessage(state) {
 }
 
 const DownloadBanner = () => {
+    const { spacing } = useTheme();
     const message = useSelector(selectDownloadMessage);
     const hasTasks = useSelector((state) => selectQueuedCount(state) > 0);
     return message && hasTasks ? (
@@ -41,6 +43,7 @@ const DownloadBanner = () => {
             icon="cloud-download-outline"
             title="This is only part of the queue"
             message={message}
+            style={{ marginTop: spacing.sm }}
         />
     ) : null;
 };

@@ -15,7 +15,7 @@ import TaskList from './TaskList';
 import { useCardActions } from './useCardActions';
 import { useTaskList } from './useTaskList';
 
-/** In a window of less height, in dp, the toolbar scrolls with the list to leave room for cards. */
+/** Below this window height, in dp at font scale 1, the toolbar scrolls with the list. */
 const MIN_FIXED_TOOLBAR_HEIGHT = 480;
 
 /**
@@ -47,8 +47,8 @@ const TaskListPane = ({
     useBackHandler(closeSearch, useIsFocused() && isSearchOpen);
 
     const isOverviewVisible = Boolean(overview) && !isSearchOpen;
-    const isToolbarFixed =
-        useWindowDimensions().height >= MIN_FIXED_TOOLBAR_HEIGHT && !isOverviewVisible;
+    const { height, fontScale } = useWindowDimensions();
+    const isToolbarFixed = height >= MIN_FIXED_TOOLBAR_HEIGHT * fontScale && !isOverviewVisible;
     const hasCustomSettings = list.filterCount > 0 || list.settings.sort !== null;
     const toolbar = (
         <View style={isToolbarFixed ? styles.fixedToolbar : styles.toolbar}>

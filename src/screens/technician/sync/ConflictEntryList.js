@@ -20,7 +20,7 @@ const EntryRow = ({ entry, ...rowProps }) => {
                 <View style={styles.media}>
                     <MediaThumbnail key={entry.id} entry={entry} style={styles.thumbnail} />
                     {canMoveEntry(entry) ? null : (
-                        <AppText variant="secondary" tone="warning" style={styles.mediaNote}>
+                        <AppText variant="secondary" tone="warning">
                             {getUserMessage({ code: ErrorCode.ENTRY_NOT_MOVABLE })}
                         </AppText>
                     )}
@@ -82,9 +82,8 @@ const ConflictEntryList = ({
 const createStyles = ({ spacing }) => ({
     content: { padding: spacing.lg },
     header: { gap: spacing.sm },
-    media: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    media: { gap: spacing.xs },
     thumbnail: { width: 72, height: 54 },
-    mediaNote: { flex: 1 },
     footer: { paddingTop: spacing.sm },
 });
 
