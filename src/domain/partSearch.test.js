@@ -108,6 +108,11 @@ test('matches of a rare short query keep the order of the parts', async () => {
     ]);
 });
 
+test('a rare character finds a description that ends with it', async () => {
+    const parts = [{ partNumber: 'G-1', description: 'Gearbox' }, ...buildWashers(500)];
+    expect(await findPartNumbers('x', parts)).toEqual(['G-1']);
+});
+
 test('finds an asset by name and location', async () => {
     const assets = [
         { code: 'AHU-1', name: 'Air handler', location: 'Basement' },

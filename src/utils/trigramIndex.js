@@ -1,7 +1,7 @@
 // Narrows a search to the texts that can match. The index maps the hash of every three consecutive
-// characters, spaces skipped, to its postings: the indexes of the texts that contain them. Two more
-// kinds of trigram mark positions: each text starts with "^^", and each word adds a space followed
-// by its first two characters. A hash collision adds candidates and never removes one.
+// characters, spaces skipped, to its postings: the indexes of the texts that contain them. Further
+// trigrams mark positions: each text starts with "^^" and ends with a space, and each word adds a
+// space followed by its first two characters. A hash collision adds candidates and removes none.
 import { minBy, range } from 'es-toolkit';
 import { mapInSlices, processInSlices, startNextSlice } from './slicedIteration';
 
@@ -25,7 +25,7 @@ function getSharedSymbol(code) {
     return 1 + (code % (SYMBOL_COUNT - 1));
 }
 
-/** Writes the hashes of `text` from `startIndex`, at most one a character. Returns the end index. */
+/** Writes at most `text.length + 1` hashes from `startIndex`, and returns the end index. */
 function writeHashes(text, hashes, startIndex, countsByHash) {
     let hashIndex = startIndex;
     let first = ALPHABET.indexOf(TEXT_START[0]);
@@ -52,6 +52,10 @@ function writeHashes(text, hashes, startIndex, countsByHash) {
         isSecondWordStart = isThirdWordStart;
         isThirdWordStart = false;
     }
+    // Without this trigram, none would start with the last character of the last word.
+    const endHash = (first * SYMBOL_COUNT + second) * SYMBOL_COUNT + SPACE_SYMBOL;
+    hashes[hashIndex++] = endHash;
+    countsByHash[endHash] += 1;
     return hashIndex;
 }
 
@@ -69,12 +73,12 @@ function computeOffsets(countsByHash) {
  * those from `offsets[hash]` to `offsets[hash + 1]`, in ascending order.
  */
 export async function buildTrigramIndex(texts) {
-    let characterCount = 0;
+    let maxHashCount = 0;
     await processInSlices(texts, (text) => {
-        characterCount += text.length;
+        maxHashCount += text.length + 1;
     });
     await startNextSlice();
-    const hashes = new Uint16Array(characterCount);
+    const hashes = new Uint16Array(maxHashCount);
     const countsByHash = new Uint32Array(SYMBOL_COUNT ** TRIGRAM_LENGTH);
     let postingCount = 0;
     const endIndexes = await mapInSlices(texts, (text) => {
