@@ -7,7 +7,7 @@ const SLICE_DURATION_MS = 8;
 /** Shared by all loops, so that consecutive short ones do not add up to one long block. */
 let sliceEndTime = 0;
 
-/** Also for a step that cannot be divided, so that it does not extend a slice that is nearly over. */
+/** Yields to the event loop. Call it before an indivisible step, which then gets a whole slice. */
 export async function startNextSlice() {
     await delay(0);
     sliceEndTime = Date.now() + SLICE_DURATION_MS;
@@ -27,7 +27,9 @@ function processSlice(items, startIndex, processItem) {
 export async function processInSlices(items, processItem) {
     let index = 0;
     while (index < items.length) {
-        if (Date.now() >= sliceEndTime) {
+        // `remainingMs` exceeds a slice after the device's clock was set back.
+        const remainingMs = sliceEndTime - Date.now();
+        if (remainingMs <= 0 || remainingMs > SLICE_DURATION_MS) {
             await startNextSlice();
         }
         index = processSlice(items, index, processItem);

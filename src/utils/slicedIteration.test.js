@@ -44,3 +44,13 @@ test('consecutive loops share a slice until its time has elapsed', async () => {
 
     expect(setTimeoutSpy).toHaveBeenCalledTimes(2);
 });
+
+test('slices keep their duration after the clock is set back', async () => {
+    await processItems(1, 1);
+    setTimeoutSpy.mockClear();
+    now -= 500;
+
+    await processItems(80, 1);
+
+    expect(setTimeoutSpy).toHaveBeenCalledTimes(10);
+});

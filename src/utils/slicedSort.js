@@ -19,7 +19,7 @@ function mergeRuns(firstRun, secondRun) {
     });
 }
 
-/** Like `sortNaturally`, as a merge sort that runs in slices. */
+/** Like `sortNaturally`, as a merge sort that runs in slices. It is not stable. */
 export async function sortNaturallyInSlices(items, getText) {
     const runs = await mapInSlices(range(0, items.length, INITIAL_RUN_LENGTH), (startIndex) =>
         items
