@@ -1,4 +1,4 @@
-import { attempt, last } from 'es-toolkit';
+import { attempt, compact, last } from 'es-toolkit';
 import { weakMapMemoize } from 'reselect';
 import { listGtinForms, parseGtins } from '../utils/gtin';
 import { processInSlices } from '../utils/slicedIteration';
@@ -69,7 +69,9 @@ function extractUrlCodes(resource) {
     const lastNumberedSegment = last(segments.slice(-2).filter((segment) => /\d/.test(segment)));
     const parameterValues = listCaptures(components, CODE_PARAMETER_PATTERN);
     const otherCodes = parameterValues.length > 0 ? parameterValues : [lastNumberedSegment];
-    return [last(segments), ...otherCodes].filter(Boolean).map(decodeUrlComponent);
+    const codes = compact([last(segments), ...otherCodes]).map(decodeUrlComponent);
+    // "%20" decodes to an empty code, which would match every record that has no code.
+    return compact(codes);
 }
 
 function extractEmbeddedCodes(scannedText, code) {
@@ -119,16 +121,4 @@ export async function prepareCodeLookup(records, codeGetters) {
         const codeIndex = getCodeIndex(records, getCode);
         await processInSlices(records, (_record, index) => codeIndex.indexRecordsUpTo(index + 1));
     }
-}
-
-export const ASSET_CODE_GETTERS = [(asset) => asset.code];
-/** Falls back to the part number, which is what many bin labels encode. */
-export const PART_CODE_GETTERS = [(part) => part.barcode, (part) => part.partNumber];
-
-export function findScannedAssets(scannedText, assets) {
-    return findBarcodeMatches(scannedText, assets, ...ASSET_CODE_GETTERS);
-}
-
-export function findScannedParts(scannedText, parts) {
-    return findBarcodeMatches(scannedText, parts, ...PART_CODE_GETTERS);
 }

@@ -3,39 +3,30 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { processInSlices } from '../utils/slicedIteration';
 import { sortNaturallyInSlices } from '../utils/slicedSort';
-import {
-    ASSET_CODE_GETTERS,
-    findScannedAssets,
-    findScannedParts,
-    PART_CODE_GETTERS,
-    prepareCodeLookup,
-} from './barcode';
+import { findBarcodeMatches, prepareCodeLookup } from './barcode';
 import { buildAssetIndex, buildPartIndex, searchParts, searchRecords } from './partSearch';
-
-/** Part numbers that differ only in case or punctuation have the same rank in a search. */
-const PART_NUMBER_CANDIDATE_COUNT = 3;
 
 const DEFINITION_BY_COLLECTION = {
     [Collection.ASSETS]: {
         indexedFields: ['code', 'name', 'location'],
         getSortText: (asset) => asset.name,
         buildTextIndex: buildAssetIndex,
-        codeGetters: ASSET_CODE_GETTERS,
-        findByCode: findScannedAssets,
+        codeGetters: [(asset) => asset.code],
     },
     [Collection.PARTS]: {
         indexedFields: ['partNumber', 'barcode', 'description'],
         getSortText: (part) => part.partNumber,
         buildTextIndex: buildPartIndex,
-        codeGetters: PART_CODE_GETTERS,
-        findByCode: findScannedParts,
+        // Many bin labels encode the part number.
+        codeGetters: [(part) => part.barcode, (part) => part.partNumber],
     },
 };
 
 export const INDEXED_COLLECTIONS = Object.keys(DEFINITION_BY_COLLECTION);
 
 export function findRecordsByCode(collection, scannedText, records) {
-    return DEFINITION_BY_COLLECTION[collection].findByCode(scannedText, records);
+    const { codeGetters } = DEFINITION_BY_COLLECTION[collection];
+    return findBarcodeMatches(scannedText, records, ...codeGetters);
 }
 
 export async function buildCatalogIndex(collection, records) {
@@ -73,8 +64,7 @@ export function searchCatalogIndex(index, query) {
     );
 }
 
+/** A search ignores case and punctuation, so the exact `partNumber` may not be its first result. */
 export function findPartByNumber(partIndex, partNumber) {
-    return searchParts(partIndex, partNumber, PART_NUMBER_CANDIDATE_COUNT).find(
-        (part) => part.partNumber === partNumber
-    );
+    return searchParts(partIndex, partNumber).find((part) => part.partNumber === partNumber);
 }
