@@ -29,7 +29,9 @@ const CmmsSection = ({ site }) => {
 
     const handlePush = async () => {
         if (!(await emitPush(task))) {
-            throw new Error('Not delivered: FakePushChannel is not registered for notifications');
+            throw new Error(
+                'Not delivered. Turn on Notifications in the app’s Settings, then sync.'
+            );
         }
     };
 
