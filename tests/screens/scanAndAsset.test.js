@@ -238,6 +238,18 @@ describe('on a tablet', () => {
         expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
     });
 
+    test('a task beside its work order has no link to that work order', async () => {
+        const task = buildTask({ description: 'Repack the gland' });
+        await renderApp(await createDevice({ tasks: [task] }), RouteName.WORK_ORDER, {
+            workOrderId: task.workOrderId,
+        });
+
+        await pressButton(/^Repack the gland/);
+
+        expect(screen.getByText('WO-1042 · 1 open task')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: /1 open task/ })).toBeNull();
+    });
+
     test('a part opens beside the inventory', async () => {
         await renderApp(await createDevice(), RouteName.INVENTORY);
 

@@ -1,6 +1,16 @@
 import { scrollToHeading } from '../pageActions.js';
 
 const CHECKLIST_TASK_ID = 'task-1058-1';
+const LONG_LABEL_SUFFIX =
+    ', as section 4.2 of the operating manual describes, with a second person standing by';
+
+async function getChecklist(control) {
+    const { checklist } = await control.runInApp(
+        ({ userServices }, taskId) => userServices.store.getSnapshot('tasks', taskId),
+        CHECKLIST_TASK_ID
+    );
+    return checklist;
+}
 
 function scrollToChecklist(page) {
     return scrollToHeading(page, /^Checklist/);
@@ -32,10 +42,7 @@ export const scenarios = [
             await page.getByRole('button', { name: 'Complete', exact: true }).click();
             await control.captureScreen('checklist-required-step');
 
-            const { checklist } = await control.runInApp(
-                ({ userServices }, taskId) => userServices.store.getSnapshot('tasks', taskId),
-                CHECKLIST_TASK_ID
-            );
+            const checklist = await getChecklist(control);
             await control.receiveDocument('tasks', {
                 id: CHECKLIST_TASK_ID,
                 checklist: checklist.slice(0, -1),
@@ -43,6 +50,19 @@ export const scenarios = [
                 submissionId: 'submission-1',
             });
             await page.getByText('Finish the required').waitFor({ state: 'hidden' });
+            await scrollToChecklist(page);
+        },
+    },
+    {
+        name: 'checklist-long-text',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const checklist = (await getChecklist(control))
+                .slice(1)
+                .map((step) => ({ ...step, label: `${step.label}${LONG_LABEL_SUFFIX}` }));
+            await control.receiveDocument('tasks', { id: CHECKLIST_TASK_ID, checklist });
+            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
             await scrollToChecklist(page);
         },
     },

@@ -1,3 +1,5 @@
+import { pressButton } from '../pageActions.js';
+
 const COMPLETED_TASK_IDS = ['task-987-1', 'task-1051-1', 'task-1047-1'];
 
 function openSummary(control) {
@@ -32,13 +34,14 @@ function buildResult({ submissionId, taskId, kind, entryIds }, index, acceptedAt
         const error = { code: 'CMMS_REFUSED', details: { reason: 'The cost center is locked.' } };
         return { submissionId, taskId, outcome: 'refused', error };
     }
+    const taskIndex = COMPLETED_TASK_IDS.indexOf(taskId);
     const receipt = {
         submissionId,
         kind,
         entryIds,
-        receiptNumber: `R-2048${index}`,
+        receiptNumber: `R-2048${taskIndex}`,
         acceptedAt,
-        laborMinutes: 101 - index * 20,
+        laborMinutes: 101 - taskIndex * 20,
         partCount: 1,
         photoCount: 0,
     };
@@ -52,6 +55,9 @@ export const scenarios = [
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
+            await control.openRoute('Receipts');
+            await control.captureScreen('summary-no-receipts');
+            await pressButton(page, 'Back');
             await openSummary(control);
             await control.captureScreen('summary-empty');
             await completeTasks(control);

@@ -45,6 +45,7 @@ export const scenarios = [
             await control.captureScreen('task-time-limit');
             await page.getByLabel('Time worked').fill('15');
             await pressControl(page, 'Save time');
+            await dismissToast(page, 'Added 15 minutes');
             await pressControl(page, /Entered for today/);
             await page.getByLabel('Time worked').fill('25h');
             await pressControl(page, 'Save time');

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { ActionButton, AppText, EmptyView, LoadingView, Panel } from '../../../components/common';
+import { ActionButton, EmptyView, LoadingView, Panel } from '../../../components/common';
 import { useStyles } from '../../../theme';
+import ConnectionNote from '../workOrder/ConnectionNote';
 
 const MissingHistoryView = ({ canDownload, isRefreshing, reloadAction }) => {
     if (isRefreshing) {
-        return <LoadingView message="Loading the history" />;
+        return <LoadingView message="Loading the history…" />;
     }
     return (
         <EmptyView
@@ -20,6 +21,7 @@ const MissingHistoryView = ({ canDownload, isRefreshing, reloadAction }) => {
         >
             <ActionButton
                 label="Try again"
+                icon="refresh"
                 variant="secondary"
                 isBusy={reloadAction.isRunning}
                 onPress={reloadAction.runAction}
@@ -56,6 +58,7 @@ const HistoryFooter = ({ assetDownload, hasHistory }) => {
     }
     return (
         <View style={styles.paging}>
+            {canDownload ? null : <ConnectionNote />}
             <ActionButton
                 label="Show older history"
                 variant="secondary"
@@ -63,11 +66,6 @@ const HistoryFooter = ({ assetDownload, hasHistory }) => {
                 isDisabled={!canDownload}
                 onPress={olderHistoryAction.runAction}
             />
-            {canDownload ? null : (
-                <AppText variant="secondary" isCentered>
-                    Needs a connection
-                </AppText>
-            )}
         </View>
     );
 };

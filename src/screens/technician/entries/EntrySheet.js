@@ -52,6 +52,14 @@ const EntrySheet = ({
             draft.updateValues({ text });
         },
     };
+    const draftButton = (
+        <ActionButton
+            label="Keep as a draft"
+            icon="file-edit-outline"
+            variant="tonal"
+            onPress={onClose}
+        />
+    );
     const footer = (
         <FooterActions>
             {onDelete ? (
@@ -78,16 +86,7 @@ const EntrySheet = ({
                 onConfirm={deleteAction.runAction}
                 onCancel={() => setIsConfirmingDeletion(false)}
             />
-            <DiscardDialog {...dialogProps}>
-                {canKeepDraft ? (
-                    <ActionButton
-                        label="Keep as a draft"
-                        icon="file-edit-outline"
-                        variant="tonal"
-                        onPress={onClose}
-                    />
-                ) : null}
-            </DiscardDialog>
+            <DiscardDialog {...dialogProps} alternativeButton={canKeepDraft ? draftButton : null} />
         </>
     );
 };

@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, InlineBanner } from '../../../components/common';
 import { FormField } from '../../../components/form';
@@ -11,6 +11,9 @@ import { formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 import ReadingField from './ReadingField';
 
+/** At a font scale of 1. The columns stack when the sheet is narrower than their sum. */
+const MIN_PREVIOUS_WIDTH = 96;
+const MIN_FIELD_WIDTH = 184;
 const WARNING_DISPLAY = {
     [MeterWarning.COUNTER_DECREASED]: {
         title: 'Lower than the previous reading',
@@ -33,6 +36,7 @@ function describeChange({ latestReading, unit }, value) {
 /** The field of a reading taken at `readAt`. `previousSeries` has the readings before it, or is null. */
 const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSubmit }) => {
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const today = useSelector(selectToday);
     // Half-typed text has no value yet. Saving reports why it is invalid.
     const [, value] = attempt(() => parseReadingValue(fieldProps.value));
@@ -45,7 +49,10 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
                     <FormField
                         label="Previous"
                         hint={formatWeekdayDate(previousSeries.latestReading.readAt, today)}
-                        style={styles.previousColumn}
+                        style={[
+                            styles.previousColumn,
+                            { flexBasis: MIN_PREVIOUS_WIDTH * fontScale },
+                        ]}
                     >
                         <View style={styles.previousValue}>
                             <AppText variant="title" tone="secondary" isTabular>
@@ -60,7 +67,7 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
                     unit={unit}
                     hint={canCompare ? describeChange(previousSeries, value) : undefined}
                     inputStyle={styles.input}
-                    style={styles.fieldColumn}
+                    style={[styles.fieldColumn, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
                     onSubmitEditing={onSubmit}
                     {...fieldProps}
                 />
@@ -72,7 +79,7 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
 
 const createStyles = ({ colors, radii, spacing, typography }) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-    previousColumn: { flexGrow: 2, flexBasis: 96 },
+    previousColumn: { flexGrow: 2 },
     previousValue: {
         alignItems: 'center',
         justifyContent: 'center',
@@ -81,7 +88,7 @@ const createStyles = ({ colors, radii, spacing, typography }) => ({
         borderRadius: radii.control,
         backgroundColor: colors.mutedFill,
     },
-    fieldColumn: { flexGrow: 3, flexBasis: 184 },
+    fieldColumn: { flexGrow: 3, flexShrink: 1 },
     input: { minHeight: 56, paddingLeft: spacing.xs, fontSize: typography.metric.fontSize },
 });
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppIcon, AppText, Touchable } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
@@ -9,16 +9,20 @@ import { formatDayMonth } from '../../../utils/dateFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 import Sparkline from './Sparkline';
 
+/** At a font scale of 1. The reading wraps under a name that would get less. */
+const MIN_NAME_WIDTH = 80;
+
 /** A meter's latest value, date and trend. With `onAddReading`, the row is a button. */
 const MeterRow = ({ series: { name, unit, readings, latestReading }, onAddReading }) => {
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const today = useSelector(selectToday);
     const { readAt, value } = latestReading;
     const dateText = toDateString(readAt) === today ? 'Today' : formatDayMonth(readAt, today);
     const valueText = formatQuantity(value, unit);
     const content = (
         <>
-            <View style={styles.name}>
+            <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
                 <AppText variant="bodyStrong">{name}</AppText>
                 <AppText variant="secondary">{dateText}</AppText>
             </View>
@@ -61,7 +65,7 @@ const createStyles = ({ spacing }) => ({
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.sm,
     },
-    name: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+    name: { flexGrow: 1, flexShrink: 1 },
     reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
     value: { flexShrink: 1, minWidth: 68, textAlign: 'right' },
 });

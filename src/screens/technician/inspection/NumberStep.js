@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSelector } from '../../../hooks/useSelector';
 import { selectSeriesOfMeter } from '../../../store/selectors/inspection';
@@ -11,10 +11,14 @@ import { useAnswerField } from './useStepAnswer';
 
 /** The characters of value and unit that fit in the field beside the label. */
 const MAX_COMPACT_LENGTH = 9;
+const MAX_COMPACT_LABEL_LENGTH = 40;
+/** At a font scale of 1. */
+const COMPACT_FIELD_WIDTH = 156;
 
 const NumberStep = ({ task, item, note, isHighlighted }) => {
     const { step } = item;
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const series = useSelector(selectSeriesOfMeter, {
         assetId: task.assetId,
         taskId: task.id,
@@ -22,7 +26,10 @@ const NumberStep = ({ task, item, note, isHighlighted }) => {
     });
     const fieldProps = useAnswerField(task.id, item, isHighlighted);
     const isCompact =
-        !fieldProps.error && fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
+        !fieldProps.error &&
+        step.label.length <= MAX_COMPACT_LABEL_LENGTH &&
+        fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
+    const fieldWidth = isCompact ? COMPACT_FIELD_WIDTH * fontScale : '100%';
     const details = [
         note,
         formatExpectedRange(step),
@@ -35,7 +42,7 @@ const NumberStep = ({ task, item, note, isHighlighted }) => {
                 name={step.label}
                 unit={step.unit}
                 inputStyle={[styles.input, item.isOutOfRange && styles.outOfRangeInput]}
-                style={isCompact ? styles.compactField : styles.wideField}
+                style={[styles.field, { width: fieldWidth }]}
                 {...fieldProps}
             />
         </View>
@@ -46,8 +53,7 @@ const createStyles = ({ colors, spacing }) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     // The label takes the spare width, until the row wraps and the field has a line to itself.
     label: { flexGrow: 100, flexShrink: 1, flexBasis: 130 },
-    compactField: { flexGrow: 1, width: 156 },
-    wideField: { width: '100%' },
+    field: { flexGrow: 1, maxWidth: '100%' },
     input: { paddingLeft: spacing.xs },
     outOfRangeInput: { color: colors.danger },
 });

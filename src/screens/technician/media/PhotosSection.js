@@ -1,8 +1,8 @@
 // The photo grid of a task, or of the problem report `reportId`.
 import { useNavigation } from '@react-navigation/native';
 import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
-import { countBy } from 'es-toolkit';
-import { View } from 'react-native';
+import { clamp, countBy } from 'es-toolkit';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
     AppIcon,
@@ -22,6 +22,10 @@ import { useStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
 import { formatPhotosTitle, SEND_STATE_DISPLAY } from './mediaDisplay';
 import PhotoTile from './PhotoTile';
+
+/** At a font scale of 1. Larger text gets fewer columns, so that a tile's notice fits. */
+const MAX_COLUMN_COUNT = 4;
+const MIN_COLUMN_COUNT = 2;
 
 function selectPhotoNote(state, photo) {
     const colleagueName = selectColleagueName(state, photo.authorId);
@@ -44,12 +48,19 @@ function selectPhotosSummary(state, photos) {
 const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const photos = useSelector(selectPhotos, { taskId, reportId });
     const summary = useSelector(selectPhotosSummary, photos);
     const canEdit = useSelector((state) =>
         taskId ? selectCanWorkOnTask(state, taskId) : isEditable
     );
     const canAdd = canEdit && photos.length < MAX_PHOTO_COUNT;
+    const columnCount = clamp(
+        Math.round(MAX_COLUMN_COUNT / fontScale),
+        MIN_COLUMN_COUNT,
+        MAX_COLUMN_COUNT
+    );
+    const cellStyle = [styles.cell, { width: `${Math.floor(100 / columnCount)}%` }];
     const openCamera = () => navigation.navigate(RouteName.PHOTO_CAPTURE, { taskId, reportId });
 
     if (photos.length === 0) {
@@ -76,12 +87,12 @@ const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
             <Panel isPadded={false} style={styles.panel}>
                 <View style={styles.grid}>
                     {photos.map((entry, index) => (
-                        <View key={entry.id} style={styles.cell}>
+                        <View key={entry.id} style={cellStyle}>
                             <PhotoTile entry={entry} photoNumber={index + 1} />
                         </View>
                     ))}
                     {canAdd ? (
-                        <View style={styles.cell}>
+                        <View style={cellStyle}>
                             <Touchable
                                 label="Add a photo"
                                 onPress={openCamera}
@@ -105,7 +116,7 @@ const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
 const createStyles = ({ colors, radii, spacing }) => ({
     panel: { padding: spacing.sm },
     grid: { flexDirection: 'row', flexWrap: 'wrap' },
-    cell: { width: '25%', padding: spacing.xs },
+    cell: { padding: spacing.xs },
     addTile: {
         aspectRatio: 1,
         alignItems: 'center',

@@ -115,6 +115,7 @@ const SignatureScreen = ({ navigation, route }) => {
                 <SignedWorkSummary taskId={taskId} />
                 <TextField
                     label="Signer name"
+                    placeholder="Who is signing?"
                     value={draft.values.signerName}
                     error={errorMessages.signerName}
                     characterLimit={MAX_NAME_LENGTH}

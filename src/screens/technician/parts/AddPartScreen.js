@@ -3,6 +3,7 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
     ActionButton,
@@ -29,10 +30,14 @@ const MODE_OPTIONS = [
     { value: Mode.SCAN, label: 'Scan' },
     { value: Mode.SEARCH, label: 'Search' },
 ];
+/** Wide enough for the camera to fill a tablet in portrait. */
+const MAX_WIDTH = 1040;
+const SCANNER_EDGES = ['top', 'right', 'left'];
 
 const AddPartScreen = ({ navigation, route }) => {
     const { taskId } = route.params;
     const styles = useStyles(createStyles);
+    const insets = useSafeAreaInsets();
     const assetId = useSelector((state) => selectTask(state, taskId)?.assetId);
     const canWork = useSelector(selectCanWorkOnTask, taskId);
     const conflictCode = useSelector(selectTaskConflictCode, taskId);
@@ -66,8 +71,13 @@ const AddPartScreen = ({ navigation, route }) => {
         );
     }
     return (
-        <ScreenContainer header={header} isScrollable={false} maxWidth={null}>
-            <View style={[styles.column, styles.modeBar]}>
+        <ScreenContainer
+            header={header}
+            edges={mode === Mode.SCAN ? SCANNER_EDGES : undefined}
+            isScrollable={false}
+            maxWidth={MAX_WIDTH}
+        >
+            <View style={styles.modeBar}>
                 <SegmentedControl
                     label="How to find the part"
                     options={MODE_OPTIONS}
@@ -80,15 +90,14 @@ const AddPartScreen = ({ navigation, route }) => {
                     collections={[Collection.PARTS]}
                     hint="Point the camera at the part's barcode"
                     frameShape="wide"
+                    bottomInset={insets.bottom}
                     onSelect={selectPart}
                     onSearch={() => setMode(Mode.SEARCH)}
                 />
             ) : (
-                <View style={[styles.column, styles.fill]}>
-                    <PartSearch onSelect={selectPart}>
-                        <UsedPartsSection assetId={assetId} onSelect={selectPart} />
-                    </PartSearch>
-                </View>
+                <PartSearch onSelect={selectPart}>
+                    <UsedPartsSection assetId={assetId} onSelect={selectPart} />
+                </PartSearch>
             )}
             {selectedPart ? (
                 <AddPartSheet
@@ -105,10 +114,8 @@ const AddPartScreen = ({ navigation, route }) => {
     );
 };
 
-const createStyles = ({ sizes, spacing }) => ({
-    column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+const createStyles = ({ spacing }) => ({
     modeBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    fill: { flex: 1 },
 });
 
 export default AddPartScreen;

@@ -8,15 +8,11 @@ import { sumQuantities } from '../../../domain/quantity';
 import { useStyles } from '../../../theme';
 import { formatNumberInput } from '../../../utils/numberFormat';
 
-/** A longer unit would leave the number no space, and is displayed under the field. */
-const MAX_INLINE_UNIT_LENGTH = 4;
-
 /** `quantity` is the value of `text`, or null when that is not a valid quantity. */
 const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
     const styles = useStyles(createStyles);
     const smallerQuantity = sumQuantities([quantity ?? 0, -1]);
     const largerQuantity = sumQuantities([quantity ?? 0, 1]);
-    const isUnitInline = unit.length <= MAX_INLINE_UNIT_LENGTH;
     return (
         <FormField error={error}>
             <View style={styles.row}>
@@ -30,21 +26,23 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
                 />
                 <View style={styles.field}>
                     <FieldFrame isInvalid={Boolean(error)}>
-                        <AppTextInput
-                            aria-label="Quantity"
-                            accessibilityHint={error || unit}
-                            value={text}
-                            onChangeText={onChangeText}
-                            inputMode="decimal"
-                            selectTextOnFocus
-                            disableFullscreenUI
-                            style={styles.input}
-                        />
-                        {unit && isUnitInline ? (
-                            <AppText variant="secondary" style={styles.unit}>
-                                {unit}
-                            </AppText>
-                        ) : null}
+                        <View style={styles.fieldContent}>
+                            <AppTextInput
+                                aria-label="Quantity"
+                                accessibilityHint={error || unit}
+                                value={text}
+                                onChangeText={onChangeText}
+                                inputMode="decimal"
+                                selectTextOnFocus
+                                disableFullscreenUI
+                                style={styles.input}
+                            />
+                            {unit ? (
+                                <AppText variant="secondary" isCentered style={styles.unit}>
+                                    {unit}
+                                </AppText>
+                            ) : null}
+                        </View>
                     </FieldFrame>
                 </View>
                 <IconButton
@@ -56,16 +54,11 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
                     onPress={() => onChangeText(formatNumberInput(largerQuantity))}
                 />
             </View>
-            {isUnitInline ? null : (
-                <AppText variant="secondary" isCentered>
-                    {unit}
-                </AppText>
-            )}
         </FormField>
     );
 };
 
-const createStyles = ({ spacing, typography }) => ({
+const createStyles = ({ sizes, spacing, typography }) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -74,15 +67,20 @@ const createStyles = ({ spacing, typography }) => ({
         paddingVertical: spacing.sm,
     },
     field: { flex: 1, maxWidth: 168 },
+    fieldContent: { flex: 1, justifyContent: 'center', minHeight: 58 },
     input: {
-        flex: 1,
-        minHeight: 58,
-        paddingHorizontal: spacing.sm,
+        minHeight: sizes.touchTarget,
+        padding: spacing.sm,
         fontSize: typography.heading.fontSize,
         fontWeight: typography.heading.fontWeight,
         textAlign: 'center',
     },
-    unit: { paddingRight: spacing.md },
+    unit: {
+        marginTop: -10,
+        paddingHorizontal: spacing.xs,
+        paddingBottom: 6,
+        pointerEvents: 'none',
+    },
 });
 
 export default QuantityStepper;

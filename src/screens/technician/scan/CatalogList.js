@@ -62,7 +62,7 @@ const CatalogList = ({
 
     function renderEmptyState() {
         if (!isIndexReady) {
-            return <LoadingView message={`Getting the ${noun}s ready to search`} />;
+            return <LoadingView message={`Getting the ${noun}s ready to search…`} />;
         }
         if (deferredQuery !== '') {
             return noMatchesView ?? <NoMatchesView collections={[collection]} />;

@@ -39,9 +39,16 @@ const ChoiceSheet = ({ matches, onSelect, onClose }) => (
 /**
  * Resolves each scan to a record of `collections` and calls `onSelect(record, collection)`. A shared
  * code offers a choice, and an unknown one offers `onSearch`. `children` stand under the camera, or
- * beside it in landscape.
+ * beside it in landscape. `bottomInset` is the safe area under the scanner, which the camera covers.
  */
-const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerProps }) => {
+const CatalogScanner = ({
+    collections,
+    bottomInset = 0,
+    onSelect,
+    onSearch,
+    children,
+    ...scannerProps
+}) => {
     const styles = useStyles(createStyles);
     const { width, height } = useWindowDimensions();
     const findMatches = useCodeLookup(collections);
@@ -85,15 +92,22 @@ const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerP
     }
 
     return (
-        <View style={[styles.container, isLandscape && styles.row]}>
-            <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />
+        <View
+            style={[styles.container, isLandscape && [styles.row, { marginBottom: bottomInset }]]}
+        >
+            <View style={[styles.container, isLandscape && styles.insetCamera]}>
+                <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />
+            </View>
             {unresolvedScan?.matches.length === 0 ? (
                 <UnknownCodePanel
                     collections={collections}
                     scannedText={unresolvedScan.text}
                     onScanAgain={restartScanning}
                     onSearch={startSearch}
-                    style={panelStyle}
+                    style={[
+                        panelStyle,
+                        !isLandscape && [styles.footerBar, { paddingBottom: bottomInset }],
+                    ]}
                 />
             ) : (
                 children && <View style={panelStyle}>{children}</View>
@@ -109,11 +123,19 @@ const CatalogScanner = ({ collections, onSelect, onSearch, children, ...scannerP
     );
 };
 
-const createStyles = () => ({
+const createStyles = ({ colors, radii, spacing }) => ({
     container: { flex: 1 },
     row: { flexDirection: 'row' },
+    // The safe area keeps a landscape camera off the display's edges, so it is drawn as a panel.
+    insetCamera: {
+        overflow: 'hidden',
+        marginHorizontal: spacing.lg,
+        marginBottom: spacing.md,
+        borderRadius: radii.panel,
+    },
     bottomPanel: { maxHeight: '65%' },
-    sidePanel: { width: 360, maxWidth: '50%' },
+    sidePanel: { width: 360, maxWidth: '50%', marginLeft: -spacing.lg },
+    footerBar: { paddingTop: spacing.md, backgroundColor: colors.surface },
 });
 
 export default CatalogScanner;

@@ -33,7 +33,7 @@ const RecentRow = ({ collection, id, onSelect }) => {
     return (
         <ListRow
             {...texts}
-            titleLineCount={1}
+            titleLineCount={2}
             icon={CATALOG_DISPLAY[collection].icon}
             onPress={() => onSelect(record, collection)}
         />
@@ -44,10 +44,13 @@ const RecentScans = ({ onSelect, onBrowseParts }) => {
     const styles = useStyles(createStyles);
     const { width, height } = useWindowDimensions();
     const recentScans = useShallowSelector(selectRecentScans);
-    const rowCount =
-        width > height ? recentScans.length : Math.floor(height / WINDOW_HEIGHT_PER_ROW);
+    const isLandscape = width > height;
+    const rowCount = isLandscape ? recentScans.length : Math.floor(height / WINDOW_HEIGHT_PER_ROW);
     return (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="always">
+        <ScrollView
+            contentContainerStyle={[styles.content, !isLandscape && styles.underCamera]}
+            keyboardShouldPersistTaps="always"
+        >
             {recentScans.length > 0 ? (
                 <ListSection title="Recent" actionLabel="Browse parts" onAction={onBrowseParts}>
                     {recentScans.slice(0, rowCount).map(({ collection, id }) => (
@@ -60,7 +63,7 @@ const RecentScans = ({ onSelect, onBrowseParts }) => {
                     ))}
                 </ListSection>
             ) : (
-                <ListSection style={styles.untitledSection}>
+                <ListSection>
                     <ListRow
                         icon={CATALOG_DISPLAY[Collection.PARTS].icon}
                         title="Browse parts"
@@ -74,8 +77,8 @@ const RecentScans = ({ onSelect, onBrowseParts }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
-    untitledSection: { paddingTop: spacing.xs },
+    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    underCamera: { paddingTop: spacing.md },
 });
 
 export default RecentScans;

@@ -19,7 +19,7 @@ const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, sty
     const styles = useStyles(createStyles);
     const { noun, notFoundTitle } = CATALOG_DISPLAY[collections[0]];
     return (
-        <View style={[styles.panel, style]}>
+        <View style={style}>
             <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="always">
                 <InlineBanner
                     tone="danger"
@@ -28,7 +28,7 @@ const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, sty
                 />
                 <DownloadNotice collections={collections} />
             </ScrollView>
-            <View style={styles.column}>
+            <View style={[styles.column, styles.actions]}>
                 <FooterActions>
                     <ActionButton label="Scan again" variant="secondary" onPress={onScanAgain} />
                     <ActionButton
@@ -42,8 +42,8 @@ const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, sty
     );
 };
 
-const createStyles = ({ colors, sizes, spacing }) => ({
-    panel: { gap: spacing.md, paddingVertical: spacing.md, backgroundColor: colors.surface },
+const createStyles = ({ sizes, spacing }) => ({
+    actions: { paddingVertical: spacing.md },
     column: {
         alignSelf: 'center',
         gap: spacing.sm,

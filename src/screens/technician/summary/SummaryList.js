@@ -39,7 +39,8 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const totals = useShallowSelector(selectSummaryTotals);
     const receiptCount = useSelector(selectAcceptedUploads).length;
     const attentionCount = useSelector(selectAttentionCount);
-    const isTimelineFirst = useWindowDimensions().height >= MIN_TIMELINE_FIRST_HEIGHT;
+    const { height, fontScale } = useWindowDimensions();
+    const isTimelineFirst = height >= MIN_TIMELINE_FIRST_HEIGHT * fontScale;
     const hasTasks = tasks.length > 0;
     const emptyProps =
         receiptCount > 0 && attentionCount === 0
@@ -47,7 +48,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
             : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
 
     return (
-        <ScreenContainer edges={[]} footer={hasTasks ? <UploadButton /> : null} isFooterPlain>
+        <ScreenContainer edges={[]} footer={hasTasks ? <UploadButton /> : null}>
             <AttentionBanner />
             {hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null}
             {isTimelineFirst ? <YourDaySection /> : null}

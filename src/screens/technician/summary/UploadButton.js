@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { ActionButton, AppText } from '../../../components/common';
+import { ActionButton } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsOnline, selectSessionErrorCode } from '../../../store/selectors/session';
 import { useStyles } from '../../../theme';
+import ConnectionNote from '../workOrder/ConnectionNote';
 
 /** "Upload all", or the step that has to come first. */
 const UploadButton = () => {
@@ -40,6 +41,7 @@ const UploadButton = () => {
     // With a network and no answer from the server, the button stays enabled: it is also a retry.
     return (
         <View style={styles.container}>
+            {isOnline ? null : <ConnectionNote />}
             {sessionErrorCode === null ? (
                 <ActionButton
                     label="Upload all"
@@ -55,17 +57,12 @@ const UploadButton = () => {
                     onPress={() => navigation.navigate(RouteName.SESSION_RENEWAL)}
                 />
             )}
-            {isOnline ? null : (
-                <AppText variant="secondary" tone="warning" isCentered>
-                    Needs a connection
-                </AppText>
-            )}
         </View>
     );
 };
 
 const createStyles = ({ spacing }) => ({
-    container: { gap: spacing.xs },
+    container: { gap: spacing.sm },
 });
 
 export default UploadButton;

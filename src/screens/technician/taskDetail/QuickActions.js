@@ -45,10 +45,9 @@ const createStyles = ({ spacing }) => ({
     panel: { flexDirection: 'row', flexWrap: 'wrap' },
     action: {
         flexGrow: 1,
-        minWidth: '19%',
         alignItems: 'center',
         gap: spacing.xs,
-        paddingHorizontal: spacing.xs,
+        paddingHorizontal: 2,
         paddingVertical: 10,
     },
     label: { fontWeight: '500' },

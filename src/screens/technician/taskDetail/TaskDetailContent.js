@@ -1,8 +1,13 @@
-import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ConfirmDialog, ScreenContainer, ScreenHeader, TextLink } from '../../../components/common';
+import {
+    ActionButton,
+    ConfirmDialog,
+    ScreenContainer,
+    ScreenHeader,
+} from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectEntries } from '../../../store/selectors/entries';
@@ -30,6 +35,13 @@ import { useTaskCompletion } from './useTaskCompletion';
 /** At a font scale of 1. */
 const MIN_TWO_COLUMN_WIDTH = 660;
 const MAX_TWO_COLUMN_WIDTH = 1120;
+const FIRST_COLUMN_ENTRY_TYPES = [EntryType.CHECKLIST_ANSWER, EntryType.METER_READING];
+
+function selectHasSecondColumnEntries(state, taskId) {
+    return selectEntries(state, taskId).some(
+        ({ type }) => !FIRST_COLUMN_ENTRY_TYPES.includes(type)
+    );
+}
 
 /** `width` is the width available to the view. */
 const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
@@ -38,14 +50,14 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
     const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
     const canWork = useSelector(selectCanWorkOnTask, taskId);
     const canAssign = useSelector(selectCanAssignTask, taskId);
-    const hasEntries = useSelector((state) => selectEntries(state, taskId).length > 0);
+    const hasSecondColumnEntries = useSelector(selectHasSecondColumnEntries, taskId);
     const [sheetName, setSheetName] = useState(null);
     const { completeTask, scrollRef, checklistProps, dialogProps } = useTaskCompletion(
         taskId,
         onClose
     );
     const isWide = width >= MIN_TWO_COLUMN_WIDTH * useWindowDimensions().fontScale;
-    const hasTwoColumns = isWide && (canWork || hasEntries);
+    const hasTwoColumns = isWide && (canWork || hasSecondColumnEntries);
 
     const openTimeSheet = () => {
         dialogProps.onCancel();
@@ -112,15 +124,16 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
                 title="Complete without time?"
                 message="You have not logged any time on this task."
                 confirmLabel="Complete anyway"
+                alternativeButton={
+                    <ActionButton
+                        label="Add time first"
+                        icon="clock-plus-outline"
+                        variant="tonal"
+                        onPress={openTimeSheet}
+                    />
+                }
                 {...dialogProps}
-            >
-                <TextLink
-                    label="Add time first"
-                    icon="clock-plus-outline"
-                    variant="button"
-                    onPress={openTimeSheet}
-                />
-            </ConfirmDialog>
+            />
         </ScreenContainer>
     );
 };

@@ -1,5 +1,5 @@
 // The status, asset, work order and problem report rows of Task detail.
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { ListRow, ListSection } from '../../../components/common';
 import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
@@ -14,12 +14,16 @@ import { formatCount } from '../../../utils/numberFormat';
 
 const NOT_DOWNLOADED_TEXT = 'Not downloaded yet';
 
+/** The date has no-break spaces, so that it wraps as a whole. */
+function describeLastService(date, today) {
+    return `last serviced ${formatDayMonth(date, today).replaceAll(' ', '\u00A0')}`;
+}
+
 function describeAsset(asset, lastServiceDate, today) {
     if (asset === undefined) {
         return NOT_DOWNLOADED_TEXT;
     }
-    const serviceText =
-        lastServiceDate && `last serviced ${formatDayMonth(lastServiceDate, today)}`;
+    const serviceText = lastServiceDate && describeLastService(lastServiceDate, today);
     return joinDetails([asset.location || asset.code, serviceText]);
 }
 
@@ -35,6 +39,7 @@ function describeWorkOrder(task, workOrder, openTaskCount) {
 const TaskFacts = ({ task, onChangeStatus }) => {
     const { assetId, workOrderId, status, problemReportId: reportId } = task;
     const navigation = useNavigation();
+    const route = useRoute();
     const today = useSelector(selectToday);
     const asset = useSelector((state) => state.assets.get(assetId));
     const workOrder = useSelector((state) => state.workOrders.get(workOrderId));
@@ -42,6 +47,8 @@ const TaskFacts = ({ task, onChangeStatus }) => {
         (state) => state.tasks.getGroup('workOrderId', workOrderId).length
     );
     const lastServiceDate = useSelector(selectAssetHistory, assetId)[0]?.date;
+    // In the detail pane of Work order view, the work order is already open.
+    const canOpenWorkOrder = workOrder !== undefined && route.name !== RouteName.WORK_ORDER;
     const openWorkOrder = () => navigation.navigate(RouteName.WORK_ORDER, { workOrderId });
     return (
         <ListSection>
@@ -62,7 +69,7 @@ const TaskFacts = ({ task, onChangeStatus }) => {
                 icon="clipboard-text-outline"
                 title={workOrder?.title || getWorkOrderLabel(task, workOrder)}
                 subtitle={describeWorkOrder(task, workOrder, openTaskCount)}
-                onPress={workOrder ? openWorkOrder : undefined}
+                onPress={canOpenWorkOrder ? openWorkOrder : undefined}
             />
             {reportId ? (
                 <ListRow

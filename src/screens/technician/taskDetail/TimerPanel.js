@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Panel } from '../../../components/common';
 import TimerText from '../../../components/task/TimerText';
@@ -8,6 +8,8 @@ import { formatMinutes, formatTimer } from '../../../utils/durationFormat';
 import TimerButtons from '../time/TimerButtons';
 import { useTaskTime } from '../time/useTaskTime';
 
+/** The width of "00:00:00" at a font scale of 1. The buttons wrap before the digits do. */
+const MIN_READOUT_WIDTH = 128;
 const TOGGLE_PROPS = { variant: 'filled', size: 52, iconSize: 28 };
 const STOP_PROPS = { variant: 'tonal', size: 52 };
 
@@ -23,12 +25,13 @@ function describeProgress(totalMinutes, estimatedMinutes) {
 
 const TimerPanel = ({ task }) => {
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const { timer, totalMinutes } = useTaskTime(task.id);
     const isPaused = timer !== null && !isTimerRunning(timer);
     const progressText = describeProgress(totalMinutes, task.estimatedMinutes);
     return (
         <Panel style={styles.panel}>
-            <View style={styles.readout}>
+            <View style={[styles.readout, { flexBasis: MIN_READOUT_WIDTH * fontScale }]}>
                 {timer ? (
                     <TimerText timer={timer} role="timer" variant="timer" />
                 ) : (
@@ -53,8 +56,8 @@ const TimerPanel = ({ task }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    readout: { flex: 1 },
+    panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    readout: { flexGrow: 1, flexShrink: 1 },
     buttons: { flexDirection: 'row', gap: spacing.sm },
 });
 
