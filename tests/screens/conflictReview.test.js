@@ -43,6 +43,18 @@ async function chooseTarget(name = /Tension and track the belt/) {
     await pressButton(name, 'radio');
 }
 
+test('lists the comment draft of a lost task without waiting for a sync', async () => {
+    const text = 'The outer race is pitted.';
+
+    await openReview({}, async (device) => {
+        const scope = { taskId: TASK_ID, commentField: 'text' };
+        await device.draftService.saveDraft('comment-draft', { text }, scope);
+        await changeTask(device, REASSIGNED);
+    });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 describe('the notice of a lost claim', () => {
     let device;
     const queryNotice = () =>
@@ -105,7 +117,7 @@ describe('the notice of a lost claim', () => {
         expect(screen.getByText('Work order was closed')).toBeOnTheScreen();
     });
 
-    test.each(['Review your work', 'Review'])(
+    test.each(['Review your changes', 'Review'])(
         'is replaced by Conflict review on "%s"',
         async (buttonName) => {
             await logTime(device, TASK_ID, 30);

@@ -94,11 +94,11 @@ export const scenarios = [
             await addMedia(page, control, TASK_ID);
             await control.reassignTask(QUEUED_TASK_ID, 'user-alex');
             await control.captureScreen('sync-task-taken');
-            await pressButton(page, 'Review your work');
+            await pressButton(page, 'Review your changes');
             await control.captureScreen('conflict-taken');
             await pressButton(page, 'Back');
             await control.closeTaskWorkOrder(TASK_ID);
-            await pressButton(page, 'Review your work');
+            await pressButton(page, 'Review your changes');
             await control.captureScreen('sync-offline');
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
             await pressButton(page, 'Re-apply 4 changes');
@@ -126,7 +126,7 @@ export const scenarios = [
                 await control.reassignTask(taskId, 'user-alex');
             }
             await control.captureScreen('sync-many-reassigned');
-            await pressButton(page, 'Review your work');
+            await pressButton(page, 'Review your changes');
             await control.captureScreen('conflict-long-text');
             await pressButton(page, 'Re-apply');
             await control.captureScreen('conflict-no-target');

@@ -19,7 +19,7 @@ import TargetTaskSheet from './TargetTaskSheet';
 
 const ConflictReviewScreen = ({ navigation, route }) => {
     const { taskId } = route.params;
-    const { conflictService, store } = useServices();
+    const { conflictService, draftService, store } = useServices();
     const conflictCode = useSelector(selectEntryConflictCode, taskId);
     const isSending = useSelector(selectUnresolvedUpload, taskId) !== undefined;
     const entries = useSelector(selectUnsubmittedTaskEntries, taskId);
@@ -37,13 +37,15 @@ const ConflictReviewScreen = ({ navigation, route }) => {
         (state) => targetTaskId && selectTaskCaption(state, targetTaskId)
     );
 
-    // This screen states the cause, so the task's notice would only cover it.
-    const { runAction: markNoticesSeen } = useAsyncAction((taskIds) =>
-        conflictService.markNoticesSeen(taskIds)
-    );
+    const { runAction: prepareReview } = useAsyncAction(async (reviewedTaskId) => {
+        // This screen states the cause, so the task's notice would only cover it.
+        await conflictService.markNoticesSeen([reviewedTaskId]);
+        // Turns the task's drafts into comments now, so that one decision covers all of the work.
+        await draftService.purgeDrafts();
+    });
     useEffect(() => {
-        markNoticesSeen([taskId]);
-    }, [markNoticesSeen, taskId]);
+        prepareReview(taskId);
+    }, [prepareReview, taskId]);
 
     const header = <ScreenHeader title="Review your changes" onBack={navigation.goBack} />;
     if (conflictCode === null && !isSending) {

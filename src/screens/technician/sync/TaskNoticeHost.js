@@ -45,7 +45,7 @@ const TaskNotice = ({ notices }) => {
         <NoticeCard
             title={CONFLICT_DISPLAY[code]?.label ?? getUserMessage({ code })}
             lines={lines}
-            actionLabel="Review your work"
+            actionLabel="Review your changes"
             onAction={hasWorkToReview ? reviewWork : undefined}
             onDismiss={dismissAction.runAction}
         />
