@@ -90,6 +90,16 @@ describe('sync pill', () => {
 
         await pressButton('Sync status: Offline');
 
+        expectTexts('You are offline');
+    });
+
+    test('leads to the time of disconnection once the app has synced since its launch', async () => {
+        const device = await createTaskDevice();
+        device.store.setState({ lastSyncedAt: TEST_TIME });
+        await renderApp(device);
+
+        await pressButton('Sync status: Offline');
+
         expectTexts(`Offline since ${formatTime(TEST_TIME)}`);
     });
 });

@@ -24,8 +24,15 @@ import {
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
+/** Until the first sync after a launch, `offlineSince` is only the time of that launch. */
+function describeOfflinePeriod({ connection, lastSyncedAt, today }) {
+    return lastSyncedAt === null
+        ? 'You are offline'
+        : `Offline since ${formatTimestamp(connection.offlineSince, today)}`;
+}
+
 function describeConnection(state, status) {
-    const { connection, syncError, today } = state;
+    const { connection, syncError } = state;
     const waitingCount = selectWaitingCount(state);
     const savedText =
         waitingCount > 0
@@ -42,7 +49,7 @@ function describeConnection(state, status) {
             };
         case SyncStatus.OFFLINE:
             return {
-                title: `Offline since ${formatTimestamp(connection.offlineSince, today)}`,
+                title: describeOfflinePeriod(state),
                 message: `${savedText} Sync continues by itself when ${reconnectionText}.`,
             };
         case SyncStatus.RETRYING:
