@@ -7,7 +7,7 @@ const CheckboxRow = ({ isChecked, onChange, ...rowProps }) => {
         <AppIcon
             name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
             size={24}
-            tone={isChecked ? 'accent' : 'secondary'}
+            tone={isChecked && !rowProps.isDisabled ? 'accent' : 'secondary'}
         />
     );
     const checkboxSlot = rowProps.icon ? { trailing: checkbox } : { leading: checkbox };

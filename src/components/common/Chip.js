@@ -39,7 +39,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
         paddingVertical: spacing.xs,
         borderRadius: radii.pill,
         borderWidth: 1,
-        borderColor: colors.border,
+        borderColor: colors.controlBorder,
         backgroundColor: colors.surface,
     },
     selectedPill: { borderColor: colors.accent, backgroundColor: colors.accentTint },

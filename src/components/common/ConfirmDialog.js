@@ -47,7 +47,7 @@ const ConfirmDialog = ({
                 </ScrollView>
                 <View style={styles.actions}>
                     {alternativeButton}
-                    <FooterActions>
+                    <FooterActions hasMainAction={!isDestructive}>
                         <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
                         <ActionButton
                             label={confirmLabel}

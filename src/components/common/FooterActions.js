@@ -3,16 +3,17 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 
-/** A row of buttons, with the main action last. They stack when the row is too narrow. */
-const FooterActions = ({ children }) => {
+/** A row of buttons that stack when it is too narrow. With `hasMainAction` the last is the widest. */
+const FooterActions = ({ children, hasMainAction = true }) => {
     const styles = useStyles(createStyles);
     const buttons = Children.toArray(children);
+    const mainIndex = hasMainAction ? buttons.length - 1 : null;
     return (
         <View style={styles.row}>
             {buttons.map((button, index) => (
                 <View
                     key={button.key}
-                    style={[styles.cell, index === buttons.length - 1 && styles.mainCell]}
+                    style={[styles.cell, index === mainIndex && styles.mainCell]}
                 >
                     {button}
                 </View>

@@ -62,7 +62,12 @@ const OverflowMenu = ({ items }) => {
 };
 
 const createStyles = ({ colors, radii }) => ({
-    menu: { width: 272, borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border },
+    menu: {
+        width: 272,
+        borderRadius: radii.panel,
+        borderWidth: 1,
+        borderColor: colors.controlBorder,
+    },
 });
 
 export default OverflowMenu;

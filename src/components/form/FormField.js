@@ -44,8 +44,15 @@ const FormField = ({ label, hint, error, counter, children, style }) => {
 const createStyles = ({ spacing }) => ({
     field: { gap: 6 },
     label: { paddingTop: spacing.sm },
-    footer: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-    message: { flex: 1 },
+    footer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        justifyContent: 'flex-end',
+        columnGap: 6,
+    },
+    // The counter wraps under a message that would get less than its flex basis.
+    message: { flexGrow: 1, flexBasis: '50%' },
 });
 
 export default FormField;

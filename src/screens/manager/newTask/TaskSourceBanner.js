@@ -28,7 +28,7 @@ const TaskSourceBanner = ({ refusedTaskId, problemReportId }) => {
         );
     }
     return problemReportId ? (
-        <InlineBanner message="Filled in from the problem report. Its photos go with the task." />
+        <InlineBanner message="Filled in from the problem report. Any photos go with the task." />
     ) : null;
 };
 

@@ -65,7 +65,7 @@ const QueueEmptyView = ({ onOpenToday }) => {
     }
     return (
         <EmptyView
-            icon="tray"
+            icon="inbox-outline"
             title="The queue is empty"
             message="Every open task has someone on it. Pull down to check for new ones."
         >
