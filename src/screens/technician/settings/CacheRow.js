@@ -63,7 +63,7 @@ const CacheRow = () => {
         <>
             <ListRow
                 title="Cache size"
-                subtitle="Clearing it keeps your unsent work"
+                subtitle="Clearing keeps unsent work"
                 icon="database-outline"
                 value={sizeText}
                 onPress={() => setIsDialogVisible(true)}
