@@ -8,6 +8,12 @@ export function joinDetails(texts) {
     return texts.filter(Boolean).join(' · ');
 }
 
+/** Keeps `maxLength` code points, and ends a longer text with an ellipsis. */
+export function truncateText(text, maxLength) {
+    const codePoints = [...text];
+    return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength).join('')}…` : text;
+}
+
 /** "500 of 5,000" */
 export function formatCountOfTotal(count, totalCount) {
     return `${formatNumber(count)} of ${formatNumber(totalCount)}`;

@@ -186,6 +186,16 @@ describe('Complete', () => {
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 25 }]);
     });
 
+    test('the toast names the completed task', async () => {
+        await openTask({ description: 'Repack the gland' }, { timerMinutes: 25 });
+
+        await pressButton('Complete');
+
+        expect(
+            screen.getByText('“Repack the gland” completed and moved to Summary')
+        ).toBeOnTheScreen();
+    });
+
     test('asks first when no time is logged', async () => {
         const device = await openTask();
         await pressButton('Complete');
@@ -207,6 +217,15 @@ describe('Complete', () => {
 
         expect(screen.getByText('Finish the required checklist steps first.')).toBeOnTheScreen();
         expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 780, animated: true });
+    });
+
+    test('answering the open required step dismisses its error', async () => {
+        await openTask({ checklist: [{ ...CHECK_STEP, isRequired: true }] }, { timerMinutes: 25 });
+        await pressButton('Complete');
+
+        await pressButton(CHECK_STEP.label, 'checkbox');
+
+        expect(screen.queryByText('Finish the required checklist steps first.')).toBeNull();
     });
 });
 

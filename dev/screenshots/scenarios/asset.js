@@ -40,9 +40,9 @@ export const scenarios = [
             await control.runInApp(({ userServices }) =>
                 userServices.timerService.startTimer('task-1042-1')
             );
-            await control.captureScreen('home-long-text');
+            await control.captureScreen('home-long-number');
             await control.openRoute('WorkOrder', { workOrderId: WORK_ORDER_ID });
-            await control.captureScreen('work-order-long-text');
+            await control.captureScreen('work-order-long-number');
             await control.openRoute('NewTask', { workOrderId: WORK_ORDER_ID });
             await control.captureScreen('add-task-long-text');
             await control.openRoute('Asset', { assetId: ASSET_ID });

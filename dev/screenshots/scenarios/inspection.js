@@ -81,7 +81,7 @@ export const scenarios = [
             await control.captureScreen('meter-invalid-number');
             await readingField.fill('4,2');
             await page.getByRole('button', { name: 'Save reading' }).click();
-            await page.getByText('Recorded 4.2').click();
+            await page.getByText('Vibration: 4.2').click();
             const readingRow = page.getByRole('button', { name: 'Edit your reading' });
             await readingRow.evaluate((row) => row.scrollIntoView({ block: 'end' }));
             await control.captureScreen('meter-readings');

@@ -78,7 +78,8 @@ export const scenarios = [
             await pressControl(page, 'Complete');
             await control.captureScreen('task-without-time');
             await pressControl(page, 'Complete anyway');
-            await dismissToast(page, 'Completed and moved');
+            await control.captureScreen('task-completed-toast');
+            await dismissToast(page, 'completed and moved');
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await control.captureScreen('task-completed');
             await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });

@@ -12,6 +12,7 @@ const CameraNotice = ({ title, message, children }) => {
             <AppText variant="title" tone="onInverse" role="heading" isCentered>
                 {title}
             </AppText>
+            {children}
             {message ? (
                 <AppText
                     variant="secondary"
@@ -22,7 +23,6 @@ const CameraNotice = ({ title, message, children }) => {
                     {message}
                 </AppText>
             ) : null}
-            {children}
         </ScrollView>
     );
 };
@@ -32,10 +32,10 @@ const createStyles = ({ spacing }) => ({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: spacing.sm,
+        gap: spacing.md,
         padding: spacing.lg,
     },
-    message: { maxWidth: 300, marginBottom: spacing.xs },
+    message: { maxWidth: 300 },
 });
 
 export default CameraNotice;

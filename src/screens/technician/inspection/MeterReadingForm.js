@@ -78,7 +78,7 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
 };
 
 const createStyles = ({ colors, radii, spacing, typography }) => ({
-    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     previousColumn: { flexGrow: 2 },
     previousValue: {
         alignItems: 'center',

@@ -31,7 +31,7 @@ const MeterSheet = ({ taskId, assetId, meter, entry, onClose }) => {
         } else {
             const fields = { assetId, name, unit, value, readAt: clock.getTime() };
             await entryService.addEntry({ type: EntryType.METER_READING, taskId, fields, draftId });
-            displayToast({ message: `Recorded ${formatQuantity(value, unit)}` });
+            displayToast({ message: `${name}: ${formatQuantity(value, unit)} recorded` });
         }
     }
 

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectSeriesOfMeter } from '../../../store/selectors/inspection';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/labelFormat';
 import { formatNumber } from '../../../utils/numberFormat';
 import { formatExpectedRange } from './checklistText';
 import ReadingField from './ReadingField';
@@ -30,14 +31,13 @@ const NumberStep = ({ task, item, note, isHighlighted }) => {
         step.label.length <= MAX_COMPACT_LABEL_LENGTH &&
         fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
     const fieldWidth = isCompact ? COMPACT_FIELD_WIDTH * fontScale : '100%';
-    const details = [
-        note,
+    const valueHint = joinDetails([
         formatExpectedRange(step),
         series && `Last\u00a0${formatNumber(series.latestReading.value)}`,
-    ];
+    ]);
     return (
         <View style={styles.row}>
-            <StepLabel step={step} details={details} style={styles.label} />
+            <StepLabel step={step} details={[note, valueHint]} style={styles.label} />
             <ReadingField
                 name={step.label}
                 unit={step.unit}

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common';
-import { joinDetails } from '../../../utils/labelFormat';
 
-/** A step's label over its `details`, of which the empty ones are skipped. */
+/** A step's label over its `details`, one a line. Empty ones are skipped. */
 const StepLabel = ({ step, details, style }) => {
-    const detailText = joinDetails(details);
+    const detailText = details.filter(Boolean).join('\n');
     return (
         <View style={style}>
             <AppText variant="bodyStrong">{step.label}</AppText>

@@ -73,7 +73,13 @@ const createStyles = ({ colors, radii, spacing }) => ({
         borderColor: colors.controlBorder,
         backgroundColor: colors.signaturePaper,
     },
-    invalidPad: { borderColor: colors.danger },
+    // An outline, unlike a wider border, does not resize the canvas.
+    invalidPad: {
+        borderColor: colors.danger,
+        outlineColor: colors.danger,
+        outlineStyle: 'solid',
+        outlineWidth: 1,
+    },
     baseline: {
         position: 'absolute',
         left: spacing.xl,

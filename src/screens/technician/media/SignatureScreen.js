@@ -3,7 +3,7 @@ import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_NAME_LENGTH, MAX_SIGNATURE_COUNT } from '@shiftwrench/functions/shared/limits';
 import { clamp } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
@@ -51,6 +51,7 @@ const SignatureScreen = ({ navigation, route }) => {
     const { width, height } = useWindowDimensions();
     const signatures = useSelector(selectEntriesOfType, taskId, EntryType.SIGNATURE);
     const canvasRef = useRef(null);
+    const scrollRef = useRef(null);
     // Read once, so that saving the last allowed signature does not display the warning.
     const [isAtLimit] = useState(signatures.length >= MAX_SIGNATURE_COUNT);
     const [isDrawing, setIsDrawing] = useState(false);
@@ -71,6 +72,13 @@ const SignatureScreen = ({ navigation, route }) => {
         },
         { isErrorInline: true }
     );
+
+    // The message is under the pad, which can end below a short window.
+    useEffect(() => {
+        if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
+            scrollRef.current.scrollToEnd({ animated: false });
+        }
+    }, [error]);
 
     function changeSignerName(signerName) {
         clearError();
@@ -102,6 +110,7 @@ const SignatureScreen = ({ navigation, route }) => {
             header={<ScreenHeader title="Signature" onClose={() => navigation.goBack()} />}
             footer={<ActionButton label="Save signature" onPress={runAction} />}
             maxWidth={isLandscape ? 900 : undefined}
+            scrollRef={scrollRef}
             isScrollEnabled={!isDrawing}
             contentStyle={isLandscape && styles.columns}
         >

@@ -20,6 +20,7 @@ import DetailContainer from '../lists/DetailContainer';
 import MissingRecordView from '../scan/MissingRecordView';
 import AddPartSheet from './AddPartSheet';
 import CurrentTaskSection from './CurrentTaskSection';
+import { hasShortStockText } from './partText';
 
 function buildMetrics({ qtyOnHand, unit, binLocation }) {
     return [
@@ -31,6 +32,23 @@ function buildMetrics({ qtyOnHand, unit, binLocation }) {
         { label: 'Bin', value: binLocation || 'Not set' },
     ];
 }
+
+const StockFacts = ({ part }) =>
+    hasShortStockText(part) ? (
+        <MetricBar metrics={buildMetrics(part)} />
+    ) : (
+        <ListSection>
+            {buildMetrics(part).map(({ label, value, tone }) => (
+                <ListRow
+                    key={label}
+                    title={value}
+                    titleVariant="title"
+                    tone={tone}
+                    subtitle={label}
+                />
+            ))}
+        </ListSection>
+    );
 
 const PartView = ({ partId, isScanned, isEmbedded, onClose }) => {
     const navigation = useNavigation();
@@ -63,7 +81,7 @@ const PartView = ({ partId, isScanned, isEmbedded, onClose }) => {
     return (
         <DetailContainer {...containerProps} footer={footer}>
             <PageHeading title={part.partNumber} subtitle={part.description} />
-            <MetricBar metrics={buildMetrics(part)} />
+            <StockFacts part={part} />
             <ListSection>
                 <ListRow icon="barcode" title="Barcode" subtitle={part.barcode || 'None'} />
             </ListSection>

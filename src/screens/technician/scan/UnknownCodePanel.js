@@ -3,16 +3,14 @@ import { ScrollView, View } from 'react-native';
 import { ActionButton, FooterActions, InlineBanner } from '../../../components/common';
 import { cleanScannedText } from '../../../domain/barcode';
 import { useStyles } from '../../../theme';
+import { truncateText } from '../../../utils/labelFormat';
 import { CATALOG_DISPLAY, describeCollections } from './catalogDisplay';
 import DownloadNotice from './DownloadNotice';
 
 const MAX_DISPLAYED_CODE_LENGTH = 60;
 
 function formatCode(scannedText) {
-    const code = cleanScannedText(scannedText);
-    return code.length > MAX_DISPLAYED_CODE_LENGTH
-        ? `${code.slice(0, MAX_DISPLAYED_CODE_LENGTH)}…`
-        : code;
+    return truncateText(cleanScannedText(scannedText), MAX_DISPLAYED_CODE_LENGTH);
 }
 
 const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, style }) => {

@@ -2,14 +2,32 @@ import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { displayToast } from '../../../components/common';
+import { dismissToast, displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectTaskTitle } from '../../../store/selectors/displayNames';
+import { selectChecklistItems } from '../../../store/selectors/inspection';
 import { selectHasCommentDraft } from '../../../store/selectors/taskDetail';
+import { truncateText } from '../../../utils/labelFormat';
 
 /** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
+const MAX_TOAST_TITLE_LENGTH = 40;
+
+/** Names the task, because the toast is still visible when the user opens the next one. */
+function describeCompletion(title, hasCommentDraft) {
+    const shortTitle = truncateText(title, MAX_TOAST_TITLE_LENGTH);
+    return hasCommentDraft
+        ? `“${shortTitle}” completed. Your draft comment was added.`
+        : `“${shortTitle}” completed and moved to Summary`;
+}
+
+function selectIsStepAnswered(state, taskId, stepId) {
+    return selectChecklistItems(state, taskId).some(
+        ({ step, isAnswered }) => step.id === stepId && isAnswered
+    );
+}
 
 /**
  * Completes the task. Without time it opens the dialog of `dialogProps`. If a checklist step is
@@ -17,6 +35,7 @@ const STEP_SCROLL_MARGIN = 120;
  */
 export function useTaskCompletion(taskId, onCompleted) {
     const { taskService } = useServices();
+    const title = useSelector(selectTaskTitle, taskId);
     const hasCommentDraft = useSelector(selectHasCommentDraft, taskId);
     const [isConfirming, setIsConfirming] = useState(false);
     const isMotionReduced = useReducedMotion();
@@ -37,9 +56,7 @@ export function useTaskCompletion(taskId, onCompleted) {
                 return;
             }
             displayToast({
-                message: hasCommentDraft
-                    ? 'Completed. Your draft comment was added.'
-                    : 'Completed and moved to Summary',
+                message: describeCompletion(title, hasCommentDraft),
                 actionLabel: 'Undo',
                 onAction: undoAction.runAction,
             });
@@ -61,6 +78,14 @@ export function useTaskCompletion(taskId, onCompleted) {
             );
         }
     }, [error, highlightedStepId, isMotionReduced]);
+
+    const isStepAnswered = useSelector(selectIsStepAnswered, taskId, highlightedStepId);
+    const isErrorResolved = error?.code === ErrorCode.REQUIRED_STEP_OPEN && isStepAnswered;
+    useEffect(() => {
+        if (isErrorResolved) {
+            dismissToast();
+        }
+    }, [isErrorResolved]);
 
     return {
         completeTask: () => runAction(),
