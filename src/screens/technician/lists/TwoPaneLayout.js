@@ -49,7 +49,9 @@ const TwoPaneLayout = ({ detail, emptyDetailProps, isEmbedded, onCloseDetail, ch
                     innerEdge={hasTwoPanes ? 'left' : null}
                     style={hasTwoPanes ? styles.fill : styles.coveringPane}
                 >
-                    {detail ?? <EmptyView {...emptyDetailProps} style={styles.fill} />}
+                    {detail ?? (
+                        <EmptyView tone="neutral" {...emptyDetailProps} style={styles.fill} />
+                    )}
                 </Pane>
             ) : null}
         </View>
