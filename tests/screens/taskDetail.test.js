@@ -191,9 +191,7 @@ describe('Complete', () => {
 
         await pressButton('Complete');
 
-        expect(
-            screen.getByText('“Repack the gland” completed and moved to Summary')
-        ).toBeOnTheScreen();
+        expect(screen.getByText('“Repack the gland” moved to Summary')).toBeOnTheScreen();
     });
 
     test('asks first when no time is logged', async () => {

@@ -79,7 +79,7 @@ export const scenarios = [
             await control.captureScreen('task-without-time');
             await pressControl(page, 'Complete anyway');
             await control.captureScreen('task-completed-toast');
-            await dismissToast(page, 'completed and moved');
+            await dismissToast(page, 'moved to Summary');
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await control.captureScreen('task-completed');
             await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });

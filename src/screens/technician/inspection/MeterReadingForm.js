@@ -79,7 +79,7 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
 
 const createStyles = ({ colors, radii, spacing, typography }) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    previousColumn: { flexGrow: 2 },
+    previousColumn: { flexGrow: 2, flexShrink: 1 },
     previousValue: {
         alignItems: 'center',
         justifyContent: 'center',

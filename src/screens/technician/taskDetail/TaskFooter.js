@@ -1,14 +1,20 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton, displayToast, FooterActions } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useTimerControls } from '../../../hooks/useTimerControls';
+import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import { TaskSheetName } from './taskSheetNames';
+
+/** Fits the widest of Start, Resume and Put on hold at a font scale of 1. */
+const STATUS_BUTTON_WIDTH = 120;
 
 /** The next steps for the task's status. At least one of `canWork` and `canAssign` is true. */
 const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose }) => {
     const { taskService } = useServices();
+    const { fontScale } = useWindowDimensions();
     const { toggleTimer } = useTimerControls(task.id);
     const claimAction = useAsyncAction(async () => {
         await taskService.claimTask(task.id);
@@ -51,6 +57,9 @@ const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose
         );
     }
     // Complete keeps its position in each status, so that a double tap on Start cannot land on it.
+    const statusButtonStyle = {
+        minWidth: STATUS_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+    };
     return (
         <FooterActions>
             {task.status === TaskStatus.IN_PROGRESS ? (
@@ -58,6 +67,7 @@ const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose
                     label="Put on hold"
                     variant="secondary"
                     onPress={() => onOpenSheet(TaskSheetName.HOLD)}
+                    style={statusButtonStyle}
                 />
             ) : (
                 <ActionButton
@@ -65,6 +75,7 @@ const TaskFooter = ({ task, canWork, canAssign, onOpenSheet, onComplete, onClose
                     icon="play"
                     variant="tonal"
                     onPress={toggleTimer}
+                    style={statusButtonStyle}
                 />
             )}
             <ActionButton label="Complete" icon="check" onPress={onComplete} />

@@ -19,8 +19,8 @@ const MAX_TOAST_TITLE_LENGTH = 40;
 function describeCompletion(title, hasCommentDraft) {
     const shortTitle = truncateText(title, MAX_TOAST_TITLE_LENGTH);
     return hasCommentDraft
-        ? `“${shortTitle}” completed. Your draft comment was added.`
-        : `“${shortTitle}” completed and moved to Summary`;
+        ? `“${shortTitle}” moved to Summary with your draft comment`
+        : `“${shortTitle}” moved to Summary`;
 }
 
 function selectIsStepAnswered(state, taskId, stepId) {
