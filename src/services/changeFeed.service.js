@@ -23,10 +23,23 @@ export function buildInitialFeed(serverTime) {
     };
 }
 
+/** The initial cursor has no document id. */
+function hasUnverifiedDocuments({ cursor, verifiedCursor }) {
+    const [, documentId] = cursor;
+    return documentId !== undefined && !isEqual(cursor, verifiedCursor);
+}
+
 export class ChangeFeedService {
     constructor({ clock, serverService }) {
         this.clock = clock;
         this.serverService = serverService;
+        this.pulledPaths = new Set();
+        this.pathsToReread = new Set();
+    }
+
+    /** Makes each feed's next pull find writes behind its cursor without waiting for the second read. */
+    rereadRecentChanges() {
+        this.pathsToReread = new Set(this.pulledPaths);
     }
 
     /**
@@ -34,6 +47,10 @@ export class ChangeFeedService {
      * store the documents no later than the changes to `feed`.
      */
     async pullChanges({ query, feed, storePage }) {
+        this.pulledPaths.add(query.path);
+        if (this.pathsToReread.delete(query.path) && hasUnverifiedDocuments(feed)) {
+            await this.rereadRange({ query, feed, storePage }, feed.cursor);
+        }
         const cursor = await this.readRange({ ...query, startAfter: feed.cursor }, (page) =>
             storePage(page, { cursor: getCursor(page.at(-1)) })
         );
@@ -45,12 +62,7 @@ export class ChangeFeedService {
         const now = this.clock.getTime();
         let { verifiedCursor, verification } = feed;
         if (verification && hasDelayElapsed(verification.scheduledAt, VERIFICATION_DELAY_MS, now)) {
-            const rangeQuery = {
-                ...query,
-                startAfter: verifiedCursor,
-                endAt: verification.endCursor,
-            };
-            await this.readRange(rangeQuery, (page) => storePage(page, {}));
+            await this.rereadRange({ query, feed, storePage }, verification.endCursor);
             verifiedCursor = verification.endCursor;
             verification = null;
             await storePage([], { verifiedCursor, verification });
@@ -58,6 +70,11 @@ export class ChangeFeedService {
         if (verification === null && !isEqual(verifiedCursor, feed.cursor)) {
             await storePage([], { verification: { endCursor: feed.cursor, scheduledAt: now } });
         }
+    }
+
+    rereadRange({ query, feed, storePage }, endCursor) {
+        const rangeQuery = { ...query, startAfter: feed.verifiedCursor, endAt: endCursor };
+        return this.readRange(rangeQuery, (page) => storePage(page, {}));
     }
 
     /** Passes each page that has documents to `onPage`, and resolves to the final cursor. */

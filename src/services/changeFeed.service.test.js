@@ -30,6 +30,7 @@ function createFeed() {
     return {
         clock,
         queryDocuments,
+        service,
         commitDocument(id, offsetMicros) {
             documents.push({ id, updatedAtMicros: TEST_TIME * 1000 + offsetMicros });
         },
@@ -86,6 +87,19 @@ describe('a write that becomes visible behind the cursor', () => {
 
         feed.clock.advanceSeconds(1);
         expect(await feed.pullIds()).toContain('late');
+    });
+
+    test('arrives at once after rereadRecentChanges', async () => {
+        feed.service.rereadRecentChanges();
+
+        expect(await feed.pullIds()).toContain('late');
+    });
+
+    test('is read once for each rereadRecentChanges', async () => {
+        feed.service.rereadRecentChanges();
+        await feed.pullIds();
+
+        expect(await feed.pullIds()).toEqual([]);
     });
 
     test('arrives after the clock was set back', async () => {

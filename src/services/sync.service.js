@@ -17,6 +17,7 @@ export class SyncService {
         this.uploadService = dependencies.uploadService;
         this.problemReportService = dependencies.problemReportService;
         this.workingSetService = dependencies.workingSetService;
+        this.changeFeedService = dependencies.changeFeedService;
         this.pullService = dependencies.pullService;
         this.catalogService = dependencies.catalogService;
         this.assetService = dependencies.assetService;
@@ -26,10 +27,11 @@ export class SyncService {
         this.requestDownload = coalesceCalls(() => this.runStep(() => this.downloadOfflineData()));
     }
 
-    /** A sync that skips the retry delays and includes the catalog. */
+    /** A sync that skips every delay: retries, the catalog's interval and the feeds' second read. */
     syncNow() {
         this.outboxService.skipRetryDelays();
         this.pullService.expireCatalog();
+        this.changeFeedService.rereadRecentChanges();
         return this.runSync();
     }
 
