@@ -25,8 +25,6 @@ export const scenarios = [
         user: 'manager',
         network: 'offline',
         async prepareScreen(page, control) {
-            await control.openRoute('WorkOrder', { workOrderId: 'wo-missing' });
-            await control.captureScreen('work-order-missing');
             await control.openRoute('NewTask', { assetId: 'asset-P-101' });
             await page.getByLabel('Description').fill(OVERLONG_DESCRIPTION);
             await pressControl(page, 'Save task');

@@ -146,6 +146,7 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await control.acceptWrites();
             await control.openRoute('SyncStatus');
+            await page.getByText('Last synced').waitFor();
             await control.captureScreen('sync-synced');
             const refusedTaskId = await createRefusedTask(control);
             await addComment(control, refusedTaskId, 'The old guard is cracked.');

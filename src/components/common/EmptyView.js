@@ -11,11 +11,15 @@ const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) =
     // The neutral tint is indistinguishable from the light canvas.
     const circleColor = tone === 'neutral' ? colors.mutedFill : tones[tone].tint;
     const styles = useStyles(createStyles);
-    const buttons = Children.toArray(children).map((button) => (
-        <View key={button.key} style={styles.action}>
+    const buttons = Children.toArray(children);
+    const renderButton = (button) => (
+        <View
+            key={button.key}
+            style={buttons.length > 1 ? styles.pairedAction : styles.singleAction}
+        >
             {button}
         </View>
-    ));
+    );
     return (
         <View style={[styles.container, style]}>
             <View style={[styles.iconCircle, { backgroundColor: circleColor }]}>
@@ -29,7 +33,9 @@ const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) =
                     {message}
                 </AppText>
             ) : null}
-            {buttons.length > 0 ? <View style={styles.actions}>{buttons}</View> : null}
+            {buttons.length > 0 ? (
+                <View style={styles.actions}>{buttons.map(renderButton)}</View>
+            ) : null}
         </View>
     );
 };
@@ -53,14 +59,16 @@ const createStyles = ({ radii, spacing }) => ({
     },
     message: { maxWidth: 320 },
     actions: {
-        alignSelf: 'stretch',
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'center',
         gap: spacing.sm,
+        width: '100%',
+        maxWidth: 320,
         marginTop: spacing.md,
     },
-    action: { minWidth: 140, maxWidth: '100%' },
+    singleAction: { minWidth: 140, maxWidth: '100%' },
+    pairedAction: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default EmptyView;

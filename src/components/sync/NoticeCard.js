@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useStyles } from '../../theme';
 import { AppIcon, AppText, IconButton, TextLink } from '../common';
 
@@ -9,9 +10,11 @@ import { AppIcon, AppText, IconButton, TextLink } from '../common';
 const NoticeCard = ({ title, lines, actionLabel, onAction, onDismiss }) => {
     const styles = useStyles(createStyles);
     const { top, left, right } = useSafeAreaInsets();
+    // In the center of a wide window, the card would cover a part of both panes.
+    const alignItems = useIsWideLayout() ? 'flex-end' : 'center';
     useAnnouncement([title, ...lines].join('. '));
     return (
-        <View style={[styles.layer, { top, left, right }]}>
+        <View style={[styles.layer, { top, left, right, alignItems }]}>
             <View style={styles.card}>
                 <AppIcon name="alert-circle-outline" tone="warning" style={styles.icon} />
                 <View style={styles.body}>
@@ -41,7 +44,6 @@ const NoticeCard = ({ title, lines, actionLabel, onAction, onDismiss }) => {
 const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
     layer: {
         position: 'absolute',
-        alignItems: 'center',
         paddingTop: sizes.headerHeight + spacing.sm,
         paddingHorizontal: spacing.sm,
         pointerEvents: 'box-none',
