@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -14,8 +15,16 @@ const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear
     const { views } = useServices();
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
+    const [errorHeight, setErrorHeight] = useState(0);
     const startDrawing = () => onDrawingChange(true);
     const stopDrawing = () => onDrawingChange(false);
+
+    // A cleared error keeps its space, so that a scrolled pad does not move between two strokes.
+    function storeErrorHeight({ nativeEvent: { layout } }) {
+        if (error) {
+            setErrorHeight(Math.floor(layout.height - height));
+        }
+    }
 
     function handleStrokeEnd() {
         stopDrawing();
@@ -30,36 +39,38 @@ const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear
                 onAction={onClear}
                 style={styles.header}
             />
-            <FormField error={error}>
-                {/* Touch events arrive before the canvas, a WebView, can report its stroke. */}
-                <View
-                    aria-label="Signature pad"
-                    onTouchStart={startDrawing}
-                    onTouchEnd={stopDrawing}
-                    onTouchCancel={stopDrawing}
-                    style={[styles.pad, { height }, error && styles.invalidPad]}
-                >
-                    <views.SignatureCanvas
-                        ref={ref}
-                        penColor={colors.signatureInk}
-                        backgroundColor={colors.signaturePaper}
-                        onStrokeStart={startDrawing}
-                        onStrokeEnd={handleStrokeEnd}
-                    />
-                    <View style={styles.baseline}>
-                        <Svg width="100%" height={2}>
-                            <Line
-                                x2="100%"
-                                y1={1}
-                                y2={1}
-                                stroke={colors.signatureInk}
-                                strokeOpacity={0.35}
-                                strokeDasharray="4 4"
-                            />
-                        </Svg>
+            <View onLayout={storeErrorHeight} style={!error && { marginBottom: errorHeight }}>
+                <FormField error={error}>
+                    {/* Touch events arrive before the canvas, a WebView, can report its stroke. */}
+                    <View
+                        aria-label="Signature pad"
+                        onTouchStart={startDrawing}
+                        onTouchEnd={stopDrawing}
+                        onTouchCancel={stopDrawing}
+                        style={[styles.pad, { height }, error && styles.invalidPad]}
+                    >
+                        <views.SignatureCanvas
+                            ref={ref}
+                            penColor={colors.signatureInk}
+                            backgroundColor={colors.signaturePaper}
+                            onStrokeStart={startDrawing}
+                            onStrokeEnd={handleStrokeEnd}
+                        />
+                        <View style={styles.baseline}>
+                            <Svg width="100%" height={2}>
+                                <Line
+                                    x2="100%"
+                                    y1={1}
+                                    y2={1}
+                                    stroke={colors.signatureInk}
+                                    strokeOpacity={0.35}
+                                    strokeDasharray="4 4"
+                                />
+                            </Svg>
+                        </View>
                     </View>
-                </View>
-            </FormField>
+                </FormField>
+            </View>
         </View>
     );
 };
