@@ -37,7 +37,7 @@ const SignedInNavigator = () => {
     };
 
     return (
-        <>
+        <TaskNoticeHost>
             <Stack.Navigator screenOptions={screenOptions}>
                 <Stack.Screen name={RouteName.MAIN_TABS} component={MainTabs} />
                 <Stack.Screen name={RouteName.TASK_DETAIL} component={TaskDetailScreen} />
@@ -70,8 +70,7 @@ const SignedInNavigator = () => {
                 </Stack.Group>
             </Stack.Navigator>
             <DurationQuestionSheet />
-            <TaskNoticeHost />
-        </>
+        </TaskNoticeHost>
     );
 };
 

@@ -141,6 +141,10 @@ describe('the notice of five tasks lost for one reason', () => {
         await renderApp(device);
     });
 
+    test('has a plural title', () => {
+        expect(screen.getByText('Tasks were closed with their work order')).toBeOnTheScreen();
+    });
+
     test('counts the tasks that it does not name', () => {
         expect(screen.getByText('and 2 more tasks')).toBeOnTheScreen();
     });
@@ -148,7 +152,7 @@ describe('the notice of five tasks lost for one reason', () => {
     test('is dismissed with one tap', async () => {
         await pressButton('Dismiss notice');
 
-        expect(screen.queryByText('Work order was closed')).toBeNull();
+        expect(screen.queryByText('Tasks were closed with their work order')).toBeNull();
     });
 });
 
@@ -318,4 +322,15 @@ describe('Send anyway', () => {
 
         expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
     });
+});
+
+test('a notice moves the open screen down without remounting it', async () => {
+    const device = await createTaskDevice();
+    await renderApp(device, RouteName.TASK_DETAIL, { taskId: TASK_ID });
+    const taskDetail = screen.getByTestId('task-detail');
+
+    await runAndSettle(() => changeTask(device, REASSIGNED));
+
+    expect(screen.getByRole('button', { name: 'Dismiss notice' })).toBeOnTheScreen();
+    expect(taskDetail).toBeOnTheScreen();
 });

@@ -1,6 +1,9 @@
-// Tells the user, over any screen, that they lost a task or that an assignment was refused.
+// Tells the user, above any screen, that they lost a task or that an assignment was refused.
 
-import NoticeCard from '../../../components/sync/NoticeCard';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import NoticeBanner from '../../../components/sync/NoticeBanner';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -37,13 +40,16 @@ const TaskNotice = ({ notices }) => {
     );
     const dismissAction = useAsyncAction(() => conflictService.markNoticesSeen(taskIds));
 
+    const { label, pluralLabel } = CONFLICT_DISPLAY[code] ?? {};
+    const title = notices.length > 1 ? pluralLabel : label;
+
     const reviewWork = () => {
         dismissAction.runAction();
         openAttentionItems();
     };
     return (
-        <NoticeCard
-            title={CONFLICT_DISPLAY[code]?.label ?? getUserMessage({ code })}
+        <NoticeBanner
+            title={title ?? getUserMessage({ code })}
             lines={lines}
             actionLabel="Review your changes"
             onAction={hasWorkToReview ? reviewWork : undefined}
@@ -52,11 +58,24 @@ const TaskNotice = ({ notices }) => {
     );
 };
 
-const TaskNoticeHost = () => {
+/** A visible notice takes the top safe area and moves `children` down, so that it covers nothing. */
+const TaskNoticeHost = ({ children }) => {
+    const insets = useSafeAreaInsets();
     const isAppVisible = useIsAppVisible();
     const notices = useSelector(selectNextNotices);
     const isVisible = notices.length > 0 && isAppVisible;
-    return isVisible ? <TaskNotice notices={notices} /> : null;
+    return (
+        <View style={styles.fill}>
+            {isVisible ? <TaskNotice notices={notices} /> : null}
+            <SafeAreaInsetsContext.Provider value={isVisible ? { ...insets, top: 0 } : insets}>
+                {children}
+            </SafeAreaInsetsContext.Provider>
+        </View>
+    );
 };
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});
 
 export default TaskNoticeHost;

@@ -6,26 +6,31 @@ const ALL_CHOICES = 'Send your work anyway under your name, or re-apply it to an
 export const CONFLICT_DISPLAY = Object.freeze({
     [ErrorCode.TASK_ALREADY_TAKEN]: {
         label: 'Task already taken',
+        pluralLabel: 'Tasks already taken',
         icon: 'account-arrow-right-outline',
         advice: `Someone else took it first. ${ALL_CHOICES}`,
     },
     [ErrorCode.TASK_REASSIGNED]: {
         label: 'Task was reassigned',
+        pluralLabel: 'Tasks were reassigned',
         icon: 'account-arrow-right-outline',
         advice: ALL_CHOICES,
     },
     [ErrorCode.TASK_ALREADY_UPLOADED]: {
         label: 'Task was uploaded from another device',
+        pluralLabel: 'Tasks were uploaded from another device',
         icon: 'cloud-check-outline',
         advice: `These changes were not part of that upload. ${ALL_CHOICES}`,
     },
     [ErrorCode.TASK_DELETED]: {
         label: 'Task was deleted',
+        pluralLabel: 'Tasks were deleted',
         icon: 'delete-outline',
         advice: 'Your work is kept. Choose what to re-apply to another task.',
     },
     [ErrorCode.WORK_ORDER_CLOSED]: {
         label: 'Work order was closed',
+        pluralLabel: 'Tasks were closed with their work order',
         icon: 'lock-outline',
         advice: 'Your work is kept. Re-apply it to another task, or ask to have the work order reopened.',
     },
