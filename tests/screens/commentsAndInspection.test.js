@@ -301,6 +301,24 @@ describe('checklist', () => {
         ).toBeOnTheScreen();
     });
 
+    test('an invalid number hides the "Out of range" badge of the saved answer', async () => {
+        await openChecklist();
+        await answerStep(NUMBER_STEP, '9.2');
+
+        await answerStep(NUMBER_STEP, '7..3');
+
+        expect(screen.queryByText('Out of range')).not.toBeOnTheScreen();
+    });
+
+    test('the "Out of range" badge returns when an invalid number is corrected', async () => {
+        await openChecklist();
+        await answerStep(NUMBER_STEP, '9..2');
+
+        await answerStep(NUMBER_STEP, '9.2');
+
+        expect(screen.getByText('Out of range')).toBeOnTheScreen();
+    });
+
     test('a reported step links to its report', async () => {
         await openChecklist();
         await pressButton('Fail', 'radio');

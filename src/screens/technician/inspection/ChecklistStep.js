@@ -1,5 +1,5 @@
 import { StepType } from '@shiftwrench/functions/shared/constants';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSelector } from '../../../hooks/useSelector';
@@ -33,7 +33,9 @@ const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
     const note = useSelector(selectStepNote, item);
     const Control = isEditable ? CONTROL_BY_STEP_TYPE[item.step.type] : ReadOnlyStep;
     const isListRow = !isEditable || item.step.type === StepType.CHECK;
-    const hasProblem = item.isFailed || item.isOutOfRange;
+    // While the field shows an error, its text is not the saved answer that `item` describes.
+    const [hasInputError, setHasInputError] = useState(false);
+    const hasProblem = item.isFailed || (item.isOutOfRange && !hasInputError);
     const isBlocking = isHighlighted && item.step.isRequired && !item.isAnswered;
     return (
         <View ref={ref} collapsable={false} style={isBlocking && styles.highlighted}>
@@ -43,6 +45,7 @@ const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
                     task={task}
                     item={item}
                     note={isBlocking ? 'Required to complete the task' : note}
+                    onInputErrorChange={setHasInputError}
                 />
             </View>
             {hasProblem ? <StepProblemLink task={task} item={item} /> : null}

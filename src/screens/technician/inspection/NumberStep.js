@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSelector } from '../../../hooks/useSelector';
@@ -16,7 +17,7 @@ const MAX_COMPACT_LABEL_LENGTH = 40;
 /** At a font scale of 1. */
 const COMPACT_FIELD_WIDTH = 156;
 
-const NumberStep = ({ task, item, note, isHighlighted }) => {
+const NumberStep = ({ task, item, note, isHighlighted, onInputErrorChange }) => {
     const { step } = item;
     const styles = useStyles(createStyles);
     const { fontScale } = useWindowDimensions();
@@ -26,8 +27,14 @@ const NumberStep = ({ task, item, note, isHighlighted }) => {
         meter: { name: step.label, unit: step.unit },
     });
     const fieldProps = useAnswerField(task.id, item, isHighlighted);
+    const hasError = Boolean(fieldProps.error);
+    useLayoutEffect(() => {
+        onInputErrorChange(hasError);
+        return () => onInputErrorChange(false);
+    }, [hasError, onInputErrorChange]);
+
     const isCompact =
-        !fieldProps.error &&
+        !hasError &&
         step.label.length <= MAX_COMPACT_LABEL_LENGTH &&
         fieldProps.value.length + step.unit.length <= MAX_COMPACT_LENGTH;
     const fieldWidth = isCompact ? COMPACT_FIELD_WIDTH * fontScale : '100%';
@@ -41,7 +48,10 @@ const NumberStep = ({ task, item, note, isHighlighted }) => {
             <ReadingField
                 name={step.label}
                 unit={step.unit}
-                inputStyle={[styles.input, item.isOutOfRange && styles.outOfRangeInput]}
+                inputStyle={[
+                    styles.input,
+                    item.isOutOfRange && !hasError && styles.outOfRangeInput,
+                ]}
                 style={[styles.field, { width: fieldWidth }]}
                 {...fieldProps}
             />
