@@ -12,6 +12,7 @@ import {
     TASK_ID,
 } from '../support/createTaskDevice';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { DEFAULT_WINDOW, resizeWindow } from '../support/windowSize';
 
 const MINUTE_MS = 60_000;
 const COMPLETED = { status: TaskStatus.COMPLETED, completedAt: TEST_TIME };
@@ -197,5 +198,21 @@ describe('timer bar', () => {
 
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 42 }]);
         expect(screen.queryByRole('button', { name: 'Stop timer' })).not.toBeOnTheScreen();
+    });
+});
+
+describe('the order of the content', () => {
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+    test.each([
+        [390, 844, ['To upload', 'Replace drive-end bearing', 'Upload all']],
+        [844, 390, ['Upload all', 'Replace drive-end bearing', 'To upload']],
+    ])('in a window of %d by %d dp is %j', async (width, height, expectedTexts) => {
+        await resizeWindow({ width, height });
+        await openSummary(COMPLETED);
+
+        const elements = screen.getAllByText(/^(To upload|Replace drive-end bearing|Upload all)$/);
+
+        expect(elements.map((element) => element.props.children)).toEqual(expectedTexts);
     });
 });

@@ -140,6 +140,16 @@ describe('a task opened on a tablet', () => {
         expect(getMemberRow('Alex Novak')).toBeOnTheScreen();
     });
 
+    test('adds no second Back button', () => {
+        expect(screen.getAllByRole('button', { name: 'Back' })).toHaveLength(1);
+    });
+
+    test('has a Close button that empties its pane', async () => {
+        await pressButton('Close');
+
+        expect(screen.getByText('No task open')).toBeOnTheScreen();
+    });
+
     test('has the only header after a rotation to portrait', async () => {
         await resizeWindow(TABLET_PORTRAIT);
 
@@ -209,5 +219,22 @@ describe('reassignment', () => {
         await pressButton('Assign to Sam Rivera');
 
         expect(screen.getByRole('alert', { name: /already completed/ })).toBeOnTheScreen();
+    });
+});
+
+describe('the search field at a width of 320 dp', () => {
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+    test.each([
+        [1, 'Search people'],
+        [1.5, 'Search'],
+    ])('at font scale %d has the placeholder "%s"', async (fontScale, expectedPlaceholder) => {
+        await resizeWindow({ width: 320, height: 568, fontScale });
+        await renderTeam();
+
+        expect(screen.getByLabelText('Search people')).toHaveProp(
+            'placeholder',
+            expectedPlaceholder
+        );
     });
 });

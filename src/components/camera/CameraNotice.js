@@ -1,14 +1,27 @@
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { AppIcon, AppText } from '../common';
 
+/** Below this height, the icon is omitted to keep the button in view. */
+const MIN_HEIGHT_FOR_ICON = 200;
+
 /** Replaces the camera image and says why. `children` are its buttons. */
 const CameraNotice = ({ title, message, children }) => {
     const styles = useStyles(createStyles);
+    const [isCompact, setIsCompact] = useState(false);
     return (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="always">
-            <AppIcon name="camera-off-outline" size={36} tone="onInverseSecondary" />
+        <ScrollView
+            contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+            onLayout={(event) =>
+                setIsCompact(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_ICON)
+            }
+            keyboardShouldPersistTaps="always"
+        >
+            {isCompact ? null : (
+                <AppIcon name="camera-off-outline" size={36} tone="onInverseSecondary" />
+            )}
             <AppText variant="title" tone="onInverse" role="heading" isCentered>
                 {title}
             </AppText>
@@ -35,6 +48,7 @@ const createStyles = ({ spacing }) => ({
         gap: spacing.md,
         padding: spacing.lg,
     },
+    compactContent: { gap: spacing.sm, paddingVertical: spacing.sm },
     message: { maxWidth: 300 },
 });
 

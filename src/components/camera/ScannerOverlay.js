@@ -6,17 +6,26 @@ import { AppText, IconButton } from '../common';
 
 /** Below this height, the torch moves beside the hint to leave the frame its space. */
 const MIN_STACKED_HEIGHT = 320;
+/** A frame that shrinks below this height no longer helps to aim, and is hidden. */
+const MIN_FRAME_HEIGHT = 72;
 
 /** The frame, hint and torch over the camera image. `frameShape` is 'square' or 'wide'. */
 const ScannerOverlay = ({ hint, frameShape, isTorchOn, onToggleTorch }) => {
     const styles = useStyles(createStyles);
     const [isCompact, setIsCompact] = useState(false);
+    const [isFrameHidden, setIsFrameHidden] = useState(false);
     return (
         <View
             style={styles.overlay}
             onLayout={(event) => setIsCompact(event.nativeEvent.layout.height < MIN_STACKED_HEIGHT)}
         >
-            <View style={[styles.frame, styles[frameShape]]} />
+            <View
+                style={[styles.frame, styles[frameShape], isFrameHidden && styles.hidden]}
+                testID="scanner-frame"
+                onLayout={(event) =>
+                    setIsFrameHidden(event.nativeEvent.layout.height < MIN_FRAME_HEIGHT)
+                }
+            />
             <View style={[styles.controls, isCompact && styles.compactControls]}>
                 <View style={styles.hint}>
                     <AppText tone="onFill" isCentered>
@@ -53,6 +62,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
         borderColor: colors.textOnFill,
         pointerEvents: 'none',
     },
+    hidden: { opacity: 0 },
     square: { width: 200, height: 200 },
     wide: { width: 280, height: 170 },
     controls: {

@@ -49,7 +49,7 @@ const AuthHeading = ({ title, subtitle }) => {
 };
 
 /** A centered column under the logo: the frame of the screens that precede the user's work. */
-const AuthLayout = ({ title, subtitle, header, footer, children }) => {
+const AuthLayout = ({ title, subtitle, header, footer, isFooterPlain = true, children }) => {
     const styles = useStyles(createStyles);
     return (
         <ScreenContainer
@@ -57,7 +57,7 @@ const AuthLayout = ({ title, subtitle, header, footer, children }) => {
             maxWidth={MAX_WIDTH}
             header={header}
             footer={footer ? <View style={styles.footer}>{footer}</View> : null}
-            isFooterPlain
+            isFooterPlain={isFooterPlain}
             contentStyle={styles.content}
         >
             <AuthHeading title={title} subtitle={subtitle} />

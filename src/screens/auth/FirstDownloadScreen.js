@@ -82,7 +82,12 @@ const FirstDownloadScreen = () => {
         </>
     );
     return (
-        <AuthLayout title="Getting ready for offline" subtitle={siteName} footer={footer}>
+        <AuthLayout
+            title="Getting ready for offline"
+            subtitle={siteName}
+            footer={footer}
+            isFooterPlain={false}
+        >
             {isPaused ? <PauseBanner isOnline={isOnline} syncError={syncError} /> : null}
             <DownloadStepList isPaused={isPaused} />
             {isPaused ? <SignOutLink /> : null}

@@ -1,5 +1,6 @@
-import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { ScreenContainer } from '../../../components/common';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import DetailHeader from './DetailHeader';
 
 /**
  * The ScreenContainer of a view that is a screen or a detail pane. With `isEmbedded` it is inside a
@@ -9,7 +10,7 @@ const DetailContainer = ({ title, isEmbedded = false, onClose, ...containerProps
     const isBesideList = useIsWideLayout() && isEmbedded;
     return (
         <ScreenContainer
-            header={isBesideList ? null : <ScreenHeader title={title} onBack={onClose} />}
+            header={isBesideList ? null : <DetailHeader title={title} onClose={onClose} />}
             edges={isEmbedded ? [] : undefined}
             {...containerProps}
         />

@@ -6,6 +6,7 @@ import { EmptyView } from '../../../components/common';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useStyles } from '../../../theme';
+import { IsBesideListContext } from './IsBesideListContext';
 
 const MIN_LIST_WIDTH = 320;
 
@@ -49,9 +50,11 @@ const TwoPaneLayout = ({ detail, emptyDetailProps, isEmbedded, onCloseDetail, ch
                     innerEdge={hasTwoPanes ? 'left' : null}
                     style={hasTwoPanes ? styles.fill : styles.coveringPane}
                 >
-                    {detail ?? (
-                        <EmptyView tone="neutral" {...emptyDetailProps} style={styles.fill} />
-                    )}
+                    <IsBesideListContext.Provider value={hasTwoPanes}>
+                        {detail ?? (
+                            <EmptyView tone="neutral" {...emptyDetailProps} style={styles.fill} />
+                        )}
+                    </IsBesideListContext.Provider>
                 </Pane>
             ) : null}
         </View>

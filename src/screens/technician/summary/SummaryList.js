@@ -23,6 +23,8 @@ import YourDaySection from './YourDaySection';
 
 /** In a shorter window, "Your day" would push the tasks out of view, so it follows them. */
 const MIN_TIMELINE_FIRST_HEIGHT = 700;
+/** In a shorter window, "Upload all" scrolls above the tasks, and the totals follow them. */
+const MIN_FIXED_FOOTER_HEIGHT = 480;
 
 function buildMetrics({ taskCount, laborMinutes, partCount, photoCount }) {
     return [
@@ -41,16 +43,19 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const attentionCount = useSelector(selectAttentionCount);
     const { height, fontScale } = useWindowDimensions();
     const isTimelineFirst = height >= MIN_TIMELINE_FIRST_HEIGHT * fontScale;
+    const isShortWindow = height < MIN_FIXED_FOOTER_HEIGHT;
     const hasTasks = tasks.length > 0;
+    const metricBar = hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null;
+    const uploadButton = hasTasks ? <UploadButton /> : null;
     const emptyProps =
         receiptCount > 0 && attentionCount === 0
             ? { icon: 'cloud-check-outline', tone: 'success', title: 'Everything is uploaded' }
             : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
 
     return (
-        <ScreenContainer edges={[]} footer={hasTasks ? <UploadButton /> : null}>
+        <ScreenContainer edges={[]} footer={isShortWindow ? null : uploadButton}>
             <AttentionBanner />
-            {hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null}
+            {isShortWindow ? uploadButton : metricBar}
             {isTimelineFirst ? <YourDaySection /> : null}
             {hasTasks ? (
                 <ListSection title="Completed">
@@ -75,6 +80,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
                     />
                 </EmptyView>
             )}
+            {isShortWindow ? metricBar : null}
             {isTimelineFirst ? null : <YourDaySection />}
             {receiptCount > 0 ? (
                 <ListSection>

@@ -2,12 +2,7 @@ import { EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-    ActionButton,
-    ConfirmDialog,
-    ScreenContainer,
-    ScreenHeader,
-} from '../../../components/common';
+import { ActionButton, ConfirmDialog, ScreenContainer } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectWorkOrderLabel } from '../../../store/selectors/displayNames';
 import { selectEntries } from '../../../store/selectors/entries';
@@ -17,6 +12,7 @@ import { useStyles } from '../../../theme';
 import CommentsSection from '../comments/CommentsSection';
 import ChecklistSection from '../inspection/ChecklistSection';
 import MetersSection from '../inspection/MetersSection';
+import DetailHeader from '../lists/DetailHeader';
 import PhotosSection from '../media/PhotosSection';
 import SignaturesSection from '../media/SignaturesSection';
 import PartsSection from '../parts/PartsSection';
@@ -65,7 +61,7 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
     };
 
     const actions = <TaskHeaderActions task={task} onOpenSheet={setSheetName} />;
-    const header = <ScreenHeader title={workOrderLabel} onBack={onClose} actions={actions} />;
+    const header = <DetailHeader title={workOrderLabel} onClose={onClose} actions={actions} />;
     const footer = (
         <View style={hasTwoColumns && styles.wideFooter}>
             <TaskFooter

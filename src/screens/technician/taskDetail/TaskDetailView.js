@@ -2,10 +2,11 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { ScreenContainer } from '../../../components/common';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectTask } from '../../../store/selectors/tasks';
+import DetailHeader from '../lists/DetailHeader';
 import MissingTaskView from './MissingTaskView';
 import TaskDetailContent from './TaskDetailContent';
 import { useTaskDownload } from './useTaskDownload';
@@ -37,7 +38,7 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
         >
             {task === undefined ? (
                 <ScreenContainer
-                    header={hasHeader ? <ScreenHeader title="Task" onBack={onClose} /> : null}
+                    header={hasHeader ? <DetailHeader title="Task" onClose={onClose} /> : null}
                     edges={edges}
                 >
                     <MissingTaskView

@@ -1,5 +1,6 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, displayToast } from '../../../components/common';
@@ -14,10 +15,13 @@ import { truncateText } from '../../../utils/labelFormat';
 /** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
 const MAX_TOAST_TITLE_LENGTH = 40;
+/** In dp at font scale 1. A narrow window or large text shortens the title in the toast. */
+const WINDOW_WIDTH_PER_TITLE_CHARACTER = 9;
 
 /** Names the task, because the toast is still visible when the user opens the next one. */
-function describeCompletion(title, hasCommentDraft) {
-    const shortTitle = truncateText(title, MAX_TOAST_TITLE_LENGTH);
+function describeCompletion(title, hasCommentDraft, { width, fontScale }) {
+    const fittingLength = Math.floor(width / fontScale / WINDOW_WIDTH_PER_TITLE_CHARACTER);
+    const shortTitle = truncateText(title, Math.min(fittingLength, MAX_TOAST_TITLE_LENGTH));
     return hasCommentDraft
         ? `“${shortTitle}” moved to Summary with your draft comment`
         : `“${shortTitle}” moved to Summary`;
@@ -39,6 +43,7 @@ export function useTaskCompletion(taskId, onCompleted) {
     const hasCommentDraft = useSelector(selectHasCommentDraft, taskId);
     const [isConfirming, setIsConfirming] = useState(false);
     const isMotionReduced = useReducedMotion();
+    const windowDimensions = useWindowDimensions();
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
 
@@ -56,7 +61,7 @@ export function useTaskCompletion(taskId, onCompleted) {
                 return;
             }
             displayToast({
-                message: describeCompletion(title, hasCommentDraft),
+                message: describeCompletion(title, hasCommentDraft, windowDimensions),
                 actionLabel: 'Undo',
                 onAction: undoAction.runAction,
             });
