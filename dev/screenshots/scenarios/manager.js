@@ -21,6 +21,15 @@ export const scenarios = [
         },
     },
     {
+        name: 'new-task-date-picker',
+        user: 'manager',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('NewTask', { assetId: 'asset-P-101' });
+            await pressControl(page, /^Due date/);
+        },
+    },
+    {
         name: 'new-task-discard',
         user: 'manager',
         network: 'offline',

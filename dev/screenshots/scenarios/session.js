@@ -42,6 +42,17 @@ export const scenarios = [
         },
     },
     {
+        name: 'rendering-error',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            // TaskDetail throws while rendering when its route has no parameters. React logs
+            // that error, so the console output of this scenario is expected.
+            await control.openRoute('TaskDetail');
+            await page.getByText('Something went wrong').waitFor();
+        },
+    },
+    {
         name: 'first-download-offline',
         user: 'sam',
         network: 'pending',

@@ -83,6 +83,25 @@ export const scenarios = [
         },
     },
     {
+        name: 'summary-invalid-answer',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const taskId = 'task-1058-1';
+            await control.openRoute('TaskDetail', { taskId });
+            await page.getByRole('textbox', { name: 'Steam pressure' }).fill('7..3');
+            const completedAt = await control.runInApp(({ adapters }) => adapters.clock.getTime());
+            await control.receiveDocument('tasks', {
+                id: taskId,
+                status: 'completed',
+                completedAt,
+            });
+            await pressButton(page, 'Back');
+            await page.getByText('What you typed was not saved').click();
+            await openSummary(control);
+        },
+    },
+    {
         name: 'summary-uploaded-task',
         user: 'sam',
         async prepareScreen(page, control) {

@@ -101,6 +101,15 @@ export const scenarios = [
         },
     },
     {
+        name: 'task-not-found',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.denyTaskReads();
+            await control.openRoute('TaskDetail', { taskId: 'task-deleted' });
+            await page.getByText('Task not found').waitFor();
+        },
+    },
+    {
         name: 'task-menu',
         user: 'sam',
         async prepareScreen(page, control) {
