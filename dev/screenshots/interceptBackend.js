@@ -1,5 +1,6 @@
 import { buildDemoSite } from '../cmms/demo/buildDemoSite.js';
 import { CMMS_PORT, EMULATOR_PORTS } from '../devConfig.js';
+import { buildQueryResponse } from './buildQueryResponse.js';
 
 const RESPONSE_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const SITE_ID = buildDemoSite().siteId;
@@ -25,7 +26,7 @@ export async function interceptBackend(context, initialNetwork) {
     let network = initialNetwork;
     const handlersByOperation = new Map([
         ['batchGet', buildUserResponse],
-        ['runQuery', () => [{ readTime: new Date().toISOString() }]],
+        ['runQuery', buildQueryResponse],
     ]);
 
     async function handleRequest(route, request) {
@@ -35,7 +36,8 @@ export async function interceptBackend(context, initialNetwork) {
         }
         const operation = new URL(request.url()).pathname.split(/[/:]/).at(-1);
         const buildResponse = handlersByOperation.get(operation);
-        const json = network === 'online' ? await buildResponse?.(request.postDataJSON()) : null;
+        const json =
+            network === 'online' ? await buildResponse?.(request.postDataJSON(), request) : null;
         if (json) {
             await route.fulfill({ json, headers: RESPONSE_HEADERS });
         }
