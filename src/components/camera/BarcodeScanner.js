@@ -75,7 +75,7 @@ const BarcodeScanner = ({
         <View style={styles.scanner}>
             <CameraGate
                 renderCamera={renderCamera}
-                fallbackMessage="You can still search by name or number, or use a handheld scanner."
+                fallbackMessage="You can still search or use a handheld scanner."
             />
             <HardwareScannerInput
                 isEnabled={isListening && !isOtherInputFocused}

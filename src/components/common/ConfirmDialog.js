@@ -72,7 +72,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
         // Paper's own surface color follows the root theme, not a nested ThemeProvider.
         backgroundColor: colors.surface,
     },
-    body: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+    body: { gap: spacing.md, paddingHorizontal: spacing.xl },
     actions: { gap: spacing.sm, padding: spacing.xl },
 });
 

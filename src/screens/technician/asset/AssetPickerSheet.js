@@ -75,7 +75,7 @@ const AssetPickerSheet = ({
 };
 
 const createStyles = ({ spacing }) => ({
-    searchBar: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+    searchBar: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });
 
 export default AssetPickerSheet;

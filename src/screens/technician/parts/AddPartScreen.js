@@ -31,7 +31,7 @@ const MODE_OPTIONS = [
     { value: Mode.SEARCH, label: 'Search' },
 ];
 /** Wide enough for the camera to fill a tablet in portrait. */
-const MAX_WIDTH = 1040;
+const MAX_SCANNER_WIDTH = 1040;
 const SCANNER_EDGES = ['top', 'right', 'left'];
 
 const AddPartScreen = ({ navigation, route }) => {
@@ -75,7 +75,7 @@ const AddPartScreen = ({ navigation, route }) => {
             header={header}
             edges={mode === Mode.SCAN ? SCANNER_EDGES : undefined}
             isScrollable={false}
-            maxWidth={MAX_WIDTH}
+            maxWidth={mode === Mode.SCAN ? MAX_SCANNER_WIDTH : undefined}
         >
             <View style={styles.modeBar}>
                 <SegmentedControl
@@ -114,8 +114,14 @@ const AddPartScreen = ({ navigation, route }) => {
     );
 };
 
-const createStyles = ({ spacing }) => ({
-    modeBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+const createStyles = ({ sizes, spacing }) => ({
+    modeBar: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxContentWidth,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+    },
 });
 
 export default AddPartScreen;

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { BottomSheet, EmptyView, ListRow } from '../../../components/common';
 import SearchableList from '../../../components/form/SearchableList';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
+import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import {
     selectHasOwnWorkOrderTask,
     selectOpenWorkOrders,
@@ -33,6 +34,8 @@ const WorkOrderPickerSheet = ({
 }) => {
     const workOrders = useShallowSelector(selectOptions, assetId, isOwnOnly);
     const assets = useSelector((state) => state.assets);
+    const isDownloadComplete = useSelector(selectIsDownloadComplete, Collection.WORK_ORDERS);
+    const hasHeader = hasAnyOption || !isDownloadComplete;
     const getSearchFields = useCallback(
         (workOrder) => [workOrder.number, workOrder.title, assets.get(workOrder.assetId)?.name],
         [assets]
@@ -84,7 +87,7 @@ const WorkOrderPickerSheet = ({
                 placeholder="Number, title or asset"
                 getSearchFields={getSearchFields}
                 renderRow={renderRow}
-                header={header}
+                header={hasHeader ? header : null}
                 emptyView={emptyView}
             />
         </BottomSheet>
