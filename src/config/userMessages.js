@@ -83,7 +83,7 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.PHOTO_LIMIT_REACHED]: `The limit is ${MAX_PHOTO_COUNT} photos. Delete one to make room.`,
     [ErrorCode.SIGNATURE_LIMIT_REACHED]: `The limit is ${MAX_SIGNATURE_COUNT} signatures. Delete one to make room.`,
     [ErrorCode.SIGNER_NAME_EMPTY]: "Enter the signer's name.",
-    [ErrorCode.SIGNATURE_EMPTY]: 'Sign in the box first.',
+    [ErrorCode.SIGNATURE_EMPTY]: 'Draw the signature first.',
     [ErrorCode.IMAGE_UNREADABLE]: 'That image could not be read. Try another one.',
     [ErrorCode.CAMERA_FAILED]: 'The camera could not take the photo. Try again.',
     [ErrorCode.MEDIA_TOO_LARGE]: () =>

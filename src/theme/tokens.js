@@ -93,7 +93,7 @@ export const SIZES = {
     touchTarget: 48,
     headerHeight: 52,
     maxContentWidth: 640,
-    maxSheetWidth: 560,
+    maxSheetWidth: 640,
     maxDialogWidth: 400,
     wideLayoutWidth: 840,
     floatingButtonClearance: 88,

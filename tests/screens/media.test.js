@@ -366,7 +366,7 @@ describe('signatures', () => {
 
         await pressButton('Save signature');
 
-        expect(screen.getByText('Sign in the box first.')).toBeOnTheScreen();
+        expect(screen.getByText('Draw the signature first.')).toBeOnTheScreen();
         expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('Shift lead');
     });
 
