@@ -1,0 +1,25 @@
+// Removes the line-break opportunities inside values that are read as one word. The result is for
+// display only: it no longer equals the text that is stored, searched, copied or sent.
+
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
+/** A word with a digit, such as "P-101". One of over 16 characters may need more than a line. */
+const SHORT_CODE_PATTERN = /(?<!\S)(?=\S*\d)\S{1,16}(?!\S)/g;
+
+const INNER_SPACE_PATTERNS = [
+    /(?<=\d) (?=[A-Za-zµ°%]{1,3}(?![A-Za-z]))/g, // "25 mm", "12:33 AM"
+    /(?<=\dh) (?=\d\dm)/g, // "1h 05m"
+    /(?<=\b[A-Z][a-z]{2}) (?=[A-Z-]*\d)/g, // "Oct 14", "Bin A-14"
+    / (?=·)/g, // A separator never starts a line.
+];
+
+export function preventValueBreaks(text) {
+    let displayText = text;
+    for (const pattern of INNER_SPACE_PATTERNS) {
+        displayText = displayText.replace(pattern, NO_BREAK_SPACE);
+    }
+    return displayText.replace(SHORT_CODE_PATTERN, (code) =>
+        code.replaceAll('-', `-${WORD_JOINER}`)
+    );
+}

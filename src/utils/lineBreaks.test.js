@@ -1,0 +1,24 @@
+import { preventValueBreaks } from './lineBreaks';
+
+test.each([
+    ['a code', 'Cooling pump P-101', 'Cooling pump P-\u2060101'],
+    ['a time', 'Synced 12:33 AM', 'Synced 12:33\u00a0AM'],
+    ['a quantity', 'Shaft seal, 35 mm', 'Shaft seal, 35\u00a0mm'],
+    ['a duration', '1h 05m logged', '1h\u00a005m logged'],
+    ['a date', 'serviced Oct 14', 'serviced Oct\u00a014'],
+    ['a bin', 'Bin A-14-2', 'Bin\u00a0A-\u206014-\u20602'],
+])('%s cannot wrap', (_, text, expectedText) => {
+    expect(preventValueBreaks(text)).toBe(expectedText);
+});
+
+test('a separator stays with the text before it', () => {
+    expect(preventValueBreaks('Pump house · Urgent')).toBe('Pump house\u00a0· Urgent');
+});
+
+test.each([
+    ['a code of over 16 characters', 'SKF-6205-2RSH-C3-GJN'],
+    ['a hyphenated word', 'closed-loop cooling'],
+    ['a count before a long word', '2 bearings'],
+])('%s can still wrap', (_, text) => {
+    expect(preventValueBreaks(text)).toBe(text);
+});
