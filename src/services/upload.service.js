@@ -51,7 +51,7 @@ export class UploadService {
     }
 
     /** Submits entries on a task that the user no longer holds. Rejects unless they are accepted. */
-    async sendAnyway(taskId, entryIds) {
+    async sendEntriesAnyway(taskId, entryIds) {
         await this.drainOutbox();
         const [{ error }] = await this.runExclusive(() =>
             this.submitTasks([{ taskId, kind: SubmissionKind.ENTRIES_ONLY, entryIds }])

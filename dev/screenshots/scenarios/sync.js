@@ -133,7 +133,9 @@ export const scenarios = [
             await pressButton(page, 'Close');
             await control.runInApp(
                 ({ userServices }, taskId) =>
-                    userServices.uploadService.sendAnyway(taskId).catch((error) => error.code),
+                    userServices.uploadService
+                        .sendEntriesAnyway(taskId)
+                        .catch((error) => error.code),
                 TASK_ID
             );
             await control.captureScreen('conflict-sending');

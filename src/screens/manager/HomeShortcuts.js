@@ -6,15 +6,15 @@ import { RouteName } from '../../config/routeNames';
 import { useSelector, useShallowSelector } from '../../hooks/useSelector';
 import { selectReportCounts } from '../../store/selectors/reports';
 import { selectIsManager } from '../../store/selectors/session';
-import { selectTeamFigures } from '../../store/selectors/team';
+import { selectTeamMetrics } from '../../store/selectors/team';
 import { joinDetails } from '../../utils/labelFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 
 function selectTeamSummary(state) {
     if (!state.isCatalogLoaded) {
-        return 'Loading';
+        return 'Loading…';
     }
-    const { workingCount, heldCount, openCount } = selectTeamFigures(state);
+    const { workingCount, heldCount, openCount } = selectTeamMetrics(state);
     const activityText =
         workingCount > 0
             ? `${formatNumber(workingCount)} working`
@@ -43,7 +43,8 @@ const TeamRow = ({ onPress }) => {
     );
 };
 
-const HomeShortcuts = () => {
+/** `hasNewTaskRow` adds "New task" to a manager's rows. */
+const HomeShortcuts = ({ hasNewTaskRow }) => {
     const navigation = useNavigation();
     const isManager = useSelector(selectIsManager);
     const reportCounts = useShallowSelector(selectReportCounts);
@@ -54,6 +55,14 @@ const HomeShortcuts = () => {
         const newBadge = <Badge label={`${formatNumber(openCount)} new`} tone="warning" />;
         return (
             <ListSection>
+                {hasNewTaskRow ? (
+                    <ListRow
+                        icon="plus"
+                        title="New task"
+                        tone="accent"
+                        onPress={() => navigation.navigate(RouteName.NEW_TASK)}
+                    />
+                ) : null}
                 <TeamRow onPress={() => navigation.navigate(RouteName.TEAM)} />
                 <ListRow
                     icon="alert-outline"

@@ -54,7 +54,7 @@ export const selectTeamMembers = createSelector(
 );
 
 /** The Workload of all assigned tasks, with `queuedCount` tasks and `workingCount` people. */
-export const selectTeamFigures = createSelector(
+export const selectTeamMetrics = createSelector(
     [(state) => state.tasks, selectToday],
     (tasks, today) => {
         const [queuedTasks, assignedTasks] = partition(

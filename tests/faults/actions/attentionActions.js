@@ -44,11 +44,11 @@ function recordDiscardedItem({ ledger, device, state }, item) {
     }
 }
 
-export function sendAnyway(step) {
+export function sendEntriesAnyway(step) {
     const { taskId, entries } = pickConflict(step);
     step.requireCondition(canSendAnyway(selectEntryConflictCode(step.state, taskId)));
     step.logAction(taskId, ...listIds(entries));
-    step.runInBackground(step.device.uploadService.sendAnyway(taskId, listIds(entries)));
+    step.runInBackground(step.device.uploadService.sendEntriesAnyway(taskId, listIds(entries)));
 }
 
 export async function reapplyEntries(step) {

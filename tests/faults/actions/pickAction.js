@@ -29,7 +29,7 @@ const COMMON_ACTIONS = [
     [taskActions.uploadAll, 16],
     [planningActions.reportProblem, 4],
     [planningActions.addWorkOrderTask, 1],
-    [attentionActions.sendAnyway, 14],
+    [attentionActions.sendEntriesAnyway, 14],
     [attentionActions.reapplyEntries, 14],
     [attentionActions.discardEntries, 5],
     [attentionActions.resolveRefusedItem, 20],

@@ -35,7 +35,7 @@ test('"Send anyway" of an entry that was uploaded with another task leaves its o
     await phone.taskService.completeTask(otherTaskId);
     await phone.uploadService.uploadAll();
 
-    await tablet.uploadService.sendAnyway(taskId, [entryId]);
+    await tablet.uploadService.sendEntriesAnyway(taskId, [entryId]);
 
     expect(selectTask(tablet.getState(), taskId).status).toBe(TaskStatus.ASSIGNED);
 });

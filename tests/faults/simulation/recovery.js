@@ -71,7 +71,7 @@ async function submitAllWork(device) {
     await device.uploadService.uploadAll();
     for (const taskId of selectConflictTaskIds(state)) {
         if (canSendAnyway(selectEntryConflictCode(state, taskId))) {
-            await device.uploadService.sendAnyway(taskId);
+            await device.uploadService.sendEntriesAnyway(taskId);
         }
     }
 }

@@ -98,7 +98,7 @@ describe('Send anyway', () => {
         async (cause) => {
             const { site, device, taskId, userId, entryIds } = await createConflict(cause);
 
-            await device.uploadService.sendAnyway(taskId, entryIds);
+            await device.uploadService.sendEntriesAnyway(taskId, entryIds);
 
             expect(await getSubmittedLabor(site)).toEqual([{ taskId, userId, minutes: 35 }]);
             expect(selectAttentionCount(device.getState())).toBe(0);
@@ -108,7 +108,9 @@ describe('Send anyway', () => {
     test.each([DELETION, CLOSURE])('on $title is refused and keeps the work', async (cause) => {
         const { device, taskId, entryIds } = await createConflict(cause);
 
-        await expect(device.uploadService.sendAnyway(taskId, entryIds)).rejects.toMatchObject({
+        await expect(
+            device.uploadService.sendEntriesAnyway(taskId, entryIds)
+        ).rejects.toMatchObject({
             code: cause.code,
         });
 
@@ -118,7 +120,7 @@ describe('Send anyway', () => {
     test('leaves the task with its new assignee', async () => {
         const { site, device, taskId, entryIds } = await createConflict(REASSIGNMENT);
 
-        await device.uploadService.sendAnyway(taskId, entryIds);
+        await device.uploadService.sendEntriesAnyway(taskId, entryIds);
         await device.syncService.runSync();
 
         expect(getTask(device, taskId)).toMatchObject({
@@ -134,7 +136,7 @@ describe('Send anyway', () => {
             await addSignature(device, { taskId }),
         ];
 
-        await device.uploadService.sendAnyway(taskId, entryIds);
+        await device.uploadService.sendEntriesAnyway(taskId, entryIds);
 
         const submittedTypes = (await site.cmms.getSubmittedEntries()).map((entry) => entry.type);
         expect(submittedTypes.sort()).toEqual([EntryType.PHOTO, EntryType.SIGNATURE]);
@@ -144,7 +146,9 @@ describe('Send anyway', () => {
     test('whose reply is lost is finished once by the sync after a restart', async () => {
         const { site, device, taskId, entryIds } = await createConflict(REASSIGNMENT);
         await site.cmms.injectFault({ route: 'submissions', type: 'dropReply' });
-        await expect(device.uploadService.sendAnyway(taskId, entryIds)).rejects.toMatchObject({
+        await expect(
+            device.uploadService.sendEntriesAnyway(taskId, entryIds)
+        ).rejects.toMatchObject({
             code: ErrorCode.CMMS_UNAVAILABLE,
         });
 

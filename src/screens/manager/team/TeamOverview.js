@@ -6,7 +6,7 @@ import { SearchBar } from '../../../components/form';
 import { TeamFilter } from '../../../domain/teamList';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectIsOnline } from '../../../store/selectors/session';
-import { selectTeamFigures } from '../../../store/selectors/team';
+import { selectTeamMetrics } from '../../../store/selectors/team';
 import { useStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
 import { MAX_QUERY_LENGTH } from '../../../utils/textSearch';
@@ -25,7 +25,7 @@ function buildMetric(label, count, tone) {
 /** The figures, search box and filter above the people. */
 const TeamOverview = ({ query, filter, onChangeQuery, onChangeFilter }) => {
     const styles = useStyles(createStyles);
-    const figures = useShallowSelector(selectTeamFigures);
+    const figures = useShallowSelector(selectTeamMetrics);
     const isOnline = useSelector(selectIsOnline);
     const metrics = [
         buildMetric('In progress', figures.inProgressCount),

@@ -35,7 +35,7 @@ const ConflictActions = ({
         onResolved();
     };
     const sendAction = useAsyncAction(async () => {
-        await uploadService.sendAnyway(taskId, listIds(entries));
+        await uploadService.sendEntriesAnyway(taskId, listIds(entries));
         finishAction(`Sent ${formatChangeCount(entries)}`);
     });
     const reapplyAction = useAsyncAction(async () => {
