@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { AlertService } from './services/alert.service';
 import { AssetService } from './services/asset.service';
 import { AssignmentService } from './services/assignment.service';
 import { CatalogService } from './services/catalog.service';
@@ -11,7 +12,6 @@ import { DraftService } from './services/draft.service';
 import { EntryService } from './services/entry.service';
 import { LockService } from './services/lock.service';
 import { MediaService } from './services/media.service';
-import { AlertService } from './services/alert.service';
 import { OutboxService } from './services/outbox.service';
 import { PreferenceService } from './services/preference.service';
 import { ProblemReportService } from './services/problemReport.service';
@@ -68,12 +68,13 @@ export function createUserServices(adapters, store) {
     services.syncService = new SyncService(services);
     services.schedulerService = new SchedulerService(services);
 
-    const { lockService, alertService, schedulerService, catalogService } = services;
+    const { lockService, checklistService, alertService, schedulerService, catalogService } =
+        services;
     return {
         ...omit(services, Object.keys(adapters)),
         async startServices({ hasJustSignedIn }) {
             lockService.startService({ hasJustSignedIn });
-            await services.checklistService.saveValidDrafts();
+            await checklistService.saveValidDrafts();
             alertService.startService();
             await schedulerService.startService();
         },

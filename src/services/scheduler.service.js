@@ -47,7 +47,7 @@ export class SchedulerService {
         }
     }
 
-    /** Repeats while the app is in front. Returning to the front starts it again. */
+    /** Repeats while the app is in the foreground. Returning to the foreground restarts it. */
     pollServer() {
         if (this.appLifecycle.getState() !== 'active') {
             this.syncService.storeSyncTime();
