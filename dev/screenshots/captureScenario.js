@@ -1,5 +1,6 @@
 import { openDevice } from '../preview/automation/openDevice.js';
 import { createServerChanges } from './createServerChanges.js';
+import { findLayoutProblems } from './findLayoutProblems.js';
 import { interceptBackend } from './interceptBackend.js';
 import { loadSavedDevice } from './savedDevices.js';
 
@@ -30,6 +31,7 @@ export async function captureScenario(browser, { url, scenario, profileName, the
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const screenshots = [];
+    const layoutProblems = [];
     // A theme change renders the whole app, so each capture starts with the theme that is active.
     const themeOrder = [...themes];
 
@@ -51,6 +53,8 @@ export async function captureScenario(browser, { url, scenario, profileName, the
         }
         themeOrder.reverse();
         screenshots.push(...themes.map((theme) => screenshotsByTheme[theme]));
+        const screenProblems = await findLayoutProblems(page);
+        layoutProblems.push(...screenProblems.map((problem) => `${screenName}: ${problem}`));
     }
 
     try {
@@ -69,10 +73,10 @@ export async function captureScenario(browser, { url, scenario, profileName, the
             profileName,
         });
         await captureScreen(name);
-        return { screenshots, consoleProblems };
+        return { screenshots, consoleProblems, layoutProblems };
     } catch (error) {
         await captureScreen(`${name}.FAILED`);
-        return { screenshots, consoleProblems, error };
+        return { screenshots, consoleProblems, layoutProblems, error };
     } finally {
         await context.close();
     }

@@ -1,7 +1,7 @@
 // Captures the scenarios in ./scenarios into build/screenshots/. See dev/preview/README.md.
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { difference, kebabCase, mapAsync } from 'es-toolkit';
+import { compact, difference, kebabCase, mapAsync, uniq } from 'es-toolkit';
 import { launchBrowser } from '../preview/automation/launchBrowser.js';
 import { startPreviewServer } from '../preview/automation/startPreviewServer.js';
 import { DEVICE_PROFILES } from '../preview/previewConfig.js';
@@ -35,11 +35,11 @@ function parsePositiveNumber(optionName, text) {
     return Number(text);
 }
 
-function reportResult(label, { consoleProblems, error }) {
-    console.log(`${error ? 'FAILED' : 'ok'} ${label}`);
-    new Set(consoleProblems).forEach((problem) => console.log(`    ${problem}`));
-    if (error) {
-        console.log(`    ${error.message}`);
+function reportResult(label, { consoleProblems, layoutProblems, error }) {
+    const problems = uniq(compact([...consoleProblems, ...layoutProblems, error?.message]));
+    console.log(`${problems.length > 0 ? 'FAILED' : 'ok'} ${label}`);
+    problems.forEach((problem) => console.log(`    ${problem}`));
+    if (problems.length > 0) {
         process.exitCode = 1;
     }
 }
