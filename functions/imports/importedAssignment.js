@@ -3,7 +3,7 @@
 // - importedAssignmentVersion: the task's assignmentVersion when that assignee took effect.
 // - hasPendingAssignment: true until that assignee has taken effect or has been superseded.
 import { TaskStatus } from '../shared/constants.js';
-import { buildAssignmentFields } from '../shared/taskDocument.js';
+import { buildReassignmentFields } from '../shared/taskDocument.js';
 
 /** Returns the fields that put the CMMS's pending change of assignee into effect. */
 export function resolvePendingAssignment(task) {
@@ -20,7 +20,7 @@ export function resolvePendingAssignment(task) {
     if (importedAssigneeId === task.assigneeId) {
         return { hasPendingAssignment: false, importedAssignmentVersion: assignmentVersion };
     }
-    const assignmentFields = buildAssignmentFields(importedAssigneeId, assignmentVersion);
+    const assignmentFields = buildReassignmentFields(task, importedAssigneeId);
     return {
         ...assignmentFields,
         hasPendingAssignment: false,

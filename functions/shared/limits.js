@@ -1,4 +1,4 @@
-// Limits that the app, the functions and firestore.rules all enforce.
+// Limits of the app's input and requests. firestore.rules repeats those on a single field.
 
 export const MAX_MINUTES_PER_ENTRY = 1440;
 export const MAX_MINUTES_PER_TASK_DAY = 1440;

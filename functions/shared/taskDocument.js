@@ -31,7 +31,7 @@ import { TaskStatus } from './constants.js';
  * @property {number} pinOrder
  * @property {string|null} holdReason A HoldReason. It outlasts a handover until work resumes.
  * @property {string} holdNote
- * @property {string|null} releasedBy The user who last returned the task to the queue.
+ * @property {string|null} releasedBy The user who handed the task over with the hold fields.
  * @property {number|null} completedAt
  * @property {number|null} uploadedAt
  * @property {string|null} submissionId The submission that locks the task.
@@ -50,6 +50,31 @@ export function buildAssignmentFields(assigneeId, previousAssignmentVersion) {
         pinned: false,
         pinOrder: 0,
         completedAt: null,
+    };
+}
+
+/** Returns the fields that a manager's or the CMMS's change of assignee writes. */
+export function buildReassignmentFields(task, assigneeId) {
+    return {
+        ...buildAssignmentFields(assigneeId, task.assignmentVersion),
+        // The hold fields of a held task come from its assignee, not from a handover.
+        releasedBy: task.status === TaskStatus.ON_HOLD ? null : task.releasedBy,
+    };
+}
+
+/** Returns the fields that a handover by the task's assignee writes. */
+export function buildHandoverFields(task, { holdReason, holdNote }) {
+    const note = holdNote || holdReason;
+    // Starting work clears the hold fields, so those of an assigned task are a predecessor's.
+    const isNoteInherited =
+        task.status === TaskStatus.ASSIGNED &&
+        note !== null &&
+        note === (task.holdNote || task.holdReason);
+    return {
+        ...buildAssignmentFields(null, task.assignmentVersion),
+        holdReason,
+        holdNote,
+        releasedBy: isNoteInherited ? task.releasedBy : task.assigneeId,
     };
 }
 

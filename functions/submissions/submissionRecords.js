@@ -4,7 +4,7 @@ import { buildRemoteKey } from '../media/remoteKey.js';
 import { EntryType, SubmissionKind, TaskStatus } from '../shared/constants.js';
 import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '../shared/entrySchemas.js';
 import { MAX_NOTE_LENGTH } from '../shared/limits.js';
-import { buildAssignmentFields, getTaskTitle } from '../shared/taskDocument.js';
+import { buildHandoverFields, getTaskTitle } from '../shared/taskDocument.js';
 import { truncateText } from '../truncateText.js';
 
 const INSTANT_FIELDS = ['createdAt', 'start', 'end', 'takenAt', 'signedAt', 'answeredAt', 'readAt'];
@@ -67,10 +67,5 @@ export function buildAcceptedTaskFields(submission, task, acceptedAt) {
     if (submission.kind === SubmissionKind.COMPLETION) {
         return { status: TaskStatus.UPLOADED, uploadedAt: acceptedAt, lastSubmissionId };
     }
-    return {
-        ...buildAssignmentFields(null, task.assignmentVersion),
-        ...pick(submission, ['holdReason', 'holdNote']),
-        releasedBy: submission.userId,
-        lastSubmissionId,
-    };
+    return { ...buildHandoverFields(task, submission), lastSubmissionId };
 }

@@ -4,7 +4,7 @@ import { isLiveOnSite } from '../database/documentState.js';
 import { writeAssignmentEvent } from '../notifications/assignmentEvents.js';
 import { Collection } from '../shared/constants.js';
 import { AppError, ErrorCode } from '../shared/errors.js';
-import { buildAssignmentFields } from '../shared/taskDocument.js';
+import { buildReassignmentFields } from '../shared/taskDocument.js';
 import { finishSubmission } from '../submissions/processSubmission.js';
 import { checkIsCompletionOrphaned } from './orphanedCompletion.js';
 import { assertAssigneeAvailable, assertTaskOpen, assertTaskUnfinished } from './taskChecks.js';
@@ -16,7 +16,7 @@ function buildLockedError(task) {
     );
 }
 
-/** The device that locked the task may never call again, so the manager's call resumes for it. */
+/** The device that locked the task may never call again, so this call resumes its submission. */
 async function finishLockingSubmission(taskId, { caller, cmms }) {
     const task = await readDocument(Collection.TASKS, taskId);
     if (!isLiveOnSite(task, caller.siteId) || task.submissionId === null) {
@@ -27,6 +27,14 @@ async function finishLockingSubmission(taskId, { caller, cmms }) {
     } catch (error) {
         throw error.code === ErrorCode.CMMS_UNAVAILABLE ? buildLockedError(task) : error;
     }
+}
+
+/** True if the task already had `assigneeId`, or an earlier delivery of this call assigned it. */
+function isAssignmentApplied(task, { assigneeId, assignmentVersion }) {
+    return (
+        task.assigneeId === assigneeId &&
+        [assignmentVersion, assignmentVersion + 1].includes(task.assignmentVersion)
+    );
 }
 
 async function assertAssignable(transaction, task, assignmentVersion) {
@@ -44,18 +52,14 @@ async function assertAssignable(transaction, task, assignmentVersion) {
     }
 }
 
-/** Gives the task to `assigneeId`, or queues it, unless its assignee has changed meanwhile. */
-export async function assignTask({ taskId, assigneeId, assignmentVersion }, { caller, cmms }) {
+/** Assigns the task to `assigneeId`, or queues it, unless `assignmentVersion` is outdated. */
+export async function assignTask(assignment, { caller, cmms }) {
+    const { taskId, assigneeId, assignmentVersion } = assignment;
     assertManager(caller);
     await finishLockingSubmission(taskId, { caller, cmms });
     await runTransaction(async (transaction) => {
         const task = await readDocument(Collection.TASKS, taskId, transaction);
-        const fields = buildAssignmentFields(assigneeId, assignmentVersion);
-        const isApplied =
-            task?.siteId === caller.siteId &&
-            task.assigneeId === assigneeId &&
-            [assignmentVersion, fields.assignmentVersion].includes(task.assignmentVersion);
-        if (isApplied) {
+        if (task?.siteId === caller.siteId && isAssignmentApplied(task, assignment)) {
             return;
         }
         assertTaskOpen(task, taskId, caller.siteId);
@@ -64,6 +68,7 @@ export async function assignTask({ taskId, assigneeId, assignmentVersion }, { ca
             const assignee = await readDocument(Collection.USERS, assigneeId, transaction);
             assertAssigneeAvailable(assignee, assigneeId, caller.siteId);
         }
+        const fields = buildReassignmentFields(task, assigneeId);
         // This assignment is newer than one that an import deferred while the task was completed.
         const changes = addUpdatedAt({ ...fields, hasPendingAssignment: false });
         transaction.update(getReference(Collection.TASKS, taskId), changes);
