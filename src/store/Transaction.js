@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { Collection, Role } from '@shiftwrench/functions/shared/constants';
-import { Transport, UNATTEMPTED_FIELDS } from '../domain/outbox';
+import { applyOutboxItems, Transport, UNATTEMPTED_FIELDS } from '../domain/outbox';
 import { isNewerSnapshot, isOwnSnapshot } from '../domain/snapshots';
 import { LocalTable } from './initialState';
 import { buildStorageKey, VALUE_TABLE } from './storageKeys';
@@ -73,6 +73,16 @@ export class Transaction {
         return (
             this.changesByTable.get(collection)?.get(id) ?? this.store.getSnapshot(collection, id)
         );
+    }
+
+    /** Returns the record with the transaction's changes to its snapshot and its earlier items. */
+    getUpdatedRecord(collection, id) {
+        const changedItemsById = this.changesByTable.get(LocalTable.OUTBOX);
+        const items = this.state.outbox
+            .getGroup('entityId', id)
+            .map((item) => (changedItemsById?.has(item.id) ? changedItemsById.get(item.id) : item))
+            .filter((item) => item !== null);
+        return applyOutboxItems(this.getSnapshot(collection, id), items, this.state.device?.id);
     }
 
     /** Takes a server document unless the snapshot is newer, and stores it if it is the user's. */
