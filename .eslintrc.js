@@ -1,13 +1,15 @@
+const UI_LAYERS = ['hooks', 'components', 'screens', 'navigation'];
+
 /** For each directory of src/, the directories that it must not import. */
 const FORBIDDEN_IMPORTS_BY_LAYER = {
-    utils: ['domain', 'store', 'services', 'hooks', 'components', 'screens', 'adapters'],
-    domain: ['store', 'services', 'hooks', 'components', 'screens', 'adapters'],
-    store: ['services', 'hooks', 'components', 'screens', 'adapters'],
-    services: ['hooks', 'components', 'screens', 'navigation', 'adapters'],
-    hooks: ['services', 'screens', 'adapters'],
-    components: ['services', 'screens', 'adapters'],
-    screens: ['services', 'adapters'],
-    adapters: ['store', 'services', 'hooks', 'components', 'screens'],
+    utils: ['domain', 'store', 'services', 'adapters', ...UI_LAYERS],
+    domain: ['store', 'services', 'adapters', ...UI_LAYERS],
+    store: ['services', 'adapters', ...UI_LAYERS],
+    services: ['adapters', ...UI_LAYERS],
+    adapters: ['store', 'services', ...UI_LAYERS],
+    hooks: ['services', 'adapters', 'screens', 'navigation'],
+    components: ['services', 'adapters', 'screens', 'navigation'],
+    screens: ['services', 'adapters', 'navigation'],
 };
 
 const ADAPTER_ONLY_PACKAGES = [
