@@ -8,6 +8,11 @@
     outline: none;
 }
 
+/* A multiline field grows with its text. */
+#root textarea {
+    field-sizing: content;
+}
+
 /* A covered screen keeps its size. Under `display: none`, FlashList measures every row as empty
    and mounts hundreds of them. */
 #root [aria-hidden='true'][style*='display: none'] {

@@ -10,5 +10,8 @@ export function pressControl(page, name, role = 'button') {
 }
 
 export function scrollToHeading(page, name) {
-    return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+    return page.getByRole('heading', { name }).evaluate((heading) => {
+        heading.style.scrollMarginTop = '16px';
+        heading.scrollIntoView();
+    });
 }
