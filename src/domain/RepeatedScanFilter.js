@@ -1,7 +1,7 @@
 /** A code counts as a new scan after it has been out of view for this long. */
 const REPEAT_TIMEOUT_MS = 2000;
 
-/** A camera reports a code on every frame. This tells those repeats from a new scan. */
+/** A camera reports a code on every frame. This distinguishes those repeats from a new scan. */
 export class RepeatedScanFilter {
     constructor() {
         this.lastSeenTimeByCode = new Map();

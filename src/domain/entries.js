@@ -28,7 +28,7 @@ export function buildEditedTimeFields(entry, { minutes, workDate }) {
     return { minutes, end };
 }
 
-/** Returns the figures that a receipt also has. `partCount` counts distinct parts. */
+/** Returns the totals that a receipt also has. `partCount` counts distinct parts. */
 export function summarizeEntries(entries) {
     const partUsages = filterEntriesByType(entries, EntryType.PART_USAGE);
     return {

@@ -2,7 +2,7 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { canChangeStatus } from '@shiftwrench/functions/shared/statusTransitions';
-import { canApplyClaim, isItemDelivered, Transport } from './outbox';
+import { canApplyClaim, isClaimItem, isItemDelivered } from './outbox';
 import { getTaskConflictCode } from './task';
 
 const SESSION_CODES = [ErrorCode.SESSION_EXPIRED, ErrorCode.ACCOUNT_DISABLED, ErrorCode.SIGNED_OUT];
@@ -80,14 +80,14 @@ function getTaskDenialCode(item, task, userId) {
 }
 
 /**
- * Returns the reason that the rules denied `item`, judging by its `document` as the server has it
+ * Returns the reason that the rules denied `item`, inferred from its `document` as the server has it
  * now (null if missing). Returns null when an earlier attempt had already succeeded.
  */
 export function getDenialCode(item, document, { userId, deviceId }) {
     if (isItemDelivered(item, document, deviceId)) {
         return null;
     }
-    if (item.transport === Transport.CLAIM) {
+    if (isClaimItem(item)) {
         return getClaimDenialCode(item, document, userId);
     }
     if (item.entity === Collection.TASKS) {

@@ -28,11 +28,8 @@ test('heights are relative to the month with the most labor', () => {
         { date: '2026-12-05', laborMinutes: 120 },
         { date: '2027-01-05', laborMinutes: 30 },
     ];
-    expect(
-        buildLaborChart(items, TODAY)
-            .bars.slice(-3)
-            .map((bar) => bar.heightRatio)
-    ).toEqual([0, 1, 0.25]);
+    const { bars } = buildLaborChart(items, TODAY);
+    expect(bars.slice(-3).map((bar) => bar.heightRatio)).toEqual([0, 1, 0.25]);
 });
 
 test('an empty history has bars of height 0', () => {

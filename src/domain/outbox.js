@@ -20,8 +20,8 @@ import { getSequenceNumber } from './snapshots';
  * @property {number|null} lastAttemptAt
  * @property {{ code: string, details: object }|null} lastError
  * @property {boolean} isRefused The server refused it, and it waits for the user's decision.
- * @property {number} [refusalCount] Outlasts Retry, so that the server can tell the new attempt at a
- *     task's creation from a late duplicate of the refused one.
+ * @property {number} [refusalCount] A retry does not reset it, so that the server can distinguish
+ *     the new attempt at a task's creation from a late duplicate of the refused one.
  */
 
 export const Transport = Object.freeze({
@@ -47,6 +47,22 @@ export function isMediaItem(item) {
     return item.transport === Transport.MEDIA;
 }
 
+export function isFileUploadItem(item) {
+    return isMediaItem(item) && item.op === Operation.CREATE;
+}
+
+export function isFileRemovalItem(item) {
+    return isMediaItem(item) && item.op === Operation.DELETE;
+}
+
+export function isClaimItem(item) {
+    return item.transport === Transport.CLAIM;
+}
+
+export function isAssignmentItem(item) {
+    return item.call?.functionName === FunctionName.ASSIGN_TASK;
+}
+
 export function isReleaseItem(item) {
     return item.call?.functionName === FunctionName.RELEASE_TASK;
 }
@@ -64,7 +80,7 @@ function canApplyUpdate(item, record) {
     if (item.isRefused || record === undefined) {
         return false;
     }
-    if (item.transport === Transport.CLAIM) {
+    if (isClaimItem(item)) {
         return canApplyClaim(item, record);
     }
     return item.entity === Collection.TASKS
@@ -107,23 +123,23 @@ export function findSendableItems(items) {
     );
     const reportIdsWithUnsentPhotos = new Set(compact(items.map((item) => item.reportId)));
     const uncreatedIds = new Set();
-    const busyDocumentIds = new Set();
-    const busyFileIds = new Set();
+    const pendingDocumentIds = new Set();
+    const pendingFileIds = new Set();
     const sendableItems = [];
     for (const item of items) {
-        const busyIds = isMediaItem(item) ? busyFileIds : busyDocumentIds;
+        const pendingIds = isMediaItem(item) ? pendingFileIds : pendingDocumentIds;
         const isBlocked =
-            busyIds.has(item.entityId) ||
+            pendingIds.has(item.entityId) ||
             uncreatedIds.has(item.entityId) ||
             uncreatedIds.has(item.taskId) ||
             uncreatedIds.has(item.payload.problemReportId) ||
             reportIdsWithUnsentPhotos.has(item.payload.problemReportId) ||
-            (item.op === Operation.DELETE && busyDocumentIds.has(item.entityId)) ||
+            (item.op === Operation.DELETE && pendingDocumentIds.has(item.entityId)) ||
             (isReleaseItem(item) && taskIdsWithUnsentEntries.has(item.taskId));
         if (!isBlocked && !item.isRefused) {
             sendableItems.push(item);
         }
-        busyIds.add(item.entityId);
+        pendingIds.add(item.entityId);
         if (item.op === Operation.CREATE && !isMediaItem(item)) {
             uncreatedIds.add(item.entityId);
         }

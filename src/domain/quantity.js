@@ -17,7 +17,7 @@ export function parseQuantity(text) {
     return parseInput(quantitySchema, { quantity: parseDecimal(text) }).quantity;
 }
 
-/** Adds `quantities` without floating-point residue: 0.1 and 0.2 give 0.3. */
+/** Adds `quantities` without rounding error: 0.1 and 0.2 give 0.3. */
 export function sumQuantities(quantities) {
     return Number(sum(quantities).toFixed(SUM_FRACTION_DIGIT_COUNT));
 }

@@ -26,7 +26,7 @@ test.each([
     expect(() => parseQuantity(text)).toThrow(expect.objectContaining({ code }));
 });
 
-test('a sum has no floating-point residue', () => {
+test('a sum has no floating-point rounding error', () => {
     expect(sumQuantities([0.1, 0.2])).toBe(0.3);
 });
 

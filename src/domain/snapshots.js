@@ -1,11 +1,7 @@
 // Rules for snapshots: the device's copies of server documents.
-import {
-    Collection,
-    ReportStatus,
-    TaskStatus,
-    WorkOrderStatus,
-} from '@shiftwrench/functions/shared/constants';
+import { Collection, ReportStatus, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { isTaskOpen } from './task';
+import { isWorkOrderOpen } from './workOrder';
 
 export const MICROS_PER_MILLISECOND = 1000;
 
@@ -37,7 +33,7 @@ export function isCatalogSnapshot(collection, snapshot) {
         case Collection.TASKS:
             return isTaskOpen(snapshot);
         case Collection.WORK_ORDERS:
-            return !snapshot.isDeleted && snapshot.status === WorkOrderStatus.OPEN;
+            return isWorkOrderOpen(snapshot);
         case Collection.PROBLEM_REPORTS:
             return !snapshot.isDeleted && snapshot.status === ReportStatus.OPEN;
         default:

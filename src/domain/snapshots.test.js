@@ -15,8 +15,10 @@ describe('isNewerSnapshot', () => {
         [4, false],
         [5, false],
         [6, true],
-    ])('compares timestamp %i with a stored 5 as %s', (updatedAtMicros, isNewer) => {
-        expect(isNewerSnapshot({ updatedAtMicros }, { updatedAtMicros: 5 }, 'phone')).toBe(isNewer);
+    ])('compares timestamp %i with a stored 5 as %s', (updatedAtMicros, expected) => {
+        expect(isNewerSnapshot({ updatedAtMicros }, { updatedAtMicros: 5 }, 'phone')).toBe(
+            expected
+        );
     });
 
     test.each([
@@ -42,8 +44,8 @@ test.each([
     [Collection.WORK_ORDERS, { status: WorkOrderStatus.CLOSED }, false],
     [Collection.PROBLEM_REPORTS, { status: ReportStatus.DISMISSED }, false],
     [Collection.PARTS, { isDeleted: true }, false],
-])('isCatalogSnapshot of %s with %j is %s', (collection, snapshot, isKept) => {
-    expect(isCatalogSnapshot(collection, snapshot)).toBe(isKept);
+])('isCatalogSnapshot of %s with %j is %s', (collection, snapshot, expected) => {
+    expect(isCatalogSnapshot(collection, snapshot)).toBe(expected);
 });
 
 test.each([
@@ -52,6 +54,6 @@ test.each([
     [Collection.TASKS, { assigneeId: 'sam', status: TaskStatus.UPLOADED }, false],
     [Collection.TASK_ENTRIES, { authorId: 'sam' }, true],
     [Collection.TASK_ENTRIES, { authorId: 'alex' }, false],
-])('isOwnSnapshot of %s with %j is %s for sam', (collection, snapshot, isOwn) => {
-    expect(isOwnSnapshot(collection, snapshot, 'sam')).toBe(isOwn);
+])('isOwnSnapshot of %s with %j is %s for sam', (collection, snapshot, expected) => {
+    expect(isOwnSnapshot(collection, snapshot, 'sam')).toBe(expected);
 });

@@ -66,7 +66,7 @@ export function buildResumedTimer(timer, now) {
     return { ...timer, startedAt, resumedAt: now, pausedAt: null };
 }
 
-/** False for a forgotten timer or a clock set back. The user then supplies the duration. */
+/** False over the maximum or after the clock was set back. The user then enters the duration. */
 export function isDurationPlausible(timer, now) {
     const { hasNegativeInterval, accumulatedMs } = buildPausedTimer(timer, now);
     return !hasNegativeInterval && accumulatedMs <= MAX_PLAUSIBLE_DURATION_MS;

@@ -36,7 +36,7 @@ export class AlertService {
         this.preferenceService = dependencies.preferenceService;
         this.onAssignment = dependencies.onAssignment;
         this.userId = this.store.getState().profile.id;
-        /** Keeps a registration in progress from outlasting the sign-out that follows it. */
+        /** Orders a registration in progress before the unregistration of a sign-out. */
         this.runOnChannel = createSerialQueue();
         this.pendingDisplay = null;
         this.unsubscribeFunctions = [];

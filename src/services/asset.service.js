@@ -7,11 +7,11 @@ import {
     isOlderThanCursor,
 } from '../domain/assetHistory';
 import { buildAssetHistoryQuery, buildMeterReadingsQuery } from '../domain/queries';
-import { hasDelayElapsed } from '../domain/retrySchedule';
 import { LocalTable } from '../store/initialState';
 import { selectAssetDownload, selectAssetHistory } from '../store/selectors/catalog';
 import { selectOwnTasks, selectTask } from '../store/selectors/tasks';
 import { createSerialQueue } from '../utils/concurrency';
+import { hasDelayElapsed } from '../utils/elapsedTime';
 
 const MAX_DOWNLOAD_AGE_MS = 4 * millisecondsInHour;
 

@@ -17,29 +17,11 @@ import { selectIsConversionObsolete } from '../store/selectors/reports';
 import { selectRefusedCreation } from '../store/selectors/taskCreations';
 import { selectTask } from '../store/selectors/tasks';
 import {
-    assertAssetExists,
     assertAssigneeAvailable,
-    assertCanAddTask,
+    assertCanCreateTask,
     assertManager,
-    assertReportOpen,
     assertTaskAssignable,
 } from './planningChecks';
-
-function assertCanCreateTask(state, request) {
-    const { assetId, workOrderId, isNewWorkOrder, assigneeId, problemReportId } = request;
-    const isForColleague = ![null, state.profile.id].includes(assigneeId);
-    if (isNewWorkOrder || isForColleague || problemReportId !== null) {
-        assertManager(state);
-    }
-    if (problemReportId !== null) {
-        assertReportOpen(state, problemReportId);
-    }
-    assertAssetExists(state, assetId);
-    if (!isNewWorkOrder) {
-        assertCanAddTask(state, workOrderId);
-    }
-    assertAssigneeAvailable(state, assigneeId);
-}
 
 /** Validates the form's `input` and returns the outbox item's `payload` and `call`. */
 function buildCreationFields(state, taskId, input) {

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { getCursor } from '../domain/queries';
-import { hasDelayElapsed } from '../domain/retrySchedule';
 import { MICROS_PER_MILLISECOND } from '../domain/snapshots';
+import { hasDelayElapsed } from '../utils/elapsedTime';
 
 /**
  * The position in a query that is ordered by `updatedAt`. A write can become visible after one with

@@ -81,11 +81,18 @@ describe('a write that becomes visible behind the cursor', () => {
         feed.commitDocument('late', 10);
     });
 
-    test('arrives with the second read, two minutes later', async () => {
+    test('is not read within two minutes', async () => {
         feed.clock.advanceSeconds(119);
+
         expect(await feed.pullIds()).toEqual([]);
+    });
+
+    test('arrives with the second read, two minutes later, despite a pull in between', async () => {
+        feed.clock.advanceSeconds(119);
+        await feed.pullIds();
 
         feed.clock.advanceSeconds(1);
+
         expect(await feed.pullIds()).toContain('late');
     });
 

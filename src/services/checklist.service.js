@@ -3,13 +3,11 @@ import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/entry
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import { isAnswerCleared } from '../domain/checklist';
 import { findLatestAnswer, getAnswerDraftId, parseAnswerText } from '../domain/checklistAnswer';
-import { isTaskClaimable } from '../domain/task';
 import { removeDraft } from '../store/changes/draftChanges';
 import { createEntry, updateEntry } from '../store/changes/entryChanges';
-import { acquireTask, assertTaskUnlocked } from '../store/changes/taskChanges';
+import { prepareTaskForEntry } from '../store/changes/taskChanges';
 import { selectCanEditEntry, selectEntries } from '../store/selectors/entries';
 import { selectAnswerDrafts, selectCanEditAnswerDraft } from '../store/selectors/inspection';
-import { selectTask } from '../store/selectors/tasks';
 
 const ANSWER_SCHEMA = FIELDS_SCHEMA_BY_ENTRY_TYPE[EntryType.CHECKLIST_ANSWER];
 
@@ -21,10 +19,7 @@ function writeAnswer(transaction, { taskId, step, value }) {
     if (isUnchanged) {
         return;
     }
-    assertTaskUnlocked(state, taskId);
-    if (isTaskClaimable(selectTask(state, taskId))) {
-        acquireTask(transaction, taskId);
-    }
+    prepareTaskForEntry(transaction, taskId);
     const fields = parseInput(ANSWER_SCHEMA, {
         stepId: step.id,
         stepLabel: step.label,

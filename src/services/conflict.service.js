@@ -4,7 +4,13 @@ import { Collection, TimeSource } from '@shiftwrench/functions/shared/constants'
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { canMoveEntry } from '../domain/entries';
 import { assertDailyMinutes, assertEntryCapacity } from '../domain/entryLimits';
-import { isMediaItem, isReleaseItem, Operation, UNATTEMPTED_FIELDS } from '../domain/outbox';
+import {
+    isFileRemovalItem,
+    isMediaItem,
+    isReleaseItem,
+    Operation,
+    UNATTEMPTED_FIELDS,
+} from '../domain/outbox';
 import { deleteEntry, getEditableEntry, moveEntry } from '../store/changes/entryChanges';
 import { acquireTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
@@ -31,8 +37,7 @@ function findDiscardedItems(outbox, item) {
         return [item];
     }
     const items = outbox.getGroup('entityId', item.entityId);
-    const isFileRemoval = (other) => isMediaItem(other) && other.op === Operation.DELETE;
-    return item.op === Operation.CREATE ? items : [item, ...items.filter(isFileRemoval)];
+    return item.op === Operation.CREATE ? items : [item, ...items.filter(isFileRemovalItem)];
 }
 
 /** Entries on a discarded task remain, and then need attention themselves. */

@@ -22,7 +22,7 @@ function createConflictDevice(otherEntries = []) {
     return createTaskDevice({ assigneeId: ALEX.id }, { taskEntries: [ENTRY, ...otherEntries] });
 }
 
-async function refuseAndDiscard(device) {
+async function refuseAndDiscardLastItem(device) {
     const item = await refuseLastItem(device, ErrorCode.PERMISSION_DENIED);
     await device.conflictService.discardItem(item.id);
 }
@@ -132,7 +132,7 @@ describe('discardItem', () => {
         const device = await createTaskDevice();
         await addPhoto(device);
 
-        await refuseAndDiscard(device);
+        await refuseAndDiscardLastItem(device);
 
         expect(getEntries(device, EntryType.PHOTO)).toEqual([]);
     });
@@ -157,7 +157,7 @@ describe('discardItem', () => {
         await addPhoto(device, { taskId: null, reportId });
         await device.problemReportService.createReport(buildReportInput({ reportId }));
 
-        await refuseAndDiscard(device);
+        await refuseAndDiscardLastItem(device);
 
         expect(getEntries(device, EntryType.REPORT_PHOTO, reportId)).toEqual([]);
     });

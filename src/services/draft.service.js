@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { splitCommentText } from '../domain/commentText';
 import { removeDraft } from '../store/changes/draftChanges';
-import { createEntry } from '../store/changes/entryChanges';
+import { createComment } from '../store/changes/entryChanges';
 import { LocalTable } from '../store/initialState';
 import { selectIsDraftUnreachable } from '../store/selectors/drafts';
 import { selectEntriesOfType } from '../store/selectors/entries';
@@ -34,7 +34,7 @@ function recoverDraftText(transaction, { values, scope }) {
         ({ text }) => text
     );
     for (const text of difference(splitCommentText(values[scope.commentField]), savedTexts)) {
-        createEntry(transaction, { type: EntryType.COMMENT, taskId, fields: { text } });
+        createComment(transaction, taskId, text);
     }
 }
 

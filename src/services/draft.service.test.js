@@ -130,11 +130,19 @@ describe('purgeDrafts', () => {
         expect(getComments(device)).toMatchObject([{ text: TEXT }]);
     });
 
-    test('keeps a draft until its form closes', async () => {
+    test('keeps the draft of an open form', async () => {
+        const device = await createTaskDevice({ assigneeId: ALEX.id });
+        device.draftService.registerOpenForm(DRAFT_ID);
+
+        await saveAndPurgeDraft(device, COMMENT_SCOPE);
+
+        expect(hasDraft(device)).toBe(true);
+    });
+
+    test('removes the draft once its form has closed', async () => {
         const device = await createTaskDevice({ assigneeId: ALEX.id });
         const closeForm = device.draftService.registerOpenForm(DRAFT_ID);
         await saveAndPurgeDraft(device, COMMENT_SCOPE);
-        expect(hasDraft(device)).toBe(true);
 
         closeForm();
         await device.draftService.purgeDrafts();
@@ -173,7 +181,7 @@ describe('purgeDrafts', () => {
         ['editable', {}, { hasDraft: true, commentCount: 0 }],
         ['submitted', { isSubmitted: true }, { hasDraft: false, commentCount: 1 }],
         ['deleted', { isDeleted: true }, { hasDraft: false, commentCount: 0 }],
-    ])('handles the draft of an entry that is %s', async (_, photoFields, expected) => {
+    ])('for an entry that is %s, the result is %j', async (_, photoFields, expected) => {
         const photo = buildPhoto(photoFields);
         const device = await createTaskDevice({}, { taskEntries: [photo] });
 

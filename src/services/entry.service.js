@@ -4,7 +4,6 @@ import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/entry
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import { buildEditedTimeFields, buildManualTimeFields } from '../domain/entries';
 import { assertDailyMinutes, assertEntryCapacity } from '../domain/entryLimits';
-import { isTaskClaimable } from '../domain/task';
 import { removeDraft } from '../store/changes/draftChanges';
 import {
     createEntry,
@@ -12,9 +11,8 @@ import {
     getEditableEntry,
     updateEntry,
 } from '../store/changes/entryChanges';
-import { acquireTask, assertTaskUnlocked } from '../store/changes/taskChanges';
+import { prepareTaskForEntry } from '../store/changes/taskChanges';
 import { selectUnsortedEntries } from '../store/selectors/entries';
-import { selectTask } from '../store/selectors/tasks';
 
 /** Adds, edits and deletes the user's entries of every type. */
 export class EntryService {
@@ -29,10 +27,7 @@ export class EntryService {
     addEntry({ id, type, taskId, fields, draftId }) {
         return this.store.runTransaction((transaction) => {
             const { state } = transaction;
-            assertTaskUnlocked(state, taskId);
-            if (isTaskClaimable(selectTask(state, taskId))) {
-                acquireTask(transaction, taskId);
-            }
+            prepareTaskForEntry(transaction, taskId);
             const entryId = createEntry(transaction, { id, type, taskId, fields });
             const otherEntries = selectUnsortedEntries(state, taskId ?? fields.reportId);
             assertEntryCapacity(otherEntries, type);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { ALEX, buildTimeEntry, SAM, TEST_DATE, TEST_TIME } from '../../tests/support/builders';
@@ -7,15 +8,15 @@ import {
     getTimeEntries,
     TASK_ID,
 } from '../../tests/support/createTaskDevice';
+import { getOutboxItems } from '../../tests/support/outboxItems';
 import { selectConflictTaskIds } from '../store/selectors/sync';
 
-const MINUTE_MS = 60_000;
 const ENTRY_ID = 'entry-time';
 const DRAFT_ID = 'draft-time';
 const PREVIOUS_DATE = '2027-01-07';
 const TIMED_FIELDS = {
     start: TEST_TIME,
-    end: TEST_TIME + 30 * MINUTE_MS,
+    end: TEST_TIME + 30 * millisecondsInMinute,
     source: TimeSource.TIMER,
 };
 
@@ -131,12 +132,7 @@ describe('updateTimeEntry', () => {
 
         await editTime(device, { minutes: 45 });
 
-        expect(
-            device
-                .getState()
-                .outbox.getAll()
-                .map((item) => item.payload)
-        ).toEqual([{ minutes: 45 }]);
+        expect(getOutboxItems(device).map((item) => item.payload)).toEqual([{ minutes: 45 }]);
     });
 
     test('sends nothing for an unchanged entry', async () => {
@@ -144,7 +140,7 @@ describe('updateTimeEntry', () => {
 
         await editTime(device);
 
-        expect(device.getState().outbox.getAll()).toEqual([]);
+        expect(getOutboxItems(device)).toEqual([]);
     });
 
     test("moves a timed entry's end with its minutes", async () => {
@@ -153,7 +149,7 @@ describe('updateTimeEntry', () => {
         await editTime(device, { minutes: 10 });
 
         expect(getTimeEntries(device)).toMatchObject([
-            { start: TEST_TIME, end: TEST_TIME + 10 * MINUTE_MS },
+            { start: TEST_TIME, end: TEST_TIME + 10 * millisecondsInMinute },
         ]);
     });
 

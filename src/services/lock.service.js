@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { hasDelayElapsed } from '../domain/retrySchedule';
 import { selectPreference } from '../store/selectors/preferences';
+import { hasDelayElapsed } from '../utils/elapsedTime';
 
 const LOCK_TIMEOUT_MS = 5 * millisecondsInMinute;
 
-/** Maintains `state.lock`. `isCovered` hides the content while the app is not in front. */
+/** Maintains `state.lock`. `isCovered` hides the content while the app is not active. */
 export class LockService {
     constructor({ store, clock, appLifecycle, biometrics, privacyScreen, preferenceService }) {
         this.store = store;

@@ -27,7 +27,7 @@ describe('locking', () => {
         expect(selectIsLocked(device.getState())).toBe(expectedIsLocked);
     });
 
-    test('does not add up separate times in the background', async () => {
+    test('does not sum separate intervals in the background', async () => {
         const device = await createDeviceWithLock();
 
         await suspendApp(device, 3);
@@ -148,7 +148,7 @@ describe('prompting', () => {
         expect(selectIsContentHidden(device.getState())).toBe(false);
     });
 
-    test('forgets the failed attempts after an unlock', async () => {
+    test('resets failedAttemptCount after an unlock', async () => {
         const device = await createDeviceWithLock();
         await suspendApp(device, 6);
         await device.lockService.unlockApp();

@@ -3,16 +3,13 @@ import { v4 as generateUuid } from 'uuid';
 import { EntryType, MEDIA_FORMAT_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_MEDIA_BYTES } from '@shiftwrench/functions/shared/limits';
-import { isMediaItem, Operation } from '../domain/outbox';
+import { isFileUploadItem } from '../domain/outbox';
+import { getFileStem } from '../utils/fileName';
 
 const PHOTO_FORMAT = { maxEdgePx: 1600, quality: 0.7 };
 
 function getFileName({ id, type }) {
     return `${id}.${MEDIA_FORMAT_BY_ENTRY_TYPE[type].extension}`;
-}
-
-function getEntryId(path) {
-    return path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('.'));
 }
 
 /** The files of photos and signatures. A file is named after its entry, so no path is stored. */
@@ -116,12 +113,12 @@ export class MediaService {
     async removeUnusedFiles() {
         for (const { path } of await this.files.listFiles(this.captureDirectory)) {
             this.store.assertOpen();
-            if (!this.isFileNeeded(getEntryId(path))) {
+            if (!this.isFileNeeded(getFileStem(path))) {
                 await this.files.removeFile(path);
             }
         }
         for (const { path } of await this.files.listFiles(this.downloadDirectory)) {
-            const entry = this.store.getState().taskEntries.get(getEntryId(path));
+            const entry = this.store.getState().taskEntries.get(getFileStem(path));
             if (entry === undefined || entry.isDeleted) {
                 await this.files.removeFile(path);
             }
@@ -144,9 +141,7 @@ export class MediaService {
         if (entry === undefined) {
             return this.unsavedEntryIds.has(entryId) || unreadableRecordCount > 0;
         }
-        const isTransferPending = outbox
-            .getGroup('entityId', entryId)
-            .some((item) => isMediaItem(item) && item.op === Operation.CREATE);
+        const isTransferPending = outbox.getGroup('entityId', entryId).some(isFileUploadItem);
         return isTransferPending || !(entry.isDeleted || entry.isSubmitted);
     }
 

@@ -1,5 +1,5 @@
 // Checks that refuse a request at once when the device already knows that the server would.
-// A record that is not on the device is left for the server to judge, unless stated otherwise.
+// A record that is not on the device is validated by the server, unless stated otherwise.
 import { WorkOrderStatus } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { isReportOpen } from '../domain/problemReport';
@@ -36,7 +36,7 @@ export function assertAssigneeAvailable(state, assigneeId) {
     }
 }
 
-export function assertCanAddTask(state, workOrderId) {
+function assertCanAddTask(state, workOrderId) {
     const workOrder = state.workOrders.get(workOrderId);
     const buildError = (code, problem) =>
         buildFieldError('workOrderId', code, `Work order ${workOrderId} ${problem}`);
@@ -74,4 +74,20 @@ export function assertReportOpen(state, reportId) {
         const message = `Report ${reportId} has status "${report.status}"`;
         throw new AppError(ErrorCode.REPORT_ALREADY_RESOLVED, message);
     }
+}
+
+export function assertCanCreateTask(state, request) {
+    const { assetId, workOrderId, isNewWorkOrder, assigneeId, problemReportId } = request;
+    const isForColleague = ![null, state.profile.id].includes(assigneeId);
+    if (isNewWorkOrder || isForColleague || problemReportId !== null) {
+        assertManager(state);
+    }
+    if (problemReportId !== null) {
+        assertReportOpen(state, problemReportId);
+    }
+    assertAssetExists(state, assetId);
+    if (!isNewWorkOrder) {
+        assertCanAddTask(state, workOrderId);
+    }
+    assertAssigneeAvailable(state, assigneeId);
 }

@@ -1,4 +1,4 @@
-/** Stores the user's preferences on this device. They outlast sign-out. */
+/** Stores the user's preferences on this device. They persist after sign-out. */
 export class PreferenceService {
     constructor({ store }) {
         this.store = store;

@@ -7,12 +7,12 @@ import {
 } from '@shiftwrench/functions/shared/requestSchemas';
 import { Operation, Transport } from '../domain/outbox';
 import { buildReportPhotosQuery } from '../domain/queries';
-import { hasDelayElapsed } from '../domain/retrySchedule';
 import { removeDraft } from '../store/changes/draftChanges';
 import { deleteEntry } from '../store/changes/entryChanges';
 import { selectEntries } from '../store/selectors/entries';
 import { selectOtherDeviceConversions } from '../store/selectors/reports';
 import { selectIsManager, selectQueryScope } from '../store/selectors/session';
+import { hasDelayElapsed } from '../utils/elapsedTime';
 import { assertAssetExists, assertManager, assertReportOpen } from './planningChecks';
 
 /** The delay before the first attempt to resume a conversion, and between attempts. */

@@ -1,11 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Collection } from '@shiftwrench/functions/shared/constants';
-import { hasDelayElapsed } from '../domain/retrySchedule';
+import { hasDelayElapsed } from '../utils/elapsedTime';
 
 const CATALOG_PULL_INTERVAL_MS = 10 * millisecondsInMinute;
 /** Pulls that are closer together than this are the polls of an app in the foreground. */
 const MAX_POLL_GAP_MS = millisecondsInMinute;
-const SLOW_COLLECTIONS = [
+/** Pulled once in each CATALOG_PULL_INTERVAL_MS. Every sync pulls the other collections. */
+const PERIODIC_COLLECTIONS = [
     Collection.WORK_ORDERS,
     Collection.USERS,
     Collection.ASSETS,
@@ -19,33 +20,35 @@ export class PullService {
         this.clock = clock;
         this.workingSetService = workingSetService;
         this.catalogService = catalogService;
-        /** `{ pulledAt, uploads }` of the last time that the slow collections became due. */
+        /** `{ pulledAt, uploads }` of the last time that the periodic collections became due. */
         this.lastCatalogPull = null;
         this.dueCollections = new Set();
         this.lastPulledAt = 0;
     }
 
-    /** Makes the next pull include the slow collections. */
+    /** Makes the next pull include the periodic collections. */
     expireCatalog() {
         this.lastCatalogPull = null;
     }
 
     async pullChanges() {
-        const slowCollections = this.scheduleSlowCollections();
+        const periodicCollections = this.schedulePeriodicCollections();
         // Entries first: an uploaded task whose entries seem unsubmitted would show a conflict.
         await this.workingSetService.pullOwnEntryChanges();
         if (await this.catalogService.pullChanges(Collection.TASKS)) {
-            await this.pullSlowCollection(Collection.WORK_ORDERS);
+            await this.pullPeriodicCollection(Collection.WORK_ORDERS);
         }
         await this.workingSetService.pullRelatedDocuments();
         await this.catalogService.pullChanges(Collection.PROBLEM_REPORTS);
-        for (const collection of slowCollections.filter((name) => this.dueCollections.has(name))) {
-            await this.pullSlowCollection(collection);
+        for (const collection of periodicCollections.filter((name) =>
+            this.dueCollections.has(name)
+        )) {
+            await this.pullPeriodicCollection(collection);
         }
     }
 
-    /** Returns the slow collections for this pull. Consecutive polls take one each. */
-    scheduleSlowCollections() {
+    /** Returns the periodic collections for this pull. Consecutive polls take one each. */
+    schedulePeriodicCollections() {
         const { uploads } = this.store.getState();
         const now = this.clock.getTime();
         // An upload changes stock levels.
@@ -54,7 +57,7 @@ export class PullService {
             isExpired ||
             hasDelayElapsed(this.lastCatalogPull.pulledAt, CATALOG_PULL_INTERVAL_MS, now)
         ) {
-            this.dueCollections = new Set(SLOW_COLLECTIONS);
+            this.dueCollections = new Set(PERIODIC_COLLECTIONS);
             this.lastCatalogPull = { pulledAt: now, uploads };
         }
         const isPoll = !isExpired && !hasDelayElapsed(this.lastPulledAt, MAX_POLL_GAP_MS, now);
@@ -63,7 +66,7 @@ export class PullService {
         return isPoll ? collections.slice(0, 1) : collections;
     }
 
-    async pullSlowCollection(collection) {
+    async pullPeriodicCollection(collection) {
         await this.catalogService.pullChanges(collection);
         this.dueCollections.delete(collection);
     }

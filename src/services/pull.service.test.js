@@ -4,11 +4,11 @@ import { createTestServices } from '../../tests/support/createTestServices';
 import { buildError, connectIdleBackend } from '../../tests/support/syncControls';
 
 const POLLED_PATHS = ['taskEntries', 'tasks', 'problemReports'];
-const SLOW_PATHS = ['workOrders', 'users', 'assets', 'parts'];
+const PERIODIC_PATHS = ['workOrders', 'users', 'assets', 'parts'];
 const POLL_INTERVAL_SECONDS = 30;
 
 /** Returns the path of each query of a pull that starts after `seconds`. */
-async function pullAfter({ clock, backend, pullService }, seconds) {
+async function pullPathsAfter({ clock, backend, pullService }, seconds) {
     clock.setTime(clock.getTime() + seconds * 1000);
     backend.queryDocuments.mockClear();
     await pullService.pullChanges();
@@ -19,14 +19,14 @@ async function pullAfter({ clock, backend, pullService }, seconds) {
 async function createIdleDevice() {
     const device = await createTestServices();
     await connectIdleBackend(device);
-    await pullAfter(device, 600);
+    await pullPathsAfter(device, 600);
     return device;
 }
 
 test('an idle poll makes three queries', async () => {
     const device = await createIdleDevice();
 
-    expect(await pullAfter(device, POLL_INTERVAL_SECONDS)).toEqual(POLLED_PATHS);
+    expect(await pullPathsAfter(device, POLL_INTERVAL_SECONDS)).toEqual(POLLED_PATHS);
 });
 
 test('an idle poll writes nothing to storage', async () => {
@@ -38,12 +38,12 @@ test('an idle poll writes nothing to storage', async () => {
     expect(device.storage.writes).toEqual([]);
 });
 
-test('after ten minutes of polling, each poll adds one slow collection', async () => {
+test('after ten minutes of polling, each poll adds one periodic collection', async () => {
     const device = await createIdleDevice();
     const addedPaths = [];
 
     for (const seconds of range(24).fill(POLL_INTERVAL_SECONDS)) {
-        addedPaths.push((await pullAfter(device, seconds)).slice(POLLED_PATHS.length));
+        addedPaths.push((await pullPathsAfter(device, seconds)).slice(POLLED_PATHS.length));
     }
 
     expect(addedPaths.slice(-6)).toEqual([
@@ -56,25 +56,25 @@ test('after ten minutes of polling, each poll adds one slow collection', async (
     ]);
 });
 
-test('the first pull after ten minutes in the background includes every slow collection', async () => {
+test('the first pull after ten minutes in the background includes every periodic collection', async () => {
     const device = await createIdleDevice();
 
-    expect(await pullAfter(device, 600)).toEqual([...POLLED_PATHS, ...SLOW_PATHS]);
+    expect(await pullPathsAfter(device, 600)).toEqual([...POLLED_PATHS, ...PERIODIC_PATHS]);
 });
 
-test('a pull after expireCatalog includes every slow collection', async () => {
+test('a pull after expireCatalog includes every periodic collection', async () => {
     const device = await createIdleDevice();
 
     device.pullService.expireCatalog();
 
-    expect(await pullAfter(device, 1)).toEqual([...POLLED_PATHS, ...SLOW_PATHS]);
+    expect(await pullPathsAfter(device, 1)).toEqual([...POLLED_PATHS, ...PERIODIC_PATHS]);
 });
 
-test('slow collections stay due when a pull fails', async () => {
+test('periodic collections stay due when a pull fails', async () => {
     const device = await createIdleDevice();
     const code = ErrorCode.NETWORK_UNREACHABLE;
     device.backend.queryDocuments.mockRejectedValueOnce(buildError(code));
-    await expect(pullAfter(device, 600)).rejects.toMatchObject({ code });
+    await expect(pullPathsAfter(device, 600)).rejects.toMatchObject({ code });
 
-    expect(await pullAfter(device, 60)).toEqual([...POLLED_PATHS, ...SLOW_PATHS]);
+    expect(await pullPathsAfter(device, 60)).toEqual([...POLLED_PATHS, ...PERIODIC_PATHS]);
 });

@@ -54,7 +54,7 @@ export class ServerService {
             return result;
         } catch (error) {
             this.setReachable(error.code !== ErrorCode.NETWORK_UNREACHABLE);
-            // A late failure from before the user signed in again says nothing about this session.
+            // A late failure from before the user signed in again does not apply to this session.
             if (isSessionError(error) && this.store.getState().profile === profile) {
                 this.updateConnection({ sessionErrorCode: error.code });
             }

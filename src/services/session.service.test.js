@@ -62,7 +62,12 @@ describe('restoreSession', () => {
 
         expect(status).toBe(SessionStatus.FAILED);
         expect(error.code).toBe(ErrorCode.STORAGE_VERSION_UNSUPPORTED);
-        expect(device.crashReporter.reportError).toHaveBeenCalledWith(error);
+    });
+
+    test('sends the error of a database that cannot be opened to the crash reporter', async () => {
+        const device = await createUnopenableDevice();
+
+        expect(device.crashReporter.reportError).toHaveBeenCalledWith(getSession(device).error);
     });
 
     test('closes the open store before it opens the same database again', async () => {
@@ -111,7 +116,7 @@ describe('signIn', () => {
         });
     });
 
-    test('does not call an offline renewal a first sign-in', async () => {
+    test('rejects an offline renewal with CONNECTION_REQUIRED', async () => {
         const { sessionService } = await createDevice();
 
         await expect(sessionService.signIn(CREDENTIALS)).rejects.toMatchObject({

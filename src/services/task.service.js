@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import { EntryType, FunctionName, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { FunctionName, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import { holdSchema } from '@shiftwrench/functions/shared/requestSchemas';
@@ -9,7 +9,7 @@ import { Transport } from '../domain/outbox';
 import { isTaskClaimable } from '../domain/task';
 import { isDurationPlausible } from '../domain/timer';
 import { removeDraft, saveCommentDraft } from '../store/changes/draftChanges';
-import { createEntry } from '../store/changes/entryChanges';
+import { createComment } from '../store/changes/entryChanges';
 import { acquireTask, changeTaskStatus, startTask, updateTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
 import { selectEntries, selectTimeEntries } from '../store/selectors/entries';
@@ -64,8 +64,7 @@ function suspendWork(transaction, task, { holdReason = null, holdNote = '', draf
     stopTaskTimer(transaction, task.id);
     // Resuming clears holdNote. As a comment, the note stays on the task and reaches the CMMS.
     if (holdFields.holdNote !== '' && holdFields.holdNote !== task.holdNote) {
-        const fields = { text: holdFields.holdNote };
-        createEntry(transaction, { type: EntryType.COMMENT, taskId: task.id, fields });
+        createComment(transaction, task.id, holdFields.holdNote);
     }
     removeDraft(transaction, draftId);
     return holdFields;

@@ -1,5 +1,6 @@
 /** @jest-environment ./tests/support/timeZoneEnvironment.js */
 /* global setTimeZone */
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { ALEX, buildTimeEntry, SAM, TEST_DATE, TEST_TIME } from '../../tests/support/builders';
@@ -15,14 +16,12 @@ import { isHomeTask } from '../domain/taskListMembership';
 import { getElapsedMs } from '../domain/timer';
 import { selectOpenDurationQuestion } from '../store/selectors/taskDetail';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 3_600_000;
 const ORIGINAL_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 afterEach(() => setTimeZone(ORIGINAL_TIME_ZONE));
 
 /** Returns a device in New York whose timer ran between two ISO 8601 instants. */
-async function timeInterval(startText, stopText, taskFields) {
+async function runTimerBetween(startText, stopText, taskFields) {
     setTimeZone('America/New_York');
     const device = await createTaskDevice(taskFields, { time: Date.parse(startText) });
     await device.timerService.startTimer(TASK_ID);
@@ -90,7 +89,9 @@ describe('startTimer', () => {
 
         await device.restartApp();
 
-        expect(getElapsedMs(device.getState().timer, device.clock.getTime())).toBe(3 * MINUTE_MS);
+        expect(getElapsedMs(device.getState().timer, device.clock.getTime())).toBe(
+            3 * millisecondsInMinute
+        );
     });
 });
 
@@ -162,14 +163,15 @@ describe('stopTimer', () => {
 });
 
 describe('daylight saving', () => {
-    const timeRepeatedHour = () => timeInterval('2027-11-07T01:30-04:00', '2027-11-07T01:15-05:00');
+    const runRepeatedHourTimer = () =>
+        runTimerBetween('2027-11-07T01:30-04:00', '2027-11-07T01:15-05:00');
 
     test('01:30 EDT to 01:15 EST is 45 minutes', async () => {
-        expect(getTimeEntries(await timeRepeatedHour())).toMatchObject([{ minutes: 45 }]);
+        expect(getTimeEntries(await runRepeatedHourTimer())).toMatchObject([{ minutes: 45 }]);
     });
 
     test('the entry spans the same 45 minutes after an edit and its reversal', async () => {
-        const device = await timeRepeatedHour();
+        const device = await runRepeatedHourTimer();
         const [{ id: entryId, workDate, start, end }] = getTimeEntries(device);
 
         await device.entryService.updateTimeEntry({ entryId, minutes: 50, workDate });
@@ -179,47 +181,48 @@ describe('daylight saving', () => {
     });
 
     test('01:45 EST to 03:15 EDT is 30 minutes', async () => {
-        const device = await timeInterval('2027-03-14T01:45-05:00', '2027-03-14T03:15-04:00');
+        const device = await runTimerBetween('2027-03-14T01:45-05:00', '2027-03-14T03:15-04:00');
 
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 30 }]);
     });
 });
 
 describe('night shift', () => {
-    const timeNightShift = (taskFields) =>
-        timeInterval('2027-01-08T23:30-05:00', '2027-01-09T00:45-05:00', taskFields);
+    const runNightShiftTimer = (taskFields) =>
+        runTimerBetween('2027-01-08T23:30-05:00', '2027-01-09T00:45-05:00', taskFields);
 
     test('23:30 to 00:45 is 75 minutes on the start day', async () => {
-        expect(getTimeEntries(await timeNightShift())).toMatchObject([
+        expect(getTimeEntries(await runNightShiftTimer())).toMatchObject([
             { minutes: 75, workDate: '2027-01-08' },
         ]);
     });
 
     test('a task claimed before midnight stays on Home after it', async () => {
-        const device = await timeNightShift({ assigneeId: null, dueDate: '2027-01-20' });
+        const device = await runNightShiftTimer({ assigneeId: null, dueDate: '2027-01-20' });
 
         expect(isHomeTask(getTask(device), SAM.id, '2027-01-09')).toBe(true);
     });
 });
 
-describe('forgotten timer', () => {
-    const timeWeekend = () => timeInterval('2027-01-08T15:00-05:00', '2027-01-11T07:00-05:00');
+describe('the 12-hour limit', () => {
+    const runWeekendTimer = () =>
+        runTimerBetween('2027-01-08T15:00-05:00', '2027-01-11T07:00-05:00');
 
     test('Friday 15:00 to Monday 07:00 logs nothing and asks for the duration', async () => {
-        const device = await timeWeekend();
+        const device = await runWeekendTimer();
 
         expect(getTimeEntries(device)).toEqual([]);
         expect(getQuestion(device).taskId).toBe(TASK_ID);
     });
 
     test('exactly 12 hours is logged without a question', async () => {
-        const device = await timeInterval('2027-01-08T06:00-05:00', '2027-01-08T18:00-05:00');
+        const device = await runTimerBetween('2027-01-08T06:00-05:00', '2027-01-08T18:00-05:00');
 
         expect(getTimeEntries(device)).toMatchObject([{ minutes: 720 }]);
     });
 
     test('the question survives a restart', async () => {
-        const device = await timeWeekend();
+        const device = await runWeekendTimer();
 
         await device.restartApp();
 
@@ -227,7 +230,7 @@ describe('forgotten timer', () => {
     });
 
     test('an answer given twice logs one entry on the start day', async () => {
-        const device = await timeWeekend();
+        const device = await runWeekendTimer();
         const { id } = getQuestion(device);
 
         await device.timerService.answerDurationQuestion(id, 90);
@@ -237,7 +240,7 @@ describe('forgotten timer', () => {
     });
 
     test('an answer over 24 hours is refused and the question remains', async () => {
-        const device = await timeWeekend();
+        const device = await runWeekendTimer();
         const { id } = getQuestion(device);
 
         await expect(device.timerService.answerDurationQuestion(id, 1441)).rejects.toMatchObject({
@@ -246,22 +249,29 @@ describe('forgotten timer', () => {
         expect(getQuestion(device).id).toBe(id);
     });
 
-    test('askDurationQuestions reopens a deferred question and leaves a new timer running', async () => {
-        const device = await timeWeekend();
+    test('askDurationQuestions reopens a deferred question', async () => {
+        const device = await runWeekendTimer();
         const { id } = getQuestion(device);
         await device.timerService.deferDurationQuestion(id);
-        await runTimer(device, 5);
 
         await device.timerService.askDurationQuestions(TASK_ID);
 
         expect(getQuestion(device).id).toBe(id);
+    });
+
+    test('askDurationQuestions leaves a new timer running', async () => {
+        const device = await runWeekendTimer();
+        await runTimer(device, 5);
+
+        await device.timerService.askDurationQuestions(TASK_ID);
+
         expect(device.getState().timer.taskId).toBe(TASK_ID);
     });
 });
 
 describe('clock set back', () => {
     test('10:00 to 09:00 logs nothing and asks for the duration', async () => {
-        const device = await timeInterval('2027-01-08T10:00-05:00', '2027-01-08T09:00-05:00');
+        const device = await runTimerBetween('2027-01-08T10:00-05:00', '2027-01-08T09:00-05:00');
 
         expect(getTimeEntries(device)).toEqual([]);
         expect(getQuestion(device).taskId).toBe(TASK_ID);
@@ -270,7 +280,7 @@ describe('clock set back', () => {
     test('a negative interval before a pause still asks for the duration', async () => {
         const device = await createTaskDevice();
         await device.timerService.startTimer(TASK_ID);
-        device.clock.setTime(TEST_TIME - HOUR_MS);
+        device.clock.setTime(TEST_TIME - millisecondsInHour);
         await device.timerService.pauseTimer();
         await runTimer(device, 90);
 
@@ -281,12 +291,15 @@ describe('clock set back', () => {
         const device = await createTaskDevice();
         await runTimer(device, 10);
         await device.timerService.pauseTimer();
-        device.clock.setTime(TEST_TIME - HOUR_MS);
+        device.clock.setTime(TEST_TIME - millisecondsInHour);
         await runTimer(device, 5);
 
         await device.timerService.stopTimer();
 
         const [{ minutes, start, end }] = getTimeEntries(device);
-        expect({ minutes, spanMs: end - start }).toEqual({ minutes: 15, spanMs: 15 * MINUTE_MS });
+        expect({ minutes, spanMs: end - start }).toEqual({
+            minutes: 15,
+            spanMs: 15 * millisecondsInMinute,
+        });
     });
 });

@@ -93,14 +93,11 @@ export class WorkingSetService {
         const handedOverTasks = selectQueuedTasks(state).filter((task) => task.releasedBy !== null);
         const ownTasks = selectOwnTasks(state).filter(isNewTask);
         const tasks = [...ownTasks, ...handedOverTasks.filter(isNewTask)];
-        const findMissingIds = (collection, field) =>
-            ownTasks.map((task) => task[field]).filter((id) => !state[collection].get(id));
+        const workOrderIds = ownTasks.map((task) => task.workOrderId);
+        const assetIds = ownTasks.map((task) => task.assetId);
         await Promise.all([
-            this.pullDocumentsById(
-                Collection.WORK_ORDERS,
-                findMissingIds(Collection.WORK_ORDERS, 'workOrderId')
-            ),
-            this.pullDocumentsById(Collection.ASSETS, findMissingIds(Collection.ASSETS, 'assetId')),
+            this.pullMissingDocuments(Collection.WORK_ORDERS, workOrderIds),
+            this.pullMissingDocuments(Collection.ASSETS, assetIds),
             this.snapshotService.pullTaskEntries(tasks.map((task) => task.id)),
         ]);
         await this.retainTasks(ownTasks.map((task) => task.id));
@@ -124,6 +121,11 @@ export class WorkingSetService {
         await this.pullDocumentsById(Collection.TASKS, conflictTaskIds);
         await this.retainTasks(uniq(conflictTaskIds));
         await this.snapshotService.storeDocuments(Collection.TASK_ENTRIES, entries);
+    }
+
+    pullMissingDocuments(collection, ids) {
+        const missingIds = ids.filter((id) => this.store.getSnapshot(collection, id) === undefined);
+        return this.pullDocumentsById(collection, missingIds);
     }
 
     async pullDocumentsById(collection, ids) {

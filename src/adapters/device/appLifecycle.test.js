@@ -7,7 +7,7 @@ test('reports the unknown launch state as inactive', () => {
     expect(appLifecycle.getState()).toBe('inactive');
 });
 
-test('tells a subscriber about a state change', () => {
+test('notifies a subscriber of a state change', () => {
     const listener = jest.fn();
     appLifecycle.subscribe(listener);
     const [, emitChange] = AppState.addEventListener.mock.lastCall;

@@ -19,7 +19,7 @@ test('treats an unknown state as connected', async () => {
     expect(await connectivity.checkIsConnected()).toBe(true);
 });
 
-test('tells a subscriber when the connection is lost', () => {
+test('notifies a subscriber when the connection is lost', () => {
     const listener = jest.fn();
     createConnectivity().subscribe(listener);
 

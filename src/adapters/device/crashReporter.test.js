@@ -1,4 +1,4 @@
-// Runs the real Sentry SDK and inspects what it hands to its native module.
+// Runs the real Sentry SDK and inspects what it passes to its native module.
 import { nativeModules, releaseEnvironment } from '../../../tests/support/nativeModules';
 import * as Sentry from '@sentry/react-native';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';

@@ -14,6 +14,13 @@ test('returns the URIs of the picked photos', async () => {
     mockPickerResult({ assets: [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }] });
 
     expect(await images.pickImages(3)).toEqual(['file:///a.jpg', 'file:///b.jpg']);
+});
+
+test('limits the selection to maxCount', async () => {
+    mockPickerResult({ didCancel: true });
+
+    await images.pickImages(3);
+
     expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({ selectionLimit: 3 });
 });
 

@@ -4,11 +4,14 @@ import { createPermissions } from './permissions';
 
 const { check, request } = nativeModules.RNPermissions;
 
-test.each(['camera', 'notifications'])('reports %s as requestable, then granted', async (name) => {
-    const permissions = createPermissions();
+describe.each(['camera', 'notifications'])('%s', (name) => {
+    test('is requestable before the first request', async () => {
+        expect(await createPermissions().checkPermission(name)).toBe('requestable');
+    });
 
-    expect(await permissions.checkPermission(name)).toBe('requestable');
-    expect(await permissions.requestPermission(name)).toBe('granted');
+    test('is granted when the user accepts the request', async () => {
+        expect(await createPermissions().requestPermission(name)).toBe('granted');
+    });
 });
 
 test("requests the platform's camera permission", async () => {
@@ -26,11 +29,11 @@ describe('after a request was blocked', () => {
         await permissions.requestPermission('camera');
     });
 
-    test('a check reports blocked although the system says denied', async () => {
+    test('a check reports blocked although the system returns denied', async () => {
         expect(await permissions.checkPermission('camera')).toBe('blocked');
     });
 
-    test('a check sees a grant made in the settings', async () => {
+    test('a check reports a grant made in the settings', async () => {
         check.mockResolvedValueOnce('granted');
 
         expect(await permissions.checkPermission('camera')).toBe('granted');

@@ -2,6 +2,7 @@ import { FunctionName, MEDIA_FORMAT_BY_ENTRY_TYPE } from '@shiftwrench/functions
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { attempt } from 'es-toolkit';
 import { isRefusal, isSessionError } from '../../domain/failures';
+import { getFileStem } from '../../utils/fileName';
 
 /**
  * Streams a file to or from a URL. Each request has `url`, `headers` and an abort `signal`. Both
@@ -16,11 +17,6 @@ import { isRefusal, isSessionError } from '../../domain/failures';
 
 /** Enough for a 500 kB photo at 40 kbit/s. */
 const DEFAULT_TIMEOUT_MS = 120_000;
-
-/** Local URIs and remote keys both end in `<entryId>.<extension>`. */
-function getEntryId(uriOrKey) {
-    return uriOrKey.slice(uriOrKey.lastIndexOf('/') + 1, uriOrKey.lastIndexOf('.'));
-}
 
 /** Returns an empty object for a body that is not JSON, such as a gateway's error page. */
 function parseResponseBody({ bodyText }) {
@@ -50,8 +46,8 @@ async function sendDeleteRequest({ url, headers, signal }) {
 
 /**
  * The MediaStore of release builds. The `transferMedia` function passes each file to or from the
- * CMMS's attachments. A failure that is worth retrying is NETWORK_UNREACHABLE or
- * MEDIA_TRANSFER_FAILED; any other has the server's code.
+ * CMMS's attachments. Local URIs and remote keys both end in `<entryId>.<extension>`. A transient
+ * failure is NETWORK_UNREACHABLE or MEDIA_TRANSFER_FAILED; any other has the server's code.
  */
 export class HttpMediaStore {
     constructor({ backend, fileTransfer, timeoutMs = DEFAULT_TIMEOUT_MS }) {
@@ -61,7 +57,7 @@ export class HttpMediaStore {
     }
 
     async put(localUri, kind) {
-        const entryId = getEntryId(localUri);
+        const entryId = getFileStem(localUri);
         const { contentType } = MEDIA_FORMAT_BY_ENTRY_TYPE[kind];
         const response = await this.sendRequest(entryId, (request) =>
             this.fileTransfer.uploadFile({
@@ -78,11 +74,11 @@ export class HttpMediaStore {
     }
 
     async remove(remoteKey) {
-        await this.sendRequest(getEntryId(remoteKey), sendDeleteRequest);
+        await this.sendRequest(getFileStem(remoteKey), sendDeleteRequest);
     }
 
     async downloadFile(remoteKey, path) {
-        await this.sendRequest(getEntryId(remoteKey), (request) =>
+        await this.sendRequest(getFileStem(remoteKey), (request) =>
             this.fileTransfer.downloadFile({ ...request, path })
         );
     }

@@ -1,11 +1,12 @@
 import { AppError } from '@shiftwrench/functions/shared/errors';
-import { Mutex, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 import {
     buildLatestNotificationQuery,
     buildNotificationsQuery,
     getCursor,
 } from '../../domain/queries';
+import { createSerialQueue } from '../../utils/concurrency';
 
 /**
  * What is stored for each user.
@@ -44,7 +45,7 @@ export class PollingPushChannel {
         this.permissions = permissions;
         this.getTime = getTime;
         this.handlers = new Set();
-        this.mutex = new Mutex();
+        this.runExclusive = createSerialQueue();
         /** Incremented by `unregister`, which discards the result of a poll in progress. */
         this.generation = 0;
     }
@@ -82,13 +83,8 @@ export class PollingPushChannel {
         await this.database.removeMany(await this.database.getAllKeys());
     }
 
-    async fetchMessages() {
-        await this.mutex.acquire();
-        try {
-            await this.deliverNewNotifications();
-        } finally {
-            this.mutex.release();
-        }
+    fetchMessages() {
+        return this.runExclusive(() => this.deliverNewNotifications());
     }
 
     async deliverNewNotifications() {

@@ -1,10 +1,9 @@
-import { EntryType } from '@shiftwrench/functions/shared/constants';
 import { splitCommentText } from '../../domain/commentText';
 import { LocalTable } from '../initialState';
 import { getCommentDraftId, selectCommentDraftText } from '../selectors/drafts';
-import { createEntry } from './entryChanges';
+import { createComment } from './entryChanges';
 
-/** A form's draft goes in the transaction that saves the form, so a crash cannot leave both. */
+/** Call it in the transaction that saves the form, so that a crash cannot leave both. */
 export function removeDraft(transaction, draftId) {
     if (transaction.state.drafts.get(draftId) !== undefined) {
         transaction.removeRecord(LocalTable.DRAFTS, draftId);
@@ -14,7 +13,7 @@ export function removeDraft(transaction, draftId) {
 /** Turns the draft of a new comment into a comment, or into several if it exceeds the limit. */
 export function saveCommentDraft(transaction, taskId) {
     for (const text of splitCommentText(selectCommentDraftText(transaction.state, taskId))) {
-        createEntry(transaction, { type: EntryType.COMMENT, taskId, fields: { text } });
+        createComment(transaction, taskId, text);
     }
     removeDraft(transaction, getCommentDraftId(taskId));
 }

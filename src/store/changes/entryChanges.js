@@ -1,6 +1,6 @@
 // Changes to an entry that several services make inside their transactions.
 import { v4 as generateUuid } from 'uuid';
-import { Collection } from '@shiftwrench/functions/shared/constants';
+import { Collection, EntryType } from '@shiftwrench/functions/shared/constants';
 import { FIELDS_SCHEMA_BY_ENTRY_TYPE } from '@shiftwrench/functions/shared/entrySchemas';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
@@ -53,6 +53,10 @@ export function createEntry(transaction, { id = generateUuid(), type, taskId, fi
         enqueueEntryItem(transaction, entry, fileItemFields);
     }
     return id;
+}
+
+export function createComment(transaction, taskId, text) {
+    createEntry(transaction, { type: EntryType.COMMENT, taskId, fields: { text } });
 }
 
 export function updateEntry(transaction, entry, payload) {

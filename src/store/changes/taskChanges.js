@@ -48,6 +48,14 @@ export function acquireTask(transaction, taskId) {
     return task;
 }
 
+/** Claims a queued task. Unlike acquireTask, it accepts a lost task, so that the entry is saved. */
+export function prepareTaskForEntry(transaction, taskId) {
+    assertTaskUnlocked(transaction.state, taskId);
+    if (isTaskClaimable(selectTask(transaction.state, taskId))) {
+        acquireTask(transaction, taskId);
+    }
+}
+
 /** `fields` sets the hold or completion fields. A status change otherwise clears them. */
 export function changeTaskStatus(transaction, task, nextStatus, fields = {}) {
     if (!canChangeStatus(task.status, nextStatus)) {
@@ -73,7 +81,7 @@ export function startTask(transaction, taskId) {
     }
 }
 
-/** Records that the user must be told about `code`, an ErrorCode. */
+/** Stores an unseen notice with `code`, an ErrorCode. It replaces the task's earlier notice. */
 export function addTaskNotice(transaction, taskId, code) {
     const notice = { id: taskId, code, isSeen: false, createdAt: transaction.now };
     transaction.putRecord(LocalTable.NOTICES, notice);

@@ -7,6 +7,7 @@ import { isMediaItem } from '../../domain/outbox';
 import { toDateString } from '../../utils/calendarDate';
 import { LocalTable } from '../initialState';
 import { selectUnsubmittedTaskEntries } from '../selectors/entries';
+import { selectHasDurationQuestion } from '../selectors/taskDetail';
 import { selectUnresolvedUpload } from '../selectors/tasks';
 
 /**
@@ -21,7 +22,7 @@ import { selectUnresolvedUpload } from '../selectors/tasks';
  */
 
 function assertChangesSent(state, taskId, entries) {
-    if (state.durationQuestions.getGroup('taskId', taskId).length > 0) {
+    if (selectHasDurationQuestion(state, taskId)) {
         const message = `Task ${taskId} has an unanswered duration question`;
         throw new AppError(ErrorCode.TIMER_DURATION_REQUIRED, message);
     }

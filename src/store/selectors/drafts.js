@@ -1,5 +1,7 @@
-import { Collection, ReportStatus, WorkOrderStatus } from '@shiftwrench/functions/shared/constants';
+import { Collection } from '@shiftwrench/functions/shared/constants';
+import { isReportOpen } from '../../domain/problemReport';
 import { isTaskClaimable } from '../../domain/task';
+import { isWorkOrderOpen } from '../../domain/workOrder';
 import { selectIsDownloadComplete } from './catalog';
 import { selectTaskConflictCode } from './tasks';
 
@@ -42,12 +44,15 @@ export function selectIsDraftUnreachable(state, { scope = {} }) {
         return state.outbox.getGroup('entityId', refusedTaskId).length === 0;
     }
     if (problemReportId) {
-        const isOpen = (report) => report.status === ReportStatus.OPEN;
-        return selectIsRecordClosed(state, Collection.PROBLEM_REPORTS, problemReportId, isOpen);
+        return selectIsRecordClosed(
+            state,
+            Collection.PROBLEM_REPORTS,
+            problemReportId,
+            isReportOpen
+        );
     }
     if (workOrderId) {
-        const isOpen = (workOrder) => workOrder.status === WorkOrderStatus.OPEN;
-        return selectIsRecordClosed(state, Collection.WORK_ORDERS, workOrderId, isOpen);
+        return selectIsRecordClosed(state, Collection.WORK_ORDERS, workOrderId, isWorkOrderOpen);
     }
     return false;
 }

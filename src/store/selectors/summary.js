@@ -4,7 +4,7 @@ import { summarizeEntries } from '../../domain/entries';
 import { selectUnsubmittedTaskEntries } from './entries';
 import { selectCompletedTasks } from './tasks';
 
-/** `(state, taskId)`: the figures of the entries that an upload of the task would carry. */
+/** `(state, taskId)`: the totals of the entries that an upload of the task would carry. */
 export const selectTaskTotals = createSelector([selectUnsubmittedTaskEntries], summarizeEntries);
 
 /** The sums over the tasks on Summary. A new object on each call. */

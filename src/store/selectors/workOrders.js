@@ -1,12 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { createSelector } from 'reselect';
-import { WorkOrderStatus } from '@shiftwrench/functions/shared/constants';
+import { isWorkOrderOpen } from '../../domain/workOrder';
 import { sortNaturally } from '../../utils/naturalSort';
 import { selectIsManager } from './session';
-
-function isWorkOrderOpen(workOrder) {
-    return workOrder?.status === WorkOrderStatus.OPEN && !workOrder.isDeleted;
-}
 
 /** In the natural order of their numbers. */
 export const selectOpenWorkOrders = createSelector([(state) => state.workOrders], (workOrders) =>
