@@ -1,9 +1,9 @@
 import { AppError } from '@shiftwrench/functions/shared/errors';
 import { useCallback, useRef, useState } from 'react';
 
-import { displayToast } from '../components/common/toast';
 import { getUserMessage } from '../config/userMessages';
 import { useServices } from '../context/ServicesContext';
+import { displayToast } from './toast';
 import { useLatestRef } from './useLatestRef';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { displayToast } from '../components/common';
 import { getUserMessage } from '../config/userMessages';
 import { useServices } from '../context/ServicesContext';
 import { selectDraftText } from '../store/selectors/drafts';
+import { displayToast } from './toast';
 import { useLatestRef } from './useLatestRef';
 
 const AUTOSAVE_DELAY_MS = 1500;

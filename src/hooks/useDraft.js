@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import { displayToast } from '../components/common';
 import { getUserMessage } from '../config/userMessages';
 import { useServices } from '../context/ServicesContext';
+import { displayToast } from './toast';
 
 /**
  * A form's values, stored on every change so that they survive the app being killed. Pass `draftId`

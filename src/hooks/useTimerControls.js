@@ -1,10 +1,10 @@
 import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
 
-import { displayToast } from '../components/common';
 import { useServices } from '../context/ServicesContext';
 import { isTimerRunning } from '../domain/timer';
 import { selectTask } from '../store/selectors/tasks';
 import { formatMinutes } from '../utils/durationFormat';
+import { displayToast } from './toast';
 import { useAsyncAction } from './useAsyncAction';
 
 /**

@@ -10,9 +10,11 @@ import { usePressedNotification } from './usePressedNotification';
 
 const Tabs = createBottomTabNavigator();
 
-function renderLayout({ state, navigation, children }) {
+/** A tab's screen sets the option `hasOwnHeader` to replace the top bar. */
+function renderLayout({ state, descriptors, navigation, children }) {
+    const { hasOwnHeader } = descriptors[state.routes[state.index].key].options;
     return (
-        <TabsLayout tabState={state} navigation={navigation}>
+        <TabsLayout tabState={state} navigation={navigation} isTopBarHidden={hasOwnHeader}>
             {children}
         </TabsLayout>
     );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteName } from '../config/routeNames';
 import { useSelector } from '../hooks/useSelector';
@@ -7,11 +7,17 @@ import { useStyles } from '../theme';
 import TabButton from './TabButton';
 import { TAB_BY_ROUTE_NAME } from './tabs';
 
+/** The window width, in dp at font scale 1, from which the longest label fits in a fifth. */
+const MIN_EQUAL_TABS_WIDTH = 300;
+
 /** The tabs along the bottom edge or, with `isRail`, along the left edge. */
 const TabBar = ({ tabState, navigation, isRail = false }) => {
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
     const completedCount = useSelector((state) => selectCompletedTasks(state).length);
+    const { width, fontScale } = useWindowDimensions();
+    const hasEqualTabs = width >= MIN_EQUAL_TABS_WIDTH * fontScale;
+    const barButtonStyle = [styles.barButton, hasEqualTabs && styles.equalWidth];
 
     const openTab = (route) => {
         // A list scrolls to its top when its own tab receives this event.
@@ -33,7 +39,7 @@ const TabBar = ({ tabState, navigation, isRail = false }) => {
                     badgeCount={route.name === RouteName.SUMMARY ? completedCount : 0}
                     isSelected={index === tabState.index}
                     onPress={() => openTab(route)}
-                    style={isRail ? styles.railButton : styles.barButton}
+                    style={isRail ? styles.railButton : barButtonStyle}
                 />
             ))}
         </View>
@@ -44,8 +50,8 @@ const createStyles = ({ colors, spacing }) => {
     const surface = { borderColor: colors.border, backgroundColor: colors.surface };
     return {
         bar: { ...surface, flexDirection: 'row', borderTopWidth: 1 },
-        // A long label widens its tab instead of being truncated.
         barButton: { flexGrow: 1, minWidth: '17%', minHeight: 54, paddingTop: spacing.xs },
+        equalWidth: { flexBasis: 0 },
         rail: { ...surface, paddingTop: spacing.sm, borderRightWidth: 1 },
         railButton: { flexBasis: 72, flexShrink: 1, minWidth: 88, paddingHorizontal: spacing.xs },
     };

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemo } from 'react';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useSelector } from '../hooks/useSelector';
 import SessionBanner from '../screens/technician/sync/SessionBanner';
@@ -8,30 +9,27 @@ import { useStyles, useTheme } from '../theme';
 import TabBar from './TabBar';
 import TopBar from './TopBar';
 
-/** Extends the timer bar's color into the safe-area insets that `style` pads. */
-const TimerBarFrame = ({ style }) => {
-    const { colors } = useTheme();
-    const hasTimer = useSelector((state) => state.timer !== null);
-    const backgroundColor = hasTimer ? colors.inverseSurface : colors.surface;
-    return (
-        <View style={[style, { backgroundColor }]}>
-            <TimerBar />
-        </View>
-    );
-};
-
 /**
- * The bars around the tab screens. It takes every safe-area inset. `children` keep their position
- * in the tree in both layouts, so rotating the device remounts no screen.
+ * The bars around the tab screens. It takes every safe-area inset but the bottom one, which it
+ * leaves to `children` while no bar is under them. They keep their position in the tree in both
+ * layouts, so rotating the device remounts no screen.
  */
-const TabsLayout = ({ tabState, navigation, children }) => {
+const TabsLayout = ({ tabState, navigation, isTopBarHidden, children }) => {
+    const { isDark } = useTheme();
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
     const isWideLayout = useIsWideLayout();
+    const hasTimer = useSelector((state) => state.timer !== null);
     const sidePadding = { paddingLeft: isWideLayout ? 0 : insets.left, paddingRight: insets.right };
+    const bottomInset = isWideLayout ? insets.bottom : 0;
+    const screenInsets = useMemo(
+        () => ({ top: 0, right: 0, bottom: hasTimer ? 0 : bottomInset, left: 0 }),
+        [bottomInset, hasTimer]
+    );
     return (
-        <View style={styles.layout}>
-            <TopBar routeName={tabState.routes[tabState.index].name} />
+        <View style={[styles.layout, { paddingTop: insets.top }]}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            {isTopBarHidden ? null : <TopBar routeName={tabState.routes[tabState.index].name} />}
             <View style={styles.body}>
                 {isWideLayout ? (
                     <TabBar tabState={tabState} navigation={navigation} isRail />
@@ -39,11 +37,17 @@ const TabsLayout = ({ tabState, navigation, children }) => {
                 <View style={styles.fill}>
                     <View style={[styles.fill, sidePadding]}>
                         <SessionBanner />
-                        {children}
+                        <SafeAreaInsetsContext.Provider value={screenInsets}>
+                            {children}
+                        </SafeAreaInsetsContext.Provider>
                     </View>
-                    <TimerBarFrame
-                        style={[sidePadding, isWideLayout && { paddingBottom: insets.bottom }]}
-                    />
+                    {hasTimer ? (
+                        <View
+                            style={[styles.timerBar, sidePadding, { paddingBottom: bottomInset }]}
+                        >
+                            <TimerBar />
+                        </View>
+                    ) : null}
                 </View>
             </View>
             {isWideLayout ? null : <TabBar tabState={tabState} navigation={navigation} />}
@@ -52,9 +56,10 @@ const TabsLayout = ({ tabState, navigation, children }) => {
 };
 
 const createStyles = ({ colors }) => ({
-    layout: { flex: 1, backgroundColor: colors.canvas },
-    body: { flex: 1, flexDirection: 'row' },
+    layout: { flex: 1, backgroundColor: colors.surface },
+    body: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
     fill: { flex: 1 },
+    timerBar: { backgroundColor: colors.inverseSurface },
 });
 
 export default TabsLayout;

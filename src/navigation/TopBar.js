@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppLogo, AppText, IconButton } from '../components/common';
 import { RouteName } from '../config/routeNames';
 import SyncPill from '../screens/technician/sync/SyncPill';
-import { useStyles, useTheme } from '../theme';
+import { useStyles } from '../theme';
 import { TAB_BY_ROUTE_NAME } from './tabs';
 
 /** The window width, in dp at font scale 1, from which the app's name fits beside the sync pill. */
@@ -14,15 +14,13 @@ const MAX_TITLE_FONT_SCALE = 1.3;
 
 const TopBar = ({ routeName }) => {
     const navigation = useNavigation();
-    const { isDark } = useTheme();
     const styles = useStyles(createStyles);
-    const { top, left, right } = useSafeAreaInsets();
+    const { left, right } = useSafeAreaInsets();
     const isHome = routeName === RouteName.HOME;
     const { width, fontScale } = useWindowDimensions();
     const hasAppName = isHome && width >= MIN_APP_NAME_WIDTH * fontScale;
     return (
-        <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <View style={[styles.bar, { paddingLeft: left, paddingRight: right }]}>
             <View style={styles.row}>
                 <View style={styles.titleGroup}>
                     {isHome ? <AppLogo size={28} /> : null}

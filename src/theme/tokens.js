@@ -93,9 +93,9 @@ export const SIZES = {
     touchTarget: 48,
     headerHeight: 52,
     maxContentWidth: 640,
-    maxSheetWidth: 640,
     maxDialogWidth: 400,
     wideLayoutWidth: 840,
+    shortWindowHeight: 700,
     floatingButtonClearance: 88,
 };
 

@@ -1,7 +1,9 @@
+import { pressControl } from '../pageActions.js';
+
 const SEARCH_LABEL = 'Task, work order or asset';
 
-function pressControl(page, name, role = 'button') {
-    return page.getByRole(role, { name }).first().click();
+function pressFirstButton(page, name) {
+    return page.getByRole('button', { name }).first().click();
 }
 
 function openTab(page, name) {
@@ -30,6 +32,13 @@ function setTaskDownload(control, download) {
     return control.runInApp(({ userServices: { store } }, tasks) => {
         store.setState({ downloadProgress: { ...store.getState().downloadProgress, tasks } });
     }, download);
+}
+
+function setSyncError(control, error) {
+    return control.runInApp(
+        ({ userServices }, syncError) => userServices.store.setState({ syncError }),
+        error
+    );
 }
 
 /** Gives the unfinished tasks of `assigneeId` to a colleague. Null is the queue. */
@@ -71,6 +80,8 @@ export const scenarios = [
             await recordMorningWork(control);
             await control.captureScreen('home');
             await pressControl(page, 'Search and filter');
+            await page.getByRole('searchbox', { name: SEARCH_LABEL }).fill('turbine');
+            await control.captureScreen('home-no-results');
             await page.getByRole('searchbox', { name: SEARCH_LABEL }).fill('bearing');
             await control.captureScreen('home-search');
             await pressControl(page, 'Filters');
@@ -120,8 +131,21 @@ export const scenarios = [
             await control.captureScreen('home-manager');
             await openTab(page, 'Queue');
             await control.captureScreen('queue-manager');
-            await pressControl(page, /^Assign: /);
+            await pressFirstButton(page, /^Assign: /);
             await pressControl(page, /^Jo /, 'radio');
+        },
+    },
+    {
+        name: 'queue-storage-full',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await openTab(page, 'Queue');
+            await pressFirstButton(page, /^Assign to me: /);
+            await control.captureScreen('queue-claimed');
+            await control.advanceClock(1);
+            await control.updateDeviceSettings({ isStorageFull: true });
+            await pressControl(page, 'Assign to me: Find the air leak at the dryer');
         },
     },
     {
@@ -191,6 +215,9 @@ export const scenarios = [
             await control.captureScreen('queue-partial');
             await reassignUnfinishedTasks(control, null);
             await control.captureScreen('queue-not-downloaded');
+            await setSyncError(control, { code: 'STORAGE_WRITE_FAILED' });
+            await control.captureScreen('queue-download-failed');
+            await setSyncError(control, null);
             await setTaskDownload(control, undefined);
             await control.captureScreen('queue-loading');
             await setTaskDownload(control, { loadedCount: 0, totalCount: 0, isComplete: true });

@@ -48,7 +48,10 @@ export const scenarios = [
             await control.openRoute('NewTask', { assetId: 'asset-P-101' });
             await pressControl(page, 'Existing', 'radio');
             await control.captureScreen('work-order-picker');
-            await pressControl(page, /WO-1042/);
+            await page.getByRole('searchbox').last().fill('turbine');
+            await control.captureScreen('work-order-picker-no-results');
+            await pressControl(page, 'Clear search');
+            await pressControl(page, /^Pump overhaul/);
             await page.getByLabel('Description').fill('Guard is loose on the motor side');
             await pressControl(page, /^Assign to:/);
             await control.captureScreen('new-task-assignee');
@@ -62,6 +65,24 @@ export const scenarios = [
                 return userServices.store.getState().outbox.getAll()[0].entityId;
             });
             await control.openRoute('NewTask', { refusedTaskId });
+        },
+    },
+    {
+        name: 'new-task-not-found',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await control.openRoute('WorkOrder', { workOrderId: 'wo-deleted' });
+            await control.captureScreen('work-order-not-found');
+            await control.openRoute('NewTask', { problemReportId: 'report-deleted' });
+        },
+    },
+    {
+        name: 'work-order-open-task',
+        user: 'sam',
+        devices: ['tablet-landscape'],
+        async prepareScreen(page, control) {
+            await control.openRoute('WorkOrder', { workOrderId: 'wo-1042' });
+            await pressControl(page, /^Replace drive-end bearing/);
         },
     },
     {

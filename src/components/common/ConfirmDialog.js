@@ -8,7 +8,7 @@ import AppText from './AppText';
 import FooterActions from './FooterActions';
 import ModalPortal from './ModalPortal';
 
-/** `children` follow the message. `alternativeButton` is a third choice, above the other two. */
+/** `children` follow the message. `alternativeButton` is a third choice, and stacks all three. */
 const ConfirmDialog = ({
     isVisible = true,
     title,
@@ -30,6 +30,16 @@ const ConfirmDialog = ({
         return null;
     }
     const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * spacing.xl);
+    const cancelButton = (
+        <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
+    );
+    const confirmButton = (
+        <ActionButton
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={onConfirm}
+        />
+    );
     return (
         <ModalPortal>
             <Dialog
@@ -46,15 +56,18 @@ const ConfirmDialog = ({
                     {children}
                 </ScrollView>
                 <View style={styles.actions}>
-                    {alternativeButton}
-                    <FooterActions hasMainAction={!isDestructive}>
-                        <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
-                        <ActionButton
-                            label={confirmLabel}
-                            variant={isDestructive ? 'danger' : 'primary'}
-                            onPress={onConfirm}
-                        />
-                    </FooterActions>
+                    {alternativeButton ? (
+                        <>
+                            {confirmButton}
+                            {alternativeButton}
+                            {cancelButton}
+                        </>
+                    ) : (
+                        <FooterActions hasMainAction={!isDestructive}>
+                            {cancelButton}
+                            {confirmButton}
+                        </FooterActions>
+                    )}
                 </View>
             </Dialog>
         </ModalPortal>

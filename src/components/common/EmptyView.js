@@ -1,16 +1,21 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { useStyles, useTheme } from '../../theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useStyles } from '../../theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
-/** Says why there is no content. `children` are the buttons that offer the next step. */
-const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) => {
-    const { colors, tones } = useTheme();
-    // The neutral tint is indistinguishable from the light canvas.
-    const circleColor = tone === 'neutral' ? colors.mutedFill : tones[tone].tint;
+const ICON_TONE_BY_VARIANT = { empty: 'accent', unavailable: 'neutral', error: 'danger' };
+
+/**
+ * Says why there is no content. `children` are the buttons that offer the next step. `variant` is
+ * 'empty' when there are no records, 'error' after a failure, and otherwise 'unavailable': no
+ * match, not found, not downloaded, not permitted or not selected.
+ */
+const EmptyView = ({ icon, variant = 'empty', title, message, children, style }) => {
     const styles = useStyles(createStyles);
+    const isCompact = useIsShortWindow();
     const buttons = Children.toArray(children);
     const renderButton = (button) => (
         <View
@@ -21,9 +26,13 @@ const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) =
         </View>
     );
     return (
-        <View style={[styles.container, style]}>
-            <View style={[styles.iconCircle, { backgroundColor: circleColor }]}>
-                <AppIcon name={icon} size={34} tone={tone} />
+        <View style={[styles.container, isCompact && styles.compactContainer, style]}>
+            <View style={[styles.circle, styles[variant], isCompact && styles.compactCircle]}>
+                <AppIcon
+                    name={icon}
+                    size={isCompact ? 28 : 34}
+                    tone={ICON_TONE_BY_VARIANT[variant]}
+                />
             </View>
             <AppText variant="title" role="heading" isCentered>
                 {title}
@@ -40,7 +49,7 @@ const EmptyView = ({ icon, tone = 'accent', title, message, children, style }) =
     );
 };
 
-const createStyles = ({ radii, spacing }) => ({
+const createStyles = ({ colors, radii, spacing }) => ({
     container: {
         flexGrow: 1,
         alignItems: 'center',
@@ -49,7 +58,8 @@ const createStyles = ({ radii, spacing }) => ({
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.xxl,
     },
-    iconCircle: {
+    compactContainer: { paddingVertical: spacing.lg },
+    circle: {
         alignItems: 'center',
         justifyContent: 'center',
         width: 72,
@@ -57,6 +67,10 @@ const createStyles = ({ radii, spacing }) => ({
         marginBottom: spacing.sm,
         borderRadius: radii.pill,
     },
+    compactCircle: { width: 56, height: 56, marginBottom: 0 },
+    empty: { backgroundColor: colors.accentTint },
+    unavailable: { backgroundColor: colors.mutedFill },
+    error: { backgroundColor: colors.dangerTint },
     message: { maxWidth: 320 },
     actions: {
         flexDirection: 'row',

@@ -1,10 +1,13 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useStyles } from '../../theme';
 import ActionButton from './ActionButton';
 
 /** Content that scrolls under it needs `sizes.floatingButtonClearance` of bottom padding. */
 const FloatingButton = (buttonProps) => {
     const styles = useStyles(createStyles);
-    return <ActionButton style={styles.button} {...buttonProps} />;
+    const marginBottom = useSafeAreaInsets().bottom;
+    return <ActionButton style={[styles.button, { marginBottom }]} {...buttonProps} />;
 };
 
 const createStyles = ({ radii, shadows, spacing }) => ({

@@ -10,7 +10,7 @@ const INPUT_CLEARANCE = 48;
 export const FormScrollContext = createContext({ setFocusedInput: noop, scrollToInput: noop });
 
 /** A ScrollView that keeps its focused input visible when the keyboard reduces its height. */
-const FormScrollView = ({ ref, ...scrollViewProps }) => {
+const FormScrollView = ({ ref, onChangeOffset = noop, ...scrollViewProps }) => {
     const isMotionReduced = useReducedMotion();
     const clearance = INPUT_CLEARANCE * useWindowDimensions().fontScale;
     const scrollViewRef = useRef(null);
@@ -42,8 +42,9 @@ const FormScrollView = ({ ref, ...scrollViewProps }) => {
         [scrollToInput]
     );
 
-    const storeScrollOffset = (event) => {
+    const handleScroll = (event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        onChangeOffset(scrollOffsetRef.current);
     };
     const handleLayout = (event) => {
         viewportHeightRef.current = event.nativeEvent.layout.height;
@@ -56,7 +57,7 @@ const FormScrollView = ({ ref, ...scrollViewProps }) => {
                 ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={100}
-                onScroll={storeScrollOffset}
+                onScroll={handleScroll}
                 onLayout={handleLayout}
                 {...scrollViewProps}
             />

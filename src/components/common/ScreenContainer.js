@@ -11,7 +11,7 @@ const ALL_EDGES = ['top', 'right', 'bottom', 'left'];
 
 /**
  * The frame of a screen: header, content and fixed footer, clear of the system bars and keyboard.
- * Inside a tab or pane, `edges` lists only the sides that touch the edge of the display.
+ * `edges` lists the sides whose safe-area inset it applies; the content handles the others.
  * `maxWidth` is null for full-width content. `overlay` is drawn over the content and does not scroll.
  */
 const ScreenContainer = ({
@@ -58,7 +58,7 @@ const ScreenContainer = ({
 
     return (
         <View style={[styles.fill, { backgroundColor: colors[background] }]}>
-            {edges.includes('top') ? (
+            {getInset('top') > 0 ? (
                 <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             ) : null}
             <View

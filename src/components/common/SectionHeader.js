@@ -15,6 +15,7 @@ const SectionHeader = ({ title, actionLabel, actionAriaLabel, onAction, style })
                 <TextLink
                     label={actionLabel}
                     aria-label={actionAriaLabel}
+                    isTrailing
                     onPress={onAction}
                     style={styles.action}
                 />
@@ -35,7 +36,6 @@ const createStyles = ({ sizes, spacing, typography }) => ({
     },
     title: { flex: 1 },
     action: {
-        justifyContent: 'flex-end',
         maxWidth: '60%',
         marginVertical: (typography.label.lineHeight - sizes.touchTarget) / 2,
     },

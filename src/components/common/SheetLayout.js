@@ -1,5 +1,5 @@
+import { useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,9 +7,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { DURATIONS_MS, useStyles } from '../../theme';
-import AppText from './AppText';
 import FormScrollView from './FormScrollView';
 import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
+import SheetHeader from './SheetHeader';
 
 const BACKDROP_EXIT = FadeOut.duration(DURATIONS_MS.exit);
 const SHEET_EXIT = SlideOutDown.duration(DURATIONS_MS.exit);
@@ -27,6 +27,7 @@ const SheetLayout = ({
     const styles = useStyles(createStyles);
     const { top, right, bottom, left } = useSafeAreaInsets();
     const { dragGesture, backdropStyle, sheetStyle } = useSheetMotion(onClose);
+    const [isScrolled, setIsScrolled] = useState(false);
     useBackHandler(onClose);
     useAnnouncement(title);
 
@@ -64,27 +65,17 @@ const SheetLayout = ({
                             sheetStyle,
                         ]}
                     >
-                        <GestureDetector gesture={dragGesture}>
-                            <View collapsable={false} style={styles.header}>
-                                <View style={styles.handle} />
-                                <View style={styles.titleRow}>
-                                    <View style={styles.titleColumn}>
-                                        <AppText variant="title" role="heading" numberOfLines={3}>
-                                            {title}
-                                        </AppText>
-                                        {subtitle ? (
-                                            <AppText variant="secondary" numberOfLines={4}>
-                                                {subtitle}
-                                            </AppText>
-                                        ) : null}
-                                    </View>
-                                    {headerAction}
-                                </View>
-                            </View>
-                        </GestureDetector>
+                        <SheetHeader
+                            title={title}
+                            subtitle={subtitle}
+                            action={headerAction}
+                            dragGesture={dragGesture}
+                            hasDivider={isScrolled}
+                        />
                         {isScrollable ? (
                             <FormScrollView
                                 alwaysBounceVertical={false}
+                                onChangeOffset={(offsetY) => setIsScrolled(offsetY > 0)}
                                 contentContainerStyle={styles.body}
                             >
                                 {children}
@@ -114,26 +105,11 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
     sheet: {
         flexShrink: 1,
         width: '100%',
-        maxWidth: sizes.maxSheetWidth,
+        maxWidth: sizes.maxContentWidth,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
         backgroundColor: colors.surface,
     },
-    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-    handle: {
-        alignSelf: 'center',
-        width: 36,
-        height: 4,
-        borderRadius: radii.pill,
-        backgroundColor: colors.controlBorder,
-    },
-    titleRow: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        minHeight: sizes.touchTarget,
-    },
-    titleColumn: { flex: 1, paddingVertical: spacing.xs },
     body: {
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { dismissToast } from '../../hooks/toast';
 import { THEMES, useStyles } from '../../theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import TextLink from './TextLink';
-import { dismissToast } from './toast';
 import { ICON_BY_TONE } from './toneIcons';
 import Touchable from './Touchable';
 
@@ -19,36 +19,37 @@ const ToastCard = ({ message, tone, actionLabel, onAction }) => {
     };
 
     return (
-        <View style={styles.card}>
-            <Touchable
-                role="alert"
-                accessibilityHint="Dismisses this message"
-                onPress={dismissToast}
-                style={styles.body}
-            >
-                <AppIcon name={ICON_BY_TONE[tone]} size={20} color={iconColor} />
-                <AppText variant="bodyStrong" tone="onInverse" style={styles.message}>
-                    {message}
-                </AppText>
-            </Touchable>
-            {actionLabel ? (
-                <TextLink
-                    label={actionLabel}
-                    variant="button"
-                    tone="onInverseAccent"
-                    onPress={handleAction}
-                    style={styles.action}
-                />
-            ) : null}
+        <View style={styles.column}>
+            <View style={styles.card}>
+                <Touchable
+                    role="alert"
+                    accessibilityHint="Dismisses this message"
+                    onPress={dismissToast}
+                    style={styles.body}
+                >
+                    <AppIcon name={ICON_BY_TONE[tone]} size={20} color={iconColor} />
+                    <AppText variant="bodyStrong" tone="onInverse" style={styles.message}>
+                        {message}
+                    </AppText>
+                </Touchable>
+                {actionLabel ? (
+                    <TextLink
+                        label={actionLabel}
+                        variant="button"
+                        tone="onInverseAccent"
+                        onPress={handleAction}
+                        style={styles.action}
+                    />
+                ) : null}
+            </View>
         </View>
     );
 };
 
 const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
+    column: { width: '100%', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.lg },
     card: {
         flexDirection: 'row',
-        width: '92%',
-        maxWidth: sizes.maxSheetWidth,
         borderRadius: radii.panel,
         backgroundColor: colors.inverseSurface,
         boxShadow: shadows.floating,

@@ -34,4 +34,4 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as TextLink } from './TextLink';
 export { default as Touchable } from './Touchable';
 export { default as UserAvatar } from './UserAvatar';
-export { dismissToast, displayToast } from './toast';
+export { dismissToast, displayToast } from '../../hooks/toast';

@@ -46,7 +46,12 @@ const DateField = ({ value, onChange, minimumDate, maximumDate, ...fieldProps })
         }
         // The inline calendar reports no press on the date that is already highlighted.
         const doneLink = (
-            <TextLink label="Done" variant="button" onPress={() => selectDate(initialDate)} />
+            <TextLink
+                label="Done"
+                variant="button"
+                isTrailing
+                onPress={() => selectDate(initialDate)}
+            />
         );
         return (
             <BottomSheet title={fieldProps.label} headerAction={doneLink} onClose={closePicker}>

@@ -55,7 +55,7 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
     const noMatchesView = (
         <EmptyView
             icon="magnify"
-            tone="neutral"
+            variant="unavailable"
             title="Nothing matches"
             message="Check the spelling, or try fewer words."
         />
@@ -89,7 +89,7 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
 const createStyles = ({ spacing }) => ({
     searchBar: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
     header: { gap: spacing.sm, paddingBottom: spacing.sm },
-    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 
 export default SearchableList;

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSelector } from '../../hooks/useSelector';
 import { selectIsManager } from '../../store/selectors/session';
 import { selectInitialValues } from './newTask/initialValues';
@@ -16,13 +17,14 @@ function getTitle({ refusedTaskId, workOrderId }, isManager) {
     return isManager && !workOrderId ? 'New task' : 'Add task';
 }
 
-const NewTaskScreen = ({ navigation, route }) => {
+const NewTaskScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     const { params = {} } = route;
     const { store } = useServices();
     const isManager = useSelector(selectIsManager);
     // Read once, so that a sync cannot replace the form while the user types.
     const [initialValues] = useState(() => selectInitialValues(store.getState(), params));
-    const header = <ScreenHeader title={getTitle(params, isManager)} onClose={navigation.goBack} />;
+    const header = <ScreenHeader title={getTitle(params, isManager)} onClose={closeScreen} />;
 
     if (initialValues === null) {
         const message = params.refusedTaskId
@@ -32,11 +34,11 @@ const NewTaskScreen = ({ navigation, route }) => {
             <ScreenContainer header={header}>
                 <EmptyView
                     icon="clipboard-check-outline"
-                    tone="neutral"
+                    variant="unavailable"
                     title="Nothing to do here"
                     message={message}
                 >
-                    <ActionButton label="Go back" variant="secondary" onPress={navigation.goBack} />
+                    <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />
                 </EmptyView>
             </ScreenContainer>
         );

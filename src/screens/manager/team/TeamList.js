@@ -3,14 +3,14 @@ import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import { ActionButton, AppRefreshControl, EmptyView, ListRow } from '../../../components/common';
-import { useServices } from '../../../context/ServicesContext';
 import { buildTeamItems, TeamItemType } from '../../../domain/teamList';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { selectTeamMembers } from '../../../store/selectors/team';
 import { useStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
+import { useReportRowCounts } from '../../technician/lists/TwoPaneContext';
+import { useTaskRefresh } from '../../technician/lists/useTaskRefresh';
 import AssignTaskSheet from '../AssignTaskSheet';
 import TeamMemberRow from './TeamMemberRow';
 import TeamOverview from './TeamOverview';
@@ -22,7 +22,6 @@ function getToggleLabel(hiddenCount) {
 
 /** Every person with their tasks, in one virtualized list. The props come from ListDetailLayout. */
 const TeamList = ({ selectedTaskId, openTask }) => {
-    const { syncService } = useServices();
     const styles = useStyles(createStyles);
     const members = useShallowSelector(selectTeamMembers);
     const today = useSelector(selectToday);
@@ -30,11 +29,12 @@ const TeamList = ({ selectedTaskId, openTask }) => {
     const [filter, setFilter] = useState(null);
     const [expandedMemberIds, setExpandedMemberIds] = useState([]);
     const [reassignedTaskId, setReassignedTaskId] = useState(null);
-    const refreshAction = useAsyncAction(() => syncService.refreshTasks());
+    const refreshAction = useTaskRefresh();
     const items = useMemo(
         () => buildTeamItems({ members, today, query, filter, expandedMemberIds }),
         [expandedMemberIds, filter, members, query, today]
     );
+    useReportRowCounts({ totalCount: members.length, matchCount: items.length });
 
     function clearFilters() {
         setQuery('');
@@ -70,10 +70,10 @@ const TeamList = ({ selectedTaskId, openTask }) => {
 
     const noMatchesView = (
         <EmptyView
-            icon="account-search-outline"
-            tone="neutral"
+            icon="magnify"
+            variant="unavailable"
             title="Nobody matches"
-            message="No one on the team fits this search and filter."
+            message="Try another name or filter."
         >
             <ActionButton label="Show everyone" variant="secondary" onPress={clearFilters} />
         </EmptyView>
@@ -116,7 +116,7 @@ const TeamList = ({ selectedTaskId, openTask }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    content: { padding: spacing.lg },
+    content: { flexGrow: 1, padding: spacing.lg },
 });
 
 export default TeamList;

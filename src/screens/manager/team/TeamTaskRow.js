@@ -31,6 +31,7 @@ const TeamTaskRow = ({ task, isSelected, isLast, onOpen, onReassign }) => {
             icon="account-arrow-right-outline"
             label={`Reassign: ${title}`}
             variant="tonal"
+            style={isSelected && styles.buttonOnSelection}
             onPress={() => onReassign(task.id)}
         />
     );
@@ -59,7 +60,8 @@ const TeamTaskRow = ({ task, isSelected, isLast, onOpen, onReassign }) => {
     );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ colors, spacing }) => ({
+    buttonOnSelection: { backgroundColor: colors.surface },
     details: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -1,13 +1,17 @@
-import { compact, without } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components/common';
 import { PRIORITY_OPTIONS } from '../../../config/labels';
-import { DuePreset } from '../../../domain/taskListFilter';
+import { DuePreset, EMPTY_TASK_FILTERS } from '../../../domain/taskListFilter';
 import { useStyles } from '../../../theme';
 import { formatDayMonth } from '../../../utils/dateFormat';
 import { getDueOptions, getOptionLabel, getStatusOptions } from './listOptions';
 import { useRecordFilterLabels } from './useRecordFilterLabels';
+
+function formatOptions(options, values) {
+    return values.map((value) => getOptionLabel(options, value)).join(', ');
+}
 
 function formatDueFilter({ listName, settings, today }) {
     const { duePreset, dueFrom, dueTo } = settings.filters;
@@ -21,36 +25,30 @@ function formatDueFilter({ listName, settings, today }) {
     return limits.length > 0 ? `Due ${limits.join(' ')}` : null;
 }
 
-/** One chip for each active filter value. Pressing a chip removes its value. */
+/** One chip for each active filter. Pressing a chip removes its filter. */
 const ActiveFilterChips = ({ list }) => {
     const styles = useStyles(createStyles);
     const { filters } = list.settings;
     const { assetLabel, workOrderLabel } = useRecordFilterLabels(filters);
 
-    const buildValueChips = (field, options) =>
-        filters[field].map((value) => ({
-            key: value,
-            label: getOptionLabel(options, value),
-            changes: { [field]: without(filters[field], value) },
-        }));
-    const buildFieldChip = (field, label) => ({ key: field, label, changes: { [field]: null } });
-    const chips = [
-        ...buildValueChips('statuses', getStatusOptions(list.listName)),
-        ...buildValueChips('priorities', PRIORITY_OPTIONS),
-        buildFieldChip('duePreset', formatDueFilter(list)),
-        buildFieldChip('assetId', assetLabel),
-        buildFieldChip('workOrderId', workOrderLabel),
-    ].filter((chip) => chip.label !== null);
+    const labelByField = {
+        statuses: formatOptions(getStatusOptions(list.listName), filters.statuses),
+        priorities: formatOptions(PRIORITY_OPTIONS, filters.priorities),
+        duePreset: formatDueFilter(list),
+        assetId: assetLabel,
+        workOrderId: workOrderLabel,
+    };
+    const activeEntries = Object.entries(labelByField).filter(([, label]) => label);
 
     return (
         <View style={styles.chips}>
-            {chips.map(({ key, label, changes }) => (
+            {activeEntries.map(([field, label]) => (
                 <Chip
-                    key={key}
+                    key={field}
                     icon="close"
                     label={label}
                     aria-label={`Remove filter: ${label}`}
-                    onPress={() => list.updateFilters(changes)}
+                    onPress={() => list.updateFilters({ [field]: EMPTY_TASK_FILTERS[field] })}
                 />
             ))}
         </View>

@@ -4,14 +4,13 @@ import DetailHeader from './DetailHeader';
 
 /**
  * The ScreenContainer of a view that is a screen or a detail pane. With `isEmbedded` it is inside a
- * tab, which takes the safe area, and has no header while its list is beside it.
+ * tab, and has no header while its list is beside it.
  */
 const DetailContainer = ({ title, isEmbedded = false, onClose, ...containerProps }) => {
     const isBesideList = useIsWideLayout() && isEmbedded;
     return (
         <ScreenContainer
             header={isBesideList ? null : <DetailHeader title={title} onClose={onClose} />}
-            edges={isEmbedded ? [] : undefined}
             {...containerProps}
         />
     );

@@ -52,8 +52,8 @@ const FilterSheet = ({ list, onClose }) => {
                     <TextLink
                         label="Reset"
                         variant="button"
+                        isTrailing
                         onPress={() => updateSettings(DEFAULT_LIST_SETTINGS)}
-                        style={styles.resetLink}
                     />
                 }
                 footer={
@@ -129,7 +129,6 @@ const FilterSheet = ({ list, onClose }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    resetLink: { justifyContent: 'flex-end' },
     recordFilters: { marginTop: spacing.sm },
 });
 

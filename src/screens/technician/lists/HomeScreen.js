@@ -2,6 +2,7 @@
 import { FloatingButton } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { TaskListName } from '../../../domain/taskList';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsManager } from '../../../store/selectors/session';
 import HomeShortcuts from '../../manager/HomeShortcuts';
@@ -14,13 +15,15 @@ import TaskListPane from './TaskListPane';
 
 const HomeScreen = ({ navigation }) => {
     const isManager = useSelector(selectIsManager);
+    // In a short window a floating button would cover the timer button of the first card.
+    const isShortWindow = useIsShortWindow();
 
     const overview = (
         <>
             <DayOverview />
             <AttentionBanner />
             <NotificationPrompt />
-            <HomeShortcuts />
+            <HomeShortcuts hasNewTaskRow={isShortWindow} />
         </>
     );
     const newTaskButton = (
@@ -38,7 +41,7 @@ const HomeScreen = ({ navigation }) => {
                     listName={TaskListName.HOME}
                     overview={overview}
                     emptyView={<HomeEmptyView />}
-                    floatingButton={isManager ? newTaskButton : null}
+                    floatingButton={isManager && !isShortWindow ? newTaskButton : null}
                     {...selectionProps}
                 />
             )}

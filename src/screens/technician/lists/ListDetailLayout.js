@@ -8,12 +8,12 @@ import { useDetailPane } from './useDetailPane';
 const EMPTY_DETAIL_PROPS = {
     icon: 'clipboard-text-outline',
     title: 'No task open',
-    message: 'When you open a task, it appears here.',
+    message: 'Choose a task from the list to see it here.',
 };
 
 /**
  * The TwoPaneLayout of a list of tasks. It calls `renderList({ selectedTaskId, openTask })`.
- * `isEmbedded` is false outside a tab: each pane then has its own header and safe area.
+ * `isEmbedded` is false outside a tab: each pane then has its own header.
  */
 const ListDetailLayout = ({ renderList, isEmbedded = true }) => {
     const { detailParams, openDetail, closeDetail } = useDetailPane();

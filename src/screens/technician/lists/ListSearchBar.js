@@ -18,7 +18,9 @@ const ListSearchBar = ({ list, onClose }) => {
                 autoFocus={Boolean(onClose)}
                 style={styles.searchBar}
             />
-            {onClose ? <TextLink label="Done" variant="button" onPress={onClose} /> : null}
+            {onClose ? (
+                <TextLink label="Done" variant="button" isTrailing onPress={onClose} />
+            ) : null}
         </View>
     );
 };

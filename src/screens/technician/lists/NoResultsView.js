@@ -16,7 +16,8 @@ const NoResultsView = ({ list }) => {
 
     return (
         <EmptyView
-            icon="text-search"
+            icon="magnify"
+            variant="unavailable"
             title="No matching tasks"
             message={`${formatCount(list.totalCount, 'task is', 'tasks are')} hidden by your ${causeText}.`}
         >

@@ -17,7 +17,7 @@ function selectDownloadMessage(state) {
         return null;
     }
     if (state.syncError !== null) {
-        return 'Loading stopped before the end. Pull down to try again.';
+        return 'The download stopped. Pull down to try again.';
     }
     if (download === undefined) {
         return null;
@@ -30,8 +30,8 @@ function selectDownloadMessage(state) {
     }
     const { loadedCount, totalCount } = download;
     return totalCount === null
-        ? 'Downloading the site’s tasks.'
-        : `Downloading the site’s tasks: ${formatCountOfTotal(loadedCount, totalCount)}.`;
+        ? "Downloading the site's tasks."
+        : `Downloading the site's tasks: ${formatCountOfTotal(loadedCount, totalCount)}.`;
 }
 
 const DownloadBanner = () => {
@@ -51,10 +51,12 @@ const DownloadBanner = () => {
 const QueueEmptyView = ({ onOpenToday }) => {
     const message = useSelector(selectDownloadMessage);
     const isLoading = useSelector((state) => selectTaskDownload(state) === undefined);
+    const hasFailed = useSelector((state) => state.syncError !== null);
     if (message) {
         return (
             <EmptyView
-                icon="cloud-download-outline"
+                icon={hasFailed ? 'alert-circle-outline' : 'cloud-off-outline'}
+                variant={hasFailed ? 'error' : 'unavailable'}
                 title="Queue not downloaded yet"
                 message={message}
             />

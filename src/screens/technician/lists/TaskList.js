@@ -3,11 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppRefreshControl } from '../../../components/common';
 import { SectionKey, TaskListName } from '../../../domain/taskList';
 import { TaskSort } from '../../../domain/taskListSort';
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import { formatRelativeDateHeading } from '../../../utils/dateFormat';
 import PinnedTasks from './PinnedTasks';
 import TaskListCard from './TaskListCard';
@@ -42,6 +43,10 @@ const TaskList = ({
 }) => {
     const { runAction: refreshTasks, isRunning: isRefreshing } = useTaskRefresh();
     const styles = useStyles(createStyles);
+    const { sizes, spacing } = useTheme();
+    const paddingBottom =
+        useSafeAreaInsets().bottom +
+        (hasFloatingButton ? sizes.floatingButtonClearance : spacing.sm);
     const { listName, sections, settings, appliedQuery, today } = list;
     const listRef = useAnimatedRef();
     useScrollToTop(listRef);
@@ -88,7 +93,7 @@ const TaskList = ({
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveButton]}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
             ListHeaderComponent={
                 <View style={styles.header}>
                     {header}
@@ -115,9 +120,8 @@ const TaskList = ({
     );
 };
 
-const createStyles = ({ sizes, spacing }) => ({
-    content: { flexGrow: 1, paddingBottom: spacing.sm },
-    aboveButton: { paddingBottom: sizes.floatingButtonClearance },
+const createStyles = ({ spacing }) => ({
+    content: { flexGrow: 1 },
     header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     headingCell: { paddingHorizontal: spacing.lg },
     cardCell: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

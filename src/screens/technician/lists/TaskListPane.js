@@ -12,6 +12,7 @@ import FilterSheet from './FilterSheet';
 import ListSearchBar from './ListSearchBar';
 import NoResultsView from './NoResultsView';
 import TaskList from './TaskList';
+import { useReportRowCounts } from './TwoPaneContext';
 import { useCardActions } from './useCardActions';
 import { useTaskList } from './useTaskList';
 
@@ -34,6 +35,7 @@ const TaskListPane = ({
 }) => {
     const styles = useStyles(createStyles);
     const list = useTaskList(listName);
+    useReportRowCounts(list);
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
     const [assigningTaskId, setAssigningTaskId] = useState(null);

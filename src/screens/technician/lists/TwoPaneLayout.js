@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyView } from '../../../components/common';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useStyles } from '../../../theme';
-import { IsBesideListContext } from './IsBesideListContext';
+import DetailPlaceholder from './DetailPlaceholder';
+import { ListContent, TwoPaneContext } from './TwoPaneContext';
 
 const MIN_LIST_WIDTH = 320;
 
@@ -22,42 +23,54 @@ const Pane = ({ innerEdge, children, ...viewProps }) => {
 
 /**
  * In a wide window, shows the `detail` node beside the list in `children`. In a narrow one the same
- * node covers the list, so that its open forms survive a rotation. While `detail` is null, the
- * second pane is an EmptyView with `emptyDetailProps`; without those the list has the full width.
- * With `isEmbedded` the layout is inside a tab, which takes the safe area.
+ * node covers the list, so that its open forms survive a rotation. `isEmbedded` is true in a tab.
+ *
+ * While `detail` is null, the second pane is an EmptyView with `emptyDetailProps`, or blank if no
+ * row matches. Without those props, or without any row, the list has the full width.
  */
 const TwoPaneLayout = ({ detail, emptyDetailProps, isEmbedded, onCloseDetail, children }) => {
+    const navigation = useNavigation();
     const styles = useStyles(createStyles);
-    const insets = useSafeAreaInsets();
+    const minWidth = MIN_LIST_WIDTH + useSafeAreaInsets().left;
     const isWide = useIsWideLayout();
+    const [listContent, setListContent] = useState(ListContent.ROWS);
     const hasDetail = detail !== null;
-    const hasTwoPanes = isWide && (hasDetail || Boolean(emptyDetailProps));
+    const hasPlaceholder = Boolean(emptyDetailProps) && listContent !== ListContent.EMPTY;
+    const hasTwoPanes = isWide && (hasDetail || hasPlaceholder);
     const isListCovered = !isWide && hasDetail;
-    const minWidth = MIN_LIST_WIDTH + (isEmbedded ? 0 : insets.left);
-    useBackHandler(onCloseDetail, useIsFocused() && isListCovered);
+    const contextValue = useMemo(() => ({ hasTwoPanes, setListContent }), [hasTwoPanes]);
 
+    useBackHandler(onCloseDetail, useIsFocused() && isListCovered);
+    useLayoutEffect(() => {
+        navigation.setOptions({ hasOwnHeader: isListCovered });
+    }, [isListCovered, navigation]);
+
+    const placeholder = (
+        <DetailPlaceholder
+            emptyViewProps={listContent === ListContent.ROWS ? emptyDetailProps : null}
+            isEmbedded={isEmbedded}
+        />
+    );
     return (
-        <View style={styles.panes}>
-            <Pane
-                innerEdge={hasTwoPanes ? 'right' : null}
-                aria-hidden={isListCovered}
-                style={hasTwoPanes ? [styles.listPane, { minWidth }] : styles.fill}
-            >
-                {children}
-            </Pane>
-            {hasTwoPanes || isListCovered ? (
+        <TwoPaneContext value={contextValue}>
+            <View style={styles.panes}>
                 <Pane
-                    innerEdge={hasTwoPanes ? 'left' : null}
-                    style={hasTwoPanes ? styles.fill : styles.coveringPane}
+                    innerEdge={hasTwoPanes ? 'right' : null}
+                    aria-hidden={isListCovered}
+                    style={hasTwoPanes ? [styles.listPane, { minWidth }] : styles.fill}
                 >
-                    <IsBesideListContext.Provider value={hasTwoPanes}>
-                        {detail ?? (
-                            <EmptyView tone="neutral" {...emptyDetailProps} style={styles.fill} />
-                        )}
-                    </IsBesideListContext.Provider>
+                    {children}
                 </Pane>
-            ) : null}
-        </View>
+                {hasTwoPanes || isListCovered ? (
+                    <Pane
+                        innerEdge={hasTwoPanes ? 'left' : null}
+                        style={hasTwoPanes ? styles.fill : styles.coveringPane}
+                    >
+                        {detail ?? placeholder}
+                    </Pane>
+                ) : null}
+            </View>
+        </TwoPaneContext>
     );
 };
 

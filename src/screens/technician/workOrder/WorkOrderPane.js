@@ -11,6 +11,7 @@ import {
 } from '../../../store/selectors/workOrders';
 import { useStyles } from '../../../theme';
 import TaskListRow from '../asset/TaskListRow';
+import { useReportRowCounts } from '../lists/TwoPaneContext';
 import ConnectionNote from './ConnectionNote';
 import WorkOrderOverview from './WorkOrderOverview';
 
@@ -22,6 +23,7 @@ const WorkOrderPane = ({ workOrder, header, selectedTaskId, openTask }) => {
     const tasks = useSelector(selectWorkOrderTasks, workOrderId);
     const canAddTask = useSelector(selectCanAddWorkOrderTask, workOrderId);
     const isOnline = useSelector(selectIsOnline);
+    useReportRowCounts({ totalCount: tasks.length });
 
     const footer = (
         <>

@@ -71,7 +71,6 @@ const WorkOrderPickerSheet = ({
     const emptyView = (
         <EmptyView
             icon="clipboard-text-outline"
-            tone="neutral"
             title="No open work orders"
             message={
                 isOwnOnly

@@ -2,21 +2,23 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 
 import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCatalogRecord } from '../../../store/selectors/catalog';
 import ListDetailLayout from '../lists/ListDetailLayout';
 import MissingRecordView from '../scan/MissingRecordView';
 import WorkOrderPane from './WorkOrderPane';
 
-const WorkOrderScreen = ({ navigation, route }) => {
+const WorkOrderScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     const { workOrderId } = route.params;
     const workOrder = useSelector(selectCatalogRecord, Collection.WORK_ORDERS, workOrderId);
 
-    const header = <ScreenHeader title="Work order" onBack={navigation.goBack} />;
+    const header = <ScreenHeader title="Work order" onBack={closeScreen} />;
     if (workOrder === undefined) {
         return (
             <ScreenContainer header={header}>
-                <MissingRecordView collection={Collection.WORK_ORDERS} onBack={navigation.goBack} />
+                <MissingRecordView collection={Collection.WORK_ORDERS} onBack={closeScreen} />
             </ScreenContainer>
         );
     }
