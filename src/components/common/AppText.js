@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { MAX_FONT_SCALE, useTheme } from '../../theme';
+import { preventValueBreaks } from '../../utils/lineBreaks';
 
 const DEFAULT_TONE_BY_VARIANT = {
     label: 'secondary',
@@ -9,9 +10,19 @@ const DEFAULT_TONE_BY_VARIANT = {
 };
 
 /** `variant` is a key of `theme.typography`, and `tone` is a key of `theme.textColors`. */
-const AppText = ({ variant = 'body', tone, isCentered, isTabular, style, ...textProps }) => {
+const AppText = ({
+    variant = 'body',
+    tone,
+    isCentered,
+    isTabular,
+    style,
+    children,
+    ...textProps
+}) => {
     const { typography, textColors } = useTheme();
     const color = textColors[tone ?? DEFAULT_TONE_BY_VARIANT[variant] ?? 'primary'];
+    // Selectable text is copied, so it keeps its characters.
+    const isDisplayOnly = typeof children === 'string' && !textProps.selectable;
     return (
         <Text
             role={variant === 'heading' ? 'heading' : undefined}
@@ -24,7 +35,9 @@ const AppText = ({ variant = 'body', tone, isCentered, isTabular, style, ...text
                 style,
             ]}
             {...textProps}
-        />
+        >
+            {isDisplayOnly ? preventValueBreaks(children) : children}
+        </Text>
     );
 };
 
