@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { selectPartEntries } from '../../src/store/selectors/partUsage';
 import { createTestDevice } from '../support/createTestDevice';
+import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { scanBarcode } from '../support/scanning';
 import { createTestSite } from '../support/testSite';
@@ -53,6 +54,30 @@ test('check 10: a technician has no "New task" button on Asset view', async () =
     expect(await screen.findByRole('heading', { name: pump.name })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Report a problem' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'New task' })).toBeNull();
+});
+
+test('a quantity above the stock is saved after its warning', async () => {
+    const site = await createTestSite({ parts: [{ qtyOnHand: 3 }] });
+    const device = await openAddPartOffline(site);
+    await scanBarcode(site.parts[0].barcode);
+    await typeText('Quantity', '5');
+    expect(screen.getByText('Only 3 ea on hand')).toBeOnTheScreen();
+
+    await pressButton('Add part');
+
+    expect(selectPartEntries(device.getState(), site.tasks[0].id)).toMatchObject([{ quantity: 5 }]);
+});
+
+test('"Asset not found" mentions an unfinished download of the assets', async () => {
+    const device = await createTestServices();
+    const download = { loadedCount: 1, totalCount: 900, isComplete: false };
+    await device.catalogService.storePage('assets', [], { download });
+    await renderApp(device, RouteName.SCAN);
+
+    await scanBarcode('X-999');
+
+    expect(screen.getByText('Asset not found')).toBeOnTheScreen();
+    expect(screen.getByText(/Assets are still downloading/)).toBeOnTheScreen();
 });
 
 test('Asset view downloads a missing history when the connection returns', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { RouteName } from '../../src/config/routeNames';
+import { getButton } from '../support/buttons';
 import { createTestDevice } from '../support/createTestDevice';
+import { createTestServices } from '../support/createTestServices';
+import { buildPhoto, storeRemoteFile } from '../support/mediaEntries';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { suspendApp } from '../support/sessionControls';
+import { createDeferred } from '../support/syncControls';
 import { createTestSite } from '../support/testSite';
 
 const TASK_TITLE = 'Replace drive-end bearing';
@@ -40,18 +45,25 @@ test('check 11: after 6 minutes in the background, a biometric prompt precedes a
     await pressButton('Settings');
     await pressButton(/App lock/, 'switch');
     await pressButton('Back');
-    let answerPrompt;
-    device.biometrics.authenticateUser.mockReset().mockReturnValue(
-        new Promise((resolve) => {
-            answerPrompt = resolve;
-        })
-    );
+    const promptResult = createDeferred();
+    device.biometrics.authenticateUser.mockReset().mockReturnValue(promptResult.promise);
 
     await runAndSettle(() => suspendApp(device, 6));
 
     expect(device.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
     expect(screen.getByText('ShiftWrench is locked')).toBeOnTheScreen();
     expect(screen.queryByText(TASK_TITLE)).not.toBeOnTheScreen();
-    await runAndSettle(() => answerPrompt(true));
+    await runAndSettle(() => promptResult.resolve(true));
     expect(screen.getByText(TASK_TITLE)).toBeOnTheScreen();
+});
+
+test('the cache size in Settings counts a downloaded photo', async () => {
+    const device = await createTestServices();
+    const remoteKey = await storeRemoteFile(device, Buffer.alloc(2_000_000));
+    device.serverService.setConnected(true);
+    await device.mediaService.resolveImageUri(buildPhoto({ remoteKey }));
+
+    await renderApp(device, RouteName.SETTINGS);
+
+    expect(getButton(/Cache size/)).toHaveTextContent(/2 MB/);
 });

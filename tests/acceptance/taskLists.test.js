@@ -1,6 +1,10 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import Sortable from 'react-native-sortables';
+import { ALEX, buildTask, SAM } from '../support/builders';
 import { createTestDevice } from '../support/createTestDevice';
+import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
+import { acceptSignIn, CREDENTIALS } from '../support/sessionControls';
 import { chooseSort, closeFilterSheet, getCard, getCardTitles } from '../support/taskLists';
 import { createTestSite } from '../support/testSite';
 
@@ -47,4 +51,44 @@ test("check 12: an asset filter with the work order sort shows that asset's task
     await closeFilterSheet();
 
     expect(getCardTitles()).toEqual(['Repack the gland', 'Align the coupling', 'Replace the seal']);
+});
+
+test('pinned cards keep their dragged order after a restart', async () => {
+    const tasks = ['Replace the seal', 'Track the belt'].map((description, index) =>
+        buildTask({ description, pinned: true, pinOrder: index + 1 })
+    );
+    const device = await createTestServices({ tasks });
+    await renderApp(device);
+    // Jest computes no layout for a drag gesture, so the test calls the grid's handler.
+    const { data: rows, onDragEnd } = screen.UNSAFE_getByType(Sortable.Grid.type).props;
+
+    await runAndSettle(() => onDragEnd({ data: [rows[1], rows[0]], toIndex: 0 }));
+    screen.unmount();
+    await device.restartApp();
+    await renderApp(device);
+
+    expect(getCardTitles()).toEqual(['Track the belt', 'Replace the seal']);
+});
+
+test.each([
+    ['Sam', ['Replace the seal'], SAM],
+    ['Alex', ['Replace the seal', 'Track the belt'], ALEX],
+])("after Sam's filter and sign-out, the queue of %s is %j", async (_, expectedTitles, user) => {
+    const device = await createTestServices({
+        tasks: [
+            buildTask({ description: 'Replace the seal', priority: 'urgent', assigneeId: null }),
+            buildTask({ description: 'Track the belt', assigneeId: null }),
+        ],
+    });
+    await renderApp(device);
+    await pressButton('Queue', 'tab');
+    await pressButton('Filters');
+    await pressButton('Urgent', 'checkbox');
+    await runAndSettle(() => device.sessionService.signOut());
+
+    acceptSignIn(device, user);
+    await runAndSettle(() => device.signIn(CREDENTIALS));
+    await pressButton('Queue', 'tab');
+
+    expect(getCardTitles()).toEqual(expectedTitles);
 });

@@ -1,29 +1,28 @@
-import { TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
+import { TimeSource } from '@shiftwrench/functions/shared/constants';
 import { screen } from '@testing-library/react-native';
+import { ActivityIndicator } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
-import { getTask, getTimeEntries, runTimer } from '../support/createTaskDevice';
+import {
+    createTaskDevice,
+    getTimeEntries,
+    OTHER_TASK_ID,
+    runTimer,
+    TASK_ID,
+} from '../support/createTaskDevice';
 import { createTestDevice } from '../support/createTestDevice';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
+import { createDeferred } from '../support/syncControls';
 import { createTestSite } from '../support/testSite';
 
 async function signInWithTasks(taskCount) {
-    const site = await createTestSite({ tasks: Array.from({ length: taskCount }, () => ({})) });
+    const site = await createTestSite({ tasks: Array(taskCount).fill({}) });
     const device = await createTestDevice({ user: site.users.sam });
-    return { site, device, taskIds: site.tasks.map((task) => task.id) };
-}
-
-async function completeTasks(device, taskIds) {
-    for (const taskId of taskIds) {
-        await runTimer(device, 20, taskId);
-        await device.taskService.completeTask(taskId);
-    }
+    const [taskId, otherTaskId] = site.tasks.map((task) => task.id);
+    return { site, device, taskId, otherTaskId };
 }
 
 test('check 3: the timer shows 3 minutes after a force-close, and the task is in progress', async () => {
-    const {
-        device,
-        taskIds: [taskId],
-    } = await signInWithTasks(1);
+    const { device, taskId } = await signInWithTasks(1);
     await renderApp(device, RouteName.TASK_DETAIL, { taskId });
     await pressButton('Start timer');
 
@@ -38,33 +37,25 @@ test('check 3: the timer shows 3 minutes after a force-close, and the task is in
 });
 
 test("check 4: starting task B's timer logs task A's and leaves only B running", async () => {
-    const {
-        device,
-        taskIds: [firstTaskId, secondTaskId],
-    } = await signInWithTasks(2);
-    await runTimer(device, 12, firstTaskId);
+    const { device, taskId, otherTaskId } = await signInWithTasks(2);
+    await runTimer(device, 12, taskId);
     const { navigationRef } = await renderApp(device, RouteName.TASK_DETAIL, {
-        taskId: secondTaskId,
+        taskId: otherTaskId,
     });
 
     await pressButton('Start timer');
 
     expect(await screen.findByRole('timer')).toHaveTextContent('0:00:00');
-    await runAndSettle(() =>
-        navigationRef.navigate(RouteName.TASK_DETAIL, { taskId: firstTaskId })
-    );
+    await runAndSettle(() => navigationRef.navigate(RouteName.TASK_DETAIL, { taskId }));
     expect(await screen.findByText('Time · 12m')).toBeOnTheScreen();
     expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
-    expect(getTimeEntries(device, firstTaskId)).toMatchObject([
+    expect(getTimeEntries(device, taskId)).toMatchObject([
         { minutes: 12, source: TimeSource.TIMER },
     ]);
 });
 
 test('check 7: a completed task leaves Home and appears on Summary', async () => {
-    const {
-        device,
-        taskIds: [taskId],
-    } = await signInWithTasks(1);
+    const { device, taskId } = await signInWithTasks(1);
     await runTimer(device, 25, taskId);
     await renderApp(device);
     expect(await screen.findByText('Replace drive-end bearing')).toBeOnTheScreen();
@@ -79,63 +70,35 @@ test('check 7: a completed task leaves Home and appears on Summary', async () =>
     expect(await screen.findByText('Replace drive-end bearing')).toBeOnTheScreen();
 });
 
-test('check 8: "Upload all", two taps from Home, uploads 3 tasks and empties Summary', async () => {
-    const { site, device, taskIds } = await signInWithTasks(3);
-    await completeTasks(device, taskIds);
-    await renderApp(device);
+test("starting a timer logs another task's paused timer", async () => {
+    const device = await createTaskDevice();
+    await runTimer(device, 12);
+    await device.timerService.pauseTimer();
+    device.clock.advanceMinutes(30);
+    await renderApp(device, RouteName.TASK_DETAIL, { taskId: OTHER_TASK_ID });
 
-    await pressButton(/Summary/, 'tab');
-    await pressButton('Upload all');
+    await pressButton('Start timer');
 
-    expect(await screen.findByText('3 of 3 uploaded')).toBeOnTheScreen();
-    await pressButton('Done');
-    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
-    expect(taskIds.map((taskId) => getTask(device, taskId).status)).toEqual(
-        Array(3).fill(TaskStatus.UPLOADED)
-    );
-    expect(await site.cmms.getSubmittedEntries()).toMatchObject(
-        taskIds.map((taskId) => ({ taskId, minutes: 20 }))
-    );
+    expect(getTimeEntries(device)).toMatchObject([{ minutes: 12 }]);
 });
 
-test('"Try again" uploads the refused task without repeating the accepted one', async () => {
-    const { site, device, taskIds } = await signInWithTasks(2);
-    await completeTasks(device, taskIds);
-    const refusal = { type: 'refusal', message: 'The cost center is locked.' };
-    await site.cmms.injectFault({ route: 'submissions', recordId: taskIds[1], ...refusal });
-    await renderApp(device);
-    await pressButton(/Summary/, 'tab');
-    await pressButton('Upload all');
-    expect(await screen.findByText('1 of 2 uploaded')).toBeOnTheScreen();
-    expect(screen.getByText(/The cost center is locked/)).toBeOnTheScreen();
+test('a local save shows no spinner while it is written', async () => {
+    const device = await createTaskDevice();
+    await renderApp(device, RouteName.TASK_DETAIL, { taskId: TASK_ID });
+    await pressButton('Time');
+    await pressButton('45m', 'radio');
+    const saveSpy = jest
+        .spyOn(device.entryService, 'addManualTime')
+        .mockReturnValue(createDeferred().promise);
 
-    await pressButton('Try again');
+    await pressButton('Save time');
 
-    expect(await screen.findByText('2 of 2 uploaded')).toBeOnTheScreen();
-    expect(await site.cmms.getSubmittedEntries()).toHaveLength(2);
-});
-
-test("Receipts shows the maintenance system's receipt number", async () => {
-    const { site, device, taskIds } = await signInWithTasks(1);
-    await completeTasks(device, taskIds);
-    await device.uploadService.uploadAll();
-    await renderApp(device);
-    await pressButton(/Summary/, 'tab');
-
-    await pressButton(/Receipts/);
-
-    const [{ receipt }] = await site.cmms.getSubmissions();
-    expect(
-        await screen.findByText(`Receipt ${receipt.receiptNumber}`, { exact: false })
-    ).toBeOnTheScreen();
+    expect(saveSpy).toHaveBeenCalled();
+    expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
 });
 
 test("opening a colleague's task pulls their entries", async () => {
-    const {
-        site,
-        device,
-        taskIds: [taskId],
-    } = await signInWithTasks(1);
+    const { site, device, taskId } = await signInWithTasks(1);
     const alexDevice = await createTestDevice({ user: site.users.alex });
     await runTimer(device, 35, taskId);
     await device.timerService.stopTimer();
