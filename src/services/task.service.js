@@ -3,7 +3,7 @@ import { FunctionName, TaskStatus } from '@shiftwrench/functions/shared/constant
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import { holdSchema } from '@shiftwrench/functions/shared/requestSchemas';
-import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
+import { buildHandoverFields } from '@shiftwrench/functions/shared/taskDocument';
 import { findOpenRequiredStep } from '../domain/checklist';
 import { Transport } from '../domain/outbox';
 import { isTaskClaimable } from '../domain/task';
@@ -114,21 +114,15 @@ export class TaskService {
             const task = acquireTask(transaction, taskId);
             assertReleasable(transaction, task);
             saveCommentDraft(transaction, taskId);
-            const { assignmentVersion } = task;
             const holdFields = suspendWork(transaction, task, hold);
-            const payload = {
-                ...buildAssignmentFields(null, assignmentVersion),
-                ...holdFields,
-                releasedBy: task.assigneeId,
-            };
             const request = {
                 ...holdFields,
                 submissionId: generateUuid(),
                 taskId,
-                assignmentVersion,
+                assignmentVersion: task.assignmentVersion,
                 date: toDateString(transaction.now),
             };
-            updateTask(transaction, task, payload, {
+            updateTask(transaction, task, buildHandoverFields(task, holdFields), {
                 transport: Transport.FUNCTION,
                 call: { functionName: FunctionName.RELEASE_TASK, request },
             });
