@@ -1,6 +1,12 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 
+const UNSUBMITTABLE_CONFLICT_CODES = [
+    ErrorCode.TASK_DELETED,
+    ErrorCode.TASK_ON_OTHER_SITE,
+    ErrorCode.WORK_ORDER_CLOSED,
+];
+
 /** An open task can still be worked on or uploaded by someone. */
 export function isTaskOpen(task) {
     return !task.isDeleted && !task.isWorkOrderClosed && task.status !== TaskStatus.UPLOADED;
@@ -24,7 +30,27 @@ export function getTaskConflictCode(task, userId) {
     return task.assigneeId === userId ? null : ErrorCode.TASK_REASSIGNED;
 }
 
-/** Whether the CMMS still accepts entries on a task with this conflict. */
+/** A task whose creation is unsent has no `siteId`. */
+export function isTaskOnOtherSite(task, siteId) {
+    return task?.siteId !== undefined && task.siteId !== siteId;
+}
+
+/**
+ * Like getTaskConflictCode, for the signed-in `profile`. The rules deny the tasks of a user's
+ * previous site, so their snapshots are marked as deleted although the tasks exist.
+ */
+export function getProfileConflictCode(task, profile) {
+    return task?.isDeleted && isTaskOnOtherSite(task, profile.siteId)
+        ? ErrorCode.TASK_ON_OTHER_SITE
+        : getTaskConflictCode(task, profile.id);
+}
+
+/** An entry cannot change its site. */
+export function canReapplyEntries(conflictCode) {
+    return conflictCode !== ErrorCode.TASK_ON_OTHER_SITE;
+}
+
+/** Whether the server still accepts the user's entries on a task with this conflict. */
 export function canSendAnyway(conflictCode) {
-    return conflictCode !== ErrorCode.TASK_DELETED && conflictCode !== ErrorCode.WORK_ORDER_CLOSED;
+    return !UNSUBMITTABLE_CONFLICT_CODES.includes(conflictCode);
 }

@@ -11,16 +11,25 @@ import {
     Operation,
     UNATTEMPTED_FIELDS,
 } from '../domain/outbox';
+import { canReapplyEntries } from '../domain/task';
 import { deleteEntry, getEditableEntry, moveEntry } from '../store/changes/entryChanges';
 import { acquireTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
 import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
+import { selectTaskConflictCode } from '../store/selectors/tasks';
 
 /** Keeps a transaction under the storage limit of 500 keys a call. */
 const MAX_RECORDS_PER_TRANSACTION = 100;
 
-function assertEntryMovable(entry, targetEntries) {
+function assertEntryMovable(state, entry, targetEntries) {
+    const conflictCode = selectTaskConflictCode(state, entry.taskId);
+    if (!canReapplyEntries(conflictCode)) {
+        throw new AppError(
+            conflictCode,
+            `Entry ${entry.id} cannot move to site ${state.profile.siteId}`
+        );
+    }
     if (!canMoveEntry(entry)) {
         const message = `Entry ${entry.id} of type ${entry.type} cannot change its task`;
         throw new AppError(ErrorCode.ENTRY_NOT_MOVABLE, message);
@@ -75,7 +84,7 @@ export class ConflictService {
             acquireTask(transaction, taskId);
             const targetEntries = [...selectEntries(transaction.state, taskId)];
             for (const entry of entries.filter((candidate) => candidate.taskId !== taskId)) {
-                assertEntryMovable(entry, targetEntries);
+                assertEntryMovable(transaction.state, entry, targetEntries);
                 targetEntries.push(entry);
                 moveEntry(transaction, entry, taskId);
             }

@@ -1,31 +1,19 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { getDenialCode, isRefusal } from '../domain/failures';
-import { isItemDelivered, isReleaseItem, Operation, Transport } from '../domain/outbox';
+import {
+    isClaimItem,
+    isFileUploadItem,
+    isReleaseItem,
+    Operation,
+    Transport,
+} from '../domain/outbox';
 import { removeRemoteFile, updateEntry } from '../store/changes/entryChanges';
+import { acknowledgeWrite, deleteEntryLocally } from '../store/changes/outboxChanges';
+import { storeHandoverReceipt } from '../store/changes/uploadChanges';
 import { LocalTable } from '../store/initialState';
 
 const DENIAL_CODES = [ErrorCode.PERMISSION_DENIED, ErrorCode.TASK_ALREADY_TAKEN];
-
-/** Moves a committed write from the outbox into its document's snapshot. */
-function acknowledgeWrite(transaction, item) {
-    const deviceId = transaction.state.device.id;
-    const emptySnapshot = { id: item.entityId, updatedAtMicros: 0 };
-    const snapshot =
-        transaction.getSnapshot(item.entity, item.entityId) ??
-        (item.op === Operation.CREATE ? emptySnapshot : undefined);
-    if (snapshot !== undefined && !isItemDelivered(item, snapshot, deviceId)) {
-        transaction.putRecord(item.entity, {
-            ...snapshot,
-            ...item.payload,
-            sequenceNumberByDeviceId: {
-                ...snapshot.sequenceNumberByDeviceId,
-                [deviceId]: item.sequenceNumber,
-            },
-        });
-    }
-    transaction.removeRecord(LocalTable.OUTBOX, item.id);
-}
 
 /** Makes one attempt to deliver outbox items, and removes them if it succeeds. */
 export class DeliveryService {
@@ -46,7 +34,7 @@ export class DeliveryService {
             case Transport.FUNCTION:
                 return this.callFunction(item);
             case Transport.MEDIA:
-                return item.op === Operation.CREATE ? this.sendFile(item) : this.removeFile(item);
+                return isFileUploadItem(item) ? this.sendFile(item) : this.removeFile(item);
             default:
                 return this.commitWrites(items).catch((error) => this.resolveDenial(item, error));
         }
@@ -54,7 +42,7 @@ export class DeliveryService {
 
     async commitWrites(items) {
         const writes = items.map((item) => this.buildWrite(item));
-        if (items[0].transport === Transport.CLAIM) {
+        if (isClaimItem(items[0])) {
             await this.serverService.claimTask(writes[0]);
         } else {
             await this.serverService.commitWrites(writes);
@@ -87,15 +75,13 @@ export class DeliveryService {
             throw error;
         }
         const document = await this.snapshotService.pullDocument(item.entity, item.entityId);
-        // After a change of site, an entry on the previous site can be deleted only on the device.
-        if (document === null && item.op === Operation.DELETE) {
-            await this.store.runTransaction((transaction) => {
-                transaction.markSnapshotMissing(item.entity, item.entityId);
-                transaction.removeRecord(LocalTable.OUTBOX, item.id);
-            });
+        const { device, profile, taskEntries } = this.store.getState();
+        if (document === null && taskEntries.get(item.entityId)?.isDeleted) {
+            await this.store.runTransaction((transaction) =>
+                deleteEntryLocally(transaction, item.entityId)
+            );
             return;
         }
-        const { device, profile } = this.store.getState();
         const code = getDenialCode(item, document, { userId: profile.id, deviceId: device.id });
         if (code !== null) {
             throw new AppError(code, `The write to ${item.entity}/${item.entityId} was denied`);
@@ -104,10 +90,11 @@ export class DeliveryService {
     }
 
     async callFunction(item) {
-        const { entityId, op, call, refusalCount = 0 } = item;
+        const { op, call, refusalCount = 0 } = item;
         const request = op === Operation.CREATE ? { ...call.request, refusalCount } : call.request;
+        let result;
         try {
-            await this.serverService.callFunction(call.functionName, request);
+            result = await this.serverService.callFunction(call.functionName, request);
         } catch (error) {
             if (isRefusal(error)) {
                 await this.pullAffectedDocuments(item);
@@ -115,7 +102,10 @@ export class DeliveryService {
             throw error;
         }
         if (isReleaseItem(item)) {
-            await this.snapshotService.pullTaskEntries([entityId]);
+            await this.store.runTransaction((transaction) =>
+                storeHandoverReceipt(transaction, item, result.receipt)
+            );
+            await this.snapshotService.pullTaskEntries([item.entityId]);
         }
         if (call.request.isNewWorkOrder) {
             await this.snapshotService.pullDocument(

@@ -1,7 +1,13 @@
 import { range } from 'es-toolkit';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { SAM } from '../../tests/support/builders';
-import { createTaskDevice, getTimeEntries, TASK_ID } from '../../tests/support/createTaskDevice';
+import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
+import { ALEX, buildTask, MANAGER, SAM } from '../../tests/support/builders';
+import {
+    createTaskDevice,
+    getTimeEntries,
+    runTimer,
+    TASK_ID,
+} from '../../tests/support/createTaskDevice';
 import { addPhoto } from '../../tests/support/mediaEntries';
 import { getOutboxItems } from '../../tests/support/outboxItems';
 import { acceptSignIn, CREDENTIALS } from '../../tests/support/sessionControls';
@@ -13,6 +19,7 @@ import {
     logTime,
 } from '../../tests/support/syncControls';
 import { selectTaskSyncState } from '../store/selectors/sync';
+import { selectNextNotices } from '../store/selectors/syncStatus';
 import { SyncState } from '../store/selectors/tasks';
 
 let device;
@@ -23,7 +30,8 @@ beforeEach(async () => {
     device.goOffline();
 });
 
-async function logEachAndConnect(minuteValues) {
+/** Logs one entry for each of `minuteValues` while offline, then connects. */
+async function sendTimeEntries(minuteValues) {
     for (const minutes of minuteValues) {
         await logTime(device, TASK_ID, minutes);
     }
@@ -44,13 +52,13 @@ async function advanceSeconds(seconds) {
 }
 
 test('sends writes oldest first, 20 a batch', async () => {
-    await logEachAndConnect(range(1, 46));
+    await sendTimeEntries(range(1, 46));
 
     expect(getBatches()).toEqual([range(1, 21), range(21, 41), range(41, 46)]);
 });
 
 test('an acknowledged entry stays visible after a restart, before any pull returns it', async () => {
-    await logEachAndConnect([30]);
+    await sendTimeEntries([30]);
     device.goOffline();
 
     await device.restartApp();
@@ -66,7 +74,7 @@ test('a refused batch is sent singly, and only the refused item remains', async 
         }
     });
 
-    await logEachAndConnect([1, 2, 3]);
+    await sendTimeEntries([1, 2, 3]);
 
     expect(getBatches()).toEqual([[1, 2, 3], [1], [2], [3]]);
     expect(getOutboxItems(device)).toMatchObject([{ payload: { minutes: 2 }, isRefused: true }]);
@@ -99,9 +107,36 @@ test('a file transfer in progress delays no document', async () => {
 test('an ended session is not counted as a failed attempt', async () => {
     device.backend.commitWrites.mockRejectedValue(buildError(ErrorCode.SESSION_EXPIRED));
 
-    await logEachAndConnect([30]);
+    await sendTimeEntries([30]);
 
     expect(getOutboxItems(device)).toMatchObject([{ attempts: 0, isRefused: false }]);
+});
+
+test('an assignment that is dropped with an obsolete status change has a notice', async () => {
+    device = await createTaskDevice({ assigneeId: MANAGER.id }, { user: MANAGER });
+    await device.taskService.startTask(TASK_ID);
+    await device.assignmentService.assignTask(TASK_ID, SAM.id);
+    device.backend.commitWrites.mockRejectedValue(buildError(ErrorCode.PERMISSION_DENIED));
+    device.backend.getDocument.mockResolvedValue(
+        buildTask({ id: TASK_ID, ...buildAssignmentFields(ALEX.id, 1), updatedAtMicros: 2 })
+    );
+
+    await device.goOnline();
+
+    expect(selectNextNotices(device.getState())).toMatchObject([
+        { id: TASK_ID, code: ErrorCode.TASK_REASSIGNED },
+    ]);
+});
+
+test("a refused assignment to the manager logs the task's running timer", async () => {
+    device = await createTaskDevice({}, { user: MANAGER });
+    await device.assignmentService.assignTask(TASK_ID, MANAGER.id);
+    await runTimer(device, 10);
+    device.backend.callFunction.mockRejectedValue(buildError(ErrorCode.MANAGER_ROLE_REQUIRED));
+
+    await connectIdleBackend(device);
+
+    expect(getTimeEntries(device)).toMatchObject([{ minutes: 10 }]);
 });
 
 describe('an item that keeps failing', () => {

@@ -1,53 +1,11 @@
 import { chunk, differenceBy } from 'es-toolkit';
-import { Collection, TaskStatus } from '@shiftwrench/functions/shared/constants';
-import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { Transport } from '../domain/outbox';
+import { Collection } from '@shiftwrench/functions/shared/constants';
 import { buildTaskEntriesQuery, MAX_IN_FILTER_LENGTH } from '../domain/queries';
-import { addTaskNotice } from '../store/changes/taskChanges';
-import { stopTimer } from '../store/changes/timerChanges';
+import { addLossNotices, stopOrphanedTimer } from '../store/changes/taskLossChanges';
 import { selectQueryScope } from '../store/selectors/session';
-import { selectOwnTasks, selectTask, selectTaskConflictCode } from '../store/selectors/tasks';
 
-/** Keeps a transaction under the storage limit of 500 keys a call. */
-const MAX_DOCUMENTS_PER_TRANSACTION = 250;
-
-function listOwnTasks(state) {
-    return selectOwnTasks(state).map(({ id }) => ({
-        taskId: id,
-        isClaimPending: state.outbox
-            .getGroup('entityId', id)
-            .some((item) => item.transport === Transport.CLAIM),
-    }));
-}
-
-function addLossNotices(transaction, previousOwnTasks) {
-    const { state } = transaction;
-    for (const { taskId, isClaimPending } of previousOwnTasks) {
-        const code = selectTaskConflictCode(state, taskId);
-        const isOwnUpload =
-            code === ErrorCode.TASK_ALREADY_UPLOADED &&
-            state.uploads.getGroup('taskId', taskId).length > 0;
-        if (code !== null && !isOwnUpload && state.hasStartedWorking) {
-            const isLostClaim = isClaimPending && code === ErrorCode.TASK_REASSIGNED;
-            addTaskNotice(transaction, taskId, isLostClaim ? ErrorCode.TASK_ALREADY_TAKEN : code);
-        }
-    }
-}
-
-/** Stops a timer whose task the user has lost, or has completed on another device. */
-function stopOrphanedTimer(transaction) {
-    const { state } = transaction;
-    if (state.timer === null) {
-        return;
-    }
-    const { taskId } = state.timer;
-    if (
-        selectTaskConflictCode(state, taskId) !== null ||
-        selectTask(state, taskId).status === TaskStatus.COMPLETED
-    ) {
-        stopTimer(transaction, { isQuestionDeferred: true });
-    }
-}
+/** With a notice for each, a transaction stays under the storage limit of 500 keys a call. */
+const MAX_DOCUMENTS_PER_TRANSACTION = 240;
 
 /** Brings server documents into the store, and handles the tasks that the user loses that way. */
 export class SnapshotService {
@@ -57,13 +15,10 @@ export class SnapshotService {
     }
 
     /** Runs a transaction that can take a task from the user without their action. */
-    async applyServerChanges(buildChanges) {
-        const previousOwnTasks = await this.store.runTransaction((transaction) => {
+    applyServerChanges(buildChanges) {
+        return this.store.runTransaction((transaction) => {
             buildChanges(transaction);
-            return listOwnTasks(transaction.state);
-        });
-        await this.store.runTransaction((transaction) => {
-            addLossNotices(transaction, previousOwnTasks);
+            addLossNotices(transaction);
             stopOrphanedTimer(transaction);
         });
     }

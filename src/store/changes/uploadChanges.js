@@ -11,11 +11,12 @@ import { selectHasDurationQuestion } from '../selectors/taskDetail';
 import { selectUnresolvedUpload } from '../selectors/tasks';
 
 /**
- * Stored before its first request, so that every retry sends the same submission id.
+ * Stored before its first request, so that every retry sends the same submission id. A handover is an
+ * outbox item until it is accepted.
  *
  * @typedef {object} Upload
  * @property {string} id The submission id.
- * @property {object} request An element of the `submissions` of uploadTasks.
+ * @property {object} request `{ submissionId, taskId, kind, date, entryIds }`.
  * @property {object|null} receipt Null while the outcome is unknown. A refused upload is removed.
  * @property {number} createdAt
  * @property {number|null} resolvedAt
@@ -80,4 +81,15 @@ export function storeReceipt(transaction, upload, receipt) {
             uploadedAt: receipt.acceptedAt,
         });
     }
+}
+
+/** Stores the accepted handover `item` as an Upload, unless it submitted no entry. */
+export function storeHandoverReceipt(transaction, item, receipt) {
+    const { submissionId, kind, entryIds } = receipt;
+    if (entryIds.length === 0) {
+        return;
+    }
+    const { taskId, date } = item.call.request;
+    const request = { submissionId, taskId, kind, date, entryIds };
+    storeReceipt(transaction, { id: submissionId, request, createdAt: item.createdAt }, receipt);
 }

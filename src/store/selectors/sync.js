@@ -1,11 +1,15 @@
 import { pick, sortBy, uniqBy } from 'es-toolkit';
 import { createSelector } from 'reselect';
+import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { findSendableItems } from '../../domain/outbox';
+import { isTaskOnOtherSite } from '../../domain/task';
 import { selectUnsubmittedEntries, selectUnsubmittedTaskEntries } from './entries';
 import {
     selectCompletedTasks,
     selectIsReleasePending,
     selectOwnTasks,
+    selectTask,
     selectTaskConflictCode,
     selectUnresolvedUpload,
     SyncState,
@@ -26,6 +30,19 @@ export const selectWaitingItems = createSelector([(state) => state.outbox], (out
 
 export function selectWaitingCount(state) {
     return state.outbox.countGroups('waitingChangeId');
+}
+
+/**
+ * Omits the undeleted entries on a previous site's tasks. Created on the current site, they could
+ * never be submitted, so they wait until the user is moved back or discards them. A new array on
+ * each call.
+ */
+export function selectSendableItems(state) {
+    const isOtherSiteEntry = ({ entity, entityId, taskId }) =>
+        entity === Collection.TASK_ENTRIES &&
+        isTaskOnOtherSite(selectTask(state, taskId), state.profile.siteId) &&
+        !state.taskEntries.get(entityId)?.isDeleted;
+    return findSendableItems(state.outbox.getAll().filter((item) => !isOtherSiteEntry(item)));
 }
 
 /** The items that are refused or wait for a retry. */

@@ -1,11 +1,15 @@
 // What the sync pill, Sync status and Conflict review show.
 import { createSelector } from 'reselect';
-import { findSendableItems } from '../../domain/outbox';
 import { getNextAttemptTime } from '../../domain/retrySchedule';
 import { isTaskClaimable } from '../../domain/task';
 import { DOWNLOADED_COLLECTIONS } from '../initialState';
 import { selectIsOnline, selectSessionErrorCode } from './session';
-import { selectFailedItems, selectRefusedItems, selectWaitingCount } from './sync';
+import {
+    selectAttentionCount,
+    selectFailedItems,
+    selectSendableItems,
+    selectWaitingCount,
+} from './sync';
 import { selectIsTaskLocked, selectOwnTasks, selectTask } from './tasks';
 
 export const SyncStatus = Object.freeze({
@@ -14,7 +18,7 @@ export const SyncStatus = Object.freeze({
     /** The server answers, but an outbox item has failed and waits for its next attempt. */
     RETRYING: 'retrying',
     SENDING: 'sending',
-    /** Every waiting item depends on a refused one. */
+    /** Every waiting item depends on a refused one, or belongs to the user's previous site. */
     BLOCKED: 'blocked',
     /** `state.syncError` has the reason. */
     FAILED: 'failed',
@@ -23,13 +27,9 @@ export const SyncStatus = Object.freeze({
     SYNCED: 'synced',
 });
 
-const selectHasSendableItem = createSelector(
-    [(state) => state.outbox],
-    (outbox) => findSendableItems(outbox.getAll()).length > 0
-);
-
+/** The first condition avoids a scan of the outbox after most edits. */
 function selectIsOutboxBlocked(state) {
-    return selectRefusedItems(state).length > 0 && !selectHasSendableItem(state);
+    return selectAttentionCount(state) > 0 && selectSendableItems(state).length === 0;
 }
 
 /** The time of the earliest scheduled retry, or null. */

@@ -1,7 +1,7 @@
 import { createSelector } from 'reselect';
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { isReleaseItem } from '../../domain/outbox';
-import { getTaskConflictCode, isTaskClaimable } from '../../domain/task';
+import { getProfileConflictCode, isTaskClaimable } from '../../domain/task';
 
 export const SyncState = Object.freeze({
     SYNCED: 'synced',
@@ -31,7 +31,7 @@ export const selectCompletedTasks = createSelector([selectOwnTasks], (tasks) =>
 );
 
 export function selectTaskConflictCode(state, taskId) {
-    return getTaskConflictCode(selectTask(state, taskId), state.profile.id);
+    return getProfileConflictCode(selectTask(state, taskId), state.profile);
 }
 
 /** The task's upload whose outcome is unknown, if any. */
