@@ -1,22 +1,20 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteName } from '../config/routeNames';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useSelector } from '../hooks/useSelector';
 import { selectCompletedTasks } from '../store/selectors/tasks';
 import { useStyles } from '../theme';
 import TabButton from './TabButton';
 import { TAB_BY_ROUTE_NAME } from './tabs';
 
-/** The window width, in dp at font scale 1, from which the longest label fits in a fifth. */
-const MIN_EQUAL_TABS_WIDTH = 300;
-
 /** The tabs along the bottom edge or, with `isRail`, along the left edge. */
 const TabBar = ({ tabState, navigation, isRail = false }) => {
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
     const completedCount = useSelector((state) => selectCompletedTasks(state).length);
-    const { width, fontScale } = useWindowDimensions();
-    const hasEqualTabs = width >= MIN_EQUAL_TABS_WIDTH * fontScale;
+    // In a narrow window a long label widens its tab instead of being truncated.
+    const hasEqualTabs = !useIsNarrowWindow();
     const barButtonStyle = [styles.barButton, hasEqualTabs && styles.equalWidth];
 
     const openTab = (route) => {

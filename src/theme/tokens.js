@@ -95,6 +95,7 @@ export const SIZES = {
     maxContentWidth: 640,
     maxDialogWidth: 400,
     wideLayoutWidth: 840,
+    narrowWindowWidth: 300,
     shortWindowHeight: 700,
     floatingButtonClearance: 88,
 };

@@ -193,7 +193,7 @@ describe('pinning', () => {
     });
 });
 
-describe("the day's figures", () => {
+describe("the day's metrics", () => {
     test('count the open and overdue tasks of Home', async () => {
         const dueDates = ['2027-01-06', '2027-01-08', '2027-01-12'];
         await renderHome({ tasks: dueDates.map((dueDate) => buildTask({ dueDate })) });
@@ -245,7 +245,7 @@ describe('at midnight', () => {
         expect(getCard(BELT)).toHaveTextContent(/Due today/);
     });
 
-    test('a night shift keeps its figures', async () => {
+    test('a night shift keeps its metrics', async () => {
         const task = buildTask();
         const { device } = await renderHome({ tasks: [task], time: BEFORE_MIDNIGHT });
         await pressButton(`Start timer for ${BEARING}`);

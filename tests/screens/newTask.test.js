@@ -122,11 +122,19 @@ describe("a manager's New task", () => {
         expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
     });
 
-    test('finds an existing work order by its asset, and takes that asset', async () => {
+    test('finds an existing work order by its asset', async () => {
         await renderForm({ params: {}, isOnline: true });
         await pressButton('Existing', 'radio');
+
         await typeText('Number, title or asset', 'cv3');
+
+        expect(screen.getByText(BELT_WORK_ORDER.title)).toBeOnTheScreen();
         expect(screen.queryByText(DEFAULT_WORK_ORDER.title)).not.toBeOnTheScreen();
+    });
+
+    test('takes the asset of an existing work order', async () => {
+        await renderForm({ params: {}, isOnline: true });
+        await pressButton('Existing', 'radio');
 
         await pressButton('Belt service');
         await pressButton('Save task');
@@ -331,6 +339,14 @@ describe('Work order view', () => {
 
             expect(screen.getByRole('button', { name: TITLE, selected: true })).toBeOnTheScreen();
             expect(screen.getByRole('heading', { name: TITLE })).toBeOnTheScreen();
+        });
+
+        test('the open task has no link to the work order beside it', async () => {
+            await renderWorkOrder({ tasks: [buildTask({ description: TITLE })] });
+
+            await pressButton(TITLE);
+
+            expect(screen.queryByRole('button', { name: /Pump overhaul/ })).not.toBeOnTheScreen();
         });
     });
 

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import CameraNotice from '../../src/components/camera/CameraNotice';
 import ScannerOverlay from '../../src/components/camera/ScannerOverlay';
-import { AppIcon } from '../../src/components/common';
+import { AppIcon, FloatingButton } from '../../src/components/common';
 import { RouteName } from '../../src/config/routeNames';
+import { MANAGER } from '../support/builders';
 import { createTaskDevice, runTimer, TASK_ID } from '../support/createTaskDevice';
+import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp } from '../support/renderApp';
 import { renderWithTheme } from '../support/renderWithTheme';
 import { DEFAULT_WINDOW, resizeWindow } from '../support/windowSize';
@@ -25,6 +27,26 @@ test('large text shortens the title in the completion toast', async () => {
     await pressButton('Complete');
 
     expect(screen.getByText('“Replace the drive-end b…” moved to Summary')).toBeOnTheScreen();
+});
+
+describe.each([
+    { height: 568, expectedCount: 0 },
+    { height: 844, expectedCount: 1 },
+])("a manager's Home in a window $height dp high", ({ height, expectedCount }) => {
+    beforeEach(async () => {
+        await resizeWindow({ width: 390, height, fontScale: 1 });
+        await renderApp(await createTestServices({ user: MANAGER }));
+    });
+
+    test(`has a floating button count of ${expectedCount}`, () => {
+        expect(screen.UNSAFE_queryAllByType(FloatingButton)).toHaveLength(expectedCount);
+    });
+
+    test('opens New task in 1 tap', async () => {
+        await pressButton('New task');
+
+        expect(screen.getByRole('heading', { name: 'New task' })).toBeOnTheScreen();
+    });
 });
 
 test('the scanner hides a frame that is 40 dp high', () => {

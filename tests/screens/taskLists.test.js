@@ -281,6 +281,15 @@ describe('search, filters and sort', () => {
         expect(getCardTitles()).toEqual([BEARING, BELT]);
     });
 
+    test('the values of one filter share a chip', async () => {
+        await renderQueue();
+
+        await applyFilter('Urgent');
+        await applyFilter('High');
+
+        expect(screen.getByLabelText('Remove filter: Urgent, High')).toBeOnTheScreen();
+    });
+
     test('an empty result offers to clear the search and the filters', async () => {
         await renderQueue();
         await applyFilter('Urgent');
@@ -342,6 +351,33 @@ describe('search, filters and sort', () => {
     });
 });
 
+describe('the detail pane without a selection', () => {
+    const PLACEHOLDER_TITLE = 'No task open';
+
+    beforeEach(() => resizeWindow(TABLET_LANDSCAPE));
+    afterEach(() => resizeWindow(DEFAULT_WINDOW));
+
+    test('has a placeholder beside a list of tasks', async () => {
+        await renderUpcoming();
+
+        expect(screen.getByText(PLACEHOLDER_TITLE)).toBeOnTheScreen();
+    });
+
+    test('has no placeholder beside an empty list', async () => {
+        await renderUpcoming({ tasks: [] });
+
+        expect(screen.queryByText(PLACEHOLDER_TITLE)).not.toBeOnTheScreen();
+    });
+
+    test('has no placeholder beside a search without a match', async () => {
+        await renderUpcoming();
+
+        await typeText(SEARCH_LABEL, 'turbine');
+
+        expect(screen.queryByText(PLACEHOLDER_TITLE)).not.toBeOnTheScreen();
+    });
+});
+
 describe('on a tablet', () => {
     beforeEach(async () => {
         await resizeWindow(TABLET_LANDSCAPE);
@@ -377,6 +413,20 @@ describe('on a tablet', () => {
 
         expect(screen.getByRole('heading', { name: BELT })).toBeOnTheScreen();
         expect(getCardTitles()).toEqual([]);
+    });
+
+    test("in portrait the task's header replaces the top bar", async () => {
+        await resizeWindow(TABLET_PORTRAIT);
+
+        expect(screen.queryByRole('button', { name: 'Settings' })).not.toBeOnTheScreen();
+    });
+
+    test('Back restores the top bar', async () => {
+        await resizeWindow(TABLET_PORTRAIT);
+
+        await pressButton('Back');
+
+        expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
     });
 
     test('Back uncovers the list', async () => {

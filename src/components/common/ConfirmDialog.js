@@ -2,6 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles, useTheme } from '../../theme';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
@@ -24,12 +25,13 @@ const ConfirmDialog = ({
     const { colors, sizes, spacing } = useTheme();
     const styles = useStyles(createStyles);
     const windowWidth = useWindowDimensions().width;
+    const padding = useIsNarrowWindow() ? spacing.lg : spacing.xl;
     useAnnouncement(isVisible ? title : null);
 
     if (!isVisible) {
         return null;
     }
-    const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * spacing.xl);
+    const width = Math.min(sizes.maxDialogWidth, windowWidth - 2 * padding);
     const cancelButton = (
         <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
     );
@@ -48,14 +50,17 @@ const ConfirmDialog = ({
                 onDismiss={onCancel}
                 style={[styles.dialog, { width }]}
             >
-                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    contentContainerStyle={[styles.body, { paddingHorizontal: padding }]}
+                >
                     <AppText variant="title" role="heading">
                         {title}
                     </AppText>
                     {message ? <AppText tone="secondary">{message}</AppText> : null}
                     {children}
                 </ScrollView>
-                <View style={styles.actions}>
+                <View style={[styles.actions, { padding }]}>
                     {alternativeButton ? (
                         <>
                             {confirmButton}
@@ -85,8 +90,8 @@ const createStyles = ({ colors, radii, spacing }) => ({
         // Paper's own surface color follows the root theme, not a nested ThemeProvider.
         backgroundColor: colors.surface,
     },
-    body: { gap: spacing.md, paddingHorizontal: spacing.xl },
-    actions: { gap: spacing.sm, padding: spacing.xl },
+    body: { gap: spacing.md },
+    actions: { gap: spacing.sm },
 });
 
 export default ConfirmDialog;

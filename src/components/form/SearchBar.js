@@ -1,17 +1,14 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { AppIcon, IconButton } from '../common';
 import AppTextInput from './AppTextInput';
 
-/** The window width, in dp at font scale 1, that fits the longest placeholder. */
-const MIN_FULL_PLACEHOLDER_WIDTH = 300;
-
 /** `placeholder` is also the accessible name, which is never shortened. */
 const SearchBar = ({ value, onChangeText, placeholder, style, ...inputProps }) => {
     const styles = useStyles(createStyles);
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width < MIN_FULL_PLACEHOLDER_WIDTH * fontScale;
+    const isNarrow = useIsNarrowWindow();
     return (
         <View style={[styles.bar, style]}>
             <AppIcon name="magnify" />

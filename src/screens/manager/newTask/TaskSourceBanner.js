@@ -1,5 +1,5 @@
 import { InlineBanner } from '../../../components/common';
-import { getUserMessage } from '../../../config/userMessages';
+import { getUserSentence } from '../../../config/userMessages';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsConversionObsolete } from '../../../store/selectors/reports';
 import { selectRefusedCreation } from '../../../store/selectors/taskCreations';
@@ -12,7 +12,7 @@ function selectRefusalMessage(state, taskId) {
     const nextStep = selectIsConversionObsolete(state, item)
         ? 'Save it only if you need it as a separate task.'
         : 'Correct it and save it again.';
-    return `${getUserMessage(item.lastError)}\n${nextStep}`;
+    return `${getUserSentence(item.lastError)} ${nextStep}`;
 }
 
 /** Says where the form's values came from: a refused task, with the reason, or a report. */

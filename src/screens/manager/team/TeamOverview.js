@@ -22,16 +22,16 @@ function buildMetric(label, count, tone) {
     return { label, value: formatNumber(count), tone: count > 0 ? tone : undefined };
 }
 
-/** The figures, search box and filter above the people. */
+/** The metrics, search box and filter above the people. */
 const TeamOverview = ({ query, filter, onChangeQuery, onChangeFilter }) => {
     const styles = useStyles(createStyles);
-    const figures = useShallowSelector(selectTeamMetrics);
+    const counts = useShallowSelector(selectTeamMetrics);
     const isOnline = useSelector(selectIsOnline);
     const metrics = [
-        buildMetric('In progress', figures.inProgressCount),
-        buildMetric('On hold', figures.heldCount, 'warning'),
-        buildMetric('Overdue', figures.overdueCount, 'danger'),
-        buildMetric('In queue', figures.queuedCount),
+        buildMetric('In progress', counts.inProgressCount),
+        buildMetric('On hold', counts.heldCount, 'warning'),
+        buildMetric('Overdue', counts.overdueCount, 'danger'),
+        buildMetric('In queue', counts.queuedCount),
     ];
     return (
         <View style={styles.overview}>

@@ -32,7 +32,7 @@ function getFirstName(displayName) {
     return (isFamilyNameFirst ? nameAfterComma : leadingName).split(' ')[0];
 }
 
-/** The greeting and the day's figures. As on Summary, a night shift counts as one day. */
+/** The greeting and the day's metrics. As on Summary, a night shift counts as one day. */
 const DayOverview = () => {
     const now = useCurrentTime(millisecondsInMinute);
     const today = useSelector(selectToday);

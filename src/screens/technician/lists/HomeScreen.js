@@ -1,4 +1,4 @@
-// The Today tab: the day's figures, then the user's pinned and current tasks.
+// The Today tab: the day's metrics, then the user's pinned and current tasks.
 import { FloatingButton } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { TaskListName } from '../../../domain/taskList';
