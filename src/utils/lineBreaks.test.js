@@ -6,6 +6,9 @@ test.each([
     ['a quantity', 'Shaft seal, 35 mm', 'Shaft seal, 35\u00a0mm'],
     ['a duration', '1h 05m logged', '1h\u00a005m logged'],
     ['a date', 'serviced Oct 14', 'serviced Oct\u00a014'],
+    ['a size', 'sealed, 25 × 52', 'sealed, 25\u00a0×\u00a052'],
+    ['a final number', 'Packing line 2', 'Packing line\u00a02'],
+    ['a short last detail', 'Mixer · Pump house', 'Mixer\u00a0· Pump\u00a0house'],
     ['a bin', 'Bin A-14-2', 'Bin\u00a0A-\u206014-\u20602'],
 ])('%s cannot wrap', (_, text, expectedText) => {
     expect(preventValueBreaks(text)).toBe(expectedText);
