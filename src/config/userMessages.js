@@ -12,7 +12,7 @@ import { formatByteSize, formatCount, formatNumber } from '../utils/numberFormat
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Your saved work is safe. Try again.';
 
 function appendCause(message, cause) {
-    return cause ? `${message} ${getUserMessage(cause)}` : message;
+    return cause ? `${message} ${getUserSentence(cause)}` : message;
 }
 
 const MESSAGE_BY_CODE = {
@@ -46,6 +46,7 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.TASK_ALREADY_TAKEN]: 'Task already taken',
     [ErrorCode.TASK_REASSIGNED]: 'This task is no longer assigned to you',
     [ErrorCode.TASK_DELETED]: 'This task was deleted',
+    [ErrorCode.TASK_ON_OTHER_SITE]: 'This task is at your previous site',
     [ErrorCode.TASK_ALREADY_UPLOADED]: 'This task was already uploaded',
     [ErrorCode.WORK_ORDER_CLOSED]: 'This work order was closed',
     [ErrorCode.TASK_LOCKED]: 'This task is being uploaded and cannot be changed right now.',
@@ -69,7 +70,7 @@ const MESSAGE_BY_CODE = {
     [ErrorCode.NUMBER_EMPTY]: 'Enter a number.',
     [ErrorCode.NUMBER_INVALID]: 'Use only digits and one decimal mark, such as 12.5.',
     [ErrorCode.NUMBER_AMBIGUOUS]:
-        'That could be thousands or decimals. Write thousands without a separator (1250), or use fewer or more decimals (1.25).',
+        'That could be thousands or decimals. Write it like 1250 or 1.25.',
     [ErrorCode.QUANTITY_NOT_POSITIVE]: 'The quantity must be more than 0.',
     [ErrorCode.QUANTITY_TOO_LARGE]: `The quantity can be at most ${MAX_PART_QUANTITY}.`,
     [ErrorCode.READING_OUT_OF_RANGE]: 'That number is too large for a reading.',
@@ -113,4 +114,10 @@ const MESSAGE_BY_CODE = {
 export function getUserMessage(error) {
     const message = MESSAGE_BY_CODE[error.code] ?? UNEXPECTED_ERROR_MESSAGE;
     return typeof message === 'function' ? message(error.details ?? {}) : message;
+}
+
+/** The message with a final period, for use beside other sentences. */
+export function getUserSentence(error) {
+    const message = getUserMessage(error);
+    return /[.!?]$/.test(message) ? message : `${message}.`;
 }

@@ -1,5 +1,5 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { getUserMessage } from './userMessages';
+import { getUserMessage, getUserSentence } from './userMessages';
 
 const ALL_CODES = Object.values(ErrorCode);
 
@@ -35,4 +35,11 @@ test('unsent images are counted and followed by their cause', () => {
     expect(getUserMessage({ code: ErrorCode.MEDIA_NOT_SENT, details })).toBe(
         '1 of 3 images did not send. The connection dropped.'
     );
+});
+
+test.each([
+    [ErrorCode.CONNECTION_REQUIRED, 'Needs a connection.'],
+    [ErrorCode.NETWORK_UNREACHABLE, 'The connection dropped.'],
+])('the sentence for %s has one final period', (code, expectedSentence) => {
+    expect(getUserSentence({ code })).toBe(expectedSentence);
 });

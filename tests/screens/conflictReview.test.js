@@ -168,6 +168,13 @@ test.each([
     expect(screen.queryByText('Send anyway') !== null).toBe(isSendOffered);
 });
 
+test('work at a previous site can only be kept or discarded', async () => {
+    await openReview({}, (device) => changeTask(device, { siteId: 'harbor', isDeleted: true }));
+
+    expect(screen.getByText('This task is at your previous site')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Re-apply|Send anyway/ })).toBeNull();
+});
+
 test('no choice is available without a selected entry', async () => {
     await openReview(REASSIGNED);
 
@@ -237,6 +244,17 @@ describe('Re-apply', () => {
         await pressButton('Re-apply 2 changes');
 
         expect(screen.getByText('You have no other task')).toBeOnTheScreen();
+    });
+
+    test('leads to the queue when the user has no other task', async () => {
+        const { getRouteName } = await openReview(CLOSED, (device) =>
+            changeTask(device, CLOSED, OTHER_TASK_ID)
+        );
+        await pressButton('Re-apply 2 changes');
+
+        await pressButton('Open queue');
+
+        expect(getRouteName()).toBe(RouteName.QUEUE);
     });
 });
 

@@ -269,6 +269,6 @@ describe('a report', () => {
     test('that is not on an offline device says so', async () => {
         await renderRoute(RouteName.PROBLEM_REPORT, { reportId: LEAK.id });
 
-        expect(await screen.findByText('Not on this device')).toBeOnTheScreen();
+        expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
     });
 });

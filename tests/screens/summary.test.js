@@ -1,5 +1,11 @@
-import { EntryType, TaskStatus, TimeSource } from '@shiftwrench/functions/shared/constants';
+import {
+    EntryType,
+    SubmissionKind,
+    TaskStatus,
+    TimeSource,
+} from '@shiftwrench/functions/shared/constants';
 import { screen } from '@testing-library/react-native';
+import { LocalTable } from '../../src/store/initialState';
 import { getCommentDraftId } from '../../src/store/selectors/drafts';
 import { selectEntriesOfType } from '../../src/store/selectors/entries';
 import { ALEX, buildEntry, buildTimeEntry, TEST_TIME } from '../support/builders';
@@ -174,6 +180,27 @@ describe('Upload all', () => {
 
         expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
     });
+});
+
+test.each([
+    [SubmissionKind.COMPLETION, 'WO-1042 · 43m'],
+    [SubmissionKind.HANDOVER, 'WO-1042 · 43m · Returned to the queue'],
+    [SubmissionKind.ENTRIES_ONLY, 'WO-1042 · 43m · Sent anyway'],
+])('the receipt of a %s submission reads "%s"', async (kind, expectedText) => {
+    const { store } = await openSummary();
+    const upload = {
+        id: 'submission-1',
+        request: { taskId: TASK_ID, kind },
+        receipt: { receiptNumber: 'R-1', acceptedAt: TEST_TIME, laborMinutes: 43 },
+        resolvedAt: TEST_TIME,
+    };
+    await runAndSettle(() =>
+        store.runTransaction((transaction) => transaction.putRecord(LocalTable.UPLOADS, upload))
+    );
+
+    await pressButton('Receipts');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('timer bar', () => {

@@ -271,10 +271,10 @@ describe('a refused new task', () => {
         await refuseLastItem(device, ErrorCode.CMMS_REFUSED);
     });
 
-    test('opens in its form on Correct', async () => {
+    test('opens in its form on "Correct task"', async () => {
         await openSyncStatus(device);
 
-        await pressButton('Correct: New task');
+        await pressButton(/^Correct task: .*Fit a guard/);
 
         expect(screen.getByDisplayValue('Fit a guard')).toBeOnTheScreen();
     });

@@ -95,6 +95,9 @@ export const scenarios = [
             await pressButton(page, 'Go back');
             await receiveReports(control);
             await control.captureScreen('reports-manager');
+            await pressButton(page, /^Coupling guard/);
+            await control.captureScreen('report-long-text');
+            await pressButton(page, 'Back');
             await pressButton(page, /^Belt jammed/);
             await control.captureScreen('report-open');
             await pressButton(page, 'Dismiss');
@@ -105,6 +108,14 @@ export const scenarios = [
             await control.captureScreen('new-task-from-report');
             await pressButton(page, 'Save task');
             await page.getByText('Task is in the queue').waitFor({ state: 'hidden' });
+        },
+    },
+    {
+        name: 'report-loading',
+        user: 'manager',
+        async prepareScreen(_page, control) {
+            await control.runInApp(({ userServices }) => userServices.syncService.runSync());
+            await control.openRoute('ProblemReport', { reportId: 'report-missing' });
         },
     },
     {

@@ -1,6 +1,7 @@
 import { pressButton } from '../pageActions.js';
 
 const BEARING_BARCODE = '4006381333931';
+const LONG_CODE = 'https://supplier.example/catalog/items?serial=0100401234567890211234567890ABCD';
 
 function openScanTab(page) {
     return page.getByRole('tab', { name: 'Scan' }).click();
@@ -26,8 +27,11 @@ export const scenarios = [
             await control.captureScreen('scan-not-found');
             await searchBox.fill('flux capacitor');
             await control.captureScreen('scan-no-matches');
+            await searchBox.fill('motor');
+            await control.captureScreen('scan-search-parts');
             await searchBox.fill('pump');
             await control.captureScreen('scan-search');
+            await searchBox.fill('p');
             await pressButton(page, 'More assets');
             await control.captureScreen('asset-picker');
             await pressButton(page, 'Scan');
@@ -52,6 +56,18 @@ export const scenarios = [
         },
     },
     {
+        name: 'scan-long-code',
+        user: 'sam',
+        network: 'offline',
+        settings: { cameraPermission: 'unavailable' },
+        async prepareScreen(page, control) {
+            await openScanTab(page);
+            await control.captureScreen('scan-no-camera');
+            await page.keyboard.insertText(LONG_CODE);
+            await page.keyboard.press('Enter');
+        },
+    },
+    {
         name: 'inventory-two-panes',
         user: 'sam',
         network: 'offline',
@@ -59,7 +75,7 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await control.openRoute('Inventory');
             await page.getByRole('searchbox').fill('bearing');
-            await pressButton(page, /^6205-2RS/);
+            await pressButton(page, /^6205-.?2RS/);
         },
     },
 ];

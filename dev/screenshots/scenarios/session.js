@@ -14,7 +14,7 @@ function buildDownload(loadedCount, totalCount = loadedCount) {
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
-        name: 'sign-in-offline',
+        name: 'sign-in-busy',
         user: null,
         async prepareScreen(page, control) {
             await control.captureScreen('sign-in');
@@ -26,7 +26,15 @@ export const scenarios = [
             await pressButton(page, 'Sign in');
             await page.getByRole('alert').waitFor();
             await control.captureScreen('sign-in-invalid');
+            control.rejectFunction('exchangeCredentials', 'TOO_MANY_ATTEMPTS');
+            await pressButton(page, 'Sign in');
+            await page.getByText('Too many attempts').waitFor();
+            await control.captureScreen('sign-in-too-many-attempts');
             await control.updateDeviceSettings({ isOffline: true });
+            await pressButton(page, 'Sign in');
+            await control.captureScreen('sign-in-offline');
+            control.setNetwork('pending');
+            await control.updateDeviceSettings({ isOffline: false });
             await pressButton(page, 'Sign in');
         },
     },

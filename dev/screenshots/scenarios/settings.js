@@ -1,6 +1,4 @@
-function pressButton(page, name) {
-    return page.getByRole('button', { name }).click();
-}
+import { pressButton } from '../pageActions.js';
 
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
@@ -21,10 +19,10 @@ export const scenarios = [
             await pressButton(page, 'Sign out');
             await control.captureScreen('settings-sign-out');
             await pressButton(page, 'Cancel');
-            await pressButton(page, 'Cache size');
+            await pressButton(page, /^Cache size/);
             await control.captureScreen('settings-clear-cache');
             await pressButton(page, 'Cancel');
-            await pressButton(page, 'Appearance');
+            await pressButton(page, /^Appearance/);
         },
     },
     {

@@ -48,6 +48,22 @@ function buildResult({ submissionId, taskId, kind, entryIds }, index, acceptedAt
     return { submissionId, taskId, outcome: 'accepted', receipt };
 }
 
+async function handOverTimedTask(control) {
+    const acceptedAt = await control.runInApp(({ adapters }) => adapters.clock.getTime());
+    await control.answerFunction('releaseTask', ({ submissionId }) => ({
+        receipt: {
+            submissionId,
+            entryIds: ['time-entry'],
+            receiptNumber: 'R-20483',
+            acceptedAt,
+            laborMinutes: 43,
+        },
+    }));
+    await control.runInApp(({ userServices }) =>
+        userServices.taskService.releaseTask('task-1042-1')
+    );
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -121,18 +137,19 @@ export const scenarios = [
             await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
             await openSummary(control);
             await control.captureScreen('summary-ready');
-            await page.getByRole('button', { name: 'Upload all' }).click();
+            await pressButton(page, 'Upload all');
             await page.getByText('2 of 3 uploaded').first().waitFor();
             await control.captureScreen('summary-upload-results');
             control.setNetwork('online');
-            await page.getByRole('button', { name: 'Try again' }).click();
+            await pressButton(page, 'Try again');
             await page.getByText('3 of 3 uploaded').first().waitFor();
             await control.captureScreen('summary-upload-retried');
-            await page.getByRole('button', { name: 'Done' }).click();
+            await pressButton(page, 'Done');
             await control.captureScreen('summary-all-uploaded');
-            await page.getByRole('button', { name: /Receipts/ }).click();
+            await handOverTimedTask(control);
+            await pressButton(page, /Receipts/);
             await control.captureScreen('summary-receipts');
-            await page.getByRole('button', { name: /Tension and track the belt/ }).click();
+            await pressButton(page, /Tension and track the belt/);
         },
     },
     {
@@ -143,9 +160,23 @@ export const scenarios = [
             await completeTasks(control);
             await openSummary(control);
             await control.closeTaskWorkOrder(COMPLETED_TASK_IDS[0]);
-            await page.getByRole('button', { name: /^Dismiss/ }).click();
+            await pressButton(page, /^Dismiss/);
             await control.captureScreen('summary-needs-attention');
             await control.expireSession();
+        },
+    },
+    {
+        name: 'summary-unconfirmed-tasks',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            await control.acceptWrites();
+            await control.rejectFunction('uploadTasks', 'SERVER_UNAVAILABLE');
+            await completeTasks(control);
+            await openSummary(control);
+            await pressButton(page, 'Upload all');
+            await page.getByText('Not confirmed yet').waitFor();
+            await control.captureScreen('summary-upload-unconfirmed');
+            await pressButton(page, 'Done');
         },
     },
     {
@@ -154,7 +185,7 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await completeTasks(control);
             await openSummary(control);
-            await page.getByRole('button', { name: 'Upload all' }).click();
+            await pressButton(page, 'Upload all');
         },
     },
 ];

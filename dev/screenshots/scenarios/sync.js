@@ -143,6 +143,20 @@ export const scenarios = [
         },
     },
     {
+        name: 'conflict-other-site',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(_page, control) {
+            await recordWork(control, TASK_ID);
+            await control.receiveDocument('tasks', {
+                id: TASK_ID,
+                siteId: 'harbor',
+                isDeleted: true,
+            });
+            await control.openRoute('ConflictReview', { taskId: TASK_ID });
+        },
+    },
+    {
         name: 'sync-session-banner',
         user: 'sam',
         async prepareScreen(page, control) {
@@ -154,6 +168,9 @@ export const scenarios = [
             await addComment(control, refusedTaskId, 'The old guard is cracked.');
             await page.getByText('Waiting for your decision').waitFor();
             await control.captureScreen('sync-refused');
+            await pressButton(page, /^Discard:/);
+            await control.captureScreen('sync-discard');
+            await pressButton(page, 'Keep');
             await simulateCmmsOutage(control);
             await control.runInApp(
                 async ({ userServices }, [taskId, otherTaskId]) => {

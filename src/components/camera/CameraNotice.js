@@ -1,21 +1,22 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { AppIcon, AppText } from '../common';
 
-/** Below this height, the icon is omitted to keep the button in view. */
+/** Below this height, in dp at font scale 1, the icon is omitted to keep the button in view. */
 const MIN_HEIGHT_FOR_ICON = 200;
 
 /** Replaces the camera image and says why. `children` are its buttons. */
 const CameraNotice = ({ title, message, children }) => {
     const styles = useStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const [isCompact, setIsCompact] = useState(false);
     return (
         <ScrollView
             contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
             onLayout={(event) =>
-                setIsCompact(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_ICON)
+                setIsCompact(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_ICON * fontScale)
             }
             keyboardShouldPersistTaps="always"
         >
@@ -25,7 +26,6 @@ const CameraNotice = ({ title, message, children }) => {
             <AppText variant="title" tone="onInverse" role="heading" isCentered>
                 {title}
             </AppText>
-            {children}
             {message ? (
                 <AppText
                     variant="secondary"
@@ -36,6 +36,7 @@ const CameraNotice = ({ title, message, children }) => {
                     {message}
                 </AppText>
             ) : null}
+            {children}
         </ScrollView>
     );
 };

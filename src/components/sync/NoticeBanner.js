@@ -22,7 +22,7 @@ const NoticeBanner = ({ title, lines, actionLabel, onAction, onDismiss }) => {
                         {lines.map((line, index) => (
                             <AppText
                                 key={index}
-                                style={isWide && styles.fill}
+                                style={styles.line}
                                 variant="secondary"
                                 numberOfLines={lines.length > 1 ? 1 : 2}
                             >
@@ -45,20 +45,21 @@ const NoticeBanner = ({ title, lines, actionLabel, onAction, onDismiss }) => {
     );
 };
 
-const createStyles = ({ colors, spacing }) => ({
+const createStyles = ({ spacing, tones }) => ({
     banner: {
         flexDirection: 'row',
         alignItems: 'flex-start',
         borderBottomWidth: 1,
-        borderColor: colors.controlBorder,
-        backgroundColor: colors.surfaceRaised,
+        borderColor: tones.warning.border,
+        backgroundColor: tones.warning.tint,
     },
-    icon: { margin: spacing.md },
+    icon: { margin: spacing.md, marginLeft: spacing.lg },
     wideBody: { flexDirection: 'row', gap: spacing.lg },
     text: { gap: 2, paddingVertical: spacing.md },
     lineColumn: { gap: 2 },
     // One row leaves a phone in landscape the height that its navigation rail needs.
-    lineRow: { flexDirection: 'row', gap: spacing.md },
+    lineRow: { flexDirection: 'row', gap: spacing.xl },
+    line: { flexShrink: 1 },
     fill: { flex: 1 },
     action: { alignSelf: 'flex-start', maxWidth: '100%' },
     stackedAction: { marginTop: -spacing.md },

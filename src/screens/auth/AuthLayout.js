@@ -1,55 +1,23 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { AppLogo, AppText, ScreenContainer } from '../../components/common';
+import { View } from 'react-native';
+import { ScreenContainer } from '../../components/common';
 import { useStyles } from '../../theme';
+import AuthHeading from './AuthHeading';
 
 const MAX_WIDTH = 440;
-// The heights above the keyboard, in dp at font scale 1, from which a form and its button fit
-// under these elements.
-const MIN_HEIGHT_FOR_LOGO = 560;
-const MIN_HEIGHT_FOR_HEADING = 440;
 
-function useKeyboardHeight() {
-    const [keyboardHeight, setKeyboardHeight] = useState(0);
-    useEffect(() => {
-        const subscriptions = [
-            Keyboard.addListener('keyboardDidShow', (event) =>
-                setKeyboardHeight(event.endCoordinates.height)
-            ),
-            Keyboard.addListener('keyboardDidHide', () => setKeyboardHeight(0)),
-        ];
-        return () => subscriptions.forEach((subscription) => subscription.remove());
-    }, []);
-    return keyboardHeight;
-}
-
-const AuthHeading = ({ title, subtitle }) => {
-    const styles = useStyles(createStyles);
-    const keyboardHeight = useKeyboardHeight();
-    const { height, fontScale } = useWindowDimensions();
-    const visibleHeight = (height - keyboardHeight) / fontScale;
-    if (keyboardHeight > 0 && visibleHeight < MIN_HEIGHT_FOR_HEADING) {
-        return null;
-    }
-    return (
-        <View style={styles.heading}>
-            {visibleHeight >= MIN_HEIGHT_FOR_LOGO ? (
-                <View style={styles.logo}>
-                    <AppLogo />
-                </View>
-            ) : null}
-            <AppText variant="heading" isCentered>
-                {title}
-            </AppText>
-            <AppText tone="secondary" isCentered>
-                {subtitle}
-            </AppText>
-        </View>
-    );
-};
-
-/** A centered column under the logo: the frame of the screens that precede the user's work. */
-const AuthLayout = ({ title, subtitle, header, footer, isFooterPlain = true, children }) => {
+/**
+ * A centered column under the logo: the frame of the screens that precede the user's work. With
+ * `isContentTall`, a small phone omits the logo.
+ */
+const AuthLayout = ({
+    title,
+    subtitle,
+    header,
+    footer,
+    isFooterPlain = true,
+    isContentTall = false,
+    children,
+}) => {
     const styles = useStyles(createStyles);
     return (
         <ScreenContainer
@@ -60,7 +28,7 @@ const AuthLayout = ({ title, subtitle, header, footer, isFooterPlain = true, chi
             isFooterPlain={isFooterPlain}
             contentStyle={styles.content}
         >
-            <AuthHeading title={title} subtitle={subtitle} />
+            <AuthHeading title={title} subtitle={subtitle} isContentTall={isContentTall} />
             {children}
         </ScreenContainer>
     );
@@ -68,8 +36,6 @@ const AuthLayout = ({ title, subtitle, header, footer, isFooterPlain = true, chi
 
 const createStyles = ({ spacing }) => ({
     content: { justifyContent: 'center', paddingHorizontal: spacing.xl },
-    heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.md },
-    logo: { marginBottom: spacing.lg },
     footer: { gap: spacing.md, paddingHorizontal: spacing.sm },
 });
 

@@ -34,7 +34,7 @@ const DownloadStepRow = ({ step, isCurrent, isPaused }) => {
             />
         );
     }
-    const status = isPaused ? 'Paused' : 'Loading…';
+    const status = isPaused ? 'Paused' : 'Starting…';
     const hasProgress = totalCount > 0;
     return (
         <ListRow

@@ -1,7 +1,7 @@
 // Follows sign-in until the site's data is on the device, or the user starts without the rest.
 import { useEffect } from 'react';
 import { ActionButton, AppText, FooterActions, InlineBanner } from '../../components/common';
-import { getUserMessage } from '../../config/userMessages';
+import { getUserSentence } from '../../config/userMessages';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSelector } from '../../hooks/useSelector';
@@ -24,7 +24,7 @@ const PauseBanner = ({ isOnline, syncError }) =>
         <InlineBanner
             tone="danger"
             title="The download stopped"
-            message={getUserMessage(syncError)}
+            message={getUserSentence(syncError)}
         />
     ) : (
         <InlineBanner
@@ -35,6 +35,13 @@ const PauseBanner = ({ isOnline, syncError }) =>
         />
     );
 
+function getStartHint({ hasWorkingSet, isPaused }) {
+    if (!hasWorkingSet) {
+        return 'You can start once your tasks are in.';
+    }
+    return isPaused ? 'The rest can download later.' : 'The rest downloads while you work.';
+}
+
 const FirstDownloadScreen = () => {
     const { syncService, workingSetService } = useServices();
     const { siteName } = useSelector(selectProfile);
@@ -44,7 +51,7 @@ const FirstDownloadScreen = () => {
     const sessionErrorCode = useSelector(selectSessionErrorCode);
     const syncError = useSelector((state) => state.syncError);
     const { runAction: startWorking } = useAsyncAction(() => workingSetService.startWorking());
-    const retry = useAsyncAction(() => syncService.refreshTasks());
+    const retryAction = useAsyncAction(() => syncService.refreshTasks());
 
     useEffect(() => {
         if (isComplete) {
@@ -64,8 +71,8 @@ const FirstDownloadScreen = () => {
                     <ActionButton
                         label="Try again"
                         variant={hasWorkingSet ? 'secondary' : 'primary'}
-                        isBusy={retry.isRunning}
-                        onPress={retry.runAction}
+                        isBusy={retryAction.isRunning}
+                        onPress={retryAction.runAction}
                     />
                 ) : null}
                 <ActionButton
@@ -75,9 +82,7 @@ const FirstDownloadScreen = () => {
                 />
             </FooterActions>
             <AppText variant="secondary" isCentered>
-                {hasWorkingSet
-                    ? 'The rest downloads while you work.'
-                    : 'You can start once your tasks are in.'}
+                {getStartHint({ hasWorkingSet, isPaused })}
             </AppText>
         </>
     );
@@ -87,6 +92,7 @@ const FirstDownloadScreen = () => {
             subtitle={siteName}
             footer={footer}
             isFooterPlain={false}
+            isContentTall={isPaused}
         >
             {isPaused ? <PauseBanner isOnline={isOnline} syncError={syncError} /> : null}
             <DownloadStepList isPaused={isPaused} />

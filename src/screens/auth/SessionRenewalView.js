@@ -8,7 +8,12 @@ import SignOutLink from './SignOutLink';
 const SessionRenewalView = ({ header, subtitle, onSignedIn }) => {
     const { username } = useSelector(selectProfile);
     return (
-        <AuthLayout header={header} title="Your session has ended" subtitle={subtitle}>
+        <AuthLayout
+            header={header}
+            title="Your session has ended"
+            subtitle={subtitle}
+            isContentTall
+        >
             <CredentialsForm fixedUsername={username} onSignedIn={onSignedIn} />
             <SignOutLink />
         </AuthLayout>

@@ -1,4 +1,4 @@
-import { ConfirmDialog, InlineBanner } from '../../components/common';
+import { AppText, ConfirmDialog, InlineBanner } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSelector, useShallowSelector } from '../../hooks/useSelector';
@@ -13,7 +13,7 @@ function selectUnsentWorkLines(state) {
     return [
         waitingCount > 0 && `${formatCount(waitingCount, 'change')} waiting to send`,
         completedCount > 0 && `${formatCount(completedCount, 'completed task')} not uploaded`,
-        attentionCount > 0 && `${formatCount(attentionCount, 'item')} needing your attention`,
+        attentionCount > 0 && `${formatCount(attentionCount, 'item')} to review`,
     ].filter(Boolean);
 }
 
@@ -27,20 +27,18 @@ const SignOutDialog = ({ onClose }) => {
     });
 
     const hasUnsentWork = unsentWorkLines.length > 0;
-    const sentences = [
-        hasTimer && 'Your timer stops and its time is saved.',
-        hasUnsentWork && 'Your work stays on this device, unsent, until you sign in here again.',
-        'Signing in needs a connection.',
-    ];
+    const signInText = hasUnsentWork
+        ? 'It stays on this device until you sign in again, which needs a connection.'
+        : 'Signing in again needs a connection.';
     return (
         <ConfirmDialog
             title={hasUnsentWork ? 'Sign out with unsent work?' : 'Sign out?'}
-            message={sentences.filter(Boolean).join(' ')}
             confirmLabel="Sign out"
             isDestructive
             onConfirm={signOut}
             onCancel={onClose}
         >
+            {errorMessage ? <InlineBanner tone="danger" message={errorMessage} /> : null}
             {hasUnsentWork ? (
                 <InlineBanner
                     tone="warning"
@@ -48,7 +46,9 @@ const SignOutDialog = ({ onClose }) => {
                     message={unsentWorkLines.join('\n')}
                 />
             ) : null}
-            {errorMessage ? <InlineBanner tone="danger" message={errorMessage} /> : null}
+            <AppText tone="secondary">
+                {hasTimer ? `${signInText} Your timer stops and is saved.` : signInText}
+            </AppText>
         </ConfirmDialog>
     );
 };

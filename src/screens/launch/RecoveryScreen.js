@@ -21,7 +21,7 @@ const RecoveryScreen = ({ title, message, restartLabel, onRecovered }) => {
             {sessionService.canSignOut() ? (
                 <ActionButton
                     label="Sign out"
-                    variant="secondary"
+                    variant="danger"
                     onPress={() => runRecovery(() => sessionService.signOut())}
                 />
             ) : null}
@@ -39,7 +39,12 @@ const RecoveryScreen = ({ title, message, restartLabel, onRecovered }) => {
             footer={footer}
             isFooterPlain
         >
-            <EmptyView icon="alert-circle-outline" tone="danger" title={title} message={message} />
+            <EmptyView
+                icon="alert-circle-outline"
+                variant="error"
+                title={title}
+                message={message}
+            />
         </ScreenContainer>
     );
 };

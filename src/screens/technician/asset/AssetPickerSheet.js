@@ -29,6 +29,7 @@ const AssetPickerSheet = ({
             label={isScanning ? 'Search' : 'Scan'}
             icon={isScanning ? 'magnify' : 'barcode-scan'}
             variant="button"
+            isTrailing
             onPress={() => setIsScanning(!isScanning)}
         />
     );

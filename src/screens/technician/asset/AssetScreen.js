@@ -1,7 +1,9 @@
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import AssetView from './AssetView';
 
-const AssetScreen = ({ navigation, route }) => (
-    <AssetView assetId={route.params.assetId} onClose={navigation.goBack} />
-);
+const AssetScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
+    return <AssetView assetId={route.params.assetId} onClose={closeScreen} />;
+};
 
 export default AssetScreen;

@@ -11,7 +11,7 @@ const MissingHistoryView = ({ canDownload, isRefreshing, reloadAction }) => {
     return (
         <EmptyView
             icon="cloud-off-outline"
-            tone="neutral"
+            variant="unavailable"
             title="History not downloaded"
             message={
                 canDownload

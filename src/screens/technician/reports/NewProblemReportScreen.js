@@ -10,12 +10,14 @@ import {
 } from '../../../components/common';
 import DiscardDialog from '../../../components/form/DiscardDialog';
 import DescriptionAndPriorityFields from '../../../components/task/DescriptionAndPriorityFields';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import AssetField from '../asset/AssetField';
 import PhotosSection from '../media/PhotosSection';
 import OpenWorkSections from './OpenWorkSections';
 import { useReportForm } from './useReportForm';
 
-const NewProblemReportScreen = ({ navigation, route }) => {
+const NewProblemReportScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     const form = useReportForm(route.params);
     const { values, updateValues, getFieldError, invalidField, formError } = form;
     const isMotionReduced = useReducedMotion();
@@ -36,7 +38,7 @@ const NewProblemReportScreen = ({ navigation, route }) => {
     );
     return (
         <ScreenContainer
-            header={<ScreenHeader title="Report a problem" onClose={navigation.goBack} />}
+            header={<ScreenHeader title="Report a problem" onClose={closeScreen} />}
             footer={footer}
             scrollRef={scrollRef}
         >

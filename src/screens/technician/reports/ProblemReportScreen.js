@@ -3,45 +3,26 @@ import { useState } from 'react';
 
 import {
     ActionButton,
-    EmptyView,
     FooterActions,
     InlineBanner,
-    LoadingView,
     ScreenContainer,
     ScreenHeader,
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
-import { getUserMessage } from '../../../config/userMessages';
+import { getUserSentence } from '../../../config/userMessages';
 import { isReportOpen } from '../../../domain/problemReport';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectReport } from '../../../store/selectors/reports';
-import { selectIsManager, selectIsOnline } from '../../../store/selectors/session';
+import { selectIsManager } from '../../../store/selectors/session';
 import { selectReportConversion } from '../../../store/selectors/taskCreations';
 import DismissReportSheet from './DismissReportSheet';
+import MissingReportView from './MissingReportView';
 import ReportDetails from './ReportDetails';
 import { useReportDownload } from './useReportDownload';
 
-const NOT_FOUND_REASON = {
-    icon: 'alert-outline',
-    title: 'Report not found',
-    message: 'This report may have been removed.',
-};
-const OFFLINE_REASON = {
-    icon: 'cloud-off-outline',
-    title: 'Not on this device',
-    message: 'This report appears here when you are back online.',
-};
-
-const MissingReportView = ({ onBack }) => {
-    const reason = useSelector(selectIsOnline) ? NOT_FOUND_REASON : OFFLINE_REASON;
-    return (
-        <EmptyView tone="neutral" {...reason}>
-            <ActionButton label="Go back" variant="secondary" onPress={onBack} />
-        </EmptyView>
-    );
-};
-
 const ProblemReportScreen = ({ navigation, route }) => {
+    const closeScreen = useCloseScreen();
     const { reportId } = route.params;
     const report = useSelector(selectReport, reportId);
     const conversion = useSelector(selectReportConversion, reportId);
@@ -49,11 +30,11 @@ const ProblemReportScreen = ({ navigation, route }) => {
     const isDownloading = useReportDownload(reportId);
     const [isDismissing, setIsDismissing] = useState(false);
 
-    const header = <ScreenHeader title="Problem report" onBack={navigation.goBack} />;
+    const header = <ScreenHeader title="Problem report" onBack={closeScreen} />;
     if (report === undefined) {
         return (
             <ScreenContainer header={header}>
-                {isDownloading ? <LoadingView /> : <MissingReportView onBack={navigation.goBack} />}
+                <MissingReportView isDownloading={isDownloading} onBack={closeScreen} />
             </ScreenContainer>
         );
     }
@@ -83,7 +64,7 @@ const ProblemReportScreen = ({ navigation, route }) => {
                 <InlineBanner
                     tone="danger"
                     title="Your task for this report was not created"
-                    message={getUserMessage(conversion.lastError)}
+                    message={getUserSentence(conversion.lastError)}
                     actionLabel="Review"
                     onAction={() => navigation.navigate(RouteName.SYNC_STATUS)}
                 />

@@ -14,6 +14,7 @@ import { RouteName } from '../../../config/routeNames';
 import { useServices } from '../../../context/ServicesContext';
 import { isReportOpen } from '../../../domain/problemReport';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { selectListedReports, selectReportDrafts } from '../../../store/selectors/reports';
@@ -36,6 +37,7 @@ const TECHNICIAN_TEXT = {
 };
 
 const ProblemReportsScreen = ({ navigation }) => {
+    const closeScreen = useCloseScreen();
     const { syncService } = useServices();
     const styles = useStyles(createStyles);
     const reports = useShallowSelector(selectListedReports);
@@ -59,7 +61,7 @@ const ProblemReportsScreen = ({ navigation }) => {
         );
     }
 
-    const header = <ScreenHeader title={text.title} onBack={navigation.goBack} />;
+    const header = <ScreenHeader title={text.title} onBack={closeScreen} />;
     const footer = (
         <ActionButton
             label="Report a problem"
@@ -82,7 +84,6 @@ const ProblemReportsScreen = ({ navigation }) => {
                 {hasAllReports ? (
                     <EmptyView
                         icon="check-circle-outline"
-                        tone="success"
                         title="No reported problems"
                         message={text.emptyMessage}
                     />

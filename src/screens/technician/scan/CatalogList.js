@@ -6,6 +6,7 @@ import { AppText, EmptyView, LoadingView, SectionHeader } from '../../../compone
 import { DEFAULT_RESULT_LIMIT } from '../../../domain/partSearch';
 import { useCatalogSearch } from '../../../hooks/useCatalogSearch';
 import { useStyles } from '../../../theme';
+import { useReportRowCounts } from '../lists/TwoPaneContext';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 import CatalogRow from './CatalogRow';
 import DownloadNotice from './DownloadNotice';
@@ -20,8 +21,8 @@ function getRecordId(record) {
 
 /**
  * The records of `collection` that match `query`, or all of them for a blank one. `children` stand
- * above them, and `noMatchesView` replaces the default view for a query without results.
- * `selectedId` is the record that is open beside the list.
+ * above them. When they list the matches of other `searchedCollections`, `otherMatchCount` counts
+ * those. `selectedId` is the record that is open beside the list.
  */
 const CatalogList = ({
     collection,
@@ -29,7 +30,8 @@ const CatalogList = ({
     selectedId,
     title,
     hasIcons,
-    noMatchesView,
+    searchedCollections = [collection],
+    otherMatchCount = 0,
     onSelect,
     children,
 }) => {
@@ -41,6 +43,7 @@ const CatalogList = ({
     const recordCount = records.length;
     const isTruncated = deferredQuery !== '' && recordCount >= DEFAULT_RESULT_LIMIT;
 
+    useReportRowCounts({ matchCount: recordCount + otherMatchCount });
     useEffect(() => {
         listRef.current.scrollToTop({ animated: false });
     }, [deferredQuery]);
@@ -62,10 +65,10 @@ const CatalogList = ({
 
     function renderEmptyState() {
         if (!isIndexReady) {
-            return <LoadingView message={`Getting the ${noun}s ready to search…`} />;
+            return <LoadingView message={`Loading the ${noun}s…`} />;
         }
         if (deferredQuery !== '') {
-            return noMatchesView ?? <NoMatchesView collections={[collection]} />;
+            return otherMatchCount > 0 ? null : <NoMatchesView collections={searchedCollections} />;
         }
         return (
             <EmptyView

@@ -1,40 +1,14 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import BarcodeScanner from '../../../components/camera/BarcodeScanner';
-import { BottomSheet, ListSection } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
-import { formatNumber } from '../../../utils/numberFormat';
-import CatalogRow from './CatalogRow';
+import SharedCodeSheet from './SharedCodeSheet';
 import UnknownCodePanel from './UnknownCodePanel';
 import { useCodeLookup } from './useCodeLookup';
-
-/** A catalog can give one dummy barcode to thousands of parts. */
-const MAX_CHOICE_COUNT = 30;
-
-const ChoiceSheet = ({ matches, onSelect, onClose }) => (
-    <BottomSheet
-        title="Which one is it?"
-        subtitle={`${formatNumber(matches.length)} items share this code.${
-            matches.length > MAX_CHOICE_COUNT ? ' Search for yours if it is not listed.' : ''
-        }`}
-        onClose={onClose}
-    >
-        <ListSection>
-            {matches.slice(0, MAX_CHOICE_COUNT).map(({ collection, record }) => (
-                <CatalogRow
-                    key={`${collection}/${record.id}`}
-                    collection={collection}
-                    record={record}
-                    hasIcon
-                    onSelect={onSelect}
-                />
-            ))}
-        </ListSection>
-    </BottomSheet>
-);
+import { useIsLandscape } from './useIsLandscape';
 
 /**
  * Resolves each scan to a record of `collections` and calls `onSelect(record, collection)`. A shared
@@ -50,14 +24,13 @@ const CatalogScanner = ({
     ...scannerProps
 }) => {
     const styles = useStyles(createStyles);
-    const { width, height } = useWindowDimensions();
+    const isLandscape = useIsLandscape();
     const findMatches = useCodeLookup(collections);
     const scannerRef = useRef(null);
     const [unresolvedScan, setUnresolvedScan] = useState(null);
     const hasAllRecords = useSelector((state) =>
         collections.every((collection) => selectIsDownloadComplete(state, collection))
     );
-    const isLandscape = width > height;
     const panelStyle = isLandscape ? styles.sidePanel : styles.bottomPanel;
 
     const restartScanning = useCallback(() => {
@@ -113,7 +86,7 @@ const CatalogScanner = ({
                 children && <View style={panelStyle}>{children}</View>
             )}
             {unresolvedScan?.matches.length > 1 ? (
-                <ChoiceSheet
+                <SharedCodeSheet
                     matches={unresolvedScan.matches}
                     onSelect={selectRecord}
                     onClose={() => setUnresolvedScan(null)}

@@ -10,7 +10,7 @@ const MissingRecordView = ({ collection, onBack }) => {
     const { noun, notFoundTitle, icon } = CATALOG_DISPLAY[collection];
 
     if (!isCatalogLoaded) {
-        return <LoadingView />;
+        return <LoadingView message={`Loading the ${noun}…`} />;
     }
     const reason = isDownloadComplete
         ? {
@@ -19,12 +19,12 @@ const MissingRecordView = ({ collection, onBack }) => {
               message: `This ${noun} may have been removed from the maintenance system.`,
           }
         : {
-              icon: 'cloud-download-outline',
+              icon: 'cloud-off-outline',
               title: 'Not downloaded yet',
               message: `This ${noun} appears here when the download reaches it. That needs a connection.`,
           };
     return (
-        <EmptyView {...reason}>
+        <EmptyView variant="unavailable" {...reason}>
             <ActionButton label="Go back" variant="secondary" onPress={onBack} />
         </EmptyView>
     );

@@ -4,6 +4,7 @@ import { describeCollections } from './catalogDisplay';
 const NoMatchesView = ({ collections }) => (
     <EmptyView
         icon="magnify"
+        variant="unavailable"
         title={`No ${describeCollections(collections)} matches`}
         message="Check the spelling, or try fewer words or a piece of the number."
     />

@@ -1,7 +1,7 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { ListRow, ListSection } from '../../../components/common';
+import { EmptyView, ListRow, ListSection } from '../../../components/common';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import {
     selectCatalogRecord,
@@ -13,6 +13,7 @@ import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount } from '../../../utils/numberFormat';
 import { describeBin, describeStock } from '../parts/partText';
 import { CATALOG_DISPLAY } from './catalogDisplay';
+import { useIsLandscape } from './useIsLandscape';
 
 /** Under the camera, the list has one row for each multiple of this window height. */
 const WINDOW_HEIGHT_PER_ROW = 360;
@@ -42,16 +43,17 @@ const RecentRow = ({ collection, id, onSelect }) => {
 
 const RecentScans = ({ onSelect, onBrowseParts }) => {
     const styles = useStyles(createStyles);
-    const { width, height } = useWindowDimensions();
+    const { height } = useWindowDimensions();
     const recentScans = useShallowSelector(selectRecentScans);
-    const isLandscape = width > height;
+    const isLandscape = useIsLandscape();
+    const hasScans = recentScans.length > 0;
     const rowCount = isLandscape ? recentScans.length : Math.floor(height / WINDOW_HEIGHT_PER_ROW);
     return (
         <ScrollView
             contentContainerStyle={[styles.content, !isLandscape && styles.underCamera]}
             keyboardShouldPersistTaps="always"
         >
-            {recentScans.length > 0 ? (
+            {hasScans ? (
                 <ListSection title="Recent" actionLabel="Browse parts" onAction={onBrowseParts}>
                     {recentScans.slice(0, rowCount).map(({ collection, id }) => (
                         <RecentRow
@@ -72,13 +74,25 @@ const RecentScans = ({ onSelect, onBrowseParts }) => {
                     />
                 </ListSection>
             )}
+            {isLandscape && !hasScans ? (
+                <EmptyView
+                    icon="history"
+                    title="No recent scans"
+                    message="The assets and parts you open appear here."
+                />
+            ) : null}
         </ScrollView>
     );
 };
 
-const createStyles = ({ spacing }) => ({
-    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-    underCamera: { paddingTop: spacing.md },
+const createStyles = ({ sizes, spacing }) => ({
+    content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    underCamera: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxContentWidth,
+        paddingTop: spacing.md,
+    },
 });
 
 export default RecentScans;

@@ -17,11 +17,12 @@ import CatalogSearchBar from './CatalogSearchBar';
 import RecentScans from './RecentScans';
 import ScanSearchResults from './ScanSearchResults';
 import { useAddRecentScan } from './useAddRecentScan';
+import { useIsLandscape } from './useIsLandscape';
 
 const EMPTY_DETAIL_PROPS = {
     icon: 'engine-outline',
     title: 'Nothing open',
-    message: 'Choose an asset or a part to see it here.',
+    message: 'When you open an asset or a part, it appears here.',
 };
 
 /** Returns the `[routeName, params]` that open the record. */
@@ -45,6 +46,7 @@ const ScanScreen = ({ navigation }) => {
     const [isSearchFocused, setIsSearchFocused] = useState(false);
     const { detailParams, openDetail, closeDetail } = useDetailPane();
     const addRecentScan = useAddRecentScan();
+    const isLandscape = useIsLandscape();
     const isSearching = query.trim() !== '';
 
     const changeQuery = useCallback(
@@ -83,8 +85,8 @@ const ScanScreen = ({ navigation }) => {
             emptyDetailProps={isSearching ? EMPTY_DETAIL_PROPS : null}
             onCloseDetail={closeDetail}
         >
-            <ScreenContainer edges={[]} isScrollable={false} maxWidth={null}>
-                <View style={styles.searchArea}>
+            <ScreenContainer isScrollable={false} maxWidth={isSearching ? undefined : null}>
+                <View style={[styles.searchArea, !isLandscape && styles.column]}>
                     <CatalogSearchBar
                         ref={searchBarRef}
                         collections={INDEXED_COLLECTIONS}
@@ -124,7 +126,8 @@ const ScanScreen = ({ navigation }) => {
     );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ sizes, spacing }) => ({
+    column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
     searchArea: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 

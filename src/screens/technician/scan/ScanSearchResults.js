@@ -1,6 +1,6 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ListSection } from '../../../components/common';
 import { INDEXED_COLLECTIONS } from '../../../domain/catalogIndex';
@@ -8,15 +8,20 @@ import { useCatalogSearch } from '../../../hooks/useCatalogSearch';
 import AssetPickerSheet from '../asset/AssetPickerSheet';
 import CatalogList from './CatalogList';
 import CatalogRow from './CatalogRow';
-import NoMatchesView from './NoMatchesView';
 
-/** More would push the parts out of view. */
-const MAX_ASSET_ROW_COUNT = 4;
+const MIN_ASSET_ROW_COUNT = 4;
+/** With one asset row for each multiple of this window height, the parts stay in view. */
+const WINDOW_HEIGHT_PER_ASSET_ROW = 130;
 
 /** The best asset matches of `query`, followed by its part matches. */
 const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, onSelect }) => {
     const { records: assets } = useCatalogSearch(Collection.ASSETS, useDeferredValue(query));
     const [isListingAssets, setIsListingAssets] = useState(false);
+    const { height } = useWindowDimensions();
+    const assetRowCount = Math.max(
+        MIN_ASSET_ROW_COUNT,
+        Math.floor(height / WINDOW_HEIGHT_PER_ASSET_ROW)
+    );
     const hasAssets = assets.length > 0;
 
     function selectListedAsset(asset) {
@@ -32,20 +37,17 @@ const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, onSelect })
                 selectedId={selectedPartId}
                 title="Parts"
                 hasIcons
-                noMatchesView={
-                    hasAssets ? <View /> : <NoMatchesView collections={INDEXED_COLLECTIONS} />
-                }
+                searchedCollections={INDEXED_COLLECTIONS}
+                otherMatchCount={assets.length}
                 onSelect={onSelect}
             >
                 {hasAssets ? (
                     <ListSection
                         title="Assets"
-                        actionLabel={
-                            assets.length > MAX_ASSET_ROW_COUNT ? 'More assets' : undefined
-                        }
+                        actionLabel={assets.length > assetRowCount ? 'More assets' : undefined}
                         onAction={() => setIsListingAssets(true)}
                     >
-                        {assets.slice(0, MAX_ASSET_ROW_COUNT).map((asset) => (
+                        {assets.slice(0, assetRowCount).map((asset) => (
                             <CatalogRow
                                 key={asset.id}
                                 collection={Collection.ASSETS}

@@ -2,10 +2,11 @@ import { ScrollView, View } from 'react-native';
 
 import { ActionButton, FooterActions, InlineBanner } from '../../../components/common';
 import { cleanScannedText } from '../../../domain/barcode';
+import { useShallowSelector } from '../../../hooks/useSelector';
 import { useStyles } from '../../../theme';
 import { truncateText } from '../../../utils/labelFormat';
 import { CATALOG_DISPLAY, describeCollections } from './catalogDisplay';
-import DownloadNotice from './DownloadNotice';
+import { describeIncompleteDownload } from './downloadText';
 
 const MAX_DISPLAYED_CODE_LENGTH = 60;
 
@@ -16,15 +17,22 @@ function formatCode(scannedText) {
 const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, style }) => {
     const styles = useStyles(createStyles);
     const { noun, notFoundTitle } = CATALOG_DISPLAY[collections[0]];
+    const downloadText = useShallowSelector(describeIncompleteDownload, collections);
+    const resultText = `No ${describeCollections(collections)} has the code ${formatCode(scannedText)}.`;
+    const bannerProps = downloadText
+        ? {
+              tone: 'warning',
+              message: `${resultText} ${downloadText.title}. ${downloadText.message}`,
+          }
+        : { tone: 'danger', message: resultText };
     return (
         <View style={style}>
-            <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="always">
-                <InlineBanner
-                    tone="danger"
-                    title={notFoundTitle}
-                    message={`No ${describeCollections(collections)} has the code ${formatCode(scannedText)}.`}
-                />
-                <DownloadNotice collections={collections} />
+            <ScrollView
+                style={styles.message}
+                contentContainerStyle={styles.column}
+                keyboardShouldPersistTaps="always"
+            >
+                <InlineBanner title={notFoundTitle} {...bannerProps} />
             </ScrollView>
             <View style={[styles.column, styles.actions]}>
                 <FooterActions>
@@ -41,6 +49,7 @@ const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, sty
 };
 
 const createStyles = ({ sizes, spacing }) => ({
+    message: { flexGrow: 0 },
     actions: { paddingVertical: spacing.md },
     column: {
         alignSelf: 'center',

@@ -1,7 +1,13 @@
 // The cache is the site's catalog and the downloaded images. Neither holds any unsent work.
 import { sum } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { ConfirmDialog, displayToast, InlineBanner, ListRow } from '../../../components/common';
+import {
+    AppText,
+    ConfirmDialog,
+    displayToast,
+    InlineBanner,
+    ListRow,
+} from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
@@ -39,7 +45,6 @@ const ClearCacheDialog = ({ onClose }) => {
     return (
         <ConfirmDialog
             title="Clear the cache?"
-            message="This removes saved history and downloaded photos. The queue, assets and parts download again. Your tasks and unsent work stay."
             confirmLabel="Clear cache"
             isDestructive
             onConfirm={clearCache}
@@ -52,6 +57,10 @@ const ClearCacheDialog = ({ onClose }) => {
                     message="You cannot scan or look up assets and parts until the next sync."
                 />
             )}
+            <AppText tone="secondary">
+                The queue, assets, parts, history and photos download again. Your tasks and unsent
+                work stay.
+            </AppText>
         </ConfirmDialog>
     );
 };

@@ -17,7 +17,7 @@ const NotificationPrompt = () => {
         <Panel style={styles.panel}>
             <AppIcon name="bell-ring-outline" tone="accent" />
             <View style={styles.body}>
-                <AppText variant="button">Know when work is assigned to you</AppText>
+                <AppText variant="button">Know when you get work</AppText>
                 <AppText variant="secondary">Get a notification for each new task.</AppText>
                 <View style={styles.actions}>
                     <TextLink

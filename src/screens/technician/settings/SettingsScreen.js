@@ -13,6 +13,7 @@ import {
 import { ROLE_LABELS } from '../../../config/labels';
 import { RouteName } from '../../../config/routeNames';
 import { useServices } from '../../../context/ServicesContext';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsManager, selectProfile } from '../../../store/selectors/session';
 import { selectAttentionCount, selectWaitingCount } from '../../../store/selectors/sync';
@@ -50,6 +51,7 @@ const SyncRow = ({ onPress }) => {
 };
 
 const SettingsScreen = ({ navigation }) => {
+    const closeScreen = useCloseScreen();
     const { appInfo } = useServices();
     const styles = useStyles(createStyles);
     const { displayName, siteName } = useSelector(selectProfile);
@@ -57,9 +59,7 @@ const SettingsScreen = ({ navigation }) => {
     const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
     return (
-        <ScreenContainer
-            header={<ScreenHeader title="Settings" onBack={() => navigation.goBack()} />}
-        >
+        <ScreenContainer header={<ScreenHeader title="Settings" onBack={closeScreen} />}>
             <ListSection>
                 <ListRow
                     title={displayName}

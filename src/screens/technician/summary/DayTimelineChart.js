@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common';
 import { SegmentKind } from '../../../domain/dayTimeline';
@@ -7,6 +7,8 @@ import { formatHour, formatTimeRange } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
 
 const { LOGGED, RUNNING, PAUSED } = SegmentKind;
+/** With larger text, only every second tick has the space for its label. */
+const MAX_ALL_TICKS_FONT_SCALE = 1.3;
 
 function getSpanPosition({ offsetRatio, widthRatio }) {
     return { left: `${offsetRatio * 100}%`, width: `${widthRatio * 100}%` };
@@ -32,6 +34,8 @@ function buildLegendItems({ segments, totalMinutes, untimedMinutes, gapMinutes, 
 const DayTimelineChart = ({ timeline }) => {
     const styles = useStyles(createStyles);
     const { segments, overlaps, ticks } = timeline;
+    const tickStep = useWindowDimensions().fontScale > MAX_ALL_TICKS_FONT_SCALE ? 2 : 1;
+    const labeledTicks = ticks.filter((_tick, index) => index % tickStep === 0);
     const rangesText = segments.map(({ start, end }) => formatTimeRange(start, end)).join(', ');
     return (
         <>
@@ -56,7 +60,7 @@ const DayTimelineChart = ({ timeline }) => {
                     ))}
                 </View>
                 <View style={styles.axis}>
-                    {ticks.map((tick) => (
+                    {labeledTicks.map((tick) => (
                         <AppText key={tick} variant="caption" isTabular style={styles.tick}>
                             {formatHour(tick)}
                         </AppText>

@@ -1,4 +1,6 @@
 // What the maintenance system confirmed in the last 24 hours.
+import { SubmissionKind } from '@shiftwrench/functions/shared/constants';
+
 import {
     AppText,
     EmptyView,
@@ -6,29 +8,35 @@ import {
     ScreenContainer,
     ScreenHeader,
 } from '../../../components/common';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { selectAcceptedUploads } from '../../../store/selectors/summary';
 import { formatTimestamp } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/labelFormat';
 import { describeReceipt } from './receiptText';
 import UploadRow from './UploadRow';
+
+const NOTE_BY_SUBMISSION_KIND = {
+    [SubmissionKind.ENTRIES_ONLY]: 'Sent anyway',
+    [SubmissionKind.HANDOVER]: 'Returned to the queue',
+};
 
 function describeConfirmation({ receiptNumber, acceptedAt }, today) {
     return `Receipt ${receiptNumber} · ${formatTimestamp(acceptedAt, today)}`;
 }
 
-const ReceiptsScreen = ({ navigation }) => {
+const ReceiptsScreen = () => {
+    const closeScreen = useCloseScreen();
     const uploads = useSelector(selectAcceptedUploads);
     const today = useSelector(selectToday);
     return (
-        <ScreenContainer
-            header={<ScreenHeader title="Receipts" onBack={() => navigation.goBack()} />}
-        >
+        <ScreenContainer header={<ScreenHeader title="Receipts" onBack={closeScreen} />}>
             {uploads.length === 0 ? (
                 <EmptyView
                     icon="receipt-text-check-outline"
                     title="No recent uploads"
-                    message="Each task you upload from Summary leaves a receipt here for 24 hours."
+                    message="Each task you upload or return to the queue leaves a receipt here for 24 hours."
                 />
             ) : (
                 <ListSection title="Last 24 hours">
@@ -36,7 +44,10 @@ const ReceiptsScreen = ({ navigation }) => {
                         <UploadRow
                             key={id}
                             taskId={request.taskId}
-                            detail={describeReceipt(receipt)}
+                            detail={joinDetails([
+                                describeReceipt(receipt),
+                                NOTE_BY_SUBMISSION_KIND[request.kind],
+                            ])}
                             icon="check-circle"
                             iconTone="success"
                         >

@@ -10,19 +10,19 @@ import {
     ScreenContainer,
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectAcceptedUploads, selectSummaryTotals } from '../../../store/selectors/summary';
 import { selectAttentionCount } from '../../../store/selectors/sync';
 import { selectCompletedTasks } from '../../../store/selectors/tasks';
 import { formatMinutes } from '../../../utils/durationFormat';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
+import { useReportRowCounts } from '../lists/TwoPaneContext';
 import AttentionBanner from '../sync/AttentionBanner';
 import CompletedTaskRow from './CompletedTaskRow';
 import UploadButton from './UploadButton';
 import YourDaySection from './YourDaySection';
 
-/** In a shorter window, "Your day" would push the tasks out of view, so it follows them. */
-const MIN_TIMELINE_FIRST_HEIGHT = 700;
 /** In a shorter window, "Upload all" scrolls above the tasks, and the totals follow them. */
 const MIN_FIXED_FOOTER_HEIGHT = 480;
 
@@ -41,21 +41,23 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const totals = useShallowSelector(selectSummaryTotals);
     const receiptCount = useSelector(selectAcceptedUploads).length;
     const attentionCount = useSelector(selectAttentionCount);
-    const { height, fontScale } = useWindowDimensions();
-    const isTimelineFirst = height >= MIN_TIMELINE_FIRST_HEIGHT * fontScale;
-    const isShortWindow = height < MIN_FIXED_FOOTER_HEIGHT;
+    // In a short window, "Your day" would push the tasks out of view.
+    const isTimelineFirst = !useIsShortWindow();
+    const hasFixedFooter = useWindowDimensions().height >= MIN_FIXED_FOOTER_HEIGHT;
+    useReportRowCounts({ totalCount: tasks.length });
+
     const hasTasks = tasks.length > 0;
     const metricBar = hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null;
     const uploadButton = hasTasks ? <UploadButton /> : null;
     const emptyProps =
         receiptCount > 0 && attentionCount === 0
-            ? { icon: 'cloud-check-outline', tone: 'success', title: 'Everything is uploaded' }
+            ? { icon: 'cloud-check-outline', title: 'Everything is uploaded' }
             : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
 
     return (
-        <ScreenContainer edges={[]} footer={isShortWindow ? null : uploadButton}>
+        <ScreenContainer footer={hasFixedFooter ? uploadButton : null}>
             <AttentionBanner />
-            {isShortWindow ? uploadButton : metricBar}
+            {hasFixedFooter ? metricBar : uploadButton}
             {isTimelineFirst ? <YourDaySection /> : null}
             {hasTasks ? (
                 <ListSection title="Completed">
@@ -80,7 +82,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
                     />
                 </EmptyView>
             )}
-            {isShortWindow ? metricBar : null}
+            {hasFixedFooter ? null : metricBar}
             {isTimelineFirst ? null : <YourDaySection />}
             {receiptCount > 0 ? (
                 <ListSection>

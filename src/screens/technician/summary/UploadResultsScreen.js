@@ -11,7 +11,8 @@ import {
     ScreenHeader,
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
-import { getUserMessage } from '../../../config/userMessages';
+import { getUserSentence } from '../../../config/userMessages';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectSessionErrorCode } from '../../../store/selectors/session';
 import { selectCanRetryUpload } from '../../../store/selectors/summary';
@@ -28,14 +29,14 @@ const RESULT_SECTIONS = [
         outcome: SubmissionOutcome.REFUSED,
         title: 'Not uploaded',
         iconProps: { icon: 'alert-circle', iconTone: 'danger' },
-        describeResult: ({ error }) => getUserMessage(error),
+        describeResult: ({ error }) => getUserSentence(error),
     },
     {
         outcome: SubmissionOutcome.UNKNOWN,
         title: 'Not confirmed yet',
         iconProps: { icon: 'clock-alert', iconTone: 'warning' },
         describeResult: ({ error }) =>
-            `${getUserMessage(error)} The app keeps asking, and nothing is counted twice.`,
+            `${getUserSentence(error)} The app keeps asking, and nothing is counted twice.`,
     },
     {
         outcome: PENDING_OUTCOME,
@@ -73,10 +74,10 @@ const ResultSections = ({ uploadRun: { taskIds, resultsByTaskId } }) => {
 };
 
 const UploadResultsScreen = ({ navigation }) => {
+    const closeScreen = useCloseScreen();
     const { uploadRun, retryUpload } = useUploadRun();
     const canRetry = useSelector(selectCanRetryUpload);
     const sessionErrorCode = useSelector(selectSessionErrorCode);
-    const closeScreen = () => navigation.goBack();
     const header = <ScreenHeader title="Upload results" onClose={closeScreen} />;
 
     if (uploadRun === null) {

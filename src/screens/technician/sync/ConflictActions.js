@@ -9,7 +9,7 @@ import {
 } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { canMoveEntry } from '../../../domain/entries';
-import { canSendAnyway } from '../../../domain/task';
+import { canReapplyEntries, canSendAnyway } from '../../../domain/task';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { formatCount } from '../../../utils/numberFormat';
 
@@ -52,6 +52,9 @@ const ConflictActions = ({
     const isSendPrimary = isSendOffered && targetTaskId === null;
     const isDisabled = entries.length === 0 || conflictCode === null || sendAction.isRunning;
     const hasCountInLabel = !isSendOffered && movableEntries.length > 0;
+    const reapplyLabel = hasCountInLabel
+        ? `Re-apply ${formatChangeCount(movableEntries)}`
+        : 'Re-apply';
     return (
         <>
             <FooterActions>
@@ -61,16 +64,14 @@ const ConflictActions = ({
                     isDisabled={isDisabled}
                     onPress={() => setEntriesToDiscard(entries)}
                 />
-                <ActionButton
-                    label={
-                        hasCountInLabel
-                            ? `Re-apply ${formatChangeCount(movableEntries)}`
-                            : 'Re-apply'
-                    }
-                    variant={isSendPrimary ? 'secondary' : 'primary'}
-                    isDisabled={isDisabled || movableEntries.length === 0}
-                    onPress={targetTaskId === null ? onChooseTarget : reapplyAction.runAction}
-                />
+                {canReapplyEntries(conflictCode) ? (
+                    <ActionButton
+                        label={reapplyLabel}
+                        variant={isSendPrimary ? 'secondary' : 'primary'}
+                        isDisabled={isDisabled || movableEntries.length === 0}
+                        onPress={targetTaskId === null ? onChooseTarget : reapplyAction.runAction}
+                    />
+                ) : null}
                 {isSendOffered ? (
                     <ActionButton
                         label="Send anyway"

@@ -5,7 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { LookupField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
+import { canReapplyEntries } from '../../../domain/task';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { selectUnsubmittedTaskEntries } from '../../../store/selectors/entries';
@@ -17,7 +19,8 @@ import ConflictEntryList from './ConflictEntryList';
 import ConflictHeader from './ConflictHeader';
 import TargetTaskSheet from './TargetTaskSheet';
 
-const ConflictReviewScreen = ({ navigation, route }) => {
+const ConflictReviewScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     const { taskId } = route.params;
     const { conflictService, draftService, store } = useServices();
     const conflictCode = useSelector(selectEntryConflictCode, taskId);
@@ -47,16 +50,15 @@ const ConflictReviewScreen = ({ navigation, route }) => {
         prepareReview(taskId);
     }, [prepareReview, taskId]);
 
-    const header = <ScreenHeader title="Review your changes" onBack={navigation.goBack} />;
+    const header = <ScreenHeader title="Review your changes" onBack={closeScreen} />;
     if (conflictCode === null && !isSending) {
         return (
             <ScreenContainer
                 header={header}
-                footer={<ActionButton label="Done" onPress={navigation.goBack} />}
+                footer={<ActionButton label="Done" onPress={closeScreen} />}
             >
                 <EmptyView
                     icon="check-all"
-                    tone="success"
                     title="Nothing left to review"
                     message="None of your work on this task needs a decision."
                 />
@@ -66,8 +68,8 @@ const ConflictReviewScreen = ({ navigation, route }) => {
 
     const handleResolution = () => {
         setUncheckedIds([]);
-        if (selectEntryConflictCode(store.getState(), taskId) === null && navigation.isFocused()) {
-            navigation.goBack();
+        if (selectEntryConflictCode(store.getState(), taskId) === null) {
+            closeScreen();
         }
     };
     const selectTarget = (id) => {
@@ -104,7 +106,7 @@ const ConflictReviewScreen = ({ navigation, route }) => {
                 onUncheckedIdsChange={setUncheckedIds}
                 isDisabled={isSending}
                 header={<ConflictHeader taskId={taskId} conflictCode={conflictCode} />}
-                footer={targetField}
+                footer={canReapplyEntries(conflictCode) ? targetField : null}
             />
             {isChoosingTarget ? (
                 <TargetTaskSheet

@@ -11,7 +11,7 @@ import {
     ListRow,
 } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
-import { getUserMessage } from '../../../config/userMessages';
+import { getUserSentence } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { Operation } from '../../../domain/outbox';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -43,7 +43,7 @@ const RefusedItemRow = ({ item }) => {
             >
                 {detail ? <AppText variant="secondary">{detail}</AppText> : null}
                 <AppText variant="secondary" tone="danger">
-                    {getUserMessage(item.lastError)}
+                    {getUserSentence(item.lastError)}
                 </AppText>
             </ListRow>
             <View style={styles.actions}>
@@ -62,8 +62,8 @@ const RefusedItemRow = ({ item }) => {
                     />
                     {isTaskCreation ? (
                         <ActionButton
-                            label="Correct"
-                            aria-label={`Correct: ${title}`}
+                            label="Correct task"
+                            aria-label={`Correct task: ${caption}`}
                             variant="tonal"
                             onPress={correctTask}
                         />
@@ -75,6 +75,7 @@ const RefusedItemRow = ({ item }) => {
                 title="Discard this change?"
                 message={describeDiscardEffect(item)}
                 confirmLabel="Discard change"
+                cancelLabel="Keep"
                 isDestructive
                 onConfirm={discardAction.runAction}
                 onCancel={() => setConfirmingItemId(null)}

@@ -8,6 +8,7 @@ import {
     ScreenHeader,
     SectionHeader,
 } from '../../../components/common';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCompletedTasks } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
@@ -46,7 +47,8 @@ const NothingWaitingView = () => {
     return <EmptyView icon="check-all" title="Nothing waiting to send" message={message} />;
 };
 
-const SyncStatusScreen = ({ navigation }) => {
+const SyncStatusScreen = () => {
+    const closeScreen = useCloseScreen();
     const styles = useStyles(createStyles);
     const rows = useSyncRows();
     const isEmpty = rows.length === 0;
@@ -62,7 +64,7 @@ const SyncStatusScreen = ({ navigation }) => {
 
     return (
         <ScreenContainer
-            header={<ScreenHeader title="Sync" onBack={navigation.goBack} />}
+            header={<ScreenHeader title="Sync" onBack={closeScreen} />}
             footer={<SyncButton />}
             isScrollable={isEmpty}
         >

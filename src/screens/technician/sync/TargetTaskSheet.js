@@ -1,7 +1,7 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { useMemo } from 'react';
 
-import { ActionButton, BottomSheet, EmptyView, RadioRow } from '../../../components/common';
+import { BottomSheet, RadioRow } from '../../../components/common';
 import SearchableList from '../../../components/form/SearchableList';
 import { getWorkOrderLabel } from '../../../config/labels';
 import { buildTaskRow } from '../../../domain/taskListRow';
@@ -10,6 +10,7 @@ import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { selectReapplyTargets } from '../../../store/selectors/syncStatus';
 import { joinDetails } from '../../../utils/labelFormat';
+import NoTargetSheet from './NoTargetSheet';
 
 const NOTE_BY_STATUS = {
     [TaskStatus.QUEUED]: 'Take it back from the queue',
@@ -56,19 +57,7 @@ const TargetTaskSheet = ({ taskId, targetTaskId, onSelect, onClose }) => {
         />
     );
     if (rows.length === 0) {
-        return (
-            <BottomSheet
-                title="Re-apply to"
-                footer={<ActionButton label="Close" variant="secondary" onPress={onClose} />}
-                onClose={onClose}
-            >
-                <EmptyView
-                    icon="clipboard-text-off-outline"
-                    title="You have no other task"
-                    message="Take a task from the queue or ask your manager for one. Your work stays here until then."
-                />
-            </BottomSheet>
-        );
+        return <NoTargetSheet onClose={onClose} />;
     }
     return (
         <BottomSheet title="Re-apply to" isScrollable={false} onClose={onClose}>

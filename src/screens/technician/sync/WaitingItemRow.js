@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import { AppIcon, AppText } from '../../../components/common';
-import { getUserMessage } from '../../../config/userMessages';
+import { getUserSentence } from '../../../config/userMessages';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useShallowSelector } from '../../../hooks/useSelector';
 import { useStyles } from '../../../theme';
@@ -31,7 +31,7 @@ const WaitingItemRow = ({ item }) => {
                 </AppText>
                 {item.lastError === null ? null : (
                     <AppText variant="secondary" tone="warning">
-                        {getUserMessage(item.lastError)}
+                        {getUserSentence(item.lastError)}
                     </AppText>
                 )}
             </View>

@@ -2,6 +2,7 @@
 import { Collection, EntryType, FunctionName } from '@shiftwrench/functions/shared/constants';
 
 import { ENTRY_ICONS, HOLD_REASON_LABELS, STATUS_DISPLAY } from '../../../config/labels';
+import { isAnswerCleared } from '../../../domain/checklist';
 import { isMediaItem, isReleaseItem, Operation, Transport } from '../../../domain/outbox';
 import { selectColleagueName, selectTaskCaption } from '../../../store/selectors/displayNames';
 import { formatTimeRange, formatTimestamp, formatWeekdayDate } from '../../../utils/dateFormat';
@@ -25,8 +26,8 @@ function describePhoto({ caption, takenAt }, { today }) {
 }
 
 function describeAnswer(answer) {
-    const isCleared = answer.value === false || answer.value === '';
-    return { title: answer.stepLabel, detail: isCleared ? 'Answer cleared' : formatAnswer(answer) };
+    const detail = isAnswerCleared(answer) ? 'Answer cleared' : formatAnswer(answer);
+    return { title: answer.stepLabel, detail };
 }
 
 const DESCRIBER_BY_ENTRY_TYPE = {

@@ -28,6 +28,12 @@ export const CONFLICT_DISPLAY = Object.freeze({
         icon: 'delete-outline',
         advice: 'Your work is kept. Choose what to re-apply to another task.',
     },
+    [ErrorCode.TASK_ON_OTHER_SITE]: {
+        label: 'Task is at your previous site',
+        pluralLabel: 'Tasks are at your previous site',
+        icon: 'map-marker-off-outline',
+        advice: 'Your work is kept, but cannot be sent from your new site. Ask your administrator to move you back, then sign in and upload it.',
+    },
     [ErrorCode.WORK_ORDER_CLOSED]: {
         label: 'Work order was closed',
         pluralLabel: 'Tasks were closed with their work order',

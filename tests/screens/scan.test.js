@@ -2,20 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { RouteName } from '../../src/config/routeNames';
 import { selectPartEntries } from '../../src/store/selectors/partUsage';
-import { formatDayMonth, formatMonthYear, formatTime } from '../../src/utils/dateFormat';
-import {
-    ALEX,
-    buildAsset,
-    buildPart,
-    buildTask,
-    DEFAULT_ASSET,
-    MANAGER,
-    TEST_DATE,
-    TEST_TIME,
-} from '../support/builders';
+import { ALEX, buildAsset, buildPart, buildTask, DEFAULT_ASSET } from '../support/builders';
 import { getButton } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import { buildAssetDownload, buildHistoryItem } from '../support/partBuilders';
+import { buildAssetDownload, buildHistoryItem, storePartsPage } from '../support/partBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import {
     findCameraScanner,
@@ -48,12 +38,6 @@ async function openScanTab(options) {
     await renderApp(device);
     await pressButton('Scan', 'tab');
     return device;
-}
-
-async function openAsset(options) {
-    const device = await createDevice(options);
-    const routeParams = { assetId: DEFAULT_ASSET.id };
-    return { device, ...(await renderApp(device, RouteName.ASSET, routeParams)) };
 }
 
 describe('the Scan tab', () => {
@@ -91,6 +75,15 @@ describe('the Scan tab', () => {
         expect(screen.getByText('Asset not found')).toBeOnTheScreen();
     });
 
+    test('says that an unknown code may not be downloaded yet', async () => {
+        const device = await openScanTab();
+        await runAndSettle(() => storePartsPage(device, [], 900));
+
+        await scanBarcode('X-999');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/X-999\. Parts are still downloading/);
+    });
+
     test('offers a choice when an asset and a part have the same code', async () => {
         await openScanTab({ parts: [buildPart({ barcode: 'P-101' })] });
 
@@ -107,7 +100,14 @@ describe('the Scan tab', () => {
 
         expect(screen.getByLabelText('On hand: 10 ea')).toBeOnTheScreen();
         expect(screen.getByLabelText('Bin: A-14')).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: /^Add to/ })).toBeNull();
+    });
+
+    test('offers no task for a scanned part without a timer', async () => {
+        await openScanTab({ tasks: [buildTask()] });
+
+        await scanBarcode(BEARING.barcode);
+
+        expect(screen.queryByRole('button', { name: /^Add to WO/ })).toBeNull();
     });
 
     test('adds a scanned part to the task that has the timer', async () => {
@@ -141,14 +141,14 @@ describe('the Scan tab', () => {
     });
 
     test('lists the remaining asset matches under "More assets"', async () => {
-        const assets = range(1, 7).map((number) => buildAsset({ name: `Fan ${number}` }));
+        const assets = range(1, 13).map((number) => buildAsset({ name: `Fan ${number}` }));
         await openScanTab({ assets });
         await typeText(SEARCH_LABEL, 'fan');
 
         await pressButton('More assets');
-        await pressButton('Fan 6');
+        await pressButton('Fan 12');
 
-        expect(getHeading('Fan 6')).toBeOnTheScreen();
+        expect(getHeading('Fan 12')).toBeOnTheScreen();
     });
 
     test('opens a code that is typed into the search box and ends with Enter', async () => {
@@ -282,9 +282,14 @@ describe('the scanner', () => {
         expect(await findCameraScanner()).toHaveProp('isActive', true);
     });
 
+    test('says when the camera is denied', async () => {
+        await openScanTab({ cameraPermission: 'blocked' });
+
+        expect(getHeading('Enable camera in settings')).toBeOnTheScreen();
+    });
+
     test('leads to the system settings when the camera is denied', async () => {
         const device = await openScanTab({ cameraPermission: 'blocked' });
-        expect(getHeading('Enable camera in settings')).toBeOnTheScreen();
 
         await pressButton('Open settings');
 
@@ -361,132 +366,5 @@ describe('the scanner', () => {
         await scanBarcode('P-101');
 
         expect(getHeading(DEFAULT_ASSET.name)).toBeOnTheScreen();
-    });
-});
-
-describe('Asset view', () => {
-    const HISTORY_RECORDS = {
-        assetHistory: [
-            buildHistoryItem({ date: '2025-03-02', summary: 'Aligned the coupling' }),
-            buildHistoryItem({ date: '2026-10-14', laborMinutes: 35, parts: ['MS-35', 'OR-220'] }),
-        ],
-        assetDownloads: [buildAssetDownload()],
-    };
-
-    test('sums up the history', async () => {
-        await openAsset(HISTORY_RECORDS);
-
-        const lastServiceText = formatDayMonth('2026-10-14', TEST_DATE);
-        expect(screen.getByLabelText('Services: 2')).toBeOnTheScreen();
-        expect(screen.getByLabelText('Labor: 1h 35m')).toBeOnTheScreen();
-        expect(screen.getByLabelText(`Last service: ${lastServiceText}`)).toBeOnTheScreen();
-    });
-
-    test('names the technician and the parts of a service', async () => {
-        await openAsset(HISTORY_RECORDS);
-
-        expect(screen.getByText(/Alex Novak\sParts: MS-35, OR-220/)).toBeOnTheScreen();
-    });
-
-    test('charts only the labor of the last 12 months', async () => {
-        await openAsset(HISTORY_RECORDS);
-
-        const expectedLabel = `Labor by month. ${formatMonthYear('2026-10-01')}: 35 minutes`;
-        expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
-    });
-
-    test('says when the history was saved', async () => {
-        await openAsset(HISTORY_RECORDS);
-
-        expect(getHeading(`History · saved at ${formatTime(TEST_TIME)}`)).toBeOnTheScreen();
-    });
-
-    test('marks a partial history, whose older pages need a connection', async () => {
-        const download = buildAssetDownload({ olderHistoryCursor: ['2026-10-14', 'history-1'] });
-        await openAsset({ assetHistory: [buildHistoryItem()], assetDownloads: [download] });
-
-        expect(screen.getByLabelText('Services: 1+')).toBeOnTheScreen();
-        expect(screen.getByText(/earlier months are not fully downloaded/)).toBeOnTheScreen();
-        expect(getButton('Show older history')).toBeDisabled();
-    });
-
-    test('says when the history is not downloaded', async () => {
-        await openAsset();
-
-        expect(getHeading('History not downloaded')).toBeOnTheScreen();
-    });
-
-    test('says when the asset has never been serviced', async () => {
-        await openAsset({ assetDownloads: [buildAssetDownload()] });
-
-        expect(getHeading('No services yet')).toBeOnTheScreen();
-    });
-
-    test('says when the asset was deleted', async () => {
-        const { device } = await openAsset();
-
-        await runAndSettle(() =>
-            receiveChange(device, 'assets', DEFAULT_ASSET, { isDeleted: true })
-        );
-
-        expect(getHeading('Asset not found')).toBeOnTheScreen();
-    });
-
-    test('claims a queued task offline', async () => {
-        await openAsset({
-            tasks: [buildTask({ description: 'Repack the gland', assigneeId: null })],
-        });
-
-        await pressButton('Assign to me: Repack the gland');
-
-        expect(getButton('Repack the gland')).toHaveTextContent(/WO-1042 · You.*Pending/);
-    });
-
-    test('lists the tasks beyond the first 5 on request', async () => {
-        await openAsset({ tasks: range(7).map(() => buildTask({ assigneeId: ALEX.id })) });
-
-        await pressButton('Show more tasks');
-
-        expect(screen.getAllByText('WO-1042 · Alex Novak')).toHaveLength(7);
-    });
-
-    test.each([
-        ['Report a problem', ALEX, RouteName.NEW_PROBLEM_REPORT],
-        ['New task', MANAGER, RouteName.NEW_TASK],
-    ])('opens "%s" with the asset filled in', async (label, user, name) => {
-        const { navigationRef } = await openAsset({ user });
-
-        await pressButton(label);
-
-        const params = { assetId: DEFAULT_ASSET.id };
-        expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
-    });
-});
-
-describe('the asset field', () => {
-    const CONVEYOR = buildAsset({ code: 'CV-3', name: 'Conveyor', location: 'Packing hall' });
-
-    async function openForm() {
-        const device = await createDevice({ assets: [DEFAULT_ASSET, CONVEYOR] });
-        await renderApp(device, RouteName.NEW_PROBLEM_REPORT, {});
-    }
-
-    test('takes an asset that is found by its location', async () => {
-        await openForm();
-
-        await pressButton('Asset: Choose or scan');
-        await typeText('Asset name, code or location', 'packing');
-        await pressButton('Conveyor');
-
-        expect(getButton('Asset: Conveyor')).toBeOnTheScreen();
-    });
-
-    test('takes a scanned asset', async () => {
-        await openForm();
-
-        await pressButton('Scan an asset tag');
-        await scanBarcode('CV-3');
-
-        expect(getButton('Asset: Conveyor')).toBeOnTheScreen();
     });
 });
