@@ -55,6 +55,10 @@ export function isFileRemovalItem(item) {
     return isMediaItem(item) && item.op === Operation.DELETE;
 }
 
+function isDocumentCreationItem(item) {
+    return !isMediaItem(item) && item.op === Operation.CREATE;
+}
+
 export function isClaimItem(item) {
     return item.transport === Transport.CLAIM;
 }
@@ -114,6 +118,7 @@ export function applyOutboxItems(snapshot, items, deviceId) {
  * - Changes to one document go in order, and so do the transfers of one file.
  * - A file waits for its entry's creation, and everything on a task for the task's creation.
  * - A file's removal waits for its entry's deletion.
+ * - A report waits for its photos' entries, so that a manager's conversion finds all of them.
  * - A report's conversion waits for the report and its photos, because it attaches them.
  * - A handover waits for all of the task's entries, because it submits them.
  */
@@ -122,6 +127,11 @@ export function findSendableItems(items) {
         items.filter((item) => item.entity === Collection.TASK_ENTRIES).map((item) => item.taskId)
     );
     const reportIdsWithUnsentPhotos = new Set(compact(items.map((item) => item.reportId)));
+    const reportIdsWithUncreatedPhotos = new Set(
+        items
+            .filter((item) => isDocumentCreationItem(item) && !item.isRefused)
+            .map((item) => item.reportId)
+    );
     const uncreatedIds = new Set();
     const pendingDocumentIds = new Set();
     const pendingFileIds = new Set();
@@ -133,6 +143,7 @@ export function findSendableItems(items) {
             uncreatedIds.has(item.entityId) ||
             uncreatedIds.has(item.taskId) ||
             uncreatedIds.has(item.payload.problemReportId) ||
+            reportIdsWithUncreatedPhotos.has(item.entityId) ||
             reportIdsWithUnsentPhotos.has(item.payload.problemReportId) ||
             (item.op === Operation.DELETE && pendingDocumentIds.has(item.entityId)) ||
             (isReleaseItem(item) && taskIdsWithUnsentEntries.has(item.taskId));
@@ -140,7 +151,7 @@ export function findSendableItems(items) {
             sendableItems.push(item);
         }
         pendingIds.add(item.entityId);
-        if (item.op === Operation.CREATE && !isMediaItem(item)) {
+        if (isDocumentCreationItem(item)) {
             uncreatedIds.add(item.entityId);
         }
     }

@@ -17,6 +17,7 @@ const ENTRY_CREATION = { ...ENTRY_UPDATE, op: Operation.CREATE };
 const ENTRY_DELETION = { ...ENTRY_UPDATE, op: Operation.DELETE };
 const FILE_TRANSFER = { ...ENTRY_CREATION, transport: Transport.MEDIA };
 const FILE_REMOVAL = { ...ENTRY_DELETION, transport: Transport.MEDIA };
+const REPORT_PHOTO_CREATION = { ...ENTRY_CREATION, taskId: null, reportId: 'report' };
 const REPORT_CREATION = {
     entity: Collection.PROBLEM_REPORTS,
     entityId: 'report',
@@ -78,6 +79,7 @@ describe('findSendableItems', () => {
             REPORT_CREATION,
             { ...TASK_CREATION, payload: { problemReportId: 'report' } },
         ],
+        ["a report waits for its photo's creation", REPORT_PHOTO_CREATION, REPORT_CREATION],
         ["a handover waits for the task's files", FILE_TRANSFER, HANDOVER],
     ])('%s', (_title, firstFields, secondFields) => {
         const items = [firstFields, secondFields].map(buildOutboxItem);
@@ -87,6 +89,11 @@ describe('findSendableItems', () => {
 
     test.each([
         ['an entry does not wait for the claim', CLAIM, ENTRY_CREATION],
+        [
+            "a report does not wait for its photo's file",
+            { ...REPORT_PHOTO_CREATION, transport: Transport.MEDIA },
+            REPORT_CREATION,
+        ],
         ['a caption does not wait for the file', FILE_TRANSFER, ENTRY_UPDATE],
         ["a handover does not wait for another task's entry", { taskId: 'other-task' }, HANDOVER],
     ])('%s', (_title, firstFields, secondFields) => {
@@ -97,6 +104,14 @@ describe('findSendableItems', () => {
 
     test('a handover waits for a remoteKey that was queued after it', () => {
         const items = [HANDOVER, ENTRY_UPDATE].map(buildOutboxItem);
+
+        expect(findSendableItems(items)).toEqual([items[1]]);
+    });
+
+    test('a report does not wait for a refused photo', () => {
+        const items = [{ ...REPORT_PHOTO_CREATION, isRefused: true }, REPORT_CREATION].map(
+            buildOutboxItem
+        );
 
         expect(findSendableItems(items)).toEqual([items[1]]);
     });

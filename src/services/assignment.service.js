@@ -5,8 +5,8 @@ import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import { createWorkOrderTaskSchema } from '@shiftwrench/functions/shared/requestSchemas';
 import {
-    buildAssignmentFields,
     buildNewTaskFields,
+    buildReassignmentFields,
 } from '@shiftwrench/functions/shared/taskDocument';
 import { Operation, Transport, UNATTEMPTED_FIELDS } from '../domain/outbox';
 import { removeDraft } from '../store/changes/draftChanges';
@@ -128,7 +128,7 @@ export class AssignmentService {
             }
             assertAssigneeAvailable(state, assigneeId);
             stopTaskTimer(transaction, taskId);
-            updateTask(transaction, task, buildAssignmentFields(assigneeId, assignmentVersion), {
+            updateTask(transaction, task, buildReassignmentFields(task, assigneeId), {
                 transport: Transport.FUNCTION,
                 call: {
                     functionName: FunctionName.ASSIGN_TASK,

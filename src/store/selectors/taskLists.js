@@ -68,7 +68,7 @@ function createRowsSelector(selectTasks, selectAssigneeId) {
 
 export const selectOwnTaskRows = createRowsSelector(selectOwnTasks, (state) => state.profile.id);
 
-const selectLoadedQueueRows = createRowsSelector(selectQueuedTasks, () => null);
+export const selectLoadedQueueRows = createRowsSelector(selectQueuedTasks, () => null);
 
 /** The download progress of the site's tasks. Undefined while stored tasks or assets are loading. */
 export function selectTaskDownload({ downloadProgress }) {
