@@ -4,7 +4,7 @@ import { LogBox } from 'react-native';
 import Config from 'react-native-config';
 import { createPhoneAdapters } from '../src/adapters/device/createPhoneAdapters';
 import { launchApp } from '../src/launchApp';
-import { EMULATOR_PORTS, FIREBASE_OPTIONS } from './devConfig';
+import { EMULATOR_PORTS, FIREBASE_OPTIONS, LOOPBACK_HOST } from './devConfig';
 import { FakeMediaStore } from './FakeMediaStore';
 import { FakePushChannel } from './FakePushChannel';
 import { addDevMenuItems } from './phone/addDevMenuItems';
@@ -15,7 +15,7 @@ LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 const adapters = createPhoneAdapters({
     backendOptions: {
         firebaseOptions: FIREBASE_OPTIONS,
-        emulator: { host: Config.DEV_BACKEND_HOST || '127.0.0.1', ports: EMULATOR_PORTS },
+        emulator: { host: Config.DEV_BACKEND_HOST || LOOPBACK_HOST, ports: EMULATOR_PORTS },
     },
     crashReporter: { reportError: (error) => console.error(error) },
 });

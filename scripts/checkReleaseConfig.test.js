@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { createTemporaryDirectory, removeDirectory } from '../tests/support/temporaryDirectory.js';
 
 const COMPLETE_CONFIG = {
     FIREBASE_API_KEY: 'api-key',
@@ -14,11 +14,11 @@ const REQUIRED_NAMES = Object.keys(COMPLETE_CONFIG);
 let envFilePath;
 
 beforeEach(() => {
-    envFilePath = path.join(mkdtempSync(path.join(tmpdir(), 'release-config-')), '.env');
+    envFilePath = path.join(createTemporaryDirectory(), '.env');
 });
 
 afterEach(() => {
-    rmSync(path.dirname(envFilePath), { recursive: true });
+    removeDirectory(path.dirname(envFilePath));
 });
 
 function writeEnvFile(valuesByName) {

@@ -6,6 +6,7 @@ import { buildSvg, buildVectorDrawable } from './iconMarkup.js';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const IOS_ASSET_DIRECTORY = 'ios/ShiftWrench/Images.xcassets';
+/** Must equal the light `accentFill` of src/theme/tokens.js. */
 const ACCENT_COLOR = '#4F46E5';
 const LAUNCH_LOGO = { glyphSize: 63, tile: { size: 96, color: ACCENT_COLOR } };
 

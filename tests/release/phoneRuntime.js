@@ -1,4 +1,4 @@
-// What an entry point finds on a phone. Import this file before requiring the entry point.
+// Mocks the globals and native modules of a phone. Import this file before the entry point.
 import '../support/nativeModules';
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';

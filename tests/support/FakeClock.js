@@ -1,4 +1,4 @@
-/** A Clock that moves only when a test moves it. */
+/** A Clock that advances only when a test calls one of its methods. */
 export class FakeClock {
     constructor(time = Date.now()) {
         this.time = time;

@@ -7,7 +7,7 @@ function assertKeyCount(keys) {
     }
 }
 
-/** A storage adapter that enforces the app's limits on value size and keys a call. */
+/** A storage adapter that enforces the app's limits on bytes per value and keys per call. */
 export class MemoryStorage {
     constructor() {
         this.valuesByDatabaseName = new Map();

@@ -1,4 +1,4 @@
-// Records as a device stores them. A test overrides only the fields that matter to it.
+// Records as a device stores them. A test overrides only the fields that it depends on.
 import {
     EntryType,
     Priority,

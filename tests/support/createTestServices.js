@@ -3,9 +3,9 @@ import { buildInitialFeed } from '../../src/services/changeFeed.service';
 import { DOWNLOADED_COLLECTIONS } from '../../src/store/initialState';
 import { ALEX, DEFAULT_ASSET, DEFAULT_WORK_ORDER, MANAGER, SAM, TEST_TIME } from './builders';
 import { createTestAdapters } from './createTestAdapters';
+import { SESSION_DURATION_MS } from './sessionControls';
 import { TestDevice } from './TestDevice';
 
-const SESSION_DURATION_MS = 16 * 3_600_000;
 const REQUEST_METHOD_NAMES = [
     'signIn',
     'getDocument',
@@ -34,11 +34,10 @@ async function storeDownloadedRecords(device, recordsByTable) {
     await catalogService.loadCatalog();
     for (const [tableName, records] of Object.entries(catalogRecordsByTable)) {
         if (DOWNLOADED_COLLECTIONS.includes(tableName)) {
-            const count = records.length;
             const download = {
                 lastId: null,
-                loadedCount: count,
-                totalCount: count,
+                loadedCount: records.length,
+                totalCount: records.length,
                 isComplete: true,
             };
             await catalogService.storePage(tableName, records, { download });

@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../src/App';
 import { createTestViews } from './createTestViews';
+import { flushPromises } from './syncControls';
 
 configure({ asyncUtilTimeout: 60_000 });
 
@@ -23,7 +24,7 @@ export async function renderApp(device, routeName, routeParams) {
 export function runAndSettle(callback) {
     return act(async () => {
         await callback();
-        await new Promise((resolve) => setImmediate(resolve));
+        await flushPromises();
     });
 }
 

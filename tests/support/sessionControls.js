@@ -1,11 +1,13 @@
 // Drives the session and the app state of a TestDevice.
 import { millisecondsInHour } from 'date-fns/constants';
+import { flushPromises } from './syncControls';
 
+export const SESSION_DURATION_MS = 16 * millisecondsInHour;
 export const CREDENTIALS = Object.freeze({ username: 'sam', password: 'correct password' });
 
-/** Connects a device of createTestServices, and accepts its next sign-in as `user` for 16 hours. */
+/** Connects a device of createTestServices, and accepts its next sign-in as `user`. */
 export function acceptSignIn(device, user, { serverTime = device.clock.getTime() } = {}) {
-    const sessionExpiresAt = serverTime + 16 * millisecondsInHour;
+    const sessionExpiresAt = serverTime + SESSION_DURATION_MS;
     device.connectivity.setConnected(true);
     device.backend.signIn.mockResolvedValueOnce({ profile: user, serverTime, sessionExpiresAt });
 }
@@ -16,5 +18,5 @@ export async function suspendApp({ appLifecycle, clock }, minutes) {
     appLifecycle.setState('background');
     clock.advanceMinutes(minutes);
     appLifecycle.setState('active');
-    await new Promise((resolve) => setImmediate(resolve));
+    await flushPromises();
 }
