@@ -1,31 +1,22 @@
 import { uniq } from 'es-toolkit';
+import { SegmentedMap } from '../utils/SegmentedMap';
 
 /** Finds `records` by `getCode(record)`, which several can share. It can be built in steps. */
 export class CodeIndex {
     constructor(records, getCode) {
         this.records = records;
         this.getCode = getCode;
-        this.shardsByLastCharacter = {};
+        /** For each code, the index of the last record that has it. */
+        this.lastIndexesByCode = new SegmentedMap();
         /** For each indexed record, the index of the previous one with its code, or undefined. */
         this.previousIndexes = [];
-    }
-
-    /**
-     * Returns the Map of codes to their last record index that `code` belongs in. A single Map of
-     * 50,000 codes would block Hermes for more than a frame when it rehashes.
-     */
-    getShard(code) {
-        const lastCharacter = code.slice(-1);
-        this.shardsByLastCharacter[lastCharacter] ??= new Map();
-        return this.shardsByLastCharacter[lastCharacter];
     }
 
     indexRecordsUpTo(endIndex) {
         for (let index = this.previousIndexes.length; index < endIndex; index += 1) {
             const code = this.getCode(this.records[index]);
-            const shard = this.getShard(code);
-            this.previousIndexes.push(shard.get(code));
-            shard.set(code, index);
+            this.previousIndexes.push(this.lastIndexesByCode.get(code));
+            this.lastIndexesByCode.set(code, index);
         }
     }
 
@@ -34,7 +25,7 @@ export class CodeIndex {
         this.indexRecordsUpTo(this.records.length);
         const indexes = [];
         for (const code of uniq(codes)) {
-            let index = this.getShard(code).get(code);
+            let index = this.lastIndexesByCode.get(code);
             while (index !== undefined) {
                 indexes.push(index);
                 index = this.previousIndexes[index];

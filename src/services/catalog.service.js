@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { buildChangesQuery, buildDownloadQuery } from '../domain/queries';
@@ -13,6 +14,11 @@ const ASSET_TABLES = [
     LocalTable.ASSET_DOWNLOADS,
 ];
 const CATALOG_TABLES = [...ASSET_TABLES, ...DOWNLOADED_COLLECTIONS];
+/** Tasks load after the records that their rows show, so that each row is built once. */
+const COLLECTIONS_IN_LOAD_ORDER = union(
+    [Collection.USERS, Collection.WORK_ORDERS, Collection.ASSETS],
+    DOWNLOADED_COLLECTIONS
+);
 
 const INITIAL_DOWNLOAD = { lastId: null, loadedCount: 0, totalCount: null, isComplete: false };
 
@@ -115,7 +121,7 @@ export class CatalogService {
                 this.setRecordsInMemory(tableName, records)
             );
         }
-        for (const collection of DOWNLOADED_COLLECTIONS) {
+        for (const collection of COLLECTIONS_IN_LOAD_ORDER) {
             await this.loadCollection(collection);
         }
         this.store.setState({ isCatalogLoaded: true });

@@ -6,7 +6,7 @@ import {
     INDEXED_COLLECTIONS,
 } from '../domain/catalogIndex';
 import { selectIsDownloadComplete } from '../store/selectors/catalog';
-import { prepareQueueRows } from '../store/selectors/taskLists';
+import { prepareQueueRows, selectLoadedQueueRows } from '../store/selectors/taskLists';
 import { coalesceCalls } from '../utils/concurrency';
 
 /** During a download, the pages of this interval share one build. */
@@ -50,6 +50,10 @@ export class CatalogSearchService {
 
     handleStateChange(state, previousState) {
         if (!state.isCatalogLoaded) {
+            if (state.tasks !== previousState.tasks) {
+                // Caches the rows of each loaded chunk, so that no step has to build them all.
+                selectLoadedQueueRows(state);
+            }
             return;
         }
         const changedCollections = INDEXED_COLLECTIONS.filter(
@@ -87,7 +91,10 @@ export class CatalogSearchService {
         }
         const index = this.getIndex(collection);
         if (index === undefined || !(await checkIsIndexCurrent(index, table))) {
-            const nextIndex = await buildCatalogIndex(collection, table.getAll());
+            const nextIndex = await buildCatalogIndex(
+                collection,
+                await table.listRecordsInSlices()
+            );
             this.indexStore.setState({ [collection]: nextIndex });
         }
         this.indexedTablesByCollection[collection] = table;

@@ -1,20 +1,30 @@
+import { mapValues } from 'es-toolkit';
+import { SegmentedMap } from '../utils/SegmentedMap';
+import { startNextSlice } from '../utils/slicedIteration';
+
 const NO_RECORDS = Object.freeze([]);
 
+/** False for a tombstone, null and undefined. */
 function isLiveRecord(record) {
     return record ? !record.isDeleted : false;
 }
 
-/** On Hermes this is several times faster than `Array.from`, which allocates for each step. */
-function listValues(map) {
-    const values = [];
-    map.forEach((value) => values.push(value));
-    return values;
+/** On Hermes, `forEach` is several times faster than `Array.from`, which allocates for each step. */
+function listLiveRecords(recordsById) {
+    const records = [];
+    recordsById.forEach((record) => {
+        if (!record.isDeleted) {
+            records.push(record);
+        }
+    });
+    return records;
 }
 
 /** Groups records by one key. A group's array keeps its identity until the group changes. */
 class RecordIndex {
     constructor(getKey) {
         this.getKey = getKey;
+        /** Each group is `{ recordsById, records }`. `records` is null until it is read. */
         this.groupsByKey = new Map();
     }
 
@@ -23,37 +33,38 @@ class RecordIndex {
         if (group === undefined) {
             return NO_RECORDS;
         }
-        group.records ??= listValues(group.recordsById);
+        group.records ??= listLiveRecords(group.recordsById);
         return group.records;
     }
 
     replaceRecord(id, previousRecord, record) {
-        const previousKey = this.findKey(previousRecord);
-        const key = this.findKey(record);
+        const previousKey = isLiveRecord(previousRecord) ? this.getKey(previousRecord) : undefined;
+        const key = isLiveRecord(record) ? this.getKey(record) : undefined;
         if (previousKey !== undefined && previousKey !== key) {
             this.removeFromGroup(previousKey, id);
         }
         if (key !== undefined) {
-            this.invalidateGroup(key).set(id, record);
+            this.putInGroup(key, id, record);
         }
+    }
+
+    putInGroup(key, id, record) {
+        let group = this.groupsByKey.get(key);
+        if (group === undefined) {
+            group = { recordsById: new Map(), records: null };
+            this.groupsByKey.set(key, group);
+        }
+        group.recordsById.set(id, record);
+        group.records = null;
     }
 
     removeFromGroup(key, id) {
-        const recordsById = this.invalidateGroup(key);
-        recordsById.delete(id);
-        if (recordsById.size === 0) {
+        const group = this.groupsByKey.get(key);
+        group.recordsById.delete(id);
+        group.records = null;
+        if (group.recordsById.size === 0) {
             this.groupsByKey.delete(key);
         }
-    }
-
-    findKey(record) {
-        return isLiveRecord(record) ? this.getKey(record) : undefined;
-    }
-
-    invalidateGroup(key) {
-        const recordsById = this.groupsByKey.get(key)?.recordsById ?? new Map();
-        this.groupsByKey.set(key, { recordsById, records: null });
-        return recordsById;
     }
 }
 
@@ -65,11 +76,8 @@ class RecordIndex {
 export class RecordTable {
     /** `getKeyByIndexName` has a function for each index. An undefined key omits the record. */
     static create(getKeyByIndexName = {}) {
-        const indexEntries = Object.entries(getKeyByIndexName).map(([indexName, getKey]) => [
-            indexName,
-            new RecordIndex(getKey),
-        ]);
-        return new RecordTable(new Map(), new Map(indexEntries), 0);
+        const indexesByName = mapValues(getKeyByIndexName, (getKey) => new RecordIndex(getKey));
+        return new RecordTable(new SegmentedMap(), indexesByName, 0);
     }
 
     constructor(recordsById, indexesByName, recordCount) {
@@ -87,34 +95,45 @@ export class RecordTable {
 
     /** Returns the records in insertion order, without tombstones. */
     getAll() {
-        this.records ??= listValues(this.recordsById).filter((record) => !record.isDeleted);
+        this.records ??= [].concat(...this.recordsById.segments.map(listLiveRecords));
         return this.records;
+    }
+
+    /** Like `getAll`, without blocking the UI. The result can include changes made after the call. */
+    async listRecordsInSlices() {
+        let records = [];
+        for (const segment of this.recordsById.segments) {
+            await startNextSlice();
+            records = records.concat(listLiveRecords(segment));
+        }
+        return records;
     }
 
     /** Returns the records that have `key` in the index, without tombstones. */
     getGroup(indexName, key) {
-        return this.indexesByName.get(indexName).getGroup(key);
+        return this.indexesByName[indexName].getGroup(key);
     }
 
     /** Returns a new array of the index's keys that have a record. */
     listGroupKeys(indexName) {
-        return Array.from(this.indexesByName.get(indexName).groupsByKey.keys());
+        return Array.from(this.indexesByName[indexName].groupsByKey.keys());
     }
 
     hasGroup(indexName, key) {
-        return this.indexesByName.get(indexName).groupsByKey.has(key);
+        return this.indexesByName[indexName].groupsByKey.has(key);
     }
 
     countGroups(indexName) {
-        return this.indexesByName.get(indexName).groupsByKey.size;
+        return this.indexesByName[indexName].groupsByKey.size;
     }
 
     /** `changedRecordsById` is a Map in which null removes the record. */
     applyChanges(changedRecordsById) {
+        const indexes = Object.values(this.indexesByName);
         let { recordCount } = this;
         changedRecordsById.forEach((record, id) => {
             const previousRecord = this.recordsById.get(id);
-            this.indexesByName.forEach((index) => index.replaceRecord(id, previousRecord, record));
+            indexes.forEach((index) => index.replaceRecord(id, previousRecord, record));
             recordCount += (isLiveRecord(record) ? 1 : 0) - (isLiveRecord(previousRecord) ? 1 : 0);
             if (record === null) {
                 this.recordsById.delete(id);
