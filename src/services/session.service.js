@@ -8,7 +8,9 @@ import { UserStore } from '../store/UserStore';
 import { VersionedDatabase } from '../store/VersionedDatabase';
 import { createSerialQueue } from '../utils/concurrency';
 
-const DATABASE_NAME = 'session';
+function openSessionDatabase(storage) {
+    return VersionedDatabase.open(storage, 'session', { keys: ['profile', 'installationId'] });
+}
 
 /**
  * Signs users in and out. Each sign-in builds a new store and services, and sign-out closes them,
@@ -44,12 +46,11 @@ export class SessionService {
         return this.runExclusive(async () => {
             try {
                 await this.closeSession(SessionStatus.LOADING);
-                const database = await VersionedDatabase.open(this.storage, DATABASE_NAME);
-                const values = await database.readValues(['profile', 'installationId']);
+                const { database, valuesByKey } = await openSessionDatabase(this.storage);
                 this.database = database;
-                this.installationId = values.get('installationId') ?? generateUuid();
-                if (values.has('profile')) {
-                    const store = await this.openStore(values.get('profile'));
+                this.installationId = valuesByKey.get('installationId') ?? generateUuid();
+                if (valuesByKey.has('profile')) {
+                    const store = await this.openStore(valuesByKey.get('profile'));
                     await this.startSession(store, { hasJustSignedIn: false });
                 } else {
                     this.sessionStore.setState({ status: SessionStatus.SIGNED_OUT });

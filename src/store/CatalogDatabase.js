@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { isCatalogSnapshot } from '../domain/snapshots';
+import { SegmentedMap } from '../utils/SegmentedMap';
 import { buildStorageKey, parseStorageKey } from './storageKeys';
 import { VersionedDatabase } from './VersionedDatabase';
 
@@ -13,7 +14,7 @@ class ChunkedTable {
     constructor() {
         /** Each chunk is `{ index, recordsById, textLength }`. */
         this.chunks = [];
-        this.chunksByRecordId = new Map();
+        this.chunksByRecordId = new SegmentedMap();
         this.unsavedChunks = new Set();
     }
 
@@ -76,7 +77,9 @@ class ChunkedTable {
  */
 export class CatalogDatabase {
     static async open(storage, siteId) {
-        return new CatalogDatabase(await VersionedDatabase.open(storage, `catalog-${siteId}`));
+        const name = `catalog-${siteId}`;
+        const { database } = await VersionedDatabase.open(storage, name, { keys: [] });
+        return new CatalogDatabase(database);
     }
 
     constructor(database) {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
@@ -11,15 +12,31 @@ import { VersionedDatabase } from './VersionedDatabase';
 
 const PREFERENCES_KEY = buildStorageKey(VALUE_TABLE, 'preferences');
 
+/** Returns the outbox items that `changesByTable` adds, changes or removes from `outbox`. */
+function listChangedItems(changesByTable, outbox) {
+    const changedItemsById = changesByTable.get(LocalTable.OUTBOX) ?? [];
+    return compact(Array.from(changedItemsById, ([id, item]) => item ?? outbox.get(id)));
+}
+
+/** Returns the ids of the collection's records whose snapshot or outbox items change. */
+function listAffectedIds(collection, changesByTable, changedItems) {
+    const ids = changedItems
+        .filter((item) => item.entity === collection)
+        .map((item) => item.entityId);
+    changesByTable.get(collection)?.forEach((_snapshot, id) => ids.push(id));
+    return ids;
+}
+
 /**
  * One user's state and the database behind it, one key a record. A transaction reaches the state
  * only after storage has accepted it, so what the user sees survives a crash.
  */
 export class UserStore {
     static async open({ storage, clock, profile }) {
-        const database = await VersionedDatabase.open(storage, `user-${profile.id}`);
+        const name = `user-${profile.id}`;
+        const { database, valuesByKey } = await VersionedDatabase.open(storage, name);
         const store = new UserStore({ database, clock, profile });
-        await store.loadRecords();
+        store.loadRecords(valuesByKey);
         return store;
     }
 
@@ -52,8 +69,9 @@ export class UserStore {
             const result = buildChanges(transaction);
             if (Object.keys(transaction.storedValuesByKey).length > 0) {
                 await this.database.writeValues(transaction.storedValuesByKey);
+                this.updateStoredIds(transaction.storedValuesByKey);
             }
-            this.applyTransaction(transaction);
+            this.updateState(transaction);
             return result;
         });
     }
@@ -100,68 +118,64 @@ export class UserStore {
         await this.database.removeKeys(keys.filter((key) => key !== PREFERENCES_KEY));
     }
 
-    async loadRecords() {
-        const valuesByKey = await this.database.readValues(await this.database.listKeys());
+    /** Fills the state from `valuesByKey`, the contents of the database. */
+    loadRecords(valuesByKey) {
         const transaction = new Transaction(this, this.clock.getTime());
+        const values = { unreadableRecordCount: this.database.unreadableKeys.size };
         const outboxItems = [];
         valuesByKey.forEach((value, key) => {
             const { tableName, id } = parseStorageKey(key);
+            this.getStoredIds(tableName).add(id);
             if (tableName === VALUE_TABLE) {
-                transaction.setValue(id, value);
+                values[id] = value;
             } else if (tableName === LocalTable.OUTBOX) {
                 outboxItems.push(value);
             } else {
-                transaction.putRecord(tableName, value);
+                transaction.setInMemory(tableName, id, value);
             }
         });
         outboxItems.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
-        outboxItems.forEach((item) => transaction.putRecord(LocalTable.OUTBOX, item));
+        outboxItems.forEach((item) => transaction.setInMemory(LocalTable.OUTBOX, item.id, item));
         // If the counter is unreadable, restarting it would make new items count as delivered.
-        if (transaction.values.device === undefined && outboxItems.length > 0) {
+        if (values.device === undefined && outboxItems.length > 0) {
             const { sequenceNumber } = outboxItems.at(-1);
-            transaction.setValue('device', { id: generateUuid(), sequenceNumber });
+            values.device = { id: generateUuid(), sequenceNumber };
         }
-        this.applyTransaction(transaction);
-        this.setState({ unreadableRecordCount: this.database.unreadableKeys.size });
+        this.updateState({ values, changesByTable: transaction.changesByTable });
     }
 
-    applyTransaction({ values, changesByTable, storedValuesByKey }) {
-        this.updateStoredIds(storedValuesByKey);
+    updateState({ values, changesByTable }) {
         const state = this.getState();
         const stateChanges = { ...values };
         // Read before the outbox table changes, since a removed item is no longer in it then.
-        const changedItems = Array.from(
-            changesByTable.get(LocalTable.OUTBOX) ?? [],
-            ([id, item]) => item ?? state.outbox.get(id)
-        );
+        const changedItems = listChangedItems(changesByTable, state.outbox);
         changesByTable.forEach((changedRecordsById, tableName) => {
-            const snapshots = this.snapshotsByCollection.get(tableName);
-            if (snapshots === undefined) {
+            if (WRITABLE_COLLECTIONS.includes(tableName)) {
+                this.updateSnapshots(tableName, changedRecordsById);
+            } else {
                 stateChanges[tableName] = state[tableName].applyChanges(changedRecordsById);
-                return;
             }
-            changedRecordsById.forEach((snapshot, id) =>
-                snapshot === null ? snapshots.delete(id) : snapshots.set(id, snapshot)
-            );
         });
         for (const collection of WRITABLE_COLLECTIONS) {
-            const changedIds = [
-                ...(changesByTable.get(collection)?.keys() ?? []),
-                ...changedItems
-                    .filter((item) => item?.entity === collection)
-                    .map((item) => item.entityId),
-            ];
-            if (changedIds.length > 0) {
-                stateChanges[collection] = this.rebuildRecords(
-                    collection,
-                    changedIds,
-                    stateChanges
-                );
+            const ids = listAffectedIds(collection, changesByTable, changedItems);
+            if (ids.length > 0) {
+                stateChanges[collection] = this.rebuildRecords(collection, ids, stateChanges);
             }
         }
         if (Object.keys(stateChanges).length > 0) {
             this.setState(stateChanges);
         }
+    }
+
+    updateSnapshots(collection, changedSnapshotsById) {
+        const snapshotsById = this.snapshotsByCollection.get(collection);
+        changedSnapshotsById.forEach((snapshot, id) => {
+            if (snapshot === null) {
+                snapshotsById.delete(id);
+            } else {
+                snapshotsById.set(id, snapshot);
+            }
+        });
     }
 
     updateStoredIds(storedValuesByKey) {

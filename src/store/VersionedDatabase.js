@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 
 /** Android's SQLite refuses a statement with more than 999 keys. */
@@ -12,13 +12,28 @@ const UNREADABLE_KEY_PREFIX = 'unreadable/';
  */
 export class VersionedDatabase {
     /**
+     * Resolves to `{ database, valuesByKey }`, with the values of `keys`, or of all keys if it is
+     * omitted. They share a storage call with the version, because a start waits for each call.
+     *
      * `migrations[n]` upgrades version n + 1. It takes the database and resolves to the values to
      * write, which are committed together with the new version number.
      */
-    static async open(storage, name, migrations = []) {
+    static async open(storage, name, { keys, migrations = [] } = {}) {
         const database = new VersionedDatabase(storage.openDatabase(name), name);
-        await database.runMigrations(migrations);
-        return database;
+        const valueKeys = keys ?? (await database.listKeys());
+        const valuesByKey = await database.readValues(valueKeys.concat(SCHEMA_VERSION_KEY));
+        const storedVersion = valuesByKey.get(SCHEMA_VERSION_KEY);
+        const currentVersion = migrations.length + 1;
+        const isNewDatabase =
+            storedVersion === undefined && !database.unreadableKeys.has(SCHEMA_VERSION_KEY);
+        if (isNewDatabase) {
+            database.deferredTextsByKey[SCHEMA_VERSION_KEY] = String(currentVersion);
+        } else if (storedVersion !== currentVersion) {
+            await database.runMigrations(storedVersion, currentVersion, migrations);
+            return VersionedDatabase.open(storage, name, { keys, migrations });
+        }
+        valuesByKey.delete(SCHEMA_VERSION_KEY);
+        return { database, valuesByKey };
     }
 
     constructor(keyValueDatabase, name) {
@@ -30,15 +45,8 @@ export class VersionedDatabase {
         this.deferredTextsByKey = {};
     }
 
-    async runMigrations(migrations) {
-        const currentVersion = migrations.length + 1;
-        const storedText = (await this.readTexts([SCHEMA_VERSION_KEY]))[SCHEMA_VERSION_KEY];
-        if (!storedText) {
-            this.deferredTextsByKey[SCHEMA_VERSION_KEY] = String(currentVersion);
-            return;
-        }
-        const storedVersion = Number(storedText);
-        if (!Number.isInteger(storedVersion) || storedVersion > currentVersion) {
+    async runMigrations(storedVersion, currentVersion, migrations) {
+        if (!range(1, currentVersion).includes(storedVersion)) {
             throw new AppError(
                 ErrorCode.STORAGE_VERSION_UNSUPPORTED,
                 `Database ${this.name} has schemaVersion ${storedVersion}; the maximum is ${currentVersion}`
@@ -67,12 +75,12 @@ export class VersionedDatabase {
         const valuesByKey = new Map();
         for (const keyBatch of chunk(keys, MAX_KEYS_PER_CALL)) {
             const textsByKey = await this.readTexts(keyBatch);
-            for (const key of keyBatch) {
+            keyBatch.forEach((key) => {
                 const value = this.parseValue(key, textsByKey[key] ?? null);
                 if (value !== null) {
                     valuesByKey.set(key, value);
                 }
-            }
+            });
         }
         return valuesByKey;
     }
@@ -113,6 +121,7 @@ export class VersionedDatabase {
         this.nullKeys.clear();
     }
 
+    /** Returns null for a `text` that is null or is not JSON. */
     parseValue(key, text) {
         if (text === 'null') {
             this.nullKeys.add(key);

@@ -19,7 +19,11 @@ function storeTexts(textsByKey) {
 }
 
 const getStoredTexts = () => Object.fromEntries(storage.getValues(DATABASE_NAME));
-const openDatabase = (migrations) => VersionedDatabase.open(storage, DATABASE_NAME, migrations);
+
+async function openDatabase(migrations) {
+    return (await VersionedDatabase.open(storage, DATABASE_NAME, { keys: [], migrations }))
+        .database;
+}
 
 describe('migrations', () => {
     const buildMigration = (suffix) => async (database) => ({
@@ -46,6 +50,16 @@ describe('migrations', () => {
         ]);
     });
 
+    test('open resolves to the migrated values', async () => {
+        storeTexts({ schemaVersion: '3', log: '"3"' });
+
+        const { valuesByKey } = await VersionedDatabase.open(storage, DATABASE_NAME, {
+            migrations,
+        });
+
+        expect(valuesByKey).toEqual(new Map([['log', '3 to 4']]));
+    });
+
     test('a migration that could not be stored applies once at the next start', async () => {
         storeTexts({ schemaVersion: '3', log: '"3"' });
         storage.isFull = true;
@@ -59,7 +73,7 @@ describe('migrations', () => {
         expect(getStoredTexts()).toEqual({ schemaVersion: '4', log: '"3 to 4"' });
     });
 
-    test.each(['5', 'not a number'])(
+    test.each(['5', '0', '1.5', 'not a number'])(
         'schemaVersion "%s" is refused without a write',
         async (schemaVersion) => {
             storeTexts({ schemaVersion });
@@ -104,6 +118,16 @@ describe('an unreadable value', () => {
         expect(await database.listKeys()).toEqual(['timer', 'draft']);
         expect([...database.unreadableKeys]).toEqual(['timer']);
     });
+});
+
+test('open reads only the given keys', async () => {
+    storeTexts({ schemaVersion: '1', draft: '1', timer: '2' });
+
+    const { valuesByKey } = await VersionedDatabase.open(storage, DATABASE_NAME, {
+        keys: ['timer'],
+    });
+
+    expect(valuesByKey).toEqual(new Map([['timer', 2]]));
 });
 
 test('a failed read rejects instead of looking empty', async () => {
