@@ -26,6 +26,12 @@ export class TestDevice {
             Object.assign(this, userServices)
         );
         await this.services.startApp();
+        this.startFirstPoll();
+    }
+
+    /** The scheduler starts its first poll from a 0 ms timer. */
+    startFirstPoll() {
+        this.clock.advanceSeconds(0);
     }
 
     /** Ends the process without signing out. */
@@ -42,6 +48,7 @@ export class TestDevice {
     /** Resolves when the first download has finished. */
     async signIn({ username, password }) {
         await this.sessionService.signIn({ username, password });
+        this.startFirstPoll();
         await this.syncService.runSync();
         await this.workingSetService.startWorking();
     }

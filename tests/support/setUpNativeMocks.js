@@ -8,6 +8,9 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default
 );
 
+// AppText inserts invisible word joiners, which a query by visible text would not match.
+jest.mock('../../src/utils/lineBreaks', () => ({ preventValueBreaks: (text) => text }));
+
 setUpTests();
 
 // React captures a stack trace for each element. Jest raises the limit from Node's 10 frames to 100.
