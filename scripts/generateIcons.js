@@ -2,12 +2,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { launchBrowser } from '../dev/preview/automation/launchBrowser.js';
+import { LIGHT_COLORS } from '../src/theme/tokens.js';
 import { buildSvg, buildVectorDrawable } from './iconMarkup.js';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const IOS_ASSET_DIRECTORY = 'ios/ShiftWrench/Images.xcassets';
-/** Must equal the light `accentFill` of src/theme/tokens.js. */
-const ACCENT_COLOR = '#4F46E5';
+const ACCENT_COLOR = LIGHT_COLORS.accentFill;
 const LAUNCH_LOGO = { glyphSize: 63, tile: { size: 96, color: ACCENT_COLOR } };
 
 const ANDROID_ICONS_BY_PATH = {
