@@ -7,7 +7,7 @@ const FORBIDDEN_IMPORTS_BY_LAYER = {
     store: ['services', 'adapters', ...UI_LAYERS],
     services: ['adapters', ...UI_LAYERS],
     adapters: ['store', 'services', ...UI_LAYERS],
-    hooks: ['services', 'adapters', 'screens', 'navigation'],
+    hooks: ['services', 'adapters', 'components', 'screens', 'navigation'],
     components: ['services', 'adapters', 'screens', 'navigation'],
     screens: ['services', 'adapters', 'navigation'],
 };
