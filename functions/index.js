@@ -17,6 +17,7 @@ import {
 import { transferMedia as handleTransferMedia } from './media/transferMedia.js';
 import { notifyAssignee as handleAssignmentEvent } from './notifications/notifyAssignee.js';
 import { dismissProblemReport as handleDismissProblemReport } from './reports/dismissProblemReport.js';
+import { resumeConversion as handleResumeConversion } from './reports/resumeConversion.js';
 import { MAX_CALLABLE_BODY_BYTES, MAX_SIGN_IN_BODY_BYTES } from './serverLimits.js';
 import { parseInput } from './shared/fieldSchemas.js';
 import * as schemas from './shared/requestSchemas.js';
@@ -24,10 +25,7 @@ import { releaseTask as handleReleaseTask } from './submissions/releaseTask.js';
 import { resumeSubmission as handleResumeSubmission } from './submissions/resumeSubmission.js';
 import { uploadTasks as handleUploadTasks } from './submissions/uploadTasks.js';
 import { assignTask as handleAssignTask } from './tasks/assignTask.js';
-import {
-    createWorkOrderTask as handleCreateWorkOrderTask,
-    resumeConversion as handleResumeConversion,
-} from './tasks/createWorkOrderTask.js';
+import { createWorkOrderTask as handleCreateWorkOrderTask } from './tasks/createWorkOrderTask.js';
 
 /** Requests per instance for the functions that hold bodies of several megabytes in memory. */
 const LARGE_BODY_CONCURRENCY = 8;

@@ -8,7 +8,7 @@ export const MAX_REPORTED_ISSUE_COUNT = 50;
 
 export const CMMS_TIMEOUT_MS = 10_000;
 export const CMMS_ATTACHMENT_TIMEOUT_MS = 45_000;
-/** uploadTasks starts no further submission after this time. */
+/** uploadTasks starts no further submission after this duration. */
 export const UPLOAD_DEADLINE_MS = 30_000;
 
 export const SIGN_IN_WINDOW_MS = 300_000;

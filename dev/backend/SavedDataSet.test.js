@@ -65,7 +65,7 @@ test("an interrupted start's export is not saved by the next run", () => {
     expect(dataSet.saveSnapshot(CMMS_DATA)).toBe(false);
 });
 
-test('deleting the data starts over', () => {
+test('deleteData discards the snapshot', () => {
     completeRun(CMMS_DATA);
 
     dataSet.deleteData();

@@ -18,16 +18,16 @@ export const CmmsRoute = Object.freeze({
 });
 
 export const FaultType = Object.freeze({
-    /** Answers with `status` and commits nothing. */
+    /** Replies with `status` and commits nothing. */
     ERROR_STATUS: 'errorStatus',
     /** Refuses the request, unless it repeats one that was already committed. */
     REFUSAL: 'refusal',
-    /** Commits, then answers 200 with a body that is not JSON. */
+    /** Commits, then replies with status 200 and a body that is not JSON. */
     MALFORMED_REPLY: 'malformedReply',
     /** Commits nothing and leaves the connection open until the caller times out. */
-    NO_ANSWER: 'noAnswer',
+    NO_REPLY: 'noReply',
     /** Commits, then closes the connection without a reply. */
     DROP_REPLY: 'dropReply',
-    /** Waits `delayMs`, then commits and answers normally. */
+    /** Waits `delayMs`, then commits and replies normally. */
     DELAY: 'delay',
 });

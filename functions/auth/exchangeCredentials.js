@@ -23,7 +23,7 @@ export async function exchangeCredentials(credentials, { cmms, address, sessionD
         throw new AppError(ErrorCode.ACCOUNT_DISABLED, 'The CMMS reports a disabled account');
     }
 
-    // The stored user decides, because an import may have delivered a newer version meanwhile.
+    // The stored user takes precedence, because an import may have delivered a newer version.
     const { documents } = await storeRecords(result.user.siteId, { users: [result.user] });
     const [user] = documents.users;
     if (!user.isActive) {

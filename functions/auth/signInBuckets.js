@@ -14,7 +14,7 @@ export function hashKey(key) {
     return createHash('sha256').update(JSON.stringify(key)).digest('hex');
 }
 
-/** A known installation shares no bucket, so nobody else can use up its attempts. */
+/** A known installation shares no bucket, so no other source can exhaust its limit. */
 export function selectBuckets({ username, installationId, address }, isKnownInstallation) {
     if (isKnownInstallation) {
         const id = hashKey({ username, installationId });

@@ -46,7 +46,7 @@ export async function limitSignInAttempts(source, checkCredentials) {
     const attemptId = randomUUID();
     assertBelowLimits(buckets, attemptId);
 
-    // The attempt counts as failed until its result is known, so parallel guesses share the limit.
+    // The attempt counts as failed until its result is known, so parallel calls share the limit.
     await writeAttempt(buckets, attemptId, Date.now());
     let result = null;
     try {

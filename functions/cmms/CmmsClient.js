@@ -38,7 +38,7 @@ function parseBody({ requestLine, status, body }, schema) {
     }
 }
 
-/** A refusal needs the documented body: a proxy's error page says nothing about the outcome. */
+/** A refusal needs the documented body: a proxy's error page leaves the outcome unknown. */
 function assertSuccess(response, refusalStatuses = REFUSAL_STATUSES) {
     const { requestLine, status, ok } = response;
     if (refusalStatuses.includes(status)) {
@@ -67,7 +67,7 @@ export class CmmsClient {
 
     async checkCredentials(username, password) {
         const response = await this.sendJson('POST', '/credential-checks', { username, password });
-        // Every verdict on a password has status 200, so any other status is an outage.
+        // Every CredentialOutcome has status 200, so any other status is an outage.
         assertSuccess(response, []);
         return parseBody(response, credentialCheckSchema);
     }

@@ -27,18 +27,18 @@ afterEach(() => {
     server.closeAllConnections();
 });
 
-test('sends the API key and the idempotency key below the base URL', async () => {
+test.each([
+    ['to its path below the base URL', { url: '/api/submissions' }],
+    ['with the API key', { headers: { authorization: 'Bearer api-key' } }],
+    ['with its id as the idempotency key', { headers: { 'idempotency-key': 'submission-1' } }],
+])('posts a submission %s', async (_, expectedRequest) => {
     const handleRequest = createHandler(200, ACCEPTANCE);
     const client = await createClient(handleRequest);
 
     await client.postSubmission('submission-1', {});
 
     const [{ url, headers }] = handleRequest.mock.calls[0];
-    expect({ url, ...headers }).toMatchObject({
-        url: '/api/submissions',
-        authorization: 'Bearer api-key',
-        'idempotency-key': 'submission-1',
-    });
+    expect({ url, headers }).toMatchObject(expectedRequest);
 });
 
 test('converts the acceptance time to epoch milliseconds', async () => {

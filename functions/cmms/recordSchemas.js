@@ -18,17 +18,17 @@ function addDefault(schema, defaultValue) {
     return schema.nullish().transform((value) => value ?? defaultValue);
 }
 
-function buildRequiredText(maxLength) {
+function buildRequiredTextSchema(maxLength) {
     return z.string().trim().min(1).max(maxLength);
 }
 
-function buildOptionalText(maxLength) {
+function buildOptionalTextSchema(maxLength) {
     return addDefault(z.string().trim().max(maxLength), '');
 }
 
-const nameSchema = buildRequiredText(MAX_NAME_LENGTH);
-const optionalNameSchema = buildOptionalText(MAX_NAME_LENGTH);
-const unitSchema = buildOptionalText(MAX_UNIT_LENGTH);
+const nameSchema = buildRequiredTextSchema(MAX_NAME_LENGTH);
+const optionalNameSchema = buildOptionalTextSchema(MAX_NAME_LENGTH);
+const unitSchema = buildOptionalTextSchema(MAX_UNIT_LENGTH);
 const readingSchema = z.number().min(-MAX_READING_MAGNITUDE).max(MAX_READING_MAGNITUDE);
 
 export const versionSchema = z.int().nonnegative();
@@ -78,7 +78,7 @@ export const RECORD_SCHEMA_BY_COLLECTION = Object.freeze({
     [Collection.PARTS]: recordSchema.extend({
         partNumber: nameSchema,
         barcode: optionalNameSchema,
-        description: buildOptionalText(MAX_NOTE_LENGTH),
+        description: buildOptionalTextSchema(MAX_NOTE_LENGTH),
         unit: unitSchema,
         qtyOnHand: z.number(),
         binLocation: optionalNameSchema,
@@ -92,7 +92,7 @@ export const RECORD_SCHEMA_BY_COLLECTION = Object.freeze({
     [Collection.TASKS]: recordSchema.extend({
         workOrderId: idSchema,
         assetId: idSchema,
-        description: buildRequiredText(MAX_DESCRIPTION_LENGTH),
+        description: buildRequiredTextSchema(MAX_DESCRIPTION_LENGTH),
         priority: z.enum(Priority),
         dueDate: dateSchema,
         assigneeId: addDefault(idSchema, null),
@@ -104,7 +104,7 @@ export const RECORD_SCHEMA_BY_COLLECTION = Object.freeze({
         assetId: idSchema,
         taskId: addDefault(idSchema, null),
         date: dateSchema,
-        summary: buildRequiredText(MAX_NOTE_LENGTH),
+        summary: buildRequiredTextSchema(MAX_NOTE_LENGTH),
         laborMinutes: addDefault(z.int().nonnegative(), 0),
         parts: addDefault(z.array(nameSchema).max(MAX_ENTRIES_PER_SUBMISSION), []),
         technicianName: optionalNameSchema,

@@ -1,4 +1,4 @@
-// Both the CMMS and the app assign tasks. Three server-only task fields keep them apart:
+// Both the CMMS and the app assign tasks. Three server-only task fields track the CMMS's side:
 // - importedAssigneeId: the assignee in the CMMS's latest record.
 // - importedAssignmentVersion: the task's assignmentVersion when that assignee took effect.
 // - hasPendingAssignment: true until that assignee has taken effect or has been superseded.

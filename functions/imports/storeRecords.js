@@ -50,16 +50,24 @@ async function addWorkOrderState(transaction, taskRecords, workOrderMerges) {
     });
 }
 
-/** Ends the deferral of a completed task's new assignee if the present one cannot upload it. */
-async function reassignOrphanedCompletions(transaction, taskMerges) {
-    const deferredMerges = taskMerges.filter(({ document }) => document.hasPendingAssignment);
-    for (const { changes, document } of deferredMerges) {
-        if (await checkIsCompletionOrphaned(transaction, document)) {
-            const assignmentFields = resolvePendingAssignment(document);
-            Object.assign(changes, assignmentFields);
-            Object.assign(document, assignmentFields);
-        }
+/** A completed task defers its new assignee, except when the current one cannot upload it. */
+async function reassignOrphanedCompletion(transaction, merge) {
+    const { changes, document } = merge;
+    if (document.hasPendingAssignment && (await checkIsCompletionOrphaned(transaction, document))) {
+        const fields = resolvePendingAssignment(document);
+        return {
+            ...merge,
+            changes: { ...changes, ...fields },
+            document: { ...document, ...fields },
+        };
     }
+    return merge;
+}
+
+async function mergeTasks(transaction, siteId, taskRecords, workOrderMerges) {
+    const records = await addWorkOrderState(transaction, taskRecords, workOrderMerges);
+    const merges = await mergeCollection(transaction, siteId, Collection.TASKS, records);
+    return Promise.all(merges.map((merge) => reassignOrphanedCompletion(transaction, merge)));
 }
 
 function writeMerge(transaction, { collection, previous, changes, document }) {
@@ -94,15 +102,12 @@ export function storeRecords(siteId, recordsByCollection, assignedBy = null) {
         const mergesByCollection = {};
         // The schemas list work orders before tasks.
         for (const collection of Object.keys(RECORD_SCHEMA_BY_COLLECTION)) {
-            let records = recordsByCollection[collection] ?? [];
-            if (collection === Collection.TASKS) {
-                const { workOrders } = mergesByCollection;
-                records = await addWorkOrderState(transaction, records, workOrders);
-            }
-            const merges = await mergeCollection(transaction, siteId, collection, records);
-            mergesByCollection[collection] = merges;
+            const records = recordsByCollection[collection] ?? [];
+            mergesByCollection[collection] =
+                collection === Collection.TASKS
+                    ? await mergeTasks(transaction, siteId, records, mergesByCollection.workOrders)
+                    : await mergeCollection(transaction, siteId, collection, records);
         }
-        await reassignOrphanedCompletions(transaction, mergesByCollection.tasks);
 
         const allMerges = Object.values(mergesByCollection).flat();
         allMerges.forEach((merge) => writeMerge(transaction, merge));

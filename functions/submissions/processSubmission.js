@@ -1,5 +1,5 @@
-// The pipeline of every submission kind: lock the work, post it to the CMMS, store the answer.
-// Each step is safe to repeat, so any device can resume a submission that stopped between two.
+// The pipeline of every submission kind: lock the work, post it to the CMMS, store the outcome.
+// Each step is safe to repeat, so any device can resume a submission that was interrupted.
 import { readDocuments } from '../database/documents.js';
 import { Collection, SubmissionOutcome } from '../shared/constants.js';
 import { ErrorCode } from '../shared/errors.js';
@@ -38,8 +38,9 @@ export async function processSubmission(input, { caller, cmms }) {
         return submission;
     }
     const finishedSubmission = await finishSubmission(submission, cmms);
-    // Another id is the caller's earlier submission on this task, which had to finish first.
-    return submission.id === submissionId
-        ? finishedSubmission
-        : processSubmission(input, { caller, cmms });
+    if (submission.id === submissionId) {
+        return finishedSubmission;
+    }
+    // That was the caller's earlier submission on this task, whose lock `input` was waiting for.
+    return processSubmission(input, { caller, cmms });
 }

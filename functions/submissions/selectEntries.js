@@ -45,6 +45,7 @@ function isMediaUnsent(entry) {
     return entry.type in MEDIA_FORMAT_BY_ENTRY_TYPE && entry.remoteKey === null;
 }
 
+/** Returns the manifest's unsubmitted entries. The manifest of a completion must list them all. */
 function matchManifest(request, unsubmittedEntries, entriesById) {
     const manifestIds = new Set(request.entryIds.filter((id) => !entriesById.get(id)?.isSubmitted));
     const entries = unsubmittedEntries.filter((entry) => manifestIds.has(entry.id));
@@ -95,7 +96,7 @@ export function selectEntries(request, task, entriesById) {
             : matchManifest(request, unsubmittedEntries, entriesById);
 
     assertEntryCount(entries, MAX_ENTRIES_PER_SUBMISSION, ErrorCode.LIMIT_EXCEEDED);
-    // Only the task's assignee can still open it and delete the surplus files.
+    // Only the task's assignee can still open it and delete the files over the limit.
     if (shouldLockTask(request)) {
         const photos = filterByType(entries, EntryType.PHOTO);
         const signatures = filterByType(entries, EntryType.SIGNATURE);

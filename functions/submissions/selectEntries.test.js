@@ -17,7 +17,7 @@ function buildPhoto(id, remoteKey = `site-1/${id}.jpg`) {
 }
 
 /** Returns the ids of the selected entries, or the code of the refusal. */
-function getResult(kind, { entries = [], entryIds = entries.map(({ id }) => id), task }) {
+function trySelection(kind, { entries = [], entryIds = entries.map(({ id }) => id), task }) {
     const request = { ...SCOPE, kind, userId: 'sam', assignmentVersion: 1, entryIds };
     const status = kind === COMPLETION ? TaskStatus.COMPLETED : TaskStatus.IN_PROGRESS;
     const storedTask = buildNewTaskFields({ ...SCOPE, assigneeId: 'sam', status, ...task });
@@ -36,14 +36,14 @@ test.each([
     [HANDOVER, { assignmentVersion: 3 }, ErrorCode.TASK_REASSIGNED],
     [HANDOVER, { status: TaskStatus.COMPLETED }, ErrorCode.TASK_ALREADY_COMPLETED],
 ])('refuses kind %s on a task with %j as %s', (kind, task, expectedCode) => {
-    expect(getResult(kind, { task })).toBe(expectedCode);
+    expect(trySelection(kind, { task })).toBe(expectedCode);
 });
 
 describe('a completion', () => {
     test('refuses a manifest that omits an entry', () => {
         const entries = [buildEntry('a'), buildEntry('b')];
 
-        expect(getResult(COMPLETION, { entries, entryIds: ['a'] })).toBe(
+        expect(trySelection(COMPLETION, { entries, entryIds: ['a'] })).toBe(
             ErrorCode.MANIFEST_MISMATCH
         );
     });
@@ -54,7 +54,7 @@ describe('a completion', () => {
         ["a colleague's entry", [buildEntry('a', { authorId: 'alex' })]],
         ["another task's entry", [buildEntry('a', { taskId: 'task-2' })]],
     ])('refuses a manifest that lists %s', (_, entries) => {
-        expect(getResult(COMPLETION, { entries, entryIds: ['a'] })).toBe(
+        expect(trySelection(COMPLETION, { entries, entryIds: ['a'] })).toBe(
             ErrorCode.MANIFEST_MISMATCH
         );
     });
@@ -65,31 +65,31 @@ describe('a completion', () => {
             buildEntry('b'),
         ];
 
-        expect(getResult(COMPLETION, { entries })).toEqual(['b']);
+        expect(trySelection(COMPLETION, { entries })).toEqual(['b']);
     });
 
     test('selects an entry once when the manifest lists it twice', () => {
         const entries = [buildEntry('a')];
 
-        expect(getResult(COMPLETION, { entries, entryIds: ['a', 'a'] })).toEqual(['a']);
+        expect(trySelection(COMPLETION, { entries, entryIds: ['a', 'a'] })).toEqual(['a']);
     });
 
     test('orders the entries by creation time', () => {
         const entries = [buildEntry('a', { createdAt: 2 }), buildEntry('b', { createdAt: 1 })];
 
-        expect(getResult(COMPLETION, { entries })).toEqual(['b', 'a']);
+        expect(trySelection(COMPLETION, { entries })).toEqual(['b', 'a']);
     });
 
     test('refuses a photo whose file has not been sent', () => {
         const entries = [buildPhoto('a', null)];
 
-        expect(getResult(COMPLETION, { entries })).toBe(ErrorCode.MEDIA_NOT_SENT);
+        expect(trySelection(COMPLETION, { entries })).toBe(ErrorCode.MEDIA_NOT_SENT);
     });
 
     test('refuses 21 photos', () => {
         const entries = range(21).map((index) => buildPhoto(`photo-${index}`));
 
-        expect(getResult(COMPLETION, { entries })).toBe(ErrorCode.PHOTO_LIMIT_REACHED);
+        expect(trySelection(COMPLETION, { entries })).toBe(ErrorCode.PHOTO_LIMIT_REACHED);
     });
 });
 
@@ -97,11 +97,11 @@ test("an entries-only submission takes a subset, also on a colleague's uploaded 
     const entries = [buildEntry('a'), buildEntry('b')];
     const task = { assigneeId: 'alex', status: TaskStatus.UPLOADED };
 
-    expect(getResult(ENTRIES_ONLY, { entries, entryIds: ['b'], task })).toEqual(['b']);
+    expect(trySelection(ENTRIES_ONLY, { entries, entryIds: ['b'], task })).toEqual(['b']);
 });
 
 test('a handover takes every entry except unsent media', () => {
     const entries = [buildEntry('a'), buildPhoto('b'), buildPhoto('c', null)];
 
-    expect(getResult(HANDOVER, { entries, entryIds: [] })).toEqual(['a', 'b']);
+    expect(trySelection(HANDOVER, { entries, entryIds: [] })).toEqual(['a', 'b']);
 });

@@ -18,6 +18,10 @@ function isSameOperation(submission, request) {
     return fields.every((field) => submission[field] === request[field]);
 }
 
+function buildRefusedSubmission(request, { code, details }) {
+    return { ...request, outcome: SubmissionOutcome.REFUSED, error: { code, details } };
+}
+
 /** Returns the submission stored under the request's id, else the user's unfinished one, or null. */
 async function readStartedSubmission(transaction, request) {
     const submission = await readDocument(Collection.SUBMISSIONS, request.id, transaction);
@@ -27,26 +31,31 @@ async function readStartedSubmission(transaction, request) {
         return lock && readDocument(Collection.SUBMISSIONS, lock.submissionId, transaction);
     }
     if (!isSameOperation(submission, request)) {
-        const error = { code: ErrorCode.INVALID_INPUT, details: { field: 'submissionId' } };
-        return { ...request, outcome: SubmissionOutcome.REFUSED, error };
+        const details = { field: 'submissionId' };
+        return buildRefusedSubmission(request, { code: ErrorCode.INVALID_INPUT, details });
     }
     return submission;
 }
 
-/** Returns the accepted submission that did the request's work under another id, or null. */
-async function readEquivalentSubmission(transaction, request, task, entriesById) {
-    if (request.kind === SubmissionKind.ENTRIES_ONLY) {
-        const entries = request.entryIds.map((id) => entriesById.get(id));
-        const isSubmitted = (entry) => entry?.isSubmitted && entry.authorId === request.userId;
-        return entries.length > 0 && entries.every(isSubmitted)
-            ? readDocument(Collection.SUBMISSIONS, entries.at(-1).submissionId, transaction)
-            : null;
-    }
+/** Returns the accepted submission of the request's last entry, if all are submitted, or null. */
+async function readSubmissionOfEntries(transaction, { entryIds, userId }, entriesById) {
+    const entries = entryIds.map((id) => entriesById.get(id));
+    const isSubmitted = (entry) => entry?.isSubmitted && entry.authorId === userId;
+    return entries.length > 0 && entries.every(isSubmitted)
+        ? readDocument(Collection.SUBMISSIONS, entries.at(-1).submissionId, transaction)
+        : null;
+}
+
+/** Returns the task's last accepted submission if `request` repeats it, or null. */
+async function readSubmissionOfTask(transaction, request, task) {
     if (!task?.lastSubmissionId) {
         return null;
     }
     const previous = await readDocument(Collection.SUBMISSIONS, task.lastSubmissionId, transaction);
-    const isSameAssignment = previous.assignmentVersion === request.assignmentVersion;
+    // A task is completed once, but it can be handed over once for each assignment.
+    const isSameAssignment =
+        request.kind === SubmissionKind.COMPLETION ||
+        previous.assignmentVersion === request.assignmentVersion;
     return isSameOperation(previous, request) && isSameAssignment ? previous : null;
 }
 
@@ -58,8 +67,7 @@ function buildSubmission(request, task, entriesById) {
         if (!(error instanceof AppError)) {
             throw error;
         }
-        const { code, details } = error;
-        return { ...request, outcome: SubmissionOutcome.REFUSED, error: { code, details } };
+        return buildRefusedSubmission(request, error);
     }
 }
 
@@ -76,7 +84,7 @@ function writeLocks(transaction, submission) {
 }
 
 /**
- * Returns the stored submission that answers or precedes `request`. Without one, it stores the
+ * Returns the stored submission that equals or precedes `request`. Without one, it stores the
  * request: either with its entries and task locked, or as refused, so that a late duplicate of the
  * call cannot succeed after the user has been told that it failed.
  */
@@ -99,9 +107,12 @@ export async function startSubmission(request) {
         }
         const task = await readDocument(Collection.TASKS, taskId, transaction);
         const entriesById = await readDocuments(Collection.TASK_ENTRIES, entryIds, transaction);
-        const equivalent = await readEquivalentSubmission(transaction, request, task, entriesById);
-        if (equivalent !== null) {
-            return equivalent;
+        // Another of the user's devices may have submitted the same work under its own id.
+        const acceptedSubmission = shouldLockTask(request)
+            ? await readSubmissionOfTask(transaction, request, task)
+            : await readSubmissionOfEntries(transaction, request, entriesById);
+        if (acceptedSubmission !== null) {
+            return acceptedSubmission;
         }
 
         const submission = buildSubmission(request, task, entriesById);

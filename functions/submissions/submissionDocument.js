@@ -1,7 +1,7 @@
 import { SubmissionKind } from '../shared/constants.js';
 
 /**
- * One user's entries on one task, on their way to the CMMS. Its id is the idempotency key.
+ * One user's entries on one task, as posted to the CMMS. Its id is the idempotency key.
  *
  * @typedef {object} Submission
  * @property {string} id

@@ -1,5 +1,5 @@
 // A refused task creation is stored, so that a late duplicate of its call cannot start a creation
-// that no device will finish. The app raises `refusalCount` when the user sends the task again.
+// that no device will finish. The app increments `refusalCount` when the user resends the task.
 import { getReference, readDocument, ServerCollection } from '../database/documents.js';
 import { AppError } from '../shared/errors.js';
 

@@ -94,28 +94,33 @@ describe.each(Object.entries(ACCESS_BY_COLLECTION))('%s', (collectionName, acces
         const collectionPath = getCollectionPath(collectionName, owner);
         const data = buildOwnedDocument(collectionName, owner);
         const path = generateDocumentPath(collectionPath);
-        const getOutcome = (operation) => (access[operation]?.includes(name) ? ALLOWED : DENIED);
+        const getExpectedOutcome = (operation) =>
+            access[operation]?.includes(name) ? ALLOWED : DENIED;
 
         beforeAll(() => writeAsServer(path, data));
 
-        test(`get is ${getOutcome('read')}`, async () => {
-            expect(await attemptGet(caller, path)).toBe(getOutcome('read'));
+        test(`get is ${getExpectedOutcome('read')}`, async () => {
+            expect(await attemptGet(caller, path)).toBe(getExpectedOutcome('read'));
         });
 
-        test(`list is ${getOutcome('read')}`, async () => {
+        test(`list is ${getExpectedOutcome('read')}`, async () => {
             const constraints = [where('siteId', '==', SITE_ID), limit(1)];
 
             expect(await attemptQuery(caller, collectionPath, ...constraints)).toBe(
-                getOutcome('read')
+                getExpectedOutcome('read')
             );
         });
 
-        test(`create is ${getOutcome('create')}`, async () => {
-            expect(await attemptCreate(caller, collectionPath, data)).toBe(getOutcome('create'));
+        test(`create is ${getExpectedOutcome('create')}`, async () => {
+            expect(await attemptCreate(caller, collectionPath, data)).toBe(
+                getExpectedOutcome('create')
+            );
         });
 
-        test(`update is ${getOutcome('update')}`, async () => {
-            expect(await attemptUpdate(caller, path, buildUpdate())).toBe(getOutcome('update'));
+        test(`update is ${getExpectedOutcome('update')}`, async () => {
+            expect(await attemptUpdate(caller, path, buildUpdate())).toBe(
+                getExpectedOutcome('update')
+            );
         });
 
         test('delete is denied', async () => {

@@ -1,8 +1,8 @@
 // A full outbox batch stays inside Firestore's limits on get() calls and evaluated expressions.
-import { MAX_BATCH_SIZE } from '../../src/domain/outbox';
 import { Collection, EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { range } from 'es-toolkit';
 import { doc, writeBatch } from 'firebase/firestore';
+import { MAX_BATCH_SIZE } from '../../src/domain/outbox';
 import { COLLEAGUE, OWNER } from './support/callers';
 import { buildEntry, buildReport, buildUpdate, seedTask } from './support/documents';
 import {

@@ -115,11 +115,14 @@ describe('buildLargeSite', () => {
         expect(listSamTasks(smallSite)).toEqual(listSamTasks(demoSite));
     });
 
-    test('is determined by its seed', () => {
-        const buildSite = (seed) =>
-            buildLargeSite({ seed, today, taskCount: 100, assetCount: 100, partCount: 400 });
+    const buildSite = (seed) =>
+        buildLargeSite({ seed, today, taskCount: 100, assetCount: 100, partCount: 400 });
 
+    test('builds the same records from the same seed', () => {
         expect(buildSite(7)).toEqual(buildSite(7));
+    });
+
+    test('builds other tasks from another seed', () => {
         expect(buildSite(7).tasks).not.toEqual(buildSite(8).tasks);
     });
 });

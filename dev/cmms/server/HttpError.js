@@ -1,4 +1,4 @@
-/** An error that the server answers with `status` and the body `{ code, message }`. */
+/** An error that the server sends as `status` with the body `{ code, message }`. */
 export class HttpError extends Error {
     constructor(status, code, message) {
         super(message);

@@ -75,7 +75,7 @@ function putTask(database, request, response) {
     });
 }
 
-/** Answers an attachment request with the result of `accessAttachment(attachments, fileName)`. */
+/** Replies with the result of `accessAttachment(attachments, fileName)`. */
 function sendAttachmentReply(database, request, response, accessAttachment) {
     const { siteId, fileName } = request.params;
     const site = database.getSite(siteId);

@@ -1,8 +1,8 @@
+import { CmmsClient } from '../../../functions/cmms/CmmsClient.js';
 import { buildTestSite } from '../../../tests/support/testSite.js';
 import { CMMS_API_KEY } from '../../devConfig.js';
 import { CmmsControlClient, createSite } from '../CmmsControlClient.js';
 import { CmmsRoute, FaultType } from '../faults.js';
-import { CmmsClient } from '../../../functions/cmms/CmmsClient.js';
 import { CmmsDatabase } from './CmmsDatabase.js';
 import { buildImportBatches } from './importRecords.js';
 import { startCmmsServer } from './startCmmsServer.js';
@@ -175,9 +175,9 @@ describe('faults', () => {
         expect(await getBearingStock()).toBe(expectedStock);
     });
 
-    test('noAnswer lets the caller time out', async () => {
+    test('noReply lets the caller time out', async () => {
         client = new CmmsClient({ baseUrl: server.url, apiKey: CMMS_API_KEY, timeoutMs: 200 });
-        await injectSubmissionFault(FaultType.NO_ANSWER);
+        await injectSubmissionFault(FaultType.NO_REPLY);
 
         await expect(submitTwoBearings('key-1')).rejects.toThrow('TimeoutError');
     });
@@ -205,11 +205,15 @@ describe('faults', () => {
 });
 
 describe('the control API', () => {
-    test('imports a test site in one call, without passwords', () => {
-        const batches = importRecords.mock.calls.flatMap((call) => buildImportBatches(...call));
+    const getBatches = () =>
+        importRecords.mock.calls.flatMap((call) => buildImportBatches(...call));
 
-        expect(batches).toHaveLength(1);
-        expect(batches[0].users[0]).not.toHaveProperty('password');
+    test('imports a test site in one call', () => {
+        expect(getBatches()).toHaveLength(1);
+    });
+
+    test('imports users without their passwords', () => {
+        expect(getBatches()[0].users[0]).not.toHaveProperty('password');
     });
 
     test('imports a changed record with its next version', async () => {
@@ -223,7 +227,7 @@ describe('the control API', () => {
     test.each([
         ['http://localhost:5173', 200],
         ['https://example.com', 403],
-    ])('answers the origin %s with %d', async (origin, expectedStatus) => {
+    ])('replies to the origin %s with status %d', async (origin, expectedStatus) => {
         const response = await fetch(`${server.url}/control/data-set`, { headers: { origin } });
 
         expect(response.status).toBe(expectedStatus);

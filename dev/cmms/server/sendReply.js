@@ -3,7 +3,7 @@ import { FaultType } from '../faults.js';
 import { HttpError } from './HttpError.js';
 
 /**
- * Answers one CMMS API request, applying the site's next fault for `route` and `recordId`.
+ * Replies to one CMMS API request, applying the site's next fault for `route` and `recordId`.
  *
  * @param {(injectedRefusal: object|null) => object|Buffer} commitRequest Does the work and returns
  *   the response body. It decides whether an injected refusal applies, because a repeat of a
@@ -14,7 +14,7 @@ export async function sendReply(response, { site, route, recordId }, commitReque
     const faultType = fault?.type ?? null;
     site.requestLog.push({ route, method: response.req.method, recordId, faultType });
 
-    if (faultType === FaultType.NO_ANSWER) {
+    if (faultType === FaultType.NO_REPLY) {
         return;
     }
     if (faultType === FaultType.ERROR_STATUS) {
