@@ -1,4 +1,4 @@
-// Stores the CMMS's answer to a submission and removes its locks, each in one transaction.
+// Stores the CMMS's response to a submission and removes its locks, each in one transaction.
 import { pick } from 'es-toolkit';
 import {
     addUpdatedAt,
@@ -57,19 +57,19 @@ function settleSubmission(submissionId, writeResult) {
     });
 }
 
-/** An entry does not say whether its meter is a counter, so the meter's earlier readings decide. */
+/** An entry has no `isCounter`, so it is copied from the stored readings of the same meter. */
 async function buildMeterReading(entry) {
-    const meter = { ...pick(entry, ['siteId', 'assetId', 'name']), isDeleted: false };
+    const meter = { ...pick(entry, ['siteId', 'assetId', 'name', 'unit']), isDeleted: false };
     const counterReadings = await findDocuments(
         Collection.METER_READINGS,
         { ...meter, isCounter: true },
         { limit: 1 }
     );
     const isCounter = counterReadings.length > 0;
-    return { ...meter, ...pick(entry, ['id', 'value', 'unit', 'readAt']), isCounter };
+    return { ...meter, ...pick(entry, ['id', 'value', 'readAt']), isCounter };
 }
 
-/** The CMMS imports its own copy under the same id, and that copy wins in either order. */
+/** The CMMS imports its own copy under the same id, and that copy takes precedence. */
 function createMissingRecords(transaction, collection, records, documentsById) {
     for (const { id, ...fields } of records.filter((record) => !documentsById.has(record.id))) {
         transaction.create(

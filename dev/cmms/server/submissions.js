@@ -59,9 +59,8 @@ function saveHistoryItem(site, submissionId, submission) {
 function saveMeterReading(site, { id, assetId, name, value, unit, readAt }) {
     const isCounter = site
         .listRecords('meterReadings')
-        .some(
-            (reading) => reading.assetId === assetId && reading.name === name && reading.isCounter
-        );
+        .filter((reading) => reading.assetId === assetId)
+        .some((reading) => reading.name === name && reading.unit === unit && reading.isCounter);
     site.saveRecord('meterReadings', { id, assetId, name, value, unit, readAt, isCounter });
 }
 
