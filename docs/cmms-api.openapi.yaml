@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
     title: ShiftWrench CMMS API
-    version: 1.0.0
+    version: 1.1.0
     description: |
         Both directions between ShiftWrench and a maintenance-management system (CMMS).
         The CMMS implements the operations tagged `CMMS` and calls the one tagged `ShiftWrench`.
@@ -45,7 +45,7 @@ paths:
             responses:
                 '200':
                     description: |
-                        Every verdict has this status; users see any other as an outage. Answer
+                        Every outcome has this status; users see any other as an outage. Answer
                         `disabled` only when the password is right.
                     content:
                         application/json:
@@ -134,7 +134,9 @@ paths:
             tags: [CMMS]
             operationId: putAttachment
             summary: Store or replace a file
-            description: A file arrives before the submission or task that refers to it.
+            description: |
+                A file arrives before the submission that refers to it. The photo of a problem
+                report can arrive before or after the task that lists its key.
             requestBody:
                 required: true
                 description: At most 10,000,000 bytes.
@@ -432,7 +434,10 @@ components:
                 createdBy: { $ref: '#/components/schemas/Id' }
                 attachmentKeys:
                     type: array
-                    description: The photos of the problem report that became this task.
+                    description: |
+                        The photos of the problem report that became this task. Keep a key whose
+                        file is not stored yet: the file follows when its author's device sends it,
+                        or never if that device is lost.
                     items: { $ref: '#/components/schemas/RemoteKey' }
 
         Submission:

@@ -28,12 +28,13 @@ export function reopenReport(transaction, reportId) {
     );
 }
 
-/** Returns the remote keys of the photos that the report's author has sent so far. */
+/**
+ * Returns the remote keys of the report's photos. A key derives from the entry's id, so a file that
+ * is still on its author's device arrives later under the key that the task already has.
+ */
 export async function findReportAttachmentKeys(reportId) {
     const { siteId, authorId } = await readDocument(Collection.PROBLEM_REPORTS, reportId);
     const filters = { siteId, reportId, authorId, isDeleted: false };
     const photos = await findDocuments(Collection.TASK_ENTRIES, filters);
-    return sortBy(photos, ['createdAt'])
-        .filter((photo) => photo.remoteKey !== null)
-        .map(buildRemoteKey);
+    return sortBy(photos, ['createdAt']).map(buildRemoteKey);
 }
