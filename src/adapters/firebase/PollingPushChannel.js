@@ -46,7 +46,7 @@ export class PollingPushChannel {
         this.getTime = getTime;
         this.handlers = new Set();
         this.runExclusive = createSerialQueue();
-        /** Incremented by `unregister`, which discards the result of a poll in progress. */
+        /** Incremented by `unregister`, which discards the result of a queued or running poll. */
         this.generation = 0;
     }
 
@@ -84,11 +84,11 @@ export class PollingPushChannel {
     }
 
     fetchMessages() {
-        return this.runExclusive(() => this.deliverNewNotifications());
+        const { generation } = this;
+        return this.runExclusive(() => this.deliverNewNotifications(generation));
     }
 
-    async deliverNewNotifications() {
-        const { generation } = this;
+    async deliverNewNotifications(generation) {
         if (!(await this.readValue(DEVICE_TOKEN_KEY))) {
             return;
         }
