@@ -21,6 +21,7 @@ export class SchedulerService {
 
     async startService() {
         this.serverService.setConnected(await this.connectivity.checkIsConnected());
+        this.serverService.checkSessionExpiry();
         this.unsubscribeFunctions = [
             this.connectivity.subscribe((isConnected) => this.handleConnectivity(isConnected)),
             this.appLifecycle.subscribe(() => this.pollServer()),
@@ -30,14 +31,19 @@ export class SchedulerService {
                 }
             }),
         ];
-        this.pollServer();
-        this.syncService.loadCatalog();
+        // The timer lets Home render first.
+        this.setTimer('start', () => this.startSync(), 0);
     }
 
     stopService() {
         this.isStopped = true;
         this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
         this.cancelFunctionsByTimerName.forEach((cancelTimer) => cancelTimer());
+    }
+
+    startSync() {
+        this.pollServer();
+        this.syncService.loadCatalog();
     }
 
     handleConnectivity(isConnected) {
