@@ -131,7 +131,7 @@ describe('asset history', () => {
         expect(getHistory()).toHaveLength(57);
     });
 
-    test('loses an item that the CMMS deleted', async () => {
+    test('removes an item that the CMMS deleted', async () => {
         const { site, device, assetId, getHistory } = await createServicedPump({ itemCount: 2 });
         await site.cmms.deleteRecord('assetHistory', site.assetHistory[0].id);
 

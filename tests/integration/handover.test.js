@@ -1,14 +1,15 @@
 import {
     EntryType,
     HoldReason,
-    StepType,
     SubmissionKind,
     TaskStatus,
 } from '@shiftwrench/functions/shared/constants';
+import { CmmsRoute, FaultType } from '../../dev/cmms/faults';
 import { getChecklistProgress } from '../../src/domain/checklist';
 import { filterEntriesByType } from '../../src/domain/entries';
 import { selectEntries } from '../../src/store/selectors/entries';
 import { selectHasUnsentWork } from '../../src/store/selectors/sync';
+import { CHECK_STEP } from '../support/checklistSteps';
 import { getTask, getTimeEntries, runTimer } from '../support/createTaskDevice';
 import { createTestDevice } from '../support/createTestDevice';
 import { createTestSite } from '../support/testSite';
@@ -42,59 +43,66 @@ describe('hold', () => {
         });
     });
 
-    test('the note and the labor before and after a hold reach the CMMS', async () => {
-        const { site, samDevice, taskId } = await startOfflineShift();
-        await runTimer(samDevice, 20, taskId);
-        await samDevice.taskService.holdTask(taskId, HOLD);
-        await runTimer(samDevice, 15, taskId);
-        await samDevice.taskService.completeTask(taskId);
+    describe('after the task is resumed and uploaded', () => {
+        let entries;
+
+        beforeAll(async () => {
+            const { site, samDevice, taskId } = await startOfflineShift();
+            await runTimer(samDevice, 20, taskId);
+            await samDevice.taskService.holdTask(taskId, HOLD);
+            await runTimer(samDevice, 15, taskId);
+            await samDevice.taskService.completeTask(taskId);
+            await samDevice.goOnline();
+            await samDevice.uploadService.uploadAll();
+            entries = await site.cmms.getSubmittedEntries();
+        });
+
+        test('the CMMS has the labor before and after the hold', () => {
+            expect(filterEntriesByType(entries, EntryType.TIME_ENTRY)).toMatchObject([
+                { minutes: 20 },
+                { minutes: 15 },
+            ]);
+        });
+
+        test('the CMMS has the note as a comment', () => {
+            expect(filterEntriesByType(entries, EntryType.COMMENT)).toMatchObject([
+                { text: HOLD.holdNote },
+            ]);
+        });
+    });
+});
+
+describe("after a handover, a colleague's device", () => {
+    let samId;
+    let task;
+    let entries;
+
+    beforeAll(async () => {
+        const { site, samDevice, taskId } = await startOfflineShift({ checklist: [CHECK_STEP] });
+        await runTimer(samDevice, 40, taskId);
+        await samDevice.checklistService.saveAnswer({ taskId, step: CHECK_STEP, value: true });
+        await samDevice.taskService.releaseTask(taskId, HOLD);
         await samDevice.goOnline();
+        const alexDevice = await createTestDevice({ user: site.users.alex });
+        samId = site.users.sam.id;
+        task = getTask(alexDevice, taskId);
+        entries = selectEntries(alexDevice.getState(), taskId);
+    });
 
-        await samDevice.uploadService.uploadAll();
+    test('has the task in the queue with the note', () => {
+        expect(task).toMatchObject({ status: TaskStatus.QUEUED, releasedBy: samId, ...HOLD });
+    });
 
-        expect(await getSubmittedEntries(site, EntryType.TIME_ENTRY)).toMatchObject([
-            { minutes: 20 },
-            { minutes: 15 },
-        ]);
-        expect(await getSubmittedEntries(site, EntryType.COMMENT)).toMatchObject([
-            { text: HOLD.holdNote },
-        ]);
+    test('has the logged time', () => {
+        expect(filterEntriesByType(entries, EntryType.TIME_ENTRY)).toMatchObject([{ minutes: 40 }]);
+    });
+
+    test('has the checklist progress', () => {
+        expect(getChecklistProgress(task.checklist, entries).answeredCount).toBe(1);
     });
 });
 
 describe('handover', () => {
-    test('the next person has the note, the entries and the checklist progress', async () => {
-        const step = { id: 'lockout', type: StepType.CHECK, label: 'Lock out', isRequired: true };
-        const { site, samDevice, taskId } = await startOfflineShift({ checklist: [step] });
-        await runTimer(samDevice, 40, taskId);
-        await samDevice.entryService.addEntry({
-            type: EntryType.CHECKLIST_ANSWER,
-            taskId,
-            fields: {
-                stepId: step.id,
-                stepLabel: step.label,
-                stepType: step.type,
-                unit: '',
-                value: true,
-                answeredAt: samDevice.clock.getTime(),
-            },
-        });
-        await samDevice.taskService.releaseTask(taskId, HOLD);
-
-        await samDevice.goOnline();
-
-        const alexDevice = await createTestDevice({ user: site.users.alex });
-        const task = getTask(alexDevice, taskId);
-        const entries = selectEntries(alexDevice.getState(), taskId);
-        expect(task).toMatchObject({
-            status: TaskStatus.QUEUED,
-            releasedBy: site.users.sam.id,
-            ...HOLD,
-        });
-        expect(getTimeEntries(alexDevice, taskId)).toMatchObject([{ minutes: 40 }]);
-        expect(getChecklistProgress(task.checklist, entries).answeredCount).toBe(1);
-    });
-
     test("the CMMS has each person's labor once, under their own name", async () => {
         const { site, samDevice, taskId } = await startOfflineShift();
         await runTimer(samDevice, 40, taskId);
@@ -117,7 +125,7 @@ describe('handover', () => {
         const { site, samDevice, taskId } = await startOfflineShift();
         await runTimer(samDevice, 40, taskId);
         await samDevice.taskService.releaseTask(taskId, HOLD);
-        await site.cmms.injectFault({ route: 'submissions', type: 'dropReply' });
+        await site.cmms.injectFault({ route: CmmsRoute.SUBMISSIONS, type: FaultType.DROP_REPLY });
         await samDevice.goOnline();
 
         await samDevice.syncService.syncNow();

@@ -86,7 +86,7 @@ describe('a checklist that the CMMS changed while it was answered offline', () =
         await site.cmms.saveRecord('tasks', { id: taskId, checklist });
     });
 
-    test('opens the changed step and keeps the earlier answers visible', async () => {
+    test('reopens the changed step', async () => {
         await device.goOnline();
 
         const state = device.getState();
@@ -95,7 +95,13 @@ describe('a checklist that the CMMS changed while it was answered offline', () =
             true,
             false,
         ]);
-        expect(sortBy(selectOrphanedAnswers(state, taskId), ['stepId'])).toMatchObject([
+    });
+
+    test('keeps the answers to changed and removed steps visible', async () => {
+        await device.goOnline();
+
+        const answers = selectOrphanedAnswers(device.getState(), taskId);
+        expect(sortBy(answers, ['stepId'])).toMatchObject([
             { value: 'Blue, steady' },
             { value: 7.3, unit: 'bar' },
         ]);

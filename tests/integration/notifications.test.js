@@ -2,7 +2,7 @@
 import { selectOwnTasks } from '../../src/store/selectors/tasks';
 import { createTestDevice } from '../support/createTestDevice';
 import { createTestSite } from '../support/testSite';
-import { waitForNotifications } from './functions/functionsClient';
+import { waitForNotifications } from './support/serverDocuments';
 
 let site;
 let device;
@@ -45,7 +45,7 @@ test('a bulk assignment makes one summary', async () => {
     expect(await syncAndListNotifications()).toMatchObject([{ title: '3 tasks assigned to you' }]);
 });
 
-test('a background fetch notifies while the app is not in front', async () => {
+test('a background fetch notifies while the app is in the background', async () => {
     await device.signIn(site.users.sam);
     device.appLifecycle.setState('background');
     await device.restartApp();

@@ -1,6 +1,7 @@
 // Tasks that are created and assigned offline, followed to the CMMS and the assignee's device.
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { CmmsRoute, FaultType } from '../../dev/cmms/faults';
 import { selectWorkOrderLabel } from '../../src/store/selectors/displayNames';
 import { selectConflictTaskIds } from '../../src/store/selectors/sync';
 import { selectRefusedCreation } from '../../src/store/selectors/taskCreations';
@@ -51,7 +52,7 @@ describe('a new task', () => {
 
     test("is created once when the CMMS's reply is lost", async () => {
         const taskId = await createTask();
-        await site.cmms.injectFault({ route: 'tasks', type: 'dropReply' });
+        await site.cmms.injectFault({ route: CmmsRoute.TASKS, type: FaultType.DROP_REPLY });
 
         await managerDevice.goOnline();
         await managerDevice.syncService.syncNow();
@@ -60,7 +61,7 @@ describe('a new task', () => {
         expect(managerDevice.getState().outbox.getAll()).toEqual([]);
     });
 
-    test('is kept when its assignee was disabled meanwhile, and arrives once corrected', async () => {
+    test('that was refused for a disabled assignee arrives once corrected, after a restart', async () => {
         const { alex, sam } = site.users;
         const taskId = await createTask({ assigneeId: alex.id });
         await site.cmms.disableUser(alex.id);
@@ -94,7 +95,7 @@ describe('a new task', () => {
         const taskId = await createTask();
         await runTimer(managerDevice, 20, taskId);
         await managerDevice.taskService.completeTask(taskId);
-        await site.cmms.injectFault({ route: 'tasks', type: 'refusal' });
+        await site.cmms.injectFault({ route: CmmsRoute.TASKS, type: FaultType.REFUSAL });
         await managerDevice.goOnline();
 
         const correctedInput = buildSiteTaskInput({ assigneeId: site.users.manager.id });
@@ -142,18 +143,26 @@ describe('an offline assignment', () => {
         ]);
     });
 
-    test("moves a task in progress to a colleague, and keeps the first technician's time", async () => {
-        await runTimer(samDevice, 15, samTask.id);
-        await samDevice.syncService.runSync();
-        await managerDevice.assignmentService.assignTask(samTask.id, site.users.alex.id);
+    describe('of a task in progress', () => {
+        beforeEach(async () => {
+            await runTimer(samDevice, 15, samTask.id);
+            await samDevice.syncService.runSync();
+            await managerDevice.assignmentService.assignTask(samTask.id, site.users.alex.id);
+            await managerDevice.goOnline();
+        });
 
-        await managerDevice.goOnline();
-        await samDevice.syncService.runSync();
-        const alexDevice = await createTestDevice({ user: site.users.alex });
+        test('moves it to the colleague', async () => {
+            const alexDevice = await createTestDevice({ user: site.users.alex });
 
-        expect(selectOwnTasks(alexDevice.getState())).toMatchObject([{ id: samTask.id }]);
-        expect(selectConflictTaskIds(samDevice.getState())).toEqual([samTask.id]);
-        expect(getTimeEntries(samDevice, samTask.id)).toMatchObject([{ minutes: 15 }]);
+            expect(selectOwnTasks(alexDevice.getState())).toMatchObject([{ id: samTask.id }]);
+        });
+
+        test("keeps the previous assignee's time for review", async () => {
+            await samDevice.syncService.runSync();
+
+            expect(selectConflictTaskIds(samDevice.getState())).toEqual([samTask.id]);
+            expect(getTimeEntries(samDevice, samTask.id)).toMatchObject([{ minutes: 15 }]);
+        });
     });
 
     test('returns a task to the queue', async () => {

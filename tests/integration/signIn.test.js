@@ -1,4 +1,5 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { CmmsRoute, FaultType } from '../../dev/cmms/faults';
 import { getUserMessage } from '../../src/config/userMessages';
 import { selectIsFirstDownloadComplete } from '../../src/store/selectors/firstDownload';
 import { selectWaitingCount } from '../../src/store/selectors/sync';
@@ -51,13 +52,16 @@ test('a disabled account is told to contact the administrator', async () => {
     expect(getUserMessage(error)).toBe('Account disabled, contact your administrator');
 });
 
-test.each(['errorStatus', 'malformedReply'])('the CMMS fault %s is an outage', async (type) => {
-    await site.cmms.injectFault({ route: 'credentialChecks', type });
+test.each([FaultType.ERROR_STATUS, FaultType.MALFORMED_REPLY])(
+    'the CMMS fault %s is an outage',
+    async (type) => {
+        await site.cmms.injectFault({ route: CmmsRoute.CREDENTIAL_CHECKS, type });
 
-    const error = await getSignInError(site.users.sam);
+        const error = await getSignInError(site.users.sam);
 
-    expect(error.code).toBe(ErrorCode.CMMS_UNAVAILABLE);
-});
+        expect(error.code).toBe(ErrorCode.CMMS_UNAVAILABLE);
+    }
+);
 
 test('repeated wrong passwords end in TOO_MANY_ATTEMPTS', async () => {
     const credentials = { ...site.users.sam, password: 'wrong' };

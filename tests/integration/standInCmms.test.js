@@ -10,7 +10,7 @@ test('importing the demo plant again writes nothing', async () => {
 });
 
 test('a change that importRecords refuses rejects with the invalid field', async () => {
-    const { cmms, tasks } = await createTestSite({ assetHistory: [{}], meterReadings: [{}] });
+    const { cmms, tasks } = await createTestSite();
 
     const savePromise = cmms.saveRecord('tasks', { id: tasks[0].id, dueDate: 'tomorrow' });
 

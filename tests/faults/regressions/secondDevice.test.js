@@ -3,9 +3,9 @@ import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { CmmsRoute, FaultType } from '../../../dev/cmms/faults';
 import { selectEntries, selectUnsubmittedEntries } from '../../../src/store/selectors/entries';
 import { selectTask } from '../../../src/store/selectors/tasks';
-import { TEST_DATE } from '../../support/builders';
 import { createTestDevice } from '../../support/createTestDevice';
 import { buildJpegBytes } from '../../support/sampleImages';
+import { logTime } from '../../support/syncControls';
 import { createTestSite } from '../../support/testSite';
 
 /** Both devices hold Sam's task with an entry of 30 minutes, and another task in the queue. */
@@ -13,18 +13,14 @@ async function setUpDevices() {
     const site = await createTestSite({ tasks: [{}, { assignee: null }] });
     const [taskId, otherTaskId] = site.tasks.map((task) => task.id);
     const phone = await createTestDevice({ user: site.users.sam });
-    const entryId = await phone.entryService.addManualTime({
-        taskId,
-        minutes: 30,
-        workDate: TEST_DATE,
-    });
+    const entryId = await logTime(phone, taskId, 30);
     await phone.syncService.pushChanges();
     const tablet = await createTestDevice({ user: site.users.sam });
     return { site, phone, tablet, taskId, otherTaskId, entryId };
 }
 
-function failNextSubmission(site, type = FaultType.ERROR_STATUS) {
-    return site.cmms.injectFault({ route: CmmsRoute.SUBMISSIONS, type });
+function injectSubmissionFault(site, type, options) {
+    return site.cmms.injectFault({ route: CmmsRoute.SUBMISSIONS, type, ...options });
 }
 
 test('"Send anyway" of an entry that was uploaded with another task leaves its own task open', async () => {
@@ -82,7 +78,7 @@ test("a colleague's entry leaves the task when its author has moved it", async (
 describe('a submission that a lost device left unfinished', () => {
     test('is finished by a sync when it is a handover', async () => {
         const { site, phone, tablet, taskId } = await setUpDevices();
-        await failNextSubmission(site);
+        await injectSubmissionFault(site, FaultType.ERROR_STATUS);
         await phone.taskService.releaseTask(taskId);
         await phone.syncService.pushChanges();
         await phone.stopApp();
@@ -95,7 +91,7 @@ describe('a submission that a lost device left unfinished', () => {
 
     test('unlocks its entries when the work order has closed', async () => {
         const { site, phone, tablet, taskId, entryId } = await setUpDevices();
-        await failNextSubmission(site);
+        await injectSubmissionFault(site, FaultType.ERROR_STATUS);
         await phone.taskService.completeTask(taskId);
         await phone.uploadService.uploadAll();
         await phone.stopApp();
@@ -108,22 +104,17 @@ describe('a submission that a lost device left unfinished', () => {
         ]);
     });
 
-    test('and that the CMMS refuses is not repeated without a waiting edit', async () => {
+    test('is sent again with a pending edit after the CMMS refuses it', async () => {
         const { site, phone, tablet, taskId, entryId } = await setUpDevices();
         tablet.goOffline();
         await tablet.entryService.updateEntry({ entryId, fields: { minutes: 45 } });
-        const { SUBMISSIONS } = CmmsRoute;
-        await site.cmms.injectFault({
-            route: SUBMISSIONS,
-            type: FaultType.ERROR_STATUS,
-            count: null,
-        });
+        await injectSubmissionFault(site, FaultType.ERROR_STATUS, { count: null });
         await phone.taskService.completeTask(taskId);
         await phone.uploadService.uploadAll();
         await phone.stopApp();
         await tablet.goOnline();
         await site.cmms.clearFaults();
-        await failNextSubmission(site, FaultType.REFUSAL);
+        await injectSubmissionFault(site, FaultType.REFUSAL);
 
         await tablet.uploadService.uploadAll();
 

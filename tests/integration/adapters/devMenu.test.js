@@ -22,8 +22,6 @@ beforeEach(() => {
     addDevMenuItems({ backend, pushChannel });
 });
 
-afterAll(() => backend.dispose());
-
 function pressMenuItem(title) {
     return new Map(DevSettings.addMenuItem.mock.calls).get(title)();
 }

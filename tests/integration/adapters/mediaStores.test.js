@@ -5,12 +5,14 @@ import {
     MEDIA_FORMAT_BY_ENTRY_TYPE,
 } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { CmmsRoute, FaultType } from '../../../dev/cmms/faults';
 import { createFetchFileTransfer } from '../../../dev/createFetchFileTransfer';
 import { FakeMediaStore } from '../../../dev/FakeMediaStore';
 import { HttpMediaStore } from '../../../src/adapters/firebase/HttpMediaStore';
 import { MemoryFiles } from '../../support/MemoryFiles';
 import { createTestSite } from '../../support/testSite';
-import { addEntry, writeDocument } from '../functions/functionsClient';
+import { expectErrorCode } from '../support/expectErrorCode';
+import { addEntry, writeDocument } from '../support/serverDocuments';
 import { createSignedInBackend } from './createSignedInBackend';
 
 const MAGIC_NUMBER_BY_EXTENSION = { jpg: 'ffd8ff', png: '89504e470d0a1a0a' };
@@ -28,8 +30,6 @@ beforeAll(async () => {
 beforeEach(() => {
     files = new MemoryFiles();
 });
-
-afterAll(() => backend.dispose());
 
 /** Stores an entry on the server and its file on the device. */
 async function addMediaEntry(type = EntryType.PHOTO) {
@@ -57,7 +57,6 @@ async function putNewPhoto(mediaStore) {
 }
 
 const readDownloadedBytes = () => files.readBytes(files.getUri(DOWNLOAD_PATH));
-const expectErrorCode = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
 describe.each([
     {
@@ -70,7 +69,11 @@ describe.each([
         createMediaStore: createHttpMediaStore,
         setShouldFail: (shouldFail) =>
             shouldFail
-                ? site.cmms.injectFault({ route: 'attachments', type: 'errorStatus', count: null })
+                ? site.cmms.injectFault({
+                      route: CmmsRoute.ATTACHMENTS,
+                      type: FaultType.ERROR_STATUS,
+                      count: null,
+                  })
                 : site.cmms.clearFaults(),
     },
 ])('MediaStore contract: $name', ({ createMediaStore, setShouldFail }) => {
@@ -95,12 +98,18 @@ describe.each([
         }
     );
 
-    test('returns the same key for a repeated put', async () => {
+    test('returns a key that ends in the file name', async () => {
         const { uri, entryId } = await addMediaEntry();
 
         const remoteKey = await mediaStore.put(uri, EntryType.PHOTO);
 
         expect(remoteKey).toMatch(new RegExp(`/${entryId}\\.jpg$`));
+    });
+
+    test('returns the same key for a repeated put', async () => {
+        const { uri } = await addMediaEntry();
+        const remoteKey = await mediaStore.put(uri, EntryType.PHOTO);
+
         expect(await mediaStore.put(uri, EntryType.PHOTO)).toBe(remoteKey);
     });
 
@@ -140,13 +149,16 @@ describe.each([
         await expect(mediaStore.remove(remoteKey)).resolves.toBeUndefined();
     });
 
-    test('reports an outage as MEDIA_TRANSFER_FAILED, and accepts the retry', async () => {
+    test('reports an outage as MEDIA_TRANSFER_FAILED', async () => {
+        await setShouldFail(true, mediaStore);
+
+        await expectErrorCode(putNewPhoto(mediaStore), ErrorCode.MEDIA_TRANSFER_FAILED);
+    });
+
+    test('accepts a retry after an outage', async () => {
         const { uri, entryId } = await addMediaEntry();
         await setShouldFail(true, mediaStore);
-        await expectErrorCode(
-            mediaStore.put(uri, EntryType.PHOTO),
-            ErrorCode.MEDIA_TRANSFER_FAILED
-        );
+        await Promise.allSettled([mediaStore.put(uri, EntryType.PHOTO)]);
 
         await setShouldFail(false, mediaStore);
 
@@ -158,7 +170,7 @@ describe('HttpMediaStore', () => {
     test('leaves one copy at the CMMS when a put is retried after a lost reply', async () => {
         const { uri, entryId, bytes } = await addMediaEntry();
         const mediaStore = createHttpMediaStore();
-        await site.cmms.injectFault({ route: 'attachments', type: 'dropReply' });
+        await site.cmms.injectFault({ route: CmmsRoute.ATTACHMENTS, type: FaultType.DROP_REPLY });
         await expectErrorCode(
             mediaStore.put(uri, EntryType.PHOTO),
             ErrorCode.MEDIA_TRANSFER_FAILED
@@ -200,7 +212,6 @@ describe('HttpMediaStore', () => {
             putNewPhoto(createHttpMediaStore({ backend: alexBackend })),
             ErrorCode.ACCOUNT_DISABLED
         );
-        await alexBackend.dispose();
     });
 
     test.each([200, 403, 502])(

@@ -7,7 +7,7 @@ import { PollingPushChannel } from '../../../src/adapters/firebase/PollingPushCh
 import { buildNotificationsQuery } from '../../../src/domain/queries';
 import { MemoryStorage } from '../../support/MemoryStorage';
 import { createTestSite } from '../../support/testSite';
-import { waitForNotifications, writeDocument } from '../functions/functionsClient';
+import { waitForNotifications, writeDocument } from '../support/serverDocuments';
 import { createSignedInBackend } from './createSignedInBackend';
 
 const TASK_FIELDS = {
@@ -32,8 +32,6 @@ beforeEach(async () => {
     handler = jest.fn();
     deviceTime = Date.now();
 });
-
-afterEach(() => backend.dispose());
 
 function createPollingChannel() {
     return new PollingPushChannel({ backend, storage, permissions, getTime: () => deviceTime });

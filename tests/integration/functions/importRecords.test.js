@@ -2,13 +2,13 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { buildAssignmentFields } from '@shiftwrench/functions/shared/taskDocument';
 import { buildTestSite, createTestSite } from '../../support/testSite';
+import { postImport } from '../support/functionsClient';
 import {
-    postImport,
     readDocument,
     readTask,
     waitForNotifications,
     writeDocument,
-} from './functionsClient';
+} from '../support/serverDocuments';
 
 test('refuses a wrong API key', async () => {
     const { siteId, parts } = buildTestSite();
@@ -40,13 +40,21 @@ test("refuses the id of another site's record", async () => {
     expect(await readDocument(Collection.PARTS, parts[0].id)).toMatchObject({ siteId });
 });
 
-test('stores 500 assigned tasks in one call, with a notification for each', async () => {
+describe('a call with 500 assigned tasks', () => {
     const site = buildTestSite({ tasks: Array(500).fill({ workOrderIndex: 0 }) });
+    let response;
 
-    const { body } = await postImport({ siteId: site.siteId, tasks: site.tasks });
+    beforeAll(async () => {
+        response = await postImport({ siteId: site.siteId, tasks: site.tasks });
+    });
 
-    expect(body).toEqual({ writtenCount: 500, skippedCount: 0 });
-    expect(await waitForNotifications(site, site.users.sam)).toHaveLength(500);
+    test('stores all of them', () => {
+        expect(response.body).toEqual({ writtenCount: 500, skippedCount: 0 });
+    });
+
+    test('writes a notification for each', async () => {
+        expect(await waitForNotifications(site, site.users.sam)).toHaveLength(500);
+    });
 });
 
 test('keeps updatedAt when a newer version has the same content', async () => {

@@ -1,37 +1,42 @@
 import { randomUUID } from 'node:crypto';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
+import { CmmsRoute, FaultType } from '../../../dev/cmms/faults';
 import { createTestSite } from '../../support/testSite';
+import { expectErrorCode } from '../support/expectErrorCode';
 import {
-    buildHandover,
     callFunction,
     createExpiredSession,
     exchangeCredentials,
     readClaims,
     signInUser,
-} from './functionsClient';
+} from '../support/functionsClient';
 
 const FAILURE_LIMIT = 10;
 
 async function failSignIn(credentials, attemptCount) {
     for (const index of range(attemptCount)) {
-        await expect(
-            exchangeCredentials({ ...credentials, password: `wrong-${index}` })
-        ).rejects.toMatchObject({ code: ErrorCode.INVALID_CREDENTIALS });
+        await expectErrorCode(
+            exchangeCredentials({ ...credentials, password: `wrong-${index}` }),
+            ErrorCode.INVALID_CREDENTIALS
+        );
     }
 }
 
 let site;
 let sam;
 
-beforeEach(async () => {
+async function setUpSite() {
     site = await createTestSite({ tasks: [{ assignee: null }] });
     sam = site.users.sam;
-});
+}
 
 describe('exchangeCredentials', () => {
-    test('returns the profile and a 16-hour session', async () => {
-        const { profile, serverTime, sessionExpiresAt } = await exchangeCredentials(sam);
+    beforeAll(setUpSite);
+
+    test('returns the profile', async () => {
+        const { profile } = await exchangeCredentials(sam);
 
         expect(profile).toEqual({
             id: sam.id,
@@ -41,7 +46,12 @@ describe('exchangeCredentials', () => {
             siteId: site.siteId,
             siteName: site.siteName,
         });
-        expect(sessionExpiresAt - serverTime).toBe(16 * 3_600_000);
+    });
+
+    test('starts a 16-hour session', async () => {
+        const { serverTime, sessionExpiresAt } = await exchangeCredentials(sam);
+
+        expect(sessionExpiresAt - serverTime).toBe(16 * millisecondsInHour);
     });
 
     test('puts the role, site and expiry in the ID token', async () => {
@@ -63,24 +73,28 @@ describe('exchangeCredentials', () => {
     });
 
     test('refuses a disabled account', async () => {
-        await expect(exchangeCredentials(site.users.disabled)).rejects.toMatchObject({
-            code: ErrorCode.ACCOUNT_DISABLED,
-        });
+        await expectErrorCode(exchangeCredentials(site.users.disabled), ErrorCode.ACCOUNT_DISABLED);
     });
 
     test('refuses an oversized body', async () => {
-        await expect(
-            exchangeCredentials({ ...sam, password: 'x'.repeat(20_000) })
-        ).rejects.toMatchObject({ code: ErrorCode.LIMIT_EXCEEDED });
+        await expectErrorCode(
+            exchangeCredentials({ ...sam, password: 'x'.repeat(20_000) }),
+            ErrorCode.LIMIT_EXCEEDED
+        );
     });
+});
+
+describe('the sign-in limit', () => {
+    beforeEach(setUpSite);
 
     test('does not count a CMMS outage as a failed attempt', async () => {
         await failSignIn(sam, FAILURE_LIMIT - 1);
-        await site.cmms.injectFault({ route: 'credentialChecks', type: 'errorStatus' });
-
-        await expect(exchangeCredentials(sam)).rejects.toMatchObject({
-            code: ErrorCode.CMMS_UNAVAILABLE,
+        await site.cmms.injectFault({
+            route: CmmsRoute.CREDENTIAL_CHECKS,
+            type: FaultType.ERROR_STATUS,
         });
+
+        await expectErrorCode(exchangeCredentials(sam), ErrorCode.CMMS_UNAVAILABLE);
         await expect(exchangeCredentials(sam)).resolves.toHaveProperty('customToken');
     });
 
@@ -98,43 +112,45 @@ describe('exchangeCredentials', () => {
 
         await failSignIn(credentials, FAILURE_LIMIT);
 
-        await expect(exchangeCredentials(credentials)).rejects.toMatchObject({
-            code: ErrorCode.TOO_MANY_ATTEMPTS,
-        });
+        await expectErrorCode(exchangeCredentials(credentials), ErrorCode.TOO_MANY_ATTEMPTS);
+    });
+});
+
+describe('after 10 failures from unknown installations, the sign-in limit', () => {
+    const installationId = randomUUID();
+
+    beforeAll(async () => {
+        await setUpSite();
+        await exchangeCredentials({ ...sam, installationId });
+        await failSignIn(sam, FAILURE_LIMIT);
     });
 
-    describe('after 10 failures from unknown installations', () => {
-        const installationId = randomUUID();
+    test('refuses that username in any capitalization', async () => {
+        await expectErrorCode(
+            exchangeCredentials({ ...sam, username: sam.username.toUpperCase() }),
+            ErrorCode.TOO_MANY_ATTEMPTS
+        );
+    });
 
-        beforeEach(async () => {
-            await exchangeCredentials({ ...sam, installationId });
-            await failSignIn(sam, FAILURE_LIMIT);
-        });
+    test("accepts the user's known installation", async () => {
+        const { profile } = await exchangeCredentials({ ...sam, installationId });
 
-        test('refuses that username in any capitalization', async () => {
-            await expect(
-                exchangeCredentials({ ...sam, username: sam.username.toUpperCase() })
-            ).rejects.toMatchObject({ code: ErrorCode.TOO_MANY_ATTEMPTS });
-        });
+        expect(profile.id).toBe(sam.id);
+    });
 
-        test("accepts the user's known installation", async () => {
-            const { profile } = await exchangeCredentials({ ...sam, installationId });
+    test('accepts a colleague at the same address', async () => {
+        const { profile } = await exchangeCredentials(site.users.alex);
 
-            expect(profile.id).toBe(sam.id);
-        });
-
-        test('accepts a colleague at the same address', async () => {
-            const { profile } = await exchangeCredentials(site.users.alex);
-
-            expect(profile.id).toBe(site.users.alex.id);
-        });
+        expect(profile.id).toBe(site.users.alex.id);
     });
 });
 
 describe('a callable', () => {
+    beforeEach(setUpSite);
+
     function expectRefusal(session, code) {
-        const call = session.callFunction('releaseTask', buildHandover(site.tasks[0]));
-        return expect(call).rejects.toMatchObject({ code });
+        const assignment = { taskId: site.tasks[0].id, assigneeId: sam.id, assignmentVersion: 1 };
+        return expectErrorCode(session.callFunction('assignTask', assignment), code);
     }
 
     test('refuses a signed-out caller', async () => {
@@ -164,17 +180,15 @@ describe('a callable', () => {
 
     test('treats a demoted manager as a technician', async () => {
         const session = await signInUser(site.users.manager);
-        const assignment = { taskId: site.tasks[0].id, assigneeId: sam.id, assignmentVersion: 1 };
 
         await site.cmms.saveRecord('users', { id: site.users.manager.id, role: 'technician' });
 
-        await expect(session.callFunction('assignTask', assignment)).rejects.toMatchObject({
-            code: ErrorCode.MANAGER_ROLE_REQUIRED,
-        });
+        await expectRefusal(session, ErrorCode.MANAGER_ROLE_REQUIRED);
     });
 });
 
 test("an imported role change updates the Auth user's claims", async () => {
+    await setUpSite();
     await exchangeCredentials(sam);
 
     await site.cmms.saveRecord('users', { id: sam.id, role: 'manager' });

@@ -3,10 +3,12 @@ import { Collection, EntryType } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_MEDIA_BYTES } from '@shiftwrench/functions/shared/limits';
 import { FUNCTIONS_URL } from '../../../dev/devConfig';
+import { buildJpegBytes } from '../../support/sampleImages';
 import { createTestSite } from '../../support/testSite';
-import { addEntry, signInUser, writeDocument } from './functionsClient';
+import { signInUser } from '../support/functionsClient';
+import { addEntry, writeDocument } from '../support/serverDocuments';
 
-const JPEG_BYTES = Buffer.concat([Buffer.from('ffd8ff', 'hex'), randomBytes(2000)]);
+const JPEG_BYTES = buildJpegBytes(randomBytes(2000));
 
 let site;
 let author;

@@ -1,5 +1,7 @@
 import { Collection, EntryType, TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { CmmsRoute, FaultType } from '../../../dev/cmms/faults';
+import { selectTimeEntries } from '../../../src/store/selectors/entries';
 import {
     selectAttentionCount,
     selectDeferredQuestions,
@@ -57,14 +59,32 @@ async function createConflict({ taskFields, causeConflict }) {
 }
 
 describe.each([LOST_CLAIM, REASSIGNMENT, OTHER_UPLOAD, DELETION, CLOSURE])('$title', (cause) => {
-    test('leaves the list with a notice, and its timed work waits for review', async () => {
-        const { device, taskId, otherTaskId } = await createConflict(cause);
+    describe('after reconnecting', () => {
+        let conflict;
+        let state;
 
-        const state = device.getState();
-        expect(selectOwnTasks(state)).toMatchObject([{ id: otherTaskId }]);
-        expect(selectNextNotices(state)).toMatchObject([{ id: taskId, code: cause.code }]);
-        expect(selectEntryConflictCode(state, taskId)).toBe(cause.code);
-        expect(getTimeEntries(device, taskId)).toMatchObject([{ minutes: 35 }]);
+        beforeAll(async () => {
+            conflict = await createConflict(cause);
+            state = conflict.device.getState();
+        });
+
+        test("leaves the user's list", () => {
+            expect(selectOwnTasks(state)).toMatchObject([{ id: conflict.otherTaskId }]);
+        });
+
+        test('has a notice with the cause', () => {
+            expect(selectNextNotices(state)).toMatchObject([
+                { id: conflict.taskId, code: cause.code },
+            ]);
+        });
+
+        test('has the minutes of its timer as an entry', () => {
+            expect(selectTimeEntries(state, conflict.taskId)).toMatchObject([{ minutes: 35 }]);
+        });
+
+        test('has its entries waiting for a decision', () => {
+            expect(selectEntryConflictCode(state, conflict.taskId)).toBe(cause.code);
+        });
     });
 
     test('Re-apply submits the work once, on the other task', async () => {
@@ -145,7 +165,7 @@ describe('Send anyway', () => {
 
     test('whose reply is lost is finished once by the sync after a restart', async () => {
         const { site, device, taskId, entryIds } = await createConflict(REASSIGNMENT);
-        await site.cmms.injectFault({ route: 'submissions', type: 'dropReply' });
+        await site.cmms.injectFault({ route: CmmsRoute.SUBMISSIONS, type: FaultType.DROP_REPLY });
         await expect(
             device.uploadService.sendEntriesAnyway(taskId, entryIds)
         ).rejects.toMatchObject({

@@ -54,7 +54,7 @@ describe.each([
     });
 });
 
-test('an online device with an empty outbox notices the expiry and keeps its tasks', async () => {
+test('an online device with an empty outbox detects the expiry without losing its tasks', async () => {
     const shift = await startShift();
     await expireToken(shift);
 
@@ -126,11 +126,10 @@ describe('a change of role', () => {
 describe('a change of site', () => {
     let newSite;
 
-    beforeEach(async () => {
+    async function moveUser({ site, userId }) {
         newSite = await createTestSite({ tasks: [{ assignee: null }] });
-    });
-
-    const moveUser = ({ site, userId }) => site.cmms.moveUser(userId, newSite.siteId);
+        await site.cmms.moveUser(userId, newSite.siteId);
+    }
 
     async function moveAfterSyncedWork() {
         const shift = await startShift();
@@ -148,16 +147,37 @@ describe('a change of site', () => {
         expect(getOutboxItems(device)).toMatchObject([UNATTEMPTED_TIME_ITEM]);
     });
 
-    test("shows only the new site's tasks after a sign-in, and the earlier work for review", async () => {
-        const { site, device, taskId } = await logTimeAfter(moveUser);
+    describe('after a new sign-in', () => {
+        let taskId;
+        let state;
+
+        beforeAll(async () => {
+            const shift = await logTimeAfter(moveUser);
+            await shift.device.signIn(shift.site.users.sam);
+            taskId = shift.taskId;
+            state = shift.device.getState();
+        });
+
+        test("shows only the new site's tasks", () => {
+            expect([...selectOwnTasks(state), ...selectQueuedTasks(state)]).toMatchObject([
+                { id: newSite.tasks[0].id },
+            ]);
+        });
+
+        test('shows the earlier work for review', () => {
+            expect(selectConflictTaskIds(state)).toEqual([taskId]);
+        });
+    });
+
+    test('sends the earlier work once after the user has moved back', async () => {
+        const { site, device, taskId, userId } = await logTimeAfter(moveUser);
+        await device.signIn(site.users.sam);
+        await newSite.cmms.moveUser(userId, site.siteId);
 
         await device.signIn(site.users.sam);
+        await completeAndUpload(device, taskId);
 
-        const state = device.getState();
-        expect([...selectOwnTasks(state), ...selectQueuedTasks(state)]).toMatchObject([
-            { id: newSite.tasks[0].id },
-        ]);
-        expect(selectConflictTaskIds(state)).toEqual([taskId]);
+        expect(await getSubmittedLabor(site)).toEqual([{ taskId, userId, minutes: 30 }]);
     });
 
     test('lets the user discard work that was synced to the previous site', async () => {

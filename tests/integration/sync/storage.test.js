@@ -36,12 +36,23 @@ describe('a full disk', () => {
         expect(await getSubmittedLabor(site)).toEqual([{ taskId, userId, minutes: 30 }]);
     });
 
-    test('during a pull is reported, and the change arrives once there is space', async () => {
-        const { site, device, taskId } = await startShift();
+    async function pullChangeOnFullDisk() {
+        const shift = await startShift();
+        const { site, device, taskId } = shift;
         await site.cmms.saveRecord(Collection.TASKS, { id: taskId, priority: Priority.URGENT });
         device.storage.isFull = true;
         await device.syncService.runSync();
+        return shift;
+    }
+
+    test('during a pull is reported', async () => {
+        const { device } = await pullChangeOnFullDisk();
+
         expect(device.getState().syncError.code).toBe(ErrorCode.STORAGE_WRITE_FAILED);
+    });
+
+    test('during a pull delays the change until there is space', async () => {
+        const { device, taskId } = await pullChangeOnFullDisk();
         device.storage.isFull = false;
 
         await device.syncService.runSync();

@@ -26,7 +26,7 @@ function dropNextReply({ backend }, methodName) {
     });
 }
 
-/** Every request stays unanswered until the backend's own timeout. Returns the spy. */
+/** Every request stays pending until the backend's own timeout. Returns the spy. */
 function dropAllRequests({ backend }) {
     const sendRequest = backend.sendRequest.bind(backend);
     return jest
@@ -73,19 +73,27 @@ test('"Upload all" twice at once makes one request', async () => {
 });
 
 describe('on Wi-Fi without internet', () => {
-    test('a save does not wait for the timeout, which then turns the status offline', async () => {
+    test('a save resolves while its request is still pending', async () => {
         const { device, taskId } = await startShift();
         dropAllRequests(device);
 
         await logTime(device, taskId, 30);
+
         expect(getTimeEntries(device, taskId)).toHaveLength(1);
         expect(selectSyncStatus(device.getState())).toBe(SyncStatus.SENDING);
+    });
+
+    test('a request timeout changes the status to offline', async () => {
+        const { device, taskId } = await startShift();
+        dropAllRequests(device);
+        await logTime(device, taskId, 30);
 
         await device.syncService.pushChanges();
+
         expect(selectSyncStatus(device.getState())).toBe(SyncStatus.OFFLINE);
     });
 
-    test('the first poll that gets an answer sends the outbox without its retry delay', async () => {
+    test('the first poll that gets a reply sends the outbox without its retry delay', async () => {
         const { device, taskId } = await startShift();
         const requestSpy = dropAllRequests(device);
         await logTime(device, taskId, 30);

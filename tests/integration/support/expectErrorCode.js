@@ -1,0 +1,3 @@
+export function expectErrorCode(promise, code) {
+    return expect(promise).rejects.toMatchObject({ code });
+}
