@@ -49,13 +49,15 @@ export class CatalogSearchService {
     }
 
     handleStateChange(state, previousState) {
-        if (!state.isCatalogLoaded) {
-            if (state.tasks !== previousState.tasks) {
-                // Caches the rows of each loaded chunk, so that no step has to build them all.
-                selectLoadedQueueRows(state);
-            }
-            return;
+        if (state.isCatalogLoaded) {
+            this.scheduleUpdate(state, previousState);
+        } else if (state.tasks !== previousState.tasks) {
+            // Caches the rows of each loaded chunk, so that no step has to build them all.
+            selectLoadedQueueRows(state);
         }
+    }
+
+    scheduleUpdate(state, previousState) {
         const changedCollections = INDEXED_COLLECTIONS.filter(
             (collection) =>
                 state[collection] !== previousState[collection] ||

@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
-import { buildPart } from '../../tests/support/builders';
+import { buildPart, buildTask } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';
 import { storePartsPage } from '../../tests/support/partBuilders';
 import { receiveChange } from '../../tests/support/syncControls';
 import { searchCatalogIndex } from '../domain/catalogIndex';
+import { selectLoadedQueueRows } from '../store/selectors/taskLists';
 
 const BEARING = buildPart();
 
@@ -58,6 +59,18 @@ test('builds once for a stored catalog of several chunks', async () => {
     expect(recordCounts).toEqual([800]);
 });
 
+test("builds the queue's rows after each stored chunk of tasks", async () => {
+    const tasks = range(1000).map(() => buildTask({ assigneeId: null }));
+    const device = await createTestServices({ tasks });
+    selectLoadedQueueRows.resetRecomputations();
+
+    await device.restartApp();
+    await device.catalogService.loadCatalog();
+
+    const chunkCount = 4;
+    expect(selectLoadedQueueRows.recomputations()).toBeGreaterThanOrEqual(chunkCount);
+});
+
 test('starts no update for the pages of an unfinished download', async () => {
     const device = await createDownloadingDevice();
     const updateSpy = jest.spyOn(device.catalogSearchService, 'updateIndexes');
@@ -98,15 +111,23 @@ test('finds a scanned part that is not indexed yet', async () => {
     ]);
 });
 
-test('returns a changed stock level without a new build', async () => {
+test('a scan returns the current stock level', async () => {
     const device = await createIndexedDevice([BEARING]);
-    const recordCounts = recordPartBuilds(device);
 
     await receiveChange(device, 'parts', BEARING, { qtyOnHand: 4 });
     await device.catalogSearchService.requestUpdate();
 
     const matches = device.catalogSearchService.findScannedRecords('parts', BEARING.barcode);
     expect(matches).toMatchObject([{ qtyOnHand: 4 }]);
+});
+
+test('a changed stock level causes no new build', async () => {
+    const device = await createIndexedDevice([BEARING]);
+    const recordCounts = recordPartBuilds(device);
+
+    await receiveChange(device, 'parts', BEARING, { qtyOnHand: 4 });
+    await device.catalogSearchService.requestUpdate();
+
     expect(recordCounts).toEqual([]);
 });
 

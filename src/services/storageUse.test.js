@@ -7,6 +7,7 @@ import { createDeferred, logTime } from '../../tests/support/syncControls';
 import { selectOwnTaskRows } from '../store/selectors/taskLists';
 
 const MAX_EDIT_BYTES = 2000;
+const USER_DATABASE_NAME = `user-${SAM.id}`;
 const OWN_TASK = buildTask();
 const QUEUED_TASKS = range(500).map(() => buildTask({ assigneeId: null }));
 const PARTS = range(500).map(() => buildPart());
@@ -17,6 +18,23 @@ function createSiteDevice() {
 
 function countBytes(entries) {
     return sumBy(entries, ([key, text]) => Buffer.byteLength(key + text));
+}
+
+/** Makes each read of a database that is opened later wait for `handleRead(databaseName)`. */
+function interceptReads(storage, handleRead) {
+    const openDatabase = storage.openDatabase.bind(storage);
+    storage.openDatabase = (databaseName) => {
+        const database = openDatabase(databaseName);
+        const wrapRead = (readStorage) => async (keys) => {
+            await handleRead(databaseName);
+            return readStorage(keys);
+        };
+        return {
+            ...database,
+            getAllKeys: wrapRead(database.getAllKeys),
+            getMany: wrapRead(database.getMany),
+        };
+    };
 }
 
 test.each([
@@ -38,22 +56,34 @@ test.each([
 });
 
 test("the user's database, which a start reads, has the same size on any site", async () => {
-    const countUserBytes = ({ storage }) => countBytes([...storage.getValues(`user-${SAM.id}`)]);
+    const countUserBytes = ({ storage }) => countBytes([...storage.getValues(USER_DATABASE_NAME)]);
 
     const emptySiteDevice = await createTestServices({ tasks: [OWN_TASK] });
 
     expect(countUserBytes(await createSiteDevice())).toBe(countUserBytes(emptySiteDevice));
 });
 
+test('a start waits for three storage reads', async () => {
+    const device = await createSiteDevice();
+    await device.stopApp();
+    const handleRead = jest.fn();
+    interceptReads(device.storage, handleRead);
+
+    await device.sessionService.restoreSession();
+
+    expect(handleRead.mock.calls.flat()).toEqual([
+        'session',
+        USER_DATABASE_NAME,
+        USER_DATABASE_NAME,
+    ]);
+});
+
 test('Home has its data before any read of the catalog has finished', async () => {
     const device = await createSiteDevice();
     const catalogRead = createDeferred();
-    const openDatabase = device.storage.openDatabase.bind(device.storage);
-    device.storage.openDatabase = (name) => {
-        const database = openDatabase(name);
-        const getMany = (keys) => catalogRead.promise.then(() => database.getMany(keys));
-        return name.startsWith('catalog-') ? { ...database, getMany } : database;
-    };
+    interceptReads(device.storage, (databaseName) =>
+        databaseName.startsWith('catalog-') ? catalogRead.promise : undefined
+    );
 
     await device.restartApp();
     const rows = selectOwnTaskRows(device.getState());

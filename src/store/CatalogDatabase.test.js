@@ -72,12 +72,21 @@ test('records whose write failed are stored by the next write', async () => {
     expect((await loadParts()).parts).toEqual(parts);
 });
 
-test('an unreadable chunk is reported, and the others load', async () => {
+describe('an unreadable chunk', () => {
     const parts = buildParts(300);
-    await database.saveRecords(PARTS, parts);
-    storage.getValues('catalog-riverside').set('parts/0', '[{"id":');
 
-    expect(await loadParts()).toMatchObject({ isIntact: false, parts: parts.slice(250) });
+    beforeEach(async () => {
+        await database.saveRecords(PARTS, parts);
+        storage.getValues('catalog-riverside').set('parts/0', '[{"id":');
+    });
+
+    test('is reported', async () => {
+        expect((await loadParts()).isIntact).toBe(false);
+    });
+
+    test('does not prevent the others from loading', async () => {
+        expect((await loadParts()).parts).toEqual(parts.slice(250));
+    });
 });
 
 test('another site has its own catalog', async () => {

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+import { MAX_SEGMENT_SIZE } from '../utils/SegmentedMap';
 import { RecordTable } from './RecordTable';
 
 const BEARING = { id: 'bearing', assetId: 'pump' };
@@ -84,8 +86,22 @@ test('a group whose last record is removed is no longer listed or counted', () =
     expect(table.countGroups('assetId')).toBe(1);
 });
 
-test('recordCount omits tombstones and removed records, and counts an update once', () => {
-    const table = putRecords(buildTable(), { ...BEARING, isDeleted: true }, { ...SEAL });
+test.each([
+    ['an update', { ...BELT }, 3],
+    ['a tombstone', { ...BELT, isDeleted: true }, 2],
+    ['a removal', null, 2],
+])('recordCount is the count of live records after %s', (_name, record, expectedCount) => {
+    const table = buildTable().applyChanges(new Map([[BELT.id, record]]));
 
-    expect(table.applyChanges(new Map([[BELT.id, null]])).recordCount).toBe(1);
+    expect(table.recordCount).toBe(expectedCount);
 });
+
+test.each(['getAll', 'listRecordsInSlices'])(
+    '%s lists the live records of every segment in order',
+    async (methodName) => {
+        const records = range(MAX_SEGMENT_SIZE + 1).map((index) => ({ id: `part-${index}` }));
+        const table = putRecords(RecordTable.create(), { ...BELT, isDeleted: true }, ...records);
+
+        expect(await table[methodName]()).toEqual(records);
+    }
+);

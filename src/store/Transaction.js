@@ -14,9 +14,11 @@ export class Transaction {
         this.store = store;
         this.state = store.getState();
         this.now = now;
+        /** The changed single values of the state, such as `timer`, by name. */
         this.values = {};
         /** For each table, a Map of id to record or null. For a collection, these are snapshots. */
         this.changesByTable = new Map();
+        /** What the commit writes to the user's database. Null removes a key. */
         this.storedValuesByKey = {};
     }
 
@@ -87,24 +89,33 @@ export class Transaction {
 
     /** Takes a server document unless the snapshot is newer, and stores it if it is the user's. */
     mergeSnapshot(collection, document) {
-        const { device, profile } = this.state;
-        const { id } = document;
-        if (!isNewerSnapshot(document, this.getSnapshot(collection, id), device?.id)) {
+        const snapshot = this.getSnapshot(collection, document.id);
+        if (!isNewerSnapshot(document, snapshot, this.state.device?.id)) {
             return;
         }
-        const isInWorkingSet =
-            this.store.isStored(collection, id) ||
-            isOwnSnapshot(collection, document, profile.id) ||
-            // The catalog drops a resolved report, but a manager's list still shows it.
-            (collection === Collection.PROBLEM_REPORTS &&
-                profile.role === Role.MANAGER &&
-                document.resolvedAt !== null) ||
-            (collection === Collection.TASK_ENTRIES &&
-                this.store.isStored(Collection.TASKS, document.taskId));
-        if (isInWorkingSet) {
+        if (this.isInWorkingSet(collection, document)) {
             this.putRecord(collection, document);
         } else {
-            this.setInMemory(collection, id, document);
+            this.setInMemory(collection, document.id, document);
+        }
+    }
+
+    isInWorkingSet(collection, document) {
+        const { profile } = this.state;
+        if (
+            this.store.isStored(collection, document.id) ||
+            isOwnSnapshot(collection, document, profile.id)
+        ) {
+            return true;
+        }
+        switch (collection) {
+            case Collection.TASK_ENTRIES:
+                return this.store.isStored(Collection.TASKS, document.taskId);
+            case Collection.PROBLEM_REPORTS:
+                // The catalog drops a resolved report, but a manager's list still shows it.
+                return profile.role === Role.MANAGER && document.resolvedAt !== null;
+            default:
+                return false;
         }
     }
 
@@ -135,6 +146,7 @@ export class Transaction {
         }
     }
 
+    /** Copies the snapshot into the user's database, unless it is already there. */
     retainSnapshot(collection, id) {
         const snapshot = this.getSnapshot(collection, id);
         if (snapshot !== undefined && !this.store.isStored(collection, id)) {

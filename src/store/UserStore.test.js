@@ -9,6 +9,7 @@ import { LocalTable } from './initialState';
 import { UserStore } from './UserStore';
 
 const TASK = buildTask();
+const TRUNCATED_JSON = '{"id":';
 
 let storage;
 let store;
@@ -75,13 +76,18 @@ describe('a transaction', () => {
         expect(getSequenceNumbers()).toEqual([1, 2]);
     });
 
-    test('without changes neither writes nor notifies', async () => {
+    test('without changes writes nothing', async () => {
+        await receiveTask(TASK);
+
+        expect(storage.writes).toEqual([]);
+    });
+
+    test('without changes notifies no listener', async () => {
         const listener = jest.fn();
         store.subscribe(listener);
 
         await receiveTask(TASK);
 
-        expect(storage.writes).toEqual([]);
         expect(listener).not.toHaveBeenCalled();
     });
 });
@@ -143,23 +149,45 @@ describe('after a restart', () => {
         ]);
     });
 
-    test('an unreadable record is counted, and the others load', async () => {
-        storage.getValues('user-sam').set('outbox/truncated', '{"id":');
-
+    test('sequence numbers continue when their counter is unreadable', async () => {
+        await editTask({ pinOrder: 1 });
+        storage.getValues('user-sam').set('values/device', TRUNCATED_JSON);
         store = await openStore();
 
+        await editTask({ pinOrder: 2 });
+
+        expect(getSequenceNumbers()).toEqual([1, 2]);
+    });
+});
+
+describe('an unreadable record', () => {
+    beforeEach(async () => {
+        storage.getValues('user-sam').set('outbox/truncated', TRUNCATED_JSON);
+        store = await openStore();
+    });
+
+    test('is counted', () => {
         expect(store.getState().unreadableRecordCount).toBe(1);
+    });
+
+    test('does not prevent the others from loading', () => {
         expect(getTask()).toEqual(TASK);
     });
 });
 
-test('close finishes the queued transactions and rejects later ones', async () => {
-    const outcomes = await Promise.allSettled([
-        editTask({ pinOrder: 1 }),
-        store.close(),
-        editTask({ pinOrder: 2 }),
-    ]);
+describe('close', () => {
+    test('finishes the queued transactions', async () => {
+        await Promise.all([editTask({ pinOrder: 1 }), store.close()]);
 
-    expect(outcomes[2].reason.code).toBe(ErrorCode.SIGNED_OUT);
-    expect(getOutboxItems(await openStore())).toMatchObject([{ payload: { pinOrder: 1 } }]);
+        expect(getOutboxItems(await openStore())).toMatchObject([{ payload: { pinOrder: 1 } }]);
+    });
+
+    test('rejects later transactions', async () => {
+        store.close();
+
+        await expect(editTask({ pinOrder: 1 })).rejects.toMatchObject({
+            code: ErrorCode.SIGNED_OUT,
+        });
+        expect(storage.writes).toEqual([]);
+    });
 });

@@ -58,6 +58,7 @@ export class VersionedDatabase {
         }
     }
 
+    /** Returns the keys of the values. It also adds each backup's key to `unreadableKeys`. */
     async listKeys() {
         const keys = await this.runRead(() => this.keyValueDatabase.getAllKeys());
         const isBackupKey = (key) => key.startsWith(UNREADABLE_KEY_PREFIX);
