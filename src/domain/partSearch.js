@@ -6,6 +6,7 @@ import { listSpellingVariants } from '../utils/spelling';
 import {
     buildSearchTerm,
     buildSearchText,
+    FIELD_END,
     matchesAtIndex,
     matchesSearchTerms,
     matchesWordPrefix,
@@ -17,6 +18,7 @@ import {
     findCandidates,
     listGrams,
     TEXT_START,
+    TRIGRAM_LENGTH,
 } from '../utils/trigramIndex';
 
 export const DEFAULT_RESULT_LIMIT = 50;
@@ -36,11 +38,16 @@ async function buildSearchIndex(records, getFields) {
 
 // A criterion is `{ grams, isMatch }`. Every text that passes `isMatch` has all of the `grams`.
 
-function buildCodePrefixCriterion(prefix) {
+function buildCodePrefixCriterion(terms, suffix = '') {
+    const prefix = terms.map((term) => term.text).join('') + suffix;
     return {
         grams: listGrams(TEXT_START + prefix),
         isMatch: (searchText) => matchesAtIndex(searchText, prefix, 0),
     };
+}
+
+function buildEqualCodeCriterion(terms) {
+    return buildCodePrefixCriterion(terms, FIELD_END);
 }
 
 function buildWordPrefixCriterion(terms) {
@@ -57,55 +64,63 @@ function buildSubstringCriterion(terms) {
     };
 }
 
-/** Adds the index of each record that meets the criterion to `matches`, up to `limit`. */
-function collectMatches({ searchTexts, trigramIndex }, { grams, isMatch }, limit, matches) {
-    const candidates = findCandidates(trigramIndex, grams);
-    const candidateCount = (candidates ?? searchTexts).length;
+const CRITERION_BUILDERS_BY_RANK = [
+    buildEqualCodeCriterion,
+    buildCodePrefixCriterion,
+    buildWordPrefixCriterion,
+    buildSubstringCriterion,
+];
+
+/** Adds the index of each record that meets `criterion` to the Set, until it has `limit` indexes. */
+function addMatches({ searchTexts, trigramIndex }, criterion, recordIndexes, limit) {
+    const candidates = findCandidates(trigramIndex, criterion.grams);
+    const isFullScan = candidates === null;
+    const candidateCount = isFullScan ? searchTexts.length : candidates.length;
     for (let index = 0; index < candidateCount; index += 1) {
-        const recordIndex = candidates ? candidates[index] : index;
-        if (isMatch(searchTexts[recordIndex]) && matches.add(recordIndex).size >= limit) {
-            break;
+        const recordIndex = isFullScan ? index : candidates[index];
+        if (criterion.isMatch(searchTexts[recordIndex])) {
+            recordIndexes.add(recordIndex);
+            if (recordIndexes.size >= limit) {
+                return;
+            }
         }
     }
-    return matches;
 }
 
 function findRankedRecords(searchIndex, terms, limit) {
-    const code = terms.map((term) => term.text).join('');
-    const criteriaByRank = [
-        buildCodePrefixCriterion(`${code}|`),
-        buildCodePrefixCriterion(code),
-        buildWordPrefixCriterion(terms),
-        buildSubstringCriterion(terms),
-    ];
-    const matches = new Set();
-    for (const criterion of criteriaByRank) {
-        if (matches.size < limit) {
-            collectMatches(searchIndex, criterion, limit, matches);
+    const recordIndexes = new Set();
+    CRITERION_BUILDERS_BY_RANK.forEach((buildCriterion) => {
+        if (recordIndexes.size < limit) {
+            addMatches(searchIndex, buildCriterion(terms), recordIndexes, limit);
         }
-    }
+    });
     const records = [];
-    matches.forEach((recordIndex) => records.push(searchIndex.records[recordIndex]));
+    recordIndexes.forEach((recordIndex) => records.push(searchIndex.records[recordIndex]));
     return records;
+}
+
+function hasWordWithPrefix(searchIndex, prefix) {
+    // Rejects most spelling variants without testing a record.
+    if (listGrams(prefix).some((gram) => countPostings(searchIndex.trigramIndex, gram) === 0)) {
+        return false;
+    }
+    const criterion = buildWordPrefixCriterion([buildSearchTerm([prefix])]);
+    const recordIndexes = new Set();
+    addMatches(searchIndex, criterion, recordIndexes, 1);
+    return recordIndexes.size > 0;
 }
 
 /** Replaces a `term` that starts no word with its most frequent spelling variant that does. */
 function correctSpelling(searchIndex, term) {
-    const countGram = (gram) => countPostings(searchIndex.trigramIndex, gram);
-    const estimateFrequency = (text) => Math.min(...listGrams(text).map(countGram));
-    const startsWord = (text) =>
-        listGrams(text).every((gram) => countGram(gram) > 0) &&
-        collectMatches(
-            searchIndex,
-            buildWordPrefixCriterion([buildSearchTerm([text])]),
-            1,
-            new Set()
-        ).size > 0;
-    if (!CORRECTABLE_TERM_PATTERN.test(term.text) || startsWord(term.text)) {
+    if (!CORRECTABLE_TERM_PATTERN.test(term.text) || hasWordWithPrefix(searchIndex, term.text)) {
         return term;
     }
-    const isPossiblePrefix = (prefix) => countGram(` ${prefix}`.slice(-3)) > 0;
-    const variants = listSpellingVariants(term.text, isPossiblePrefix).filter(startsWord);
+    const countGram = (gram) => countPostings(searchIndex.trigramIndex, gram);
+    const isPossiblePrefix = (prefix) => countGram(` ${prefix}`.slice(-TRIGRAM_LENGTH)) > 0;
+    const estimateFrequency = (text) => Math.min(...listGrams(text).map(countGram));
+    const variants = listSpellingVariants(term.text, isPossiblePrefix).filter((variant) =>
+        hasWordWithPrefix(searchIndex, variant)
+    );
     return variants.length > 0 ? buildSearchTerm([maxBy(variants, estimateFrequency)]) : term;
 }
 

@@ -20,10 +20,14 @@ export function compareSortKeys(firstKey, secondKey) {
     return firstKey === secondKey ? 0 : 1;
 }
 
-/** Returns a copy of `items` in the natural order of `getText(item)`. */
-export function sortNaturally(items, getText) {
+/** Returns an `{ item, key }` for each of `items`, in the natural order of `getText(item)`. */
+export function buildSortedEntries(items, getText) {
     return items
         .map((item) => ({ item, key: getNaturalSortKey(getText(item)) }))
-        .sort((first, second) => compareSortKeys(first.key, second.key))
-        .map(({ item }) => item);
+        .sort((first, second) => compareSortKeys(first.key, second.key));
+}
+
+/** Returns a copy of `items` in the natural order of `getText(item)`. */
+export function sortNaturally(items, getText) {
+    return buildSortedEntries(items, getText).map(({ item }) => item);
 }

@@ -1,5 +1,5 @@
 // Long loops that let the UI run in between. On phones a timer fires with the next frame, so a
-// slice is bounded by time: a fast phone does more work in each, and a slow one still draws.
+// slice is bounded by time: a fast phone does more work in each, and a slow one still renders.
 import { delay } from 'es-toolkit';
 
 const SLICE_DURATION_MS = 8;

@@ -9,10 +9,14 @@ export function listSpellingVariants(word, isPossiblePrefix) {
     for (let index = 0; index < word.length; index += 1) {
         const prefix = word.slice(0, index);
         const suffix = word.slice(index + 1);
-        variants.push(prefix + suffix, prefix + suffix.charAt(0) + word[index] + suffix.slice(1));
+        const deletion = prefix + suffix;
+        const transposition = prefix + suffix.charAt(0) + word[index] + suffix.slice(1);
+        variants.push(deletion, transposition);
         for (const letter of LETTERS) {
             if (isPossiblePrefix(prefix + letter)) {
-                variants.push(prefix + letter + suffix, prefix + letter + word[index] + suffix);
+                const substitution = prefix + letter + suffix;
+                const insertion = prefix + letter + word[index] + suffix;
+                variants.push(substitution, insertion);
             }
         }
         if (!isPossiblePrefix(prefix + word[index])) {

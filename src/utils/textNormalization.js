@@ -19,11 +19,16 @@ export function tokenizeText(text) {
     return foldText(text).split(SEPARATOR_PATTERN).filter(Boolean);
 }
 
+/** In both Arabic-Indic blocks, a digit's value is the last hexadecimal digit of its code point. */
+function convertArabicIndicDigit(digit) {
+    return String(digit.charCodeAt(0) % 16);
+}
+
 /** Trims `text` and converts the digits, signs and separators of localized keypads to ASCII. */
 export function normalizeNumericText(text) {
     return text
         .normalize('NFKC')
-        .replace(ARABIC_INDIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+        .replace(ARABIC_INDIC_DIGIT_PATTERN, convertArabicIndicDigit)
         .replace(/\u066b/g, '.')
         .replace(/[\u2010-\u2014\u2212]/g, '-')
         .replace(/\u2019/g, "'")

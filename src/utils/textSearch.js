@@ -4,6 +4,7 @@ import { tokenizeText } from './textNormalization';
 
 /** Characters of a query beyond this length are ignored. */
 export const MAX_QUERY_LENGTH = 200;
+export const FIELD_END = '|';
 
 /**
  * One whitespace-delimited part of a query.
@@ -16,9 +17,9 @@ export const MAX_QUERY_LENGTH = 200;
  * @property {RegExp|null} wordsPattern Matches several `words`, with or without spaces between them.
  */
 
-/** Puts a space before each word and "|" after each field: " 6205 2rs| ball bearing|". */
+/** Puts a space before each word and FIELD_END after each field: " 6205 2rs| ball bearing|". */
 export function buildSearchText(fields) {
-    return fields.map((field) => ` ${tokenizeText(field ?? '').join(' ')}|`).join('');
+    return fields.map((field) => ` ${tokenizeText(field ?? '').join(' ')}${FIELD_END}`).join('');
 }
 
 /** `words` come from `tokenizeText`, so they contain no regular expression syntax. */
@@ -63,7 +64,7 @@ export function matchesAtIndex(searchText, text, startIndex) {
 export function matchesWordPrefix(searchText, { text, spacedText, wordStart }) {
     let index = searchText.indexOf(wordStart);
     while (index !== -1) {
-        // The first test is a quicker form of the second, for the usual case.
+        // The first test is a fast path for the usual case of the second.
         if (searchText.startsWith(spacedText, index) || matchesAtIndex(searchText, text, index)) {
             return true;
         }

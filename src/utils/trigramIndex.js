@@ -6,13 +6,14 @@ import { minBy, range } from 'es-toolkit';
 import { mapInSlices, processInSlices, startNextSlice } from './slicedIteration';
 
 export const TEXT_START = '^^';
+export const TRIGRAM_LENGTH = 3;
 
-const TRIGRAM_LENGTH = 3;
 /** A character's symbol is its index here. A hash is three symbols as one number. */
 const ALPHABET = ' ^|0123456789abcdefghijklmnopqrstuvwxyz';
 const SYMBOL_COUNT = ALPHABET.length;
+const HASH_COUNT = SYMBOL_COUNT ** TRIGRAM_LENGTH;
 const SPACE_SYMBOL = ALPHABET.indexOf(' ');
-/** If a shorter gram occurs more often than this for each text, a scan soon has enough matches. */
+/** In occurrences per text. For a more frequent short gram, a scan soon has enough matches. */
 const MAX_SHORT_GRAM_FREQUENCY = 0.02;
 
 const SYMBOLS_BY_CODE = [];
@@ -25,45 +26,62 @@ function getSharedSymbol(code) {
     return 1 + (code % (SYMBOL_COUNT - 1));
 }
 
-/** Writes at most `text.length + 1` hashes from `startIndex`, and returns the end index. */
+/** Returns the symbols of `gram` as the digits of one number. Leading spaces do not change it. */
+function computeHash(gram) {
+    let hash = 0;
+    for (let index = 0; index < gram.length; index += 1) {
+        const code = gram.charCodeAt(index);
+        hash = hash * SYMBOL_COUNT + (SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code));
+    }
+    return hash;
+}
+
+const TEXT_START_HASH = computeHash(TEXT_START);
+
+/**
+ * Writes the hashes of `text`, at most `text.length + 1`, to `hashes` from `startIndex`, and adds
+ * them to `countsByHash`. Returns the end index.
+ */
 function writeHashes(text, hashes, startIndex, countsByHash) {
     let hashIndex = startIndex;
-    let first = ALPHABET.indexOf(TEXT_START[0]);
-    let second = first;
-    let isSecondWordStart = false;
-    let isThirdWordStart = false;
-    for (let index = 0; index < text.length; index += 1) {
+    let bigramHash = TEXT_START_HASH;
+    let previousSymbol = TEXT_START_HASH % SYMBOL_COUNT;
+    let isWordStart = false;
+    let isPreviousWordStart = false;
+    const { length } = text;
+    for (let index = 0; index < length; index += 1) {
         const code = text.charCodeAt(index);
-        const third = SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code);
-        if (third === SPACE_SYMBOL) {
-            isThirdWordStart = true;
+        const symbol = SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code);
+        if (symbol === SPACE_SYMBOL) {
+            isWordStart = true;
             continue;
         }
-        const wordStartHash = second * SYMBOL_COUNT + third;
-        const hash = first * SYMBOL_COUNT * SYMBOL_COUNT + wordStartHash;
+        const hash = bigramHash * SYMBOL_COUNT + symbol;
         hashes[hashIndex++] = hash;
         countsByHash[hash] += 1;
-        if (isSecondWordStart) {
-            hashes[hashIndex++] = wordStartHash;
-            countsByHash[wordStartHash] += 1;
+        bigramHash = previousSymbol * SYMBOL_COUNT + symbol;
+        // A word's first bigram has the same hash as the trigram with a space before it.
+        if (isPreviousWordStart) {
+            hashes[hashIndex++] = bigramHash;
+            countsByHash[bigramHash] += 1;
         }
-        first = second;
-        second = third;
-        isSecondWordStart = isThirdWordStart;
-        isThirdWordStart = false;
+        previousSymbol = symbol;
+        isPreviousWordStart = isWordStart;
+        isWordStart = false;
     }
     // Without this trigram, none would start with the last character of the last word.
-    const endHash = (first * SYMBOL_COUNT + second) * SYMBOL_COUNT + SPACE_SYMBOL;
+    const endHash = bigramHash * SYMBOL_COUNT + SPACE_SYMBOL;
     hashes[hashIndex++] = endHash;
     countsByHash[endHash] += 1;
     return hashIndex;
 }
 
 function computeOffsets(countsByHash) {
-    const hashCount = countsByHash.length;
-    const offsets = new Uint32Array(hashCount + 1);
-    for (let hash = 0; hash < hashCount; hash += 1) {
-        offsets[hash + 1] = offsets[hash] + countsByHash[hash];
+    const offsets = new Uint32Array(HASH_COUNT + 1);
+    let offset = 0;
+    for (let hash = 0; hash < HASH_COUNT; hash += 1) {
+        offset += countsByHash[hash];
+        offsets[hash + 1] = offset;
     }
     return offsets;
 }
@@ -79,7 +97,7 @@ export async function buildTrigramIndex(texts) {
     });
     await startNextSlice();
     const hashes = new Uint16Array(maxHashCount);
-    const countsByHash = new Uint32Array(SYMBOL_COUNT ** TRIGRAM_LENGTH);
+    const countsByHash = new Uint32Array(HASH_COUNT);
     let postingCount = 0;
     const endIndexes = await mapInSlices(texts, (text) => {
         postingCount = writeHashes(text, hashes, postingCount, countsByHash);
@@ -88,10 +106,12 @@ export async function buildTrigramIndex(texts) {
 
     await startNextSlice();
     const offsets = computeOffsets(countsByHash);
-    const postings = new (texts.length <= 2 ** 16 ? Uint16Array : Uint32Array)(postingCount);
+    const PostingArray = texts.length <= 2 ** 16 ? Uint16Array : Uint32Array;
+    const postings = new PostingArray(postingCount);
     const nextOffsets = offsets.slice();
     await processInSlices(endIndexes, (endIndex, textIndex) => {
-        for (let index = endIndexes[textIndex - 1] ?? 0; index < endIndex; index += 1) {
+        const startIndex = textIndex === 0 ? 0 : endIndexes[textIndex - 1];
+        for (let index = startIndex; index < endIndex; index += 1) {
             postings[nextOffsets[hashes[index]]++] = textIndex;
         }
     });
@@ -106,11 +126,7 @@ export function listGrams(text) {
 
 /** The trigrams that start with a shorter `gram` have consecutive hashes, and so one range. */
 function getPostingRange({ offsets }, gram) {
-    let hash = 0;
-    for (let index = 0; index < gram.length; index += 1) {
-        const code = gram.charCodeAt(index);
-        hash = hash * SYMBOL_COUNT + (SYMBOLS_BY_CODE[code] ?? getSharedSymbol(code));
-    }
+    const hash = computeHash(gram);
     const hashCount = SYMBOL_COUNT ** (TRIGRAM_LENGTH - gram.length);
     return { start: offsets[hash * hashCount], end: offsets[(hash + 1) * hashCount] };
 }
