@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { buildJpegBytes, SAMPLE_PNG_BASE64 } from './sampleImages';
 
@@ -16,19 +16,11 @@ export function createTestViews(files) {
         return <View testID="camera" {...props} />;
     };
 
-    const SignatureCanvas = ({ ref, onStrokeEnd, ...props }) => {
-        const hasStrokeRef = useRef(false);
+    const SignatureCanvas = ({ ref, ...props }) => {
         useImperativeHandle(ref, () => ({
-            readSignature: async () => (hasStrokeRef.current ? SAMPLE_PNG_BASE64 : null),
-            clearSignature: () => {
-                hasStrokeRef.current = false;
-            },
+            readSignature: async () => (props.strokes.length > 0 ? SAMPLE_PNG_BASE64 : null),
         }));
-        const handleStrokeEnd = () => {
-            hasStrokeRef.current = true;
-            onStrokeEnd();
-        };
-        return <View testID="signature-canvas" onStrokeEnd={handleStrokeEnd} {...props} />;
+        return <View testID="signature-canvas" {...props} />;
     };
 
     const DatePicker = (props) => <View testID="date-picker" {...props} />;

@@ -1,18 +1,18 @@
+import { compact } from 'es-toolkit';
 import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import './views.css';
 
 const PIXEL_RATIO = 2;
-const PEN_WIDTH_PX = 2.5;
 
 const getPoint = ({ nativeEvent }) => [nativeEvent.offsetX, nativeEvent.offsetY];
 
-function drawStrokes(canvas, strokes, { penColor, backgroundColor }) {
+function drawStrokes(canvas, strokes, { penColor, penWidth, backgroundColor }) {
     canvas.width = canvas.clientWidth * PIXEL_RATIO;
     canvas.height = canvas.clientHeight * PIXEL_RATIO;
     const context = Object.assign(canvas.getContext('2d'), {
         fillStyle: backgroundColor,
         strokeStyle: penColor,
-        lineWidth: PEN_WIDTH_PX,
+        lineWidth: penWidth,
         lineCap: 'round',
         lineJoin: 'round',
     });
@@ -25,16 +25,27 @@ function drawStrokes(canvas, strokes, { penColor, backgroundColor }) {
     context.stroke();
 }
 
-const SignatureCanvas = ({ ref, penColor, backgroundColor, onStrokeStart, onStrokeEnd }) => {
+const SignatureCanvas = ({
+    ref,
+    penColor,
+    penWidth,
+    backgroundColor,
+    strokes,
+    onStrokesChange,
+    onStrokeStart,
+    onStrokeEnd,
+}) => {
     const canvasRef = useRef(null);
-    const strokesRef = useRef([]);
+    const activeStrokeRef = useRef(null);
 
     const redrawCanvas = useCallback(() => {
         if (canvasRef.current) {
-            drawStrokes(canvasRef.current, strokesRef.current, { penColor, backgroundColor });
+            const allStrokes = compact([...strokes, activeStrokeRef.current]);
+            drawStrokes(canvasRef.current, allStrokes, { penColor, penWidth, backgroundColor });
         }
-    }, [penColor, backgroundColor]);
+    }, [strokes, penColor, penWidth, backgroundColor]);
 
+    // observe() also reports the current size, so each change of `strokes` redraws.
     useEffect(() => {
         const observer = new ResizeObserver(redrawCanvas);
         observer.observe(canvasRef.current);
@@ -42,37 +53,39 @@ const SignatureCanvas = ({ ref, penColor, backgroundColor, onStrokeStart, onStro
     }, [redrawCanvas]);
 
     useImperativeHandle(ref, () => ({
-        clearSignature() {
-            strokesRef.current = [];
-            redrawCanvas();
-        },
         async readSignature() {
-            const isEmpty = strokesRef.current.length === 0;
+            const isEmpty = strokes.length === 0;
             return isEmpty ? null : canvasRef.current.toDataURL('image/png').split(',')[1];
         },
     }));
 
     const startStroke = (event) => {
         event.target.setPointerCapture(event.pointerId);
-        strokesRef.current.push([getPoint(event)]);
+        activeStrokeRef.current = [getPoint(event)];
         redrawCanvas();
-        onStrokeStart?.();
+        onStrokeStart();
     };
 
     const extendStroke = (event) => {
         if (event.target.hasPointerCapture(event.pointerId)) {
-            strokesRef.current.at(-1).push(getPoint(event));
+            activeStrokeRef.current.push(getPoint(event));
             redrawCanvas();
         }
+    };
+
+    const endStroke = () => {
+        onStrokesChange([...strokes, activeStrokeRef.current]);
+        activeStrokeRef.current = null;
+        onStrokeEnd();
     };
 
     return (
         <canvas
             ref={canvasRef}
             className="signature-canvas"
-            onPointerDown={startStroke}
+            onPointerDown={(event) => event.isPrimary && startStroke(event)}
             onPointerMove={extendStroke}
-            onLostPointerCapture={() => onStrokeEnd?.()}
+            onLostPointerCapture={endStroke}
         />
     );
 };

@@ -1,5 +1,6 @@
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { useImperativeHandle, useRef } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import SignaturePad from 'react-native-signature-canvas';
 
 const REPLY_TIMEOUT_MS = 5000;
@@ -15,37 +16,66 @@ const PAGE_STYLE = `
     .m-signature-pad--footer { display: none; }
 `;
 
-const SignatureCanvas = ({ ref, penColor, backgroundColor, onStrokeStart, onStrokeEnd }) => {
+/** The pad is a WebView. It runs commands in order, and replies to each with a message. */
+const SignatureCanvas = ({
+    ref,
+    penColor,
+    penWidth,
+    backgroundColor,
+    strokes,
+    onStrokesChange,
+    onStrokeStart,
+    onStrokeEnd,
+}) => {
     const padRef = useRef(null);
-    const replyHandlerRef = useRef(null);
-    const handleReply = (reply) => replyHandlerRef.current?.(reply);
+    const isPageLoadedRef = useRef(false);
+    const exportHandlerRef = useRef(null);
+    const handleExport = (dataUrl) => exportHandlerRef.current?.(dataUrl);
+    const requestStrokes = () => padRef.current.getData();
 
-    /** Runs `command` on the pad, which is a WebView, and resolves to the message it posts back. */
-    const sendCommand = (command) =>
+    useEffect(() => {
+        if (strokes.length === 0 && isPageLoadedRef.current) {
+            padRef.current.clearSignature();
+        }
+    }, [strokes.length]);
+
+    // The page also loads again, empty, after iOS has terminated its process.
+    function handlePageLoad() {
+        isPageLoadedRef.current = true;
+        if (strokes.length > 0) {
+            padRef.current.fromData(strokes);
+        }
+    }
+
+    function handleStrokeEnd() {
+        requestStrokes();
+        onStrokeEnd();
+    }
+
+    // fromData() also replies with the strokes, which are then unchanged.
+    function handleStrokesReply(json) {
+        const padStrokes = JSON.parse(json);
+        if (!isEqual(padStrokes, strokes)) {
+            onStrokesChange(padStrokes);
+        }
+    }
+
+    const readSignature = () =>
         new Promise((resolve, reject) => {
             const timeoutId = setTimeout(() => {
                 const message = `Signature pad did not reply within ${REPLY_TIMEOUT_MS} ms`;
                 reject(new AppError(ErrorCode.IMAGE_UNREADABLE, message));
             }, REPLY_TIMEOUT_MS);
-            replyHandlerRef.current = (reply) => {
+            exportHandlerRef.current = (dataUrl) => {
                 clearTimeout(timeoutId);
-                resolve(reply);
+                resolve(dataUrl ? dataUrl.split(',')[1] : null);
             };
-            command(padRef.current);
+            // The pad can lose its background color when it is laid out, which would make the PNG
+            // transparent. Redrawing the strokes paints the background again.
+            padRef.current.fromData(strokes);
+            padRef.current.readSignature();
         });
-
-    useImperativeHandle(ref, () => ({
-        clearSignature: () => padRef.current.clearSignature(),
-
-        async readSignature() {
-            // The pad loses its background color when it is first laid out, which would make the
-            // PNG transparent. Redrawing the strokes paints the background again.
-            const strokes = JSON.parse(await sendCommand((pad) => pad.getData()));
-            await sendCommand((pad) => pad.fromData(strokes));
-            const dataUrl = await sendCommand((pad) => pad.readSignature());
-            return dataUrl ? dataUrl.split(',')[1] : null;
-        },
-    }));
+    useImperativeHandle(ref, () => ({ readSignature }));
 
     return (
         <SignaturePad
@@ -53,17 +83,20 @@ const SignatureCanvas = ({ ref, penColor, backgroundColor, onStrokeStart, onStro
             imageType="image/png"
             penColor={penColor}
             backgroundColor={backgroundColor}
-            minWidth={1}
-            maxWidth={3}
+            // The radii of the fastest and the slowest line.
+            minWidth={penWidth * 0.25}
+            maxWidth={penWidth * 0.75}
             webStyle={PAGE_STYLE}
             webviewContainerStyle={{ backgroundColor }}
             // On Android, this keeps an enclosing ScrollView from intercepting vertical strokes.
             nestedScrollEnabled
+            onLoadEnd={handlePageLoad}
             onBegin={onStrokeStart}
-            onEnd={onStrokeEnd}
-            onGetData={handleReply}
-            onOK={handleReply}
-            onEmpty={handleReply}
+            onEnd={handleStrokeEnd}
+            onClear={requestStrokes}
+            onGetData={handleStrokesReply}
+            onOK={handleExport}
+            onEmpty={handleExport}
         />
     );
 };

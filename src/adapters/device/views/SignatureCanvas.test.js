@@ -1,61 +1,102 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { WebView } from 'react-native-webview';
 import SignatureCanvas from './SignatureCanvas';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.fn() }));
 
-/** Renders the canvas over a page that answers each of its functions with the given message. */
-function renderCanvas(replyByFunctionName) {
-    const calledFunctionNames = [];
-    WebView.mockImplementation(({ ref, onMessage }) => {
-        ref.current = {
-            injectJavaScript(script) {
-                const [functionName] = script.split('(');
-                calledFunctionNames.push(functionName);
-                if (functionName in replyByFunctionName) {
-                    onMessage({ nativeEvent: { data: replyByFunctionName[functionName] } });
-                }
-            },
-        };
+const STROKES = [{ points: [{ x: 10, y: 20, time: 1 }] }];
+const STROKES_JSON = JSON.stringify(STROKES);
+const PNG_REPLY = { readSignature: 'data:image/png;base64,AAAA' };
+
+/** Loads the canvas over a page that answers each of its functions with the given message. */
+function loadCanvas(strokes, replyByFunctionName = {}) {
+    const getPageProps = () => WebView.mock.lastCall[0];
+    const postMessage = (data) => getPageProps().onMessage({ nativeEvent: { data } });
+    const scripts = [];
+    function injectJavaScript(script) {
+        scripts.push(script);
+        const [functionName] = script.split('(');
+        if (functionName in replyByFunctionName) {
+            postMessage(replyByFunctionName[functionName]);
+        }
+    }
+    WebView.mockImplementation(({ ref }) => {
+        ref.current = { injectJavaScript };
         return null;
     });
-    const canvasRef = createRef();
-    render(<SignatureCanvas ref={canvasRef} penColor="black" backgroundColor="white" />);
-    return { canvas: canvasRef.current, calledFunctionNames };
+    const props = {
+        ref: createRef(),
+        penWidth: 4,
+        onStrokesChange: jest.fn(),
+        onStrokeEnd: jest.fn(),
+    };
+    render(<SignatureCanvas {...props} strokes={strokes} />);
+    act(() => getPageProps().onLoadEnd());
+    return { canvas: props.ref.current, props, scripts, postMessage };
 }
 
-const SIGNED_PAGE = {
-    getData: '[{}]',
-    fromData: '[{}]',
-    readSignature: 'data:image/png;base64,AAAA',
-};
+describe('strokes', () => {
+    test('are drawn when the page loads', () => {
+        const { scripts } = loadCanvas(STROKES);
 
-test('resolves to the base64 without the data URL prefix', async () => {
-    expect(await renderCanvas(SIGNED_PAGE).canvas.readSignature()).toBe('AAAA');
+        expect(scripts).toEqual([expect.stringContaining(`fromData(${STROKES_JSON}`)]);
+    });
+
+    test('are reported when a stroke ends', () => {
+        const { props, postMessage } = loadCanvas([], { getData: STROKES_JSON });
+
+        postMessage('END');
+
+        expect(props.onStrokesChange).toHaveBeenCalledWith(STROKES);
+    });
+
+    test('are not reported when they are only redrawn', () => {
+        const { props } = loadCanvas(STROKES, { fromData: STROKES_JSON });
+
+        expect(props.onStrokesChange).not.toHaveBeenCalled();
+    });
+
+    test('are cleared by an empty array', () => {
+        const { props, scripts } = loadCanvas(STROKES);
+
+        screen.rerender(<SignatureCanvas {...props} strokes={[]} />);
+
+        expect(scripts.at(-1)).toMatch(/^clearSignature/);
+    });
 });
 
-test('repaints the background before it exports the PNG', async () => {
-    const { canvas, calledFunctionNames } = renderCanvas(SIGNED_PAGE);
+describe('readSignature', () => {
+    test('resolves to the base64 without the data URL prefix', async () => {
+        expect(await loadCanvas(STROKES, PNG_REPLY).canvas.readSignature()).toBe('AAAA');
+    });
 
-    await canvas.readSignature();
+    test('repaints the background before it exports the PNG', async () => {
+        const { canvas, scripts } = loadCanvas(STROKES, PNG_REPLY);
+        const loadScriptCount = scripts.length;
 
-    expect(calledFunctionNames).toEqual(['getData', 'fromData', 'readSignature']);
-});
+        await canvas.readSignature();
 
-test('resolves to null when nothing is drawn', async () => {
-    const { canvas } = renderCanvas({ getData: '[]', fromData: '[]', readSignature: 'EMPTY' });
+        expect(scripts.slice(loadScriptCount)).toEqual([
+            expect.stringMatching(/^fromData/),
+            expect.stringMatching(/^readSignature/),
+        ]);
+    });
 
-    expect(await canvas.readSignature()).toBeNull();
-});
+    test('resolves to null when nothing is drawn', async () => {
+        const { canvas } = loadCanvas([], { readSignature: 'EMPTY' });
 
-test('rejects when the page does not reply', async () => {
-    jest.useFakeTimers();
-    const signature = renderCanvas({}).canvas.readSignature();
+        expect(await canvas.readSignature()).toBeNull();
+    });
 
-    jest.runOnlyPendingTimers();
-    jest.useRealTimers();
+    test('rejects when the page does not reply', async () => {
+        jest.useFakeTimers();
+        const signature = loadCanvas(STROKES).canvas.readSignature();
 
-    await expect(signature).rejects.toMatchObject({ code: ErrorCode.IMAGE_UNREADABLE });
+        jest.runOnlyPendingTimers();
+        jest.useRealTimers();
+
+        await expect(signature).rejects.toMatchObject({ code: ErrorCode.IMAGE_UNREADABLE });
+    });
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { SectionHeader } from '../../../components/common';
@@ -7,14 +7,28 @@ import { FormField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import { useStyles, useTheme } from '../../../theme';
 
+/** A tablet has a larger pad, so its lines need more width to stay visible in a thumbnail. */
+const PEN_WIDTH = { phone: 4, tablet: 6 };
+const MIN_TABLET_SIZE = 600;
+
 /**
  * Dark ink on white in both themes. `ref` is the SignatureCanvas. `onDrawingChange(isDrawing)` tells
- * the screen when it must not scroll, and `onStroke()` that a stroke was drawn.
+ * the screen when it must not scroll.
  */
-const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear, style }) => {
+const SignatureField = ({
+    ref,
+    height,
+    strokes,
+    error,
+    onDrawingChange,
+    onStrokesChange,
+    style,
+}) => {
     const { views } = useServices();
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
+    const windowSize = useWindowDimensions();
+    const isTablet = Math.min(windowSize.width, windowSize.height) >= MIN_TABLET_SIZE;
     const [errorHeight, setErrorHeight] = useState(0);
     const startDrawing = () => onDrawingChange(true);
     const stopDrawing = () => onDrawingChange(false);
@@ -26,17 +40,12 @@ const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear
         }
     }
 
-    function handleStrokeEnd() {
-        stopDrawing();
-        onStroke();
-    }
-
     return (
         <View style={style}>
             <SectionHeader
                 title="Sign below"
                 actionLabel="Clear"
-                onAction={onClear}
+                onAction={strokes.length > 0 ? () => onStrokesChange([]) : undefined}
                 style={styles.header}
             />
             <View onLayout={storeErrorHeight} style={!error && { marginBottom: errorHeight }}>
@@ -52,9 +61,12 @@ const SignatureField = ({ ref, height, error, onDrawingChange, onStroke, onClear
                         <views.SignatureCanvas
                             ref={ref}
                             penColor={colors.signatureInk}
+                            penWidth={isTablet ? PEN_WIDTH.tablet : PEN_WIDTH.phone}
                             backgroundColor={colors.signaturePaper}
+                            strokes={strokes}
+                            onStrokesChange={onStrokesChange}
                             onStrokeStart={startDrawing}
-                            onStrokeEnd={handleStrokeEnd}
+                            onStrokeEnd={stopDrawing}
                         />
                         <View style={styles.baseline}>
                             <Svg width="100%" height={2}>

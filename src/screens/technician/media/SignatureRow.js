@@ -30,7 +30,7 @@ const SignatureRow = ({ entry }) => {
 };
 
 const styles = StyleSheet.create({
-    thumbnail: { width: 72, height: 52 },
+    thumbnail: { width: 84, height: 56 },
 });
 
 export default SignatureRow;

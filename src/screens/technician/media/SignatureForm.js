@@ -1,0 +1,142 @@
+import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { MAX_NAME_LENGTH } from '@shiftwrench/functions/shared/limits';
+import { clamp } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import {
+    ActionButton,
+    displayToast,
+    InlineBanner,
+    ScreenContainer,
+} from '../../../components/common';
+import { TextField } from '../../../components/form';
+import DiscardDialog from '../../../components/form/DiscardDialog';
+import { getUserMessage } from '../../../config/userMessages';
+import { useServices } from '../../../context/ServicesContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useScreenDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useStyles } from '../../../theme';
+import SignatureField from './SignatureField';
+import SignedWorkSummary from './SignedWorkSummary';
+import { useSignatureDraft } from './useSignatureDraft';
+
+const MIN_PAD_HEIGHT = 150;
+const MAX_PAD_HEIGHT = 400;
+const MIN_PAD_ASPECT_RATIO = 1.4;
+/** The height of everything above and below the pad. */
+const RESERVED_HEIGHT = { portrait: 380, landscape: 220 };
+
+/** Returns the error's message under the key of the element that displays it. */
+function getErrorMessages(error) {
+    if (error === null) {
+        return {};
+    }
+    const message = getUserMessage(error);
+    if (error.code === ErrorCode.SIGNATURE_EMPTY) {
+        return { pad: message };
+    }
+    return error.details?.field === 'signerName' ? { signerName: message } : { form: message };
+}
+
+const SignatureForm = ({ taskId, header }) => {
+    const { mediaService } = useServices();
+    const styles = useStyles(createStyles);
+    const { width, height } = useWindowDimensions();
+    const canvasRef = useRef(null);
+    const scrollRef = useRef(null);
+    const [isDrawing, setIsDrawing] = useState(false);
+    const draft = useSignatureDraft(taskId);
+    const { draftId, signerName } = draft;
+    const { dialogProps, closeSavedForm } = useScreenDiscardGuard(draft);
+
+    const { runAction, error, clearError } = useAsyncAction(
+        async () => {
+            const pngBase64 = await canvasRef.current.readSignature();
+            await mediaService.addSignature({ taskId, signerName, pngBase64, draftId });
+            displayToast({ message: 'Signature saved' });
+            closeSavedForm();
+        },
+        { isErrorInline: true }
+    );
+
+    // The message is under the pad, which can end below a short window.
+    useEffect(() => {
+        if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
+            scrollRef.current.scrollToEnd({ animated: false });
+        }
+    }, [error]);
+
+    function changeSignerName(name) {
+        clearError();
+        draft.updateSignerName(name);
+    }
+
+    function changeStrokes(strokes) {
+        draft.updateStrokes(strokes);
+        // Clearing an error above the pad would move the pad between two strokes.
+        if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
+            clearError();
+        }
+    }
+
+    const errorMessages = getErrorMessages(error);
+    const isLandscape = width > height;
+    const freeHeight =
+        height - (isLandscape ? RESERVED_HEIGHT.landscape : RESERVED_HEIGHT.portrait);
+    const maxPadHeight = Math.min(MAX_PAD_HEIGHT, width / MIN_PAD_ASPECT_RATIO);
+    return (
+        <ScreenContainer
+            header={header}
+            footer={<ActionButton label="Save signature" onPress={runAction} />}
+            maxWidth={isLandscape ? 900 : undefined}
+            scrollRef={scrollRef}
+            isScrollEnabled={!isDrawing}
+            contentStyle={isLandscape && styles.columns}
+        >
+            <View style={[styles.fields, isLandscape && styles.fieldsColumn]}>
+                {errorMessages.form ? (
+                    <InlineBanner tone="danger" message={errorMessages.form} />
+                ) : null}
+                {draft.wasDrawingStale ? (
+                    <InlineBanner
+                        tone="warning"
+                        title="Ask for the signature again"
+                        message="It was not saved, and the work may have changed since."
+                    />
+                ) : null}
+                <SignedWorkSummary taskId={taskId} />
+                <TextField
+                    label="Signer name"
+                    placeholder="Who is signing?"
+                    value={signerName}
+                    error={errorMessages.signerName}
+                    characterLimit={MAX_NAME_LENGTH}
+                    autoCapitalize="words"
+                    autoCorrect={false}
+                    returnKeyType="done"
+                    onChangeText={changeSignerName}
+                />
+            </View>
+            <SignatureField
+                ref={canvasRef}
+                height={clamp(freeHeight, MIN_PAD_HEIGHT, maxPadHeight)}
+                strokes={draft.strokes}
+                error={errorMessages.pad}
+                onDrawingChange={setIsDrawing}
+                onStrokesChange={changeStrokes}
+                style={isLandscape && styles.padColumn}
+            />
+            <DiscardDialog {...dialogProps} />
+        </ScreenContainer>
+    );
+};
+
+const createStyles = ({ spacing }) => ({
+    columns: { flexDirection: 'row', gap: spacing.lg },
+    fields: { gap: spacing.sm },
+    fieldsColumn: { flex: 2 },
+    padColumn: { flex: 3 },
+});
+
+export default SignatureForm;
