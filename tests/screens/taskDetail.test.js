@@ -46,10 +46,18 @@ describe('task facts', () => {
         await openTask({}, { assetHistory });
 
         expect(
-            screen.getByText(
-                `Pump house · last serviced ${formatDayMonth('2026-10-14', TEST_DATE)}`
-            )
+            screen.getByText(`Pump house · serviced ${formatDayMonth('2026-10-14', TEST_DATE)}`)
         ).toBeOnTheScreen();
+    });
+});
+
+describe('header actions', () => {
+    test('the pin button pins the task', async () => {
+        const device = await openTask();
+
+        await pressButton('Pin task');
+
+        expect(getTask(device).pinned).toBe(true);
     });
 
     test('offline, adding a task to the work order needs a connection', async () => {
@@ -82,7 +90,9 @@ describe('task facts', () => {
 
         expect(screen.getByRole('heading', { name: DEFAULT_ASSET.name })).toBeOnTheScreen();
     });
+});
 
+describe('status', () => {
     test('a manual change to "In progress" starts no timer', async () => {
         const device = await openTask();
 
@@ -99,14 +109,6 @@ describe('task facts', () => {
         expect(
             screen.getAllByRole('button', { name: /^(Time|Part|Photo|Comment|Sign)$/ })
         ).toHaveLength(5);
-    });
-
-    test('the pin button pins the task', async () => {
-        const device = await openTask();
-
-        await pressButton('Pin task');
-
-        expect(getTask(device).pinned).toBe(true);
     });
 
     test.each([

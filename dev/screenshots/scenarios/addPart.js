@@ -42,7 +42,7 @@ export const scenarios = [
             await typeQuery(page, 'flux capacitor');
             await control.captureScreen('add-part-no-matches');
             await typeQuery(page, '6205');
-            await pressButton(page, /^6205-2RS/);
+            await pressButton(page, /^6205-.?2RS/);
             await pressButton(page, 'One more');
             await control.captureScreen('add-part-above-stock');
             await addPart(page, 'Add and scan next');
@@ -61,7 +61,7 @@ export const scenarios = [
                 type: 'partUsage',
                 taskId: TASK_ID,
                 authorId: 'user-alex',
-                createdAt: Date.now(),
+                createdAt: await control.runInApp(({ adapters }) => adapters.clock.getTime()),
                 submissionId: null,
                 isSubmitted: false,
                 partId: BEARING_ID,
@@ -72,7 +72,7 @@ export const scenarios = [
             });
             await scrollToHeading(page, /^Parts/);
             await control.captureScreen('parts-section');
-            await pressButton(page, /^6205-2RS/);
+            await pressButton(page, /^6205-.?2RS/);
             await control.captureScreen('part-entries');
             await pressButton(page, /^By you/);
             await control.captureScreen('part-edit');
@@ -86,6 +86,8 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await control.openRoute('Inventory');
             await control.captureScreen('inventory');
+            await control.openRoute('Part', { partId: 'part-deleted' });
+            await control.captureScreen('part-deleted');
             await control.openRoute('Part', { partId: BEARING_ID });
             await control.captureScreen('part-details');
             await pressButton(page, 'Back');
@@ -96,7 +98,7 @@ export const scenarios = [
             }, TASK_ID);
             await typeQuery(page, 'mechanical seal');
             await control.captureScreen('inventory-long-text');
-            await control.openRoute('Part', { partId: LONG_TEXT_PART.id });
+            await pressButton(page, /^CARTRIDGE/);
             await control.captureScreen('part-details-with-timer');
             await pressButton(page, /^Add to/);
         },

@@ -133,6 +133,41 @@ export const scenarios = [
         },
     },
     {
+        name: 'photo-viewer-deleted',
+        user: 'sam',
+        settings: { mediaDelayMs: 600_000 },
+        async prepareScreen(page, control) {
+            await receiveColleagueEntries(control);
+            await control.openRoute('MediaViewer', { entryId: 'sent-photo' });
+            await control.captureScreen('photo-viewer-loading');
+            await control.receiveDocument('taskEntries', { id: 'sent-photo', isDeleted: true });
+        },
+    },
+    {
+        name: 'signature-not-restored',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            async function restartOnSignature() {
+                await control.startApp();
+                await control.openRoute('Signature', { taskId: TASK_ID });
+            }
+            await control.openRoute('Signature', { taskId: TASK_ID });
+            await control.drawSignature();
+            await page.getByLabel('Signer name').fill('Dana Cole');
+            await page.waitForFunction(() =>
+                window.previewControl.userServices.store
+                    .getState()
+                    .drafts.getAll()
+                    .some(({ values }) => values.signerName)
+            );
+            await restartOnSignature();
+            await control.captureScreen('signature-restored');
+            await control.advanceClock(60);
+            await restartOnSignature();
+        },
+    },
+    {
         name: 'signature-limit',
         user: 'sam',
         async prepareScreen(page, control) {
@@ -142,8 +177,10 @@ export const scenarios = [
             await pressButton(page, 'Sign');
             await pressButton(page, 'Save signature');
             await control.captureScreen('signature-empty');
-            await page.getByLabel('Signer name').fill('Dana Cole');
             await control.drawSignature();
+            await pressButton(page, 'Save signature');
+            await control.captureScreen('signature-no-name');
+            await page.getByLabel('Signer name').fill('Dana Cole');
             await control.captureScreen('signature-pad');
             await pressButton(page, 'Save signature');
             await page.getByText('Signature saved').click();

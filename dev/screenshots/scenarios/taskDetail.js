@@ -1,3 +1,4 @@
+import { HoldReason } from '@shiftwrench/functions/shared/constants';
 import { pressControl } from '../pageActions.js';
 
 const TASK_ID = 'task-1042-1';
@@ -101,6 +102,73 @@ export const scenarios = [
         },
     },
     {
+        name: 'task-loading',
+        user: 'sam',
+        async prepareScreen(page, control) {
+            // On a busy machine, the capture can take longer than the request's timeout.
+            await control.runInApp(({ adapters }) => {
+                adapters.backend.requestTimeoutMs = 600_000;
+            });
+            await control.openRoute('TaskDetail', { taskId: 'task-not-downloaded' });
+        },
+    },
+    {
+        name: 'task-work-order-closed',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const receiveTask = (fields) =>
+                control.receiveDocument('tasks', { id: TASK_ID, ...fields });
+            await control.advanceClock(9 * 60);
+            const now = await control.runInApp(({ adapters }) => adapters.clock.getTime());
+            await receiveTask({
+                status: 'completed',
+                completedAt: now,
+                submissionId: 'submission-1',
+            });
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await control.captureScreen('task-uploading');
+            await receiveTask({ status: 'uploaded', uploadedAt: now, submissionId: null });
+            await control.captureScreen('task-uploaded');
+            await control.receiveDocument('tasks', {
+                id: QUEUED_TASK_ID,
+                releasedBy: 'user-alex',
+                holdReason: HoldReason.END_OF_SHIFT,
+                holdNote: 'The drain valve is tight. The filter bowls are still to check.',
+            });
+            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
+            await control.captureScreen('task-handed-over');
+            await control.closeTaskWorkOrder(QUEUED_TASK_ID);
+        },
+    },
+    {
+        name: 'task-returning',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await recordWork(control);
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await pressControl(page, 'Pause timer');
+            await control.captureScreen('task-paused');
+            await pressControl(page, 'More actions');
+            await pressControl(page, 'Return to the queue', 'menuitem');
+            await control.captureScreen('task-return-sheet');
+            await pressControl(page, 'Return to the queue');
+            await dismissToast(page, 'Returned to the queue');
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+        },
+    },
+    {
+        name: 'task-manager-assigned',
+        user: 'manager',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
+            await control.captureScreen('task-manager-queued');
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+        },
+    },
+    {
         name: 'task-not-found',
         user: 'sam',
         async prepareScreen(page, control) {
@@ -113,8 +181,6 @@ export const scenarios = [
         name: 'task-menu',
         user: 'sam',
         async prepareScreen(page, control) {
-            await control.openRoute('TaskDetail', { taskId: 'task-not-downloaded' });
-            await control.captureScreen('task-loading');
             await control.reassignTask(QUEUED_TASK_ID, 'user-alex');
             await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
             await control.captureScreen('task-read-only');

@@ -48,9 +48,9 @@ const CommentSheet = ({ taskId, entry, onClose }) => {
             draftScope={{ entryId: entry?.id, taskId, commentField: 'text' }}
             initialText={entry?.text ?? ''}
             canKeepDraft={!entry && canWork}
+            canDelete={Boolean(entry)}
             renderForm={renderCommentField}
             onSave={saveComment}
-            onDelete={entry && (() => entryService.deleteEntry({ entryId: entry.id, draftId }))}
             onClose={onClose}
         />
     );

@@ -1,21 +1,15 @@
-import { useState } from 'react';
-
-import {
-    ActionButton,
-    BottomSheet,
-    ConfirmDialog,
-    FooterActions,
-} from '../../../components/common';
+import { ActionButton, BottomSheet, FooterActions } from '../../../components/common';
 import DiscardDialog from '../../../components/form/DiscardDialog';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSheetDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useDraft } from '../../../hooks/useDraft';
+import DeleteEntryButton from './DeleteEntryButton';
 
 /**
  * A sheet that edits one text, stored as the draft `draftId` with the DraftScope `draftScope`.
- * `renderForm(fieldProps, saveForm)` renders the field. `onSave(text)` and the optional `onDelete()`
- * must remove the draft. `noun` names the text in buttons. `canKeepDraft` is for a caller that
- * displays the draft after the sheet closes.
+ * `renderForm(fieldProps, saveForm)` renders the field, and `onSave(text)` must remove the draft.
+ * `noun` names the text in buttons. `canDelete` offers to delete the entry of `draftScope`.
+ * `canKeepDraft` is for a caller that displays the draft after the sheet closes.
  */
 const EntrySheet = ({
     title,
@@ -24,23 +18,17 @@ const EntrySheet = ({
     draftId,
     draftScope,
     initialText,
+    canDelete,
     canKeepDraft,
     renderForm,
     onSave,
-    onDelete,
     onClose,
 }) => {
-    const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const draft = useDraft(draftId, { text: initialText }, draftScope);
     const { dialogProps, requestClose } = useSheetDiscardGuard(draft, onClose);
 
     const saveAction = useAsyncAction(() => onSave(draft.values.text).then(() => onClose()), {
         isErrorInline: true,
-    });
-    const deleteAction = useAsyncAction(async () => {
-        setIsConfirmingDeletion(false);
-        await onDelete();
-        onClose();
     });
 
     const fieldProps = {
@@ -62,11 +50,14 @@ const EntrySheet = ({
     );
     const footer = (
         <FooterActions>
-            {onDelete ? (
-                <ActionButton
-                    label="Delete"
-                    variant="danger"
-                    onPress={() => setIsConfirmingDeletion(true)}
+            {canDelete ? (
+                <DeleteEntryButton
+                    entryId={draftScope.entryId}
+                    draftId={draftId}
+                    title={`Delete this ${noun}?`}
+                    message="This cannot be undone."
+                    confirmLabel={`Delete ${noun}`}
+                    onDeleted={onClose}
                 />
             ) : null}
             <ActionButton label={`Save ${noun}`} onPress={saveAction.runAction} />
@@ -77,15 +68,6 @@ const EntrySheet = ({
             <BottomSheet title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
                 {renderForm(fieldProps, saveAction.runAction)}
             </BottomSheet>
-            <ConfirmDialog
-                isVisible={isConfirmingDeletion}
-                title={`Delete this ${noun}?`}
-                message="This cannot be undone."
-                confirmLabel={`Delete ${noun}`}
-                isDestructive
-                onConfirm={deleteAction.runAction}
-                onCancel={() => setIsConfirmingDeletion(false)}
-            />
             <DiscardDialog {...dialogProps} alternativeButton={canKeepDraft ? draftButton : null} />
         </>
     );

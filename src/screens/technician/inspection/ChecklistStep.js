@@ -48,7 +48,9 @@ const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
                     onInputErrorChange={setHasInputError}
                 />
             </View>
-            {hasProblem ? <StepProblemLink task={task} item={item} /> : null}
+            {hasProblem ? (
+                <StepProblemLink task={task} item={item} style={isListRow && styles.linkUnderRow} />
+            ) : null}
         </View>
     );
 };
@@ -56,6 +58,8 @@ const ChecklistStep = ({ ref, task, isEditable, isHighlighted, ...item }) => {
 const createStyles = ({ colors, spacing }) => ({
     padded: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     aboveLink: { paddingBottom: 0 },
+    // Aligns the link with the row's title, after its 22 dp icon.
+    linkUnderRow: { marginTop: -spacing.md, marginLeft: 22 + spacing.md },
     highlighted: { backgroundColor: colors.warningTint },
 });
 

@@ -55,7 +55,7 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
                         ]}
                     >
                         <View style={styles.previousValue}>
-                            <AppText variant="title" tone="secondary" isTabular>
+                            <AppText variant="bodyStrong" tone="secondary" isTabular>
                                 {formatQuantity(previousSeries.latestReading.value, unit)}
                             </AppText>
                         </View>

@@ -53,9 +53,9 @@ const MeterSheet = ({ taskId, assetId, meter, entry, onClose }) => {
             draftId={draftId}
             draftScope={{ entryId: entry?.id, taskId }}
             initialText={entry ? formatNumberInput(entry.value) : ''}
+            canDelete={Boolean(entry)}
             renderForm={renderForm}
             onSave={saveReading}
-            onDelete={entry && (() => entryService.deleteEntry({ entryId: entry.id, draftId }))}
             onClose={onClose}
         />
     );

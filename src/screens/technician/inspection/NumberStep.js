@@ -40,7 +40,7 @@ const NumberStep = ({ task, item, note, isHighlighted, onInputErrorChange }) => 
     const fieldWidth = isCompact ? COMPACT_FIELD_WIDTH * fontScale : '100%';
     const valueHint = joinDetails([
         formatExpectedRange(step),
-        series && `Last\u00a0${formatNumber(series.latestReading.value)}`,
+        series && `Last ${formatNumber(series.latestReading.value)}`,
     ]);
     return (
         <View style={styles.row}>

@@ -10,7 +10,12 @@ const ReadOnlyStep = ({ item: { step, answer, isAnswered, isFailed, isOutOfRange
     const subtitle = joinDetails([note, formatExpectedRange(step)]);
     if (!isAnswered) {
         return (
-            <ListRow icon="circle-outline" title={step.label} subtitle={subtitle} value="Open" />
+            <ListRow
+                icon="circle-outline"
+                title={step.label}
+                subtitle={subtitle}
+                value="Not done"
+            />
         );
     }
     const rowProps = isFailed || isOutOfRange ? PROBLEM_ROW_PROPS : ANSWERED_ROW_PROPS;

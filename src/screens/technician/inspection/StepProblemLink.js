@@ -9,7 +9,7 @@ import { useStyles } from '../../../theme';
 import { describeProblem } from './checklistText';
 
 /** Offers a prefilled problem report for a failed or out-of-range step, or opens the existing one. */
-const StepProblemLink = ({ task, item }) => {
+const StepProblemLink = ({ task, item, style }) => {
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
     const report = useSelector(selectStepReport, task.id, item.step);
@@ -24,7 +24,7 @@ const StepProblemLink = ({ task, item }) => {
         });
 
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, style]}>
             <TextLink
                 label={label}
                 aria-label={`${label}: ${item.step.label}`}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ActionButton, AppText, Badge, IconButton } from '../../../components/common';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectSendError, selectSendState } from '../../../store/selectors/media';
 import { useStyles } from '../../../theme';
 import { useEntryByline } from '../entries/useEntryByline';
@@ -16,6 +17,7 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
     const byline = useEntryByline(entry);
     const sendState = useSelector(selectSendState, entry);
     const sendError = useSelector(selectSendError, entry);
+    const isOwnEntry = useSelector(selectColleagueName, entry.authorId) === null;
     const [isEditing, setIsEditing] = useState(false);
     const text = isSignature(entry) ? entry.signerName : entry.caption;
 
@@ -32,16 +34,20 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
 
     return (
         <View style={[styles.panel, isBeside ? styles.sidePanel : styles.bottomPanel]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-                <AppText variant="bodyStrong" tone={text ? 'primary' : 'tertiary'}>
-                    {text || 'No caption'}
-                </AppText>
-                <View style={styles.byline}>
-                    <AppText variant="secondary">{byline}</AppText>
-                    {sendError ? null : <Badge {...SEND_STATE_DISPLAY[sendState]} />}
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+                <View style={styles.text}>
+                    <AppText variant="bodyStrong" tone={text ? 'primary' : 'tertiary'}>
+                        {text || 'No caption'}
+                    </AppText>
+                    <View style={styles.byline}>
+                        <AppText variant="secondary">{byline}</AppText>
+                        {isOwnEntry && !sendError ? (
+                            <Badge {...SEND_STATE_DISPLAY[sendState]} />
+                        ) : null}
+                    </View>
                 </View>
+                {sendError ? <SendFailureRow sendState={sendState} error={sendError} /> : null}
             </ScrollView>
-            {sendError ? <SendFailureRow sendState={sendState} error={sendError} /> : null}
             <View style={styles.actions}>
                 {renderPagingButton('Previous', 'chevron-left', onPrevious)}
                 <View style={styles.mainAction}>
@@ -71,6 +77,7 @@ const createStyles = ({ colors, sizes, spacing }) => ({
         maxHeight: '55%',
     },
     sidePanel: { width: 300, borderLeftWidth: 1, borderLeftColor: colors.border },
+    details: { gap: spacing.md },
     text: { gap: spacing.xs },
     byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -6,6 +6,9 @@ import { isSignature } from './mediaDisplay';
 import { useMediaImage } from './useMediaImage';
 import ZoomableView from './ZoomableView';
 
+const SIGNATURE_ASPECT_RATIO = 1.6;
+const MAX_SIGNATURE_HEIGHT = 400;
+
 /** One page of the viewer. `size` is its `{ width, height }`. */
 const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
     const styles = useStyles(createStyles);
@@ -16,11 +19,11 @@ const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
             <ScrollView contentContainerStyle={styles.notice}>
                 <EmptyView
                     icon={notice.icon}
-                    tone="neutral"
+                    variant={notice.isFailure ? 'error' : 'unavailable'}
                     title={notice.title}
                     message={notice.message}
                 >
-                    {notice.canRetry ? (
+                    {notice.isFailure ? (
                         <ActionButton
                             label="Try again"
                             icon="refresh"
@@ -33,7 +36,7 @@ const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
         );
     }
     if (uri === null) {
-        return <LoadingView />;
+        return <LoadingView message="Loading the image…" />;
     }
 
     const renderImage = (style) => (
@@ -52,7 +55,12 @@ const MediaPage = ({ entry, size, isZoomed, onZoomChange }) => {
         />
     );
     if (isSignature(entry)) {
-        return <View style={styles.signatureFrame}>{renderImage(styles.signature)}</View>;
+        const maxHeight = Math.min(size.width / SIGNATURE_ASPECT_RATIO, MAX_SIGNATURE_HEIGHT);
+        return (
+            <View style={styles.signatureFrame}>
+                {renderImage([styles.signature, { maxHeight }])}
+            </View>
+        );
     }
     return (
         <ZoomableView size={size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
@@ -73,7 +81,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
         width: '100%',
         height: '100%',
         maxWidth: sizes.maxContentWidth,
-        maxHeight: 320,
         borderRadius: radii.panel,
         backgroundColor: colors.signaturePaper,
     },

@@ -2,14 +2,15 @@
 import { useState } from 'react';
 
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { ThemeProvider } from '../../../theme';
 import MediaViewer from './MediaViewer';
 
-const MediaViewerScreen = ({ navigation, route }) => {
+const MediaViewerScreen = ({ route }) => {
     const [entryId, setEntryId] = useState(route.params.entryId);
     const entry = useSelector((state) => state.taskEntries.get(entryId));
-    const closeScreen = () => navigation.isFocused() && navigation.goBack();
+    const closeScreen = useCloseScreen();
 
     return (
         <ThemeProvider colorScheme="dark">
@@ -19,7 +20,7 @@ const MediaViewerScreen = ({ navigation, route }) => {
                 <ScreenContainer header={<ScreenHeader title="Image" onClose={closeScreen} />}>
                     <EmptyView
                         icon="image-off-outline"
-                        tone="neutral"
+                        variant="unavailable"
                         title="This image was deleted"
                     >
                         <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />

@@ -7,6 +7,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import CameraGate from '../../../components/camera/CameraGate';
 import { AppText, InlineBanner, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectPhotos } from '../../../store/selectors/media';
 import { selectProfile } from '../../../store/selectors/session';
@@ -17,7 +18,7 @@ import { formatPhotosTitle } from './mediaDisplay';
 import { usePhotoCapture } from './usePhotoCapture';
 import Viewfinder from './Viewfinder';
 
-const PhotoCaptureScreen = ({ navigation, route }) => {
+const PhotoCaptureScreen = ({ route }) => {
     const styles = useStyles(createStyles);
     const { width, height } = useWindowDimensions();
     const userId = useSelector(selectProfile).id;
@@ -34,7 +35,7 @@ const PhotoCaptureScreen = ({ navigation, route }) => {
         .at(-1);
     const isAtLimit = photos.length >= MAX_PHOTO_COUNT;
     const isLandscape = width > height;
-    const closeScreen = () => navigation.isFocused() && navigation.goBack();
+    const closeScreen = useCloseScreen();
 
     const renderCamera = (cameraProps) => (
         <Viewfinder

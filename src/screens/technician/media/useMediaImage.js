@@ -13,13 +13,14 @@ const NOT_SENT_NOTICE = {
     icon: 'progress-clock',
     title: 'Not sent yet',
     shortTitle: 'Not sent',
-    message: 'It is still on the device that recorded it, and appears here once that device syncs.',
+    message:
+        'This image is still on the device that recorded it, and appears here once that device syncs.',
 };
 const OFFLINE_NOTICE = {
     icon: 'cloud-off-outline',
     title: 'You are offline',
     shortTitle: 'Offline',
-    message: 'It is not on this device, and loads when the connection is back.',
+    message: 'This image is not on your device. It loads when the connection is back.',
 };
 
 function buildFailureNotice(error) {
@@ -28,10 +29,10 @@ function buildFailureNotice(error) {
     }
     return {
         icon: 'image-broken-variant',
-        title: 'Did not load',
+        title: 'The image did not load',
         shortTitle: 'Failed',
         message: getUserMessage(error),
-        canRetry: true,
+        isFailure: true,
     };
 }
 

@@ -13,6 +13,7 @@ import {
     SegmentedControl,
 } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import {
     selectCanWorkOnTask,
@@ -34,8 +35,9 @@ const MODE_OPTIONS = [
 const MAX_SCANNER_WIDTH = 1040;
 const SCANNER_EDGES = ['top', 'right', 'left'];
 
-const AddPartScreen = ({ navigation, route }) => {
+const AddPartScreen = ({ route }) => {
     const { taskId } = route.params;
+    const closeScreen = useCloseScreen();
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
     const assetId = useSelector((state) => selectTask(state, taskId)?.assetId);
@@ -45,9 +47,9 @@ const AddPartScreen = ({ navigation, route }) => {
     const [selectedPart, setSelectedPart] = useState(null);
     const selectPart = useCallback((part) => setSelectedPart(part), []);
 
-    function closeScreen() {
+    function closeSheetAndScreen() {
         setSelectedPart(null);
-        navigation.goBack();
+        closeScreen();
     }
 
     function scanNextPart() {
@@ -62,6 +64,7 @@ const AddPartScreen = ({ navigation, route }) => {
             <ScreenContainer header={header}>
                 <EmptyView
                     icon="lock-outline"
+                    variant="unavailable"
                     title="Parts cannot be added"
                     message={getUserMessage({ code: conflictCode ?? ErrorCode.TASK_LOCKED })}
                 >
@@ -105,7 +108,7 @@ const AddPartScreen = ({ navigation, route }) => {
                     taskId={taskId}
                     part={selectedPart}
                     isScanned={mode === Mode.SCAN}
-                    onAdded={closeScreen}
+                    onAdded={closeSheetAndScreen}
                     onScanNext={scanNextPart}
                     onClose={() => setSelectedPart(null)}
                 />

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { ScreenContainer, ScreenHeader } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useStyles } from '../../../theme';
 import TwoPaneLayout from '../lists/TwoPaneLayout';
 import { useDetailPane } from '../lists/useDetailPane';
@@ -12,10 +13,11 @@ import PartView from './PartView';
 const EMPTY_DETAIL_PROPS = {
     icon: 'nut',
     title: 'No part open',
-    message: 'Choose a part from the list to see what is on hand, and where.',
+    message: 'Choose a part to see its stock and bin.',
 };
 
-const InventoryScreen = ({ navigation }) => {
+const InventoryScreen = () => {
+    const closeScreen = useCloseScreen();
     const styles = useStyles(createStyles);
     const { detailParams, openDetail, closeDetail } = useDetailPane();
     const partId = detailParams?.partId;
@@ -30,7 +32,7 @@ const InventoryScreen = ({ navigation }) => {
             onCloseDetail={closeDetail}
         >
             <ScreenContainer
-                header={<ScreenHeader title="Parts" onBack={navigation.goBack} />}
+                header={<ScreenHeader title="Parts" onBack={closeScreen} />}
                 isScrollable={false}
                 contentStyle={styles.content}
             >

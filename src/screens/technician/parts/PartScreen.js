@@ -1,8 +1,10 @@
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import PartView from './PartView';
 
-const PartScreen = ({ navigation, route }) => {
+const PartScreen = ({ route }) => {
     const { partId, isScanned } = route.params;
-    return <PartView partId={partId} isScanned={isScanned} onClose={navigation.goBack} />;
+    const closeScreen = useCloseScreen();
+    return <PartView partId={partId} isScanned={isScanned} onClose={closeScreen} />;
 };
 
 export default PartScreen;

@@ -14,7 +14,7 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
     const smallerQuantity = sumQuantities([quantity ?? 0, -1]);
     const largerQuantity = sumQuantities([quantity ?? 0, 1]);
     return (
-        <FormField error={error}>
+        <FormField error={error} style={styles.container}>
             <View style={styles.row}>
                 <IconButton
                     icon="minus"
@@ -59,14 +59,15 @@ const QuantityStepper = ({ text, quantity, unit, error, onChangeText }) => {
 };
 
 const createStyles = ({ sizes, spacing, typography }) => ({
+    // Keeps the error under the centered field in a wide sheet.
+    container: { alignSelf: 'center', width: '100%', maxWidth: 312 },
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'center',
         gap: spacing.lg,
         paddingVertical: spacing.sm,
     },
-    field: { flex: 1, maxWidth: 168 },
+    field: { flex: 1 },
     fieldContent: { flex: 1, justifyContent: 'center', minHeight: 58 },
     input: {
         minHeight: sizes.touchTarget,

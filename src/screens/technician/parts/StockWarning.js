@@ -25,7 +25,7 @@ const StockWarning = ({ usage, quantity }) => {
         <>
             {usedQuantity > 0 ? (
                 <AppText variant="secondary" isCentered>
-                    {`Already on this task: ${formatQuantity(usedQuantity, usage.unit)}`}
+                    {`Also on this task: ${formatQuantity(usedQuantity, usage.unit)}`}
                 </AppText>
             ) : null}
             {isAboveStock ? (

@@ -1,13 +1,11 @@
 import { joinDetails } from '../../../utils/labelFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 
-const NO_BREAK_SPACE = '\u00A0';
-const NO_BREAK_HYPHEN = '\u2011';
 const MAX_SHORT_TEXT_LENGTH = 12;
 
-/** "Bin A-14", which does not break across lines. Empty for a part without a bin. */
+/** "Bin A-14", or '' for a part without a bin. */
 export function describeBin({ binLocation }) {
-    return binLocation ? `Bin${NO_BREAK_SPACE}${binLocation.replaceAll('-', NO_BREAK_HYPHEN)}` : '';
+    return binLocation ? `Bin ${binLocation}` : '';
 }
 
 /** Whether the quantity on hand and the bin each fit a narrow column. */

@@ -120,7 +120,7 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
                         <SwitchRow
                             icon="tray-full"
                             title="Return to the queue"
-                            subtitle="Your time and parts stay yours"
+                            subtitle="Time and parts stay yours"
                             isChecked={isRelease}
                             onChange={setIsRelease}
                         />

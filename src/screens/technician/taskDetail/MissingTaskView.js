@@ -10,13 +10,13 @@ const MissingTaskView = ({ downloadStatus, onRetry, onClose }) => {
     const isCatalogLoaded = useSelector((state) => state.isCatalogLoaded);
 
     if (downloadStatus === DownloadStatus.LOADING || !isCatalogLoaded) {
-        return <LoadingView message="Getting the task…" />;
+        return <LoadingView message="Loading the task…" />;
     }
     if (downloadStatus === DownloadStatus.SUCCEEDED) {
         return (
             <EmptyView
                 icon="clipboard-remove-outline"
-                tone="neutral"
+                variant="unavailable"
                 title="Task not found"
                 message="It was deleted in the maintenance system."
             >
@@ -27,7 +27,7 @@ const MissingTaskView = ({ downloadStatus, onRetry, onClose }) => {
     return (
         <EmptyView
             icon="cloud-off-outline"
-            tone="warning"
+            variant="unavailable"
             title="This task is not on this device yet"
             message={
                 sessionErrorCode === null

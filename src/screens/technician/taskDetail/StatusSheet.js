@@ -28,7 +28,7 @@ const StatusSheet = ({ task, onHold, onComplete, onClose }) => {
         { status: ASSIGNED, hint: 'Yours, not started yet', onSelect: claimAction.runAction },
         {
             status: IN_PROGRESS,
-            hint: 'Being worked on, with or without the timer',
+            hint: 'With or without the timer',
             onSelect: startAction.runAction,
         },
         { status: ON_HOLD, hint: holdHint, onSelect: onHold },

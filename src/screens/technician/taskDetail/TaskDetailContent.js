@@ -40,7 +40,7 @@ function selectHasSecondColumnEntries(state, taskId) {
 }
 
 /** `width` is the width available to the view. */
-const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
+const TaskDetailContent = ({ task, width, hasHeader, onClose }) => {
     const taskId = task.id;
     const styles = useStyles(createStyles);
     const workOrderLabel = useSelector(selectWorkOrderLabel, taskId);
@@ -80,7 +80,6 @@ const TaskDetailContent = ({ task, width, edges, hasHeader, onClose }) => {
         <ScreenContainer
             header={hasHeader ? header : null}
             footer={canWork || canAssign ? footer : null}
-            edges={edges}
             maxWidth={hasTwoColumns ? MAX_TWO_COLUMN_WIDTH : undefined}
             scrollRef={scrollRef}
         >

@@ -1,8 +1,8 @@
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import TaskDetailView from './TaskDetailView';
 
-const TaskDetailScreen = ({ navigation, route }) => {
-    // A second tap during the exit transition must not also close the screen underneath.
-    const closeScreen = () => navigation.isFocused() && navigation.goBack();
+const TaskDetailScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     return <TaskDetailView taskId={route.params.taskId} onClose={closeScreen} />;
 };
 

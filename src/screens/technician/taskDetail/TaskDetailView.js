@@ -12,8 +12,8 @@ import TaskDetailContent from './TaskDetailContent';
 import { useTaskDownload } from './useTaskDownload';
 
 /**
- * With `isEmbedded` the view is inside a tab, which takes the safe area, and has no header while its
- * list is beside it. `onClose` is called by Back, and when the user completes or returns the task.
+ * With `isEmbedded` the view is inside a tab, and has no header while its list is beside it.
+ * `onClose` is called by Back, and when the user completes or returns the task.
  */
 const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
     const task = useSelector(selectTask, taskId);
@@ -21,7 +21,6 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
     const [width, setWidth] = useState(0);
     const isWideLayout = useIsWideLayout();
     const hasHeader = !(isEmbedded && isWideLayout);
-    const edges = isEmbedded ? [] : undefined;
 
     // onLayout reports after the first paint, which would show one column for a frame.
     const viewRef = useRef(null);
@@ -39,7 +38,6 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
             {task === undefined ? (
                 <ScreenContainer
                     header={hasHeader ? <DetailHeader title="Task" onClose={onClose} /> : null}
-                    edges={edges}
                 >
                     <MissingTaskView
                         downloadStatus={downloadStatus}
@@ -52,7 +50,6 @@ const TaskDetailView = ({ taskId, isEmbedded = false, onClose }) => {
                     key={taskId}
                     task={task}
                     width={width}
-                    edges={edges}
                     hasHeader={hasHeader}
                     onClose={onClose}
                 />

@@ -14,16 +14,11 @@ import { formatCount } from '../../../utils/numberFormat';
 
 const NOT_DOWNLOADED_TEXT = 'Not downloaded yet';
 
-/** The date has no-break spaces, so that it wraps as a whole. */
-function describeLastService(date, today) {
-    return `last serviced ${formatDayMonth(date, today).replaceAll(' ', '\u00A0')}`;
-}
-
 function describeAsset(asset, lastServiceDate, today) {
     if (asset === undefined) {
         return NOT_DOWNLOADED_TEXT;
     }
-    const serviceText = lastServiceDate && describeLastService(lastServiceDate, today);
+    const serviceText = lastServiceDate && `serviced ${formatDayMonth(lastServiceDate, today)}`;
     return joinDetails([asset.location || asset.code, serviceText]);
 }
 
@@ -50,8 +45,10 @@ const TaskFacts = ({ task, onChangeStatus }) => {
     // In the detail pane of Work order view, the work order is already open.
     const canOpenWorkOrder = workOrder !== undefined && route.name !== RouteName.WORK_ORDER;
     const openWorkOrder = () => navigation.navigate(RouteName.WORK_ORDER, { workOrderId });
+    // Without a title, these rows would read as part of the checklist above them.
+    const title = task.checklist.length > 0 ? 'Details' : undefined;
     return (
-        <ListSection>
+        <ListSection title={title}>
             <ListRow
                 icon="progress-wrench"
                 title="Status"

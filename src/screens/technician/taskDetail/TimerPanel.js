@@ -56,7 +56,14 @@ const TimerPanel = ({ task }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    panel: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.xs,
+        rowGap: spacing.sm,
+        paddingRight: spacing.md,
+    },
     readout: { flexGrow: 1, flexShrink: 1 },
     buttons: { flexDirection: 'row', gap: spacing.sm },
 });

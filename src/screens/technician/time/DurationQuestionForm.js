@@ -23,7 +23,7 @@ import DurationField from './DurationField';
 
 function describeCause({ startedAt, stoppedAt }) {
     return stoppedAt - startedAt > MAX_PLAUSIBLE_DURATION_MS
-        ? 'The timer ran for more than 12 hours'
+        ? 'The timer ran for over 12 hours'
         : 'The clock changed while the timer ran';
 }
 
@@ -70,7 +70,12 @@ const DurationQuestionForm = ({ question }) => {
                 title="How long did you work?"
                 subtitle={taskCaption}
                 headerAction={
-                    <TextLink label="Later" variant="button" onPress={deferAction.runAction} />
+                    <TextLink
+                        label="Later"
+                        variant="button"
+                        isTrailing
+                        onPress={deferAction.runAction}
+                    />
                 }
                 footer={footer}
                 onClose={deferAction.runAction}

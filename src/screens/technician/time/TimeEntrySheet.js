@@ -1,10 +1,7 @@
 // Adds time by hand, or edits and deletes the time entry `entry`.
-import { useState } from 'react';
-
 import {
     ActionButton,
     BottomSheet,
-    ConfirmDialog,
     displayToast,
     FooterActions,
     InlineBanner,
@@ -21,6 +18,7 @@ import { selectTaskCaption } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
 import { selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { formatMinutes, formatMinutesInWords } from '../../../utils/durationFormat';
+import DeleteEntryButton from '../entries/DeleteEntryButton';
 import DurationField from './DurationField';
 
 const TimeEntrySheet = ({ taskId, entry, onClose }) => {
@@ -28,7 +26,6 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
     const today = useSelector(selectToday);
     const taskCaption = useSelector(selectTaskCaption, taskId);
     const timer = useSelector(selectTaskTimer, taskId);
-    const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const draftId = `time-${entry?.id ?? taskId}`;
     const initialValues = {
         durationText: entry ? formatMinutes(entry.minutes) : '',
@@ -56,11 +53,6 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
         },
         { isErrorInline: true }
     );
-    const deleteAction = useAsyncAction(async () => {
-        setIsConfirmingDeletion(false);
-        await entryService.deleteEntry({ entryId: entry.id, draftId });
-        onClose();
-    });
 
     const updateValues = (changes) => {
         saveAction.clearError();
@@ -70,10 +62,13 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
     const footer = (
         <FooterActions>
             {entry ? (
-                <ActionButton
-                    label="Delete"
-                    variant="danger"
-                    onPress={() => setIsConfirmingDeletion(true)}
+                <DeleteEntryButton
+                    entryId={entry.id}
+                    draftId={draftId}
+                    title={`Delete ${formatMinutesInWords(entry.minutes)}?`}
+                    message="This time is removed from the task."
+                    confirmLabel="Delete time"
+                    onDeleted={onClose}
                 />
             ) : null}
             <ActionButton label="Save time" onPress={saveAction.runAction} />
@@ -106,16 +101,6 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
                     onChange={(date) => updateValues({ workDate: date })}
                 />
             </BottomSheet>
-            {isConfirmingDeletion ? (
-                <ConfirmDialog
-                    title={`Delete ${formatMinutesInWords(entry.minutes)}?`}
-                    message="This time is removed from the task."
-                    confirmLabel="Delete time"
-                    isDestructive
-                    onConfirm={deleteAction.runAction}
-                    onCancel={() => setIsConfirmingDeletion(false)}
-                />
-            ) : null}
             <DiscardDialog {...dialogProps} />
         </>
     );

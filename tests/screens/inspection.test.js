@@ -5,6 +5,7 @@ import {
     TaskStatus,
 } from '@shiftwrench/functions/shared/constants';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { RouteName } from '../../src/config/routeNames';
 import { formatDayMonth } from '../../src/utils/dateFormat';
 import {
@@ -37,145 +38,6 @@ async function openTask(taskFields, records) {
     device = await createTaskDevice(taskFields, records);
     await renderTask();
 }
-
-/** Presses the controls before the first press has been stored. */
-function pressQuickly(role, names) {
-    const controls = names.map((name) => screen.getByRole(role, { name }));
-    return runAndSettle(() => controls.forEach((control) => fireEvent.press(control)));
-}
-
-describe('comments', () => {
-    const TEXT = 'Outer race is pitted.';
-    const getComments = () => getEntries(device, EntryType.COMMENT);
-
-    async function typeComment(text) {
-        await openTask();
-        await pressButton('Comment');
-        await typeText('Your comment', text);
-    }
-
-    function reassignTask() {
-        return runAndSettle(async () => {
-            await receiveChange(device, Collection.TASKS, getTask(device), { assigneeId: ALEX.id });
-            await device.purgeService.purgeRecords();
-        });
-    }
-
-    function openTaskWithComment(fields) {
-        return openTask(
-            {},
-            {
-                taskEntries: [
-                    buildEntry({ type: EntryType.COMMENT, taskId: TASK_ID, text: TEXT, ...fields }),
-                ],
-            }
-        );
-    }
-
-    test('a double tap on Save adds one comment and leaves no draft', async () => {
-        await typeComment(TEXT);
-
-        await pressQuickly('button', ['Save comment', 'Save comment']);
-
-        expect(screen.getAllByText(TEXT)).toHaveLength(1);
-        expect(getComments()).toHaveLength(1);
-    });
-
-    test.each([
-        ['an empty', ' \n', 'Write a comment first.'],
-        ['an overlong', 'x'.repeat(2001), 'Use at most 2,000 characters.'],
-    ])('%s comment is refused and stays in its field', async (_, text, message) => {
-        await typeComment(text);
-
-        await pressButton('Save comment');
-
-        expect(screen.getByText(message)).toBeOnTheScreen();
-        expect(screen.getByLabelText('Your comment')).toHaveProp('value', text);
-    });
-
-    test('a full disk is reported and the text stays', async () => {
-        await typeComment(TEXT);
-        device.storage.isFull = true;
-
-        await pressButton('Save comment');
-
-        expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
-        expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(TEXT);
-    });
-
-    test('a draft survives the app being killed behind the photo picker', async () => {
-        await typeComment(TEXT);
-        device.images.pickImages.mockReturnValue(new Promise(() => {}));
-        for (const buttonName of ['Close sheet', 'Keep as a draft', 'Photo']) {
-            await pressButton(buttonName);
-        }
-        await screen.findByTestId('camera');
-        await pressButton('Choose from your photos');
-
-        screen.unmount();
-        await device.restartApp();
-        await renderTask();
-        await pressButton(/Not saved yet/);
-
-        expect(screen.getByLabelText('Your comment')).toHaveDisplayValue(TEXT);
-    });
-
-    test('a kept draft becomes a comment when the task is reassigned', async () => {
-        await typeComment(TEXT);
-        await pressButton('Close sheet');
-        await pressButton('Keep as a draft');
-
-        await reassignTask();
-
-        expect(getComments()).toMatchObject([{ text: TEXT }]);
-    });
-
-    test('a comment is saved once when the task is reassigned while it is typed', async () => {
-        await typeComment('Outer race');
-        await reassignTask();
-
-        await typeText('Your comment', TEXT);
-        await pressButton('Save comment');
-
-        expect(getComments()).toMatchObject([{ text: TEXT }]);
-    });
-
-    test('discarding removes the draft', async () => {
-        await typeComment(TEXT);
-
-        await pressButton('Close sheet');
-        await pressButton('Discard');
-
-        expect(device.getState().drafts.getAll()).toEqual([]);
-    });
-
-    test('the author edits a comment', async () => {
-        await openTaskWithComment();
-
-        await pressButton(/Outer race/);
-        await typeText('Your comment', 'Inner race is pitted.');
-        await pressButton('Save comment');
-
-        expect(getComments()).toMatchObject([{ text: 'Inner race is pitted.' }]);
-    });
-
-    test('the author deletes a comment', async () => {
-        await openTaskWithComment();
-
-        await pressButton(/Outer race/);
-        await pressButton('Delete');
-        await pressButton('Delete comment');
-
-        expect(getComments()).toEqual([]);
-    });
-
-    test("a colleague's comment is named and read-only", async () => {
-        await openTaskWithComment({ authorId: ALEX.id });
-
-        expect(screen.getByText(/^Alex Novak · /)).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: /Outer race/ })).toBeNull();
-    });
-});
 
 describe('checklist', () => {
     const getAnswers = () => getEntries(device, EntryType.CHECKLIST_ANSWER);
@@ -214,8 +76,9 @@ describe('checklist', () => {
 
     test('quick taps leave one answer with the last result', async () => {
         await openChecklist();
+        const radios = ['Pass', 'Pass', 'Fail'].map((name) => screen.getByRole('radio', { name }));
 
-        await pressQuickly('radio', ['Pass', 'Pass', 'Fail']);
+        await runAndSettle(() => radios.forEach((radio) => fireEvent.press(radio)));
 
         expect(getAnswers()).toMatchObject([{ value: InspectionResult.FAIL }]);
     });
@@ -360,7 +223,7 @@ describe('checklist', () => {
 });
 
 describe('meters', () => {
-    const READ_AT = TEST_TIME - 2 * 86_400_000;
+    const READ_AT = TEST_TIME - 2 * millisecondsInDay;
     const getReadings = () => getEntries(device, EntryType.METER_READING);
     const meterReadings = [
         { name: 'Dew point', unit: '°C', value: -36, readAt: READ_AT - 1 },
@@ -436,9 +299,14 @@ describe('meters', () => {
             await pressButton(/^Edit your reading/);
         });
 
-        test('is corrected against the reading before it', async () => {
+        test('is compared with the reading before it', async () => {
             await typeText('Reading', '18260');
+
             expect(screen.getByText('Up 20 h')).toBeOnTheScreen();
+        });
+
+        test('is replaced by its correction', async () => {
+            await typeText('Reading', '18260');
 
             await pressButton('Save reading');
 
