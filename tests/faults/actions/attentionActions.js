@@ -33,6 +33,9 @@ function isRefusalExpected({ transport, lastError }) {
 function recordDiscardedItem({ ledger, device, state }, item) {
     const { entity, entityId, op } = item;
     const entry = state.taskEntries.get(entityId);
+    if (entity === Collection.TASKS) {
+        ledger.statuses.excludeRecord(entityId);
+    }
     if (entity === Collection.PROBLEM_REPORTS) {
         delete ledger.reportsById.get(entityId).dismissalReason;
     } else if (entity === Collection.TASKS && op === Operation.CREATE) {

@@ -3,7 +3,7 @@ import { CmmsRoute, FaultType } from '../../../dev/cmms/faults';
 
 const { SUBMISSIONS, TASKS, ATTACHMENTS } = CmmsRoute;
 
-/** To the functions, ERROR_STATUS equals NO_ANSWER without the ten seconds of waiting. */
+/** To the functions, ERROR_STATUS equals NO_REPLY without the timeout of 10 s. */
 const FAULT_TYPES = [
     FaultType.ERROR_STATUS,
     FaultType.REFUSAL,
@@ -11,7 +11,7 @@ const FAULT_TYPES = [
     FaultType.DROP_REPLY,
 ];
 
-/** Picks a record, and whether Firestore learns of its change now or at the next import. */
+/** Picks a record, and whether its change is imported now or with the next import. */
 function pickChange(step, records, ...loggedValues) {
     const { id } = step.pickCandidate(records);
     const options = { shouldImport: step.random.getFraction() < 0.7 };
@@ -35,11 +35,13 @@ export function changeChecklist(step) {
 
 export function deleteTask(step) {
     const { id, options } = pickChange(step, step.site.tasks);
+    step.ledger.statuses.excludeRecord(id);
     return step.site.cmms.deleteRecord('tasks', id, options);
 }
 
 export function closeWorkOrder(step) {
     const { id, options } = pickChange(step, step.site.workOrders);
+    step.ledger.statuses.excludeRecord(id);
     return step.site.cmms.closeWorkOrder(id, options);
 }
 

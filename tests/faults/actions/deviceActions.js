@@ -14,7 +14,7 @@ export async function signIn(step) {
         await site.cmms.saveRecord('users', { id: user.id, isActive: true });
     }
     device.connectivity.setConnected(true);
-    await device.sessionService.signIn(user);
+    await device.startSession(user);
     await device.workingSetService.startWorking();
 }
 

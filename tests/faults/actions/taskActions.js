@@ -1,13 +1,29 @@
 import { EntryType, HoldReason, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { isAssignmentItem, isReleaseItem } from '../../../src/domain/outbox';
 import { selectOwnEntries } from '../../../src/store/selectors/entries';
 import { selectCompletedTasks } from '../../../src/store/selectors/tasks';
 
-const isUnfinished = (task) => task.status !== TaskStatus.COMPLETED;
+const { QUEUED, ASSIGNED, IN_PROGRESS, ON_HOLD, COMPLETED } = TaskStatus;
 
-function pickTaskId(step, isEligible) {
-    const { id } = step.pickTask(isEligible);
-    step.logAction(id);
-    return id;
+function pickTask(step, statuses) {
+    const task = step.pickTask(({ status }) => statuses.includes(status));
+    step.logAction(task.id);
+    return task;
+}
+
+/** Runs `saveChange`, which gives `task` the `status`, and adds the change to the ledger. */
+async function changeStatus(step, task, status, saveChange) {
+    const { device, ledger, state } = step;
+    // If the server refuses a pending handover or assignment, the app drops this change with it.
+    if (
+        state.outbox
+            .getGroup('entityId', task.id)
+            .some((item) => isReleaseItem(item) || isAssignmentItem(item))
+    ) {
+        ledger.statuses.excludeRecord(task.id);
+    }
+    await saveChange(task.id);
+    ledger.statuses.addStatusChange(device, task, status);
 }
 
 /** The note of a hold or a handover becomes a comment, which the task then shows. */
@@ -19,11 +35,14 @@ async function suspendTask(step, taskId, saveHold) {
 }
 
 export function claimTask(step) {
-    return step.device.taskService.claimTask(pickTaskId(step, (task) => task.assigneeId === null));
+    return step.device.taskService.claimTask(pickTask(step, [QUEUED]).id);
 }
 
 export function startTimer(step) {
-    return step.device.timerService.startTimer(pickTaskId(step));
+    const task = pickTask(step, Object.values(TaskStatus));
+    return changeStatus(step, task, IN_PROGRESS, () =>
+        step.device.timerService.startTimer(task.id)
+    );
 }
 
 export function pauseTimer(step) {
@@ -39,22 +58,27 @@ export function stopTimer(step) {
 }
 
 export function holdTask(step) {
-    const taskId = pickTaskId(step, (task) => task.status === TaskStatus.IN_PROGRESS);
-    return suspendTask(step, taskId, (hold) => step.device.taskService.holdTask(taskId, hold));
+    const task = pickTask(step, [IN_PROGRESS]);
+    return changeStatus(step, task, ON_HOLD, () =>
+        suspendTask(step, task.id, (hold) => step.device.taskService.holdTask(task.id, hold))
+    );
 }
 
 export function releaseTask(step) {
-    const taskId = pickTaskId(step, (task) => task.assigneeId !== null && isUnfinished(task));
+    const taskId = pickTask(step, [ASSIGNED, IN_PROGRESS, ON_HOLD]).id;
     return suspendTask(step, taskId, (hold) => step.device.taskService.releaseTask(taskId, hold));
 }
 
 export function completeTask(step) {
-    const taskId = pickTaskId(step, isUnfinished);
-    return step.device.taskService.completeTask(taskId, { isConfirmedWithoutTime: true });
+    const task = pickTask(step, [QUEUED, ASSIGNED, IN_PROGRESS, ON_HOLD]);
+    return changeStatus(step, task, COMPLETED, () =>
+        step.device.taskService.completeTask(task.id, { isConfirmedWithoutTime: true })
+    );
 }
 
 export function reopenTask(step) {
-    return step.device.taskService.startTask(pickTaskId(step, (task) => !isUnfinished(task)));
+    const task = pickTask(step, [COMPLETED]);
+    return changeStatus(step, task, IN_PROGRESS, () => step.device.taskService.startTask(task.id));
 }
 
 export function uploadAll(step) {

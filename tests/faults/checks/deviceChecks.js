@@ -43,7 +43,7 @@ export function checkDevice({ report }, device, server) {
     const label = `${userId} on ${device.name}`;
     if (hasPendingRequests(state) || state.syncError !== null) {
         const pending = [state.outbox.getAll(), selectUnresolvedUploads(state), state.syncError];
-        report.addViolation(ViolationType.STUCK, `${label} still has ${JSON.stringify(pending)}`);
+        report.addViolation(ViolationType.STALLED, `${label} still has ${JSON.stringify(pending)}`);
     }
     for (const [collection, isCurrent] of Object.entries(IS_CURRENT_BY_COLLECTION)) {
         const listCurrentIds = (records) =>

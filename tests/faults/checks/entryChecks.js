@@ -6,7 +6,7 @@ import { selectOwnTasks } from '../../../src/store/selectors/tasks';
 import { getEntryKey } from '../simulation/Ledger';
 import { ViolationType } from '../simulation/ScenarioReport';
 
-const { LOST, DUPLICATED, STUCK } = ViolationType;
+const { LOST, DUPLICATED, STALLED } = ViolationType;
 
 /** The unsubmitted entries on the user's tasks, on their reports and under "Needs your attention". */
 function listVisibleEntries(state) {
@@ -37,14 +37,14 @@ function checkAllSubmitted(report, visibleEntries, server) {
     for (const entry of visibleEntries) {
         const task = server.tasks.find(({ id }) => id === entry.taskId);
         if (task && !task.isDeleted && !task.isWorkOrderClosed) {
-            report.addViolation(STUCK, `${getEntryKey(entry)} could not be submitted`);
+            report.addViolation(STALLED, `${getEntryKey(entry)} could not be submitted`);
         }
     }
 }
 
 /** `states` has the final state of each user on each of their devices. */
 export function checkEntries({ ledger, report }, { cmms, server, states, shouldSubmitAll }) {
-    // checkDevice has compared each device with the server, so any one copy of an id will do.
+    // checkDevice has compared each device with the server, so all copies of an id are equal.
     const visibleEntriesById = new Map(
         states.flatMap(listVisibleEntries).map((entry) => [entry.id, entry])
     );

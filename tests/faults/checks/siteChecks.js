@@ -1,14 +1,14 @@
-// Checks of stock, asset records, submissions, created tasks and problem reports.
+// Checks of stock, asset records, submissions, task statuses, created tasks and problem reports.
 import {
     EntryType,
     ReportStatus,
     SubmissionKind,
     TaskStatus,
 } from '@shiftwrench/functions/shared/constants';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { isEqual, sumBy, uniqBy } from 'es-toolkit';
 import { ViolationType } from '../simulation/ScenarioReport';
 
-const { LOST, DUPLICATED, STUCK, DIVERGED } = ViolationType;
+const { LOST, DUPLICATED, STALLED, DIVERGED } = ViolationType;
 
 function findRecord(records, id) {
     return records.find((record) => record.id === id);
@@ -46,17 +46,28 @@ function checkAssetRecords({ report }, { cmms, server }) {
 
 function checkSubmissions({ report }, { cmms, server }) {
     for (const { id, status } of server.tasks) {
-        const { length: completionCount } = cmms.submissions.filter(
+        const completionCount = cmms.submissions.filter(
             ({ taskId, kind }) => taskId === id && kind === SubmissionKind.COMPLETION
-        );
-        if (completionCount !== Number(status === TaskStatus.UPLOADED)) {
+        ).length;
+        const expectedCount = status === TaskStatus.UPLOADED ? 1 : 0;
+        if (completionCount !== expectedCount) {
             const description = `${id} is ${status} and has ${completionCount} CMMS completions`;
             report.addViolation(completionCount > 1 ? DUPLICATED : DIVERGED, description);
         }
     }
     for (const { id, submissionId, isSubmitted } of [...server.tasks, ...server.taskEntries]) {
         if (submissionId !== null && !isSubmitted) {
-            report.addViolation(STUCK, `${id} is still locked by submission ${submissionId}`);
+            report.addViolation(STALLED, `${id} is still locked by submission ${submissionId}`);
+        }
+    }
+}
+
+function checkTaskStatuses({ ledger, report }, { server }) {
+    for (const task of server.tasks) {
+        const expectedStatuses = ledger.statuses.getExpectedStatuses(task);
+        if (!ledger.statuses.isExcluded(task) && !expectedStatuses.includes(task.status)) {
+            const expected = expectedStatuses.join(' or ');
+            report.addViolation(LOST, `${task.id} has status ${task.status}, not ${expected}`);
         }
     }
 }
@@ -88,7 +99,8 @@ function checkProblemReports({ ledger, report }, { server }) {
             .filter((task) => task.problemReportId === id)
             .map((task) => task.id);
         const isConverted = problemReport?.status === ReportStatus.CONVERTED;
-        if (taskIds.join() !== (isConverted ? problemReport.convertedTaskId : '')) {
+        const expectedTaskIds = isConverted ? [problemReport.convertedTaskId] : [];
+        if (!isEqual(taskIds, expectedTaskIds)) {
             const description = `Report ${id} is ${problemReport?.status} and has tasks [${taskIds}]`;
             report.addViolation(taskIds.length > 1 ? DUPLICATED : DIVERGED, description);
         }
@@ -99,6 +111,7 @@ export function checkSiteRecords(scenario, records) {
     checkStock(scenario, records);
     checkAssetRecords(scenario, records);
     checkSubmissions(scenario, records);
+    checkTaskStatuses(scenario, records);
     checkCreatedTasks(scenario, records);
     checkProblemReports(scenario, records);
 }

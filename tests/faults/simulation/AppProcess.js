@@ -48,7 +48,10 @@ export class AppProcess {
         if (this.isKilled) {
             return false;
         }
-        if (this.scheduledKill !== null && --this.scheduledKill.remainingWriteCount === 0) {
+        if (this.scheduledKill !== null) {
+            this.scheduledKill.remainingWriteCount -= 1;
+        }
+        if (this.scheduledKill?.remainingWriteCount === 0) {
             const { isWriteCommitted } = this.scheduledKill;
             this.isKilled = true;
             this.onFault(`app killed ${isWriteCommitted ? 'after' : 'before'} a write`, label);
@@ -111,7 +114,11 @@ export class AppProcess {
             });
         return {
             signIn: (input) => this.sendRequest('signIn', 'signIn', () => backend.signIn(input)),
-            signOut: async () => this.isKilled || backend.signOut(),
+            signOut: async () => {
+                if (!this.isKilled) {
+                    await backend.signOut();
+                }
+            },
             getDocument: (userId, collection, id) =>
                 this.sendRequest('read', id, () => backend.getDocument(userId, collection, id)),
             queryDocuments: async (userId, query) =>

@@ -8,12 +8,12 @@ const NetworkFault = Object.freeze({
     REPLY_LOST: 'reply lost',
     /** The sender is told that it failed, and the server receives it some steps later. */
     REQUEST_LATE: 'request late',
-    /** The server answers now, and the sender receives that answer some steps later. */
+    /** The server replies now, and the sender receives the reply some steps later. */
     REPLY_LATE: 'reply late',
     CONCURRENT_DUPLICATE: 'concurrent duplicate',
     LATE_DUPLICATE: 'late duplicate',
     /** The request is pending for some steps and then times out. */
-    NO_ANSWER: 'no answer',
+    NO_REPLY: 'no reply',
     SESSION_REJECTED: 'session rejected',
 });
 
@@ -26,7 +26,7 @@ const WRITE_FAULTS = [
     NetworkFault.LATE_DUPLICATE,
     NetworkFault.LATE_DUPLICATE,
 ];
-const READ_FAULTS = [NetworkFault.REQUEST_DROPPED, NetworkFault.REPLY_LATE, NetworkFault.NO_ANSWER];
+const READ_FAULTS = [NetworkFault.REQUEST_DROPPED, NetworkFault.REPLY_LATE, NetworkFault.NO_REPLY];
 const SIGN_IN_FAULTS = [NetworkFault.REQUEST_DROPPED, NetworkFault.REPLY_LOST];
 
 const FAULT_PROFILE_BY_REQUEST_KIND = {
@@ -75,13 +75,15 @@ export class FaultyNetwork {
                 return deliverRequest();
             case NetworkFault.SESSION_REJECTED:
                 throw new AppError(ErrorCode.SESSION_EXPIRED, `Injected fault "${fault}"`);
+            case NetworkFault.REQUEST_DROPPED:
+                break;
             case NetworkFault.REPLY_LOST:
                 await Promise.allSettled([deliverRequest()]);
                 break;
             case NetworkFault.REQUEST_LATE:
                 this.delayRequest(random, deliverRequest);
                 break;
-            case NetworkFault.NO_ANSWER:
+            case NetworkFault.NO_REPLY:
                 await this.delayReply(random);
                 break;
         }

@@ -1,5 +1,6 @@
 import { TimeSource } from '@shiftwrench/functions/shared/constants';
 import { LedgerEntry } from './LedgerEntry';
+import { StatusLedger } from './StatusLedger';
 import { getTimerKey, TimerLedger } from './TimerLedger';
 
 /** No user sees the id of a timer's entry, so the timer's start identifies it. */
@@ -17,6 +18,7 @@ export class Ledger {
         this.reportsById = new Map();
         /** For each record that has left a device, the users whose token its requests carried. */
         this.senderIdsByRecordId = new Map();
+        this.statuses = new StatusLedger();
         this.timers = new TimerLedger(this);
     }
 

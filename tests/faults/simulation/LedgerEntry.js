@@ -1,6 +1,6 @@
 import { isEqual, mapValues } from 'es-toolkit';
 
-/** One entry's saved values, and every later change to them in the order that users made them. */
+/** One record's saved values, and every later change to them in the order that users made them. */
 export class LedgerEntry {
     constructor(fields, fileBase64 = null) {
         this.initialFields = { ...fields, isDeleted: false };

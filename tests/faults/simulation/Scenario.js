@@ -13,7 +13,7 @@ import { NoCandidateError, Step } from './Step';
 const SAME_DEVICE_PROBABILITY = 0.65;
 /** Otherwise the next step starts while this step's requests are in flight. */
 const IDLE_WAIT_PROBABILITY = 0.8;
-/** Never reached, because the CMMS's stock stops at zero. */
+/** More than a scenario can use, because the CMMS clamps stock at zero. */
 const INITIAL_STOCK = 100_000;
 
 const CHECKLIST = [{ id: 'pressure', type: StepType.NUMBER, label: 'Pressure', unit: 'bar' }];
@@ -58,7 +58,7 @@ export class Scenario {
         [this.phone, this.tablet, this.managerPhone] = await Promise.all([
             this.addDevice('phone', [sam]),
             this.addDevice('tablet', [sam, alex]),
-            this.addDevice('office', [manager]),
+            this.addDevice('manager', [manager]),
         ]);
     }
 
@@ -71,7 +71,7 @@ export class Scenario {
         device.clock.setTime(startTime);
         this.devices.push(device);
         await device.startApp();
-        await device.sessionService.signIn(random.pickItem(users));
+        await device.startSession(random.pickItem(users));
         await device.network.waitUntilIdle();
         await device.workingSetService.startWorking();
         device.network.areFaultsEnabled = true;

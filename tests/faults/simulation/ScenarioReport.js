@@ -6,7 +6,7 @@ export const ViolationType = Object.freeze({
     /** A record was counted more often than it was saved. */
     DUPLICATED: 'duplicated',
     /** Work or a lock remains although nothing fails any more. */
-    STUCK: 'stuck',
+    STALLED: 'stalled',
     /** Two of a device, the server and the CMMS disagree. */
     DIVERGED: 'diverged',
     /** A user saw or sent another user's unsent work. */
@@ -22,8 +22,9 @@ export class ScenarioReport {
         this.seed = seed;
         this.logLines = [];
         this.faultTypes = [];
-        /** The actions that the app accepted, and the kinds of the submissions that the CMMS did. */
+        /** The name of each action that the app accepted. */
         this.actionNames = [];
+        /** The SubmissionKind of each submission that the CMMS accepted. */
         this.submissionKinds = [];
         /** Each is `{ type, description }`. */
         this.violations = [];

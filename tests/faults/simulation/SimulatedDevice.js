@@ -45,6 +45,12 @@ export class SimulatedDevice extends TestDevice {
         await launch;
     }
 
+    /** Unlike `signIn`, this does not wait for the sync, whose replies a fault can delay. */
+    async startSession(user) {
+        await this.sessionService.signIn(user);
+        this.startFirstPoll();
+    }
+
     observeTimer(store) {
         const recordTimer = ({ profile, timer }) =>
             this.ledger.timers.observeTimer({

@@ -3,10 +3,10 @@ import { selectOwnTasks, selectQueuedTasks } from '../../../src/store/selectors/
 /** Thrown by an action that has nothing to act on. The scenario then tries another action. */
 export class NoCandidateError extends Error {}
 
-/** Users mostly stay on one task, which gives it a history that is long enough to go wrong. */
+/** Consecutive actions on one task produce the long change sequences that expose defects. */
 const SAME_TASK_PROBABILITY = 0.6;
 
-/** What an action works with: one device, the scenario's ledger and a source of choices. */
+/** The context of an action: one device, the scenario's ledger and a random generator. */
 export class Step {
     constructor({ scenario, index, device, random, actionName }) {
         this.scenario = scenario;
@@ -16,7 +16,7 @@ export class Step {
         this.random = random;
         this.userId = device.getUserId();
         this.state = device.getState();
-        this.label = `${index} ${this.userId ?? 'nobody'} ${actionName}`;
+        this.label = `${index} ${this.userId ?? 'signed-out'} ${actionName}`;
     }
 
     /** An action calls this once, with its arguments, before it calls a service. */
@@ -67,7 +67,7 @@ export class Step {
         return this.scenario.valueCount;
     }
 
-    /** For an operation that waits for the server, during which the user goes on working. */
+    /** For an operation that waits for the server, while later steps run. */
     runInBackground(operation) {
         operation.catch((error) => this.scenario.report.checkError(this.device.name, error));
     }

@@ -1,4 +1,4 @@
-// Ends all faults, lets each user do what their screens ask of them, and runs the checks.
+// Ends all faults, resolves each user's pending items, and runs the checks.
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { canSendAnyway } from '../../../src/domain/task';
 import { selectEntries, selectUnsubmittedTaskEntries } from '../../../src/store/selectors/entries';
@@ -37,7 +37,7 @@ async function syncDevice(device, user) {
         await device.sessionService.signOut();
     }
     if (!device.hasValidSession()) {
-        await device.sessionService.signIn(user);
+        await device.startSession(user);
     } else if (wasConnected) {
         device.syncService.syncNow();
     }
@@ -60,12 +60,13 @@ async function drainDevice(scenario, device, user) {
     }
 }
 
-async function submitAllWork(device) {
+async function submitAllWork({ ledger }, device) {
     const state = device.getState();
     const hasWork = (task) => selectUnsubmittedTaskEntries(state, task.id).length > 0;
     for (const task of selectOwnTasks(state).filter(hasWork)) {
         if (task.status !== TaskStatus.COMPLETED) {
             await device.taskService.completeTask(task.id, { isConfirmedWithoutTime: true });
+            ledger.statuses.addStatusChange(device, task, TaskStatus.COMPLETED);
         }
     }
     await device.uploadService.uploadAll();
@@ -111,14 +112,14 @@ export async function recoverAndCheck(scenario) {
     // The tablet shows one user at a time, so Alex finishes first.
     await syncAndCheckDevices(scenario, [tablet]);
     if (shouldSubmitAll) {
-        await submitAllWork(tablet);
+        await submitAllWork(scenario, tablet);
     }
     const alexState = tablet.getState();
     await drainDevice(scenario, tablet, sam);
     if (shouldSubmitAll) {
         for (const device of [phone, managerPhone]) {
             await device.syncService.runSync();
-            await submitAllWork(device);
+            await submitAllWork(scenario, device);
         }
     }
     const server = await syncAndCheckDevices(scenario, scenario.devices);

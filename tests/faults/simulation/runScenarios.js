@@ -31,11 +31,11 @@ function formatCounts(title, names) {
     return `${title}: ${counts.map(([name, count]) => `${name} ${count}`).join(', ')}`;
 }
 
-/** The counts before the last line show an action that never succeeds, which no check would. */
+/** The counts by name reveal an action that never succeeds, which no check detects. */
 export function formatSummary(reports) {
     const violations = reports.flatMap((report) => report.violations);
     const countViolations = (type) =>
-        sumBy(violations, (violation) => Number(violation.type === type));
+        violations.filter((violation) => violation.type === type).length;
     const totals = [
         `${reports.length} scenarios`,
         `${sumBy(reports, (report) => report.faultTypes.length)} faults`,

@@ -15,7 +15,7 @@ const CHECKED_COLLECTIONS = [
     Collection.METER_READINGS,
 ];
 
-/** Reads Firestore with the session of `device`, past its store and its faults. */
+/** Reads Firestore with the session of `device`, bypassing its store and its faults. */
 export async function readServerRecords(device) {
     const { id, siteId } = device.getState().profile;
     const recordLists = await Promise.all(
