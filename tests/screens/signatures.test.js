@@ -10,7 +10,6 @@ import { addPhoto, addSignature, getEntries } from '../support/mediaEntries';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { receiveChange } from '../support/syncControls';
 
-const LIMIT_MESSAGE = 'The limit is 5 signatures. Delete one to make room.';
 const STROKE = { points: [{ x: 10, y: 20 }] };
 const TIME_ENTRY = buildTimeEntry({ taskId: TASK_ID, minutes: 30 });
 
@@ -79,7 +78,7 @@ test('a task with five signatures states the limit and offers no pad', async () 
 
     await openTaskRoute(RouteName.SIGNATURE);
 
-    expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('That is the limit. Delete one to make room.')).toBeOnTheScreen();
     expect(screen.queryByTestId('signature-canvas')).toBeNull();
 });
 
@@ -89,7 +88,7 @@ test('a sixth signature from an open form is refused and the name stays', async 
 
     await submitSignature();
 
-    expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(/^The limit is 5 signatures/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('Shift lead');
     expect(getSignatures()).toHaveLength(5);
 });
@@ -210,7 +209,7 @@ describe('an unsaved drawing', () => {
         await openTaskRoute(RouteName.SIGNATURE);
 
         expect(getCanvas()).toHaveProp('strokes', []);
-        expect(screen.getByText('Ask for the signature again')).toBeOnTheScreen();
+        expect(screen.getByText(/^Ask for the signature again/)).toBeOnTheScreen();
     });
 
     test('does not appear on another task', async () => {

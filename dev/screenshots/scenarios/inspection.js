@@ -16,6 +16,10 @@ function scrollToChecklist(page) {
     return scrollToHeading(page, /^Checklist/);
 }
 
+function scrollToCenter(locator) {
+    return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -29,14 +33,14 @@ export const scenarios = [
             await page.getByRole('radio', { name: 'Fail' }).click();
             await numberField.fill('9,2');
             await numberField.blur();
-            await scrollToChecklist(page);
+            await scrollToCenter(numberField);
             await control.captureScreen('checklist-problems');
             await page
                 .getByRole('textbox', { name: 'Flame color' })
                 .fill('Blue and steady, with a slight lift at high fire.');
             await numberField.fill('7..3');
             await numberField.blur();
-            await scrollToChecklist(page);
+            await scrollToCenter(numberField);
             await control.captureScreen('checklist-invalid-number');
             await numberField.fill('7.3');
             await page.getByRole('button', { name: 'Complete', exact: true }).click();
@@ -83,7 +87,7 @@ export const scenarios = [
             await page.getByRole('button', { name: 'Save reading' }).click();
             await page.getByText('Vibration: 4.2').click();
             const readingRow = page.getByRole('button', { name: 'Edit your reading' });
-            await readingRow.evaluate((row) => row.scrollIntoView({ block: 'end' }));
+            await scrollToCenter(readingRow);
             await control.captureScreen('meter-readings');
             await readingRow.click();
         },

@@ -113,10 +113,21 @@ export const scenarios = [
         },
     },
     {
-        name: 'task-work-order-closed',
+        name: 'task-uploaded',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
+            await control.receiveDocument('tasks', {
+                id: QUEUED_TASK_ID,
+                releasedBy: 'user-alex',
+                holdReason: HoldReason.END_OF_SHIFT,
+                holdNote: 'The drain valve is tight. The filter bowls are still to check.',
+            });
+            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
+            await control.captureScreen('task-handed-over');
+            await control.closeTaskWorkOrder(QUEUED_TASK_ID);
+            await control.captureScreen('task-work-order-closed');
+
             const receiveTask = (fields) =>
                 control.receiveDocument('tasks', { id: TASK_ID, ...fields });
             await control.advanceClock(9 * 60);
@@ -129,16 +140,6 @@ export const scenarios = [
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await control.captureScreen('task-uploading');
             await receiveTask({ status: 'uploaded', uploadedAt: now, submissionId: null });
-            await control.captureScreen('task-uploaded');
-            await control.receiveDocument('tasks', {
-                id: QUEUED_TASK_ID,
-                releasedBy: 'user-alex',
-                holdReason: HoldReason.END_OF_SHIFT,
-                holdNote: 'The drain valve is tight. The filter bowls are still to check.',
-            });
-            await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
-            await control.captureScreen('task-handed-over');
-            await control.closeTaskWorkOrder(QUEUED_TASK_ID);
         },
     },
     {

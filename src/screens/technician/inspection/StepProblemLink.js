@@ -31,7 +31,9 @@ const StepProblemLink = ({ task, item, style }) => {
                 icon={report ? 'check' : 'alert-outline'}
                 onPress={report ? openReport : openReportForm}
             />
-            {item.isOutOfRange ? <Badge label="Out of range" tone="danger" /> : null}
+            {item.isOutOfRange ? (
+                <Badge label="Out of range" tone="danger" style={styles.badge} />
+            ) : null}
         </View>
     );
 };
@@ -45,6 +47,7 @@ const createStyles = ({ spacing }) => ({
         columnGap: spacing.sm,
         paddingHorizontal: spacing.lg,
     },
+    badge: { marginVertical: spacing.sm },
 });
 
 export default StepProblemLink;

@@ -34,20 +34,20 @@ const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
 
     return (
         <View style={[styles.panel, isBeside ? styles.sidePanel : styles.bottomPanel]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
-                <View style={styles.text}>
-                    <AppText variant="bodyStrong" tone={text ? 'primary' : 'tertiary'}>
-                        {text || 'No caption'}
-                    </AppText>
-                    <View style={styles.byline}>
-                        <AppText variant="secondary">{byline}</AppText>
-                        {isOwnEntry && !sendError ? (
-                            <Badge {...SEND_STATE_DISPLAY[sendState]} />
-                        ) : null}
-                    </View>
+            <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.textArea}
+                contentContainerStyle={styles.text}
+            >
+                <AppText variant="bodyStrong" tone={text ? 'primary' : 'tertiary'}>
+                    {text || 'No caption'}
+                </AppText>
+                <View style={styles.byline}>
+                    <AppText variant="secondary">{byline}</AppText>
+                    {isOwnEntry && !sendError ? <Badge {...SEND_STATE_DISPLAY[sendState]} /> : null}
                 </View>
-                {sendError ? <SendFailureRow sendState={sendState} error={sendError} /> : null}
             </ScrollView>
+            {sendError ? <SendFailureRow sendState={sendState} error={sendError} /> : null}
             <View style={styles.actions}>
                 {renderPagingButton('Previous', 'chevron-left', onPrevious)}
                 <View style={styles.mainAction}>
@@ -77,10 +77,10 @@ const createStyles = ({ colors, sizes, spacing }) => ({
         maxHeight: '55%',
     },
     sidePanel: { width: 300, borderLeftWidth: 1, borderLeftColor: colors.border },
-    details: { gap: spacing.md },
+    textArea: { flexGrow: 0 },
     text: { gap: spacing.xs },
     byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: 'auto' },
     mainAction: { flex: 1 },
 });
 

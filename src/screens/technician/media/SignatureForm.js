@@ -21,11 +21,20 @@ import SignatureField from './SignatureField';
 import SignedWorkSummary from './SignedWorkSummary';
 import { useSignatureDraft } from './useSignatureDraft';
 
-const MIN_PAD_HEIGHT = 150;
+const MIN_PAD_HEIGHT = 136;
 const MAX_PAD_HEIGHT = 400;
 const MIN_PAD_ASPECT_RATIO = 1.4;
 /** The height of everything above and below the pad. */
-const RESERVED_HEIGHT = { portrait: 380, landscape: 220 };
+const RESERVED_HEIGHT = { portrait: 380, portraitWithBanner: 450, landscape: 220 };
+
+function getPadHeight({ width, height }, hasBanner) {
+    const portraitHeight = hasBanner
+        ? RESERVED_HEIGHT.portraitWithBanner
+        : RESERVED_HEIGHT.portrait;
+    const reservedHeight = width > height ? RESERVED_HEIGHT.landscape : portraitHeight;
+    const maxHeight = Math.min(MAX_PAD_HEIGHT, width / MIN_PAD_ASPECT_RATIO);
+    return clamp(height - reservedHeight, MIN_PAD_HEIGHT, maxHeight);
+}
 
 /** Returns the error's message under the key of the element that displays it. */
 function getErrorMessages(error) {
@@ -60,10 +69,12 @@ const SignatureForm = ({ taskId, header }) => {
         { isErrorInline: true }
     );
 
-    // The message is under the pad, which can end below a short window.
+    // In a short window, the message can be out of view: under the pad, or above it.
     useEffect(() => {
         if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
             scrollRef.current.scrollToEnd({ animated: false });
+        } else if (error !== null) {
+            scrollRef.current.scrollTo({ y: 0, animated: false });
         }
     }, [error]);
 
@@ -82,9 +93,6 @@ const SignatureForm = ({ taskId, header }) => {
 
     const errorMessages = getErrorMessages(error);
     const isLandscape = width > height;
-    const freeHeight =
-        height - (isLandscape ? RESERVED_HEIGHT.landscape : RESERVED_HEIGHT.portrait);
-    const maxPadHeight = Math.min(MAX_PAD_HEIGHT, width / MIN_PAD_ASPECT_RATIO);
     return (
         <ScreenContainer
             header={header}
@@ -101,8 +109,7 @@ const SignatureForm = ({ taskId, header }) => {
                 {draft.wasDrawingStale ? (
                     <InlineBanner
                         tone="warning"
-                        title="Ask for the signature again"
-                        message="It was not saved, and the work may have changed since."
+                        message="Ask for the signature again. The work may have changed since."
                     />
                 ) : null}
                 <SignedWorkSummary taskId={taskId} />
@@ -120,7 +127,7 @@ const SignatureForm = ({ taskId, header }) => {
             </View>
             <SignatureField
                 ref={canvasRef}
-                height={clamp(freeHeight, MIN_PAD_HEIGHT, maxPadHeight)}
+                height={getPadHeight({ width, height }, draft.wasDrawingStale)}
                 strokes={draft.strokes}
                 error={errorMessages.pad}
                 onDrawingChange={setIsDrawing}

@@ -1,14 +1,13 @@
 // Collects a signer's name and drawn signature.
 import { EntryType } from '@shiftwrench/functions/shared/constants';
-import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_SIGNATURE_COUNT } from '@shiftwrench/functions/shared/limits';
 import { useState } from 'react';
 
 import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../../components/common';
-import { getUserMessage } from '../../../config/userMessages';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
+import { formatCount } from '../../../utils/numberFormat';
 import SignatureForm from './SignatureForm';
 
 const SignatureScreen = ({ route }) => {
@@ -25,8 +24,8 @@ const SignatureScreen = ({ route }) => {
                 <EmptyView
                     icon="draw-pen"
                     variant="unavailable"
-                    title="Signature limit reached"
-                    message={getUserMessage({ code: ErrorCode.SIGNATURE_LIMIT_REACHED })}
+                    title={`This task has ${formatCount(signatures.length, 'signature')}`}
+                    message="That is the limit. Delete one to make room."
                 >
                     <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />
                 </EmptyView>

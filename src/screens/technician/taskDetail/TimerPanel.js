@@ -28,7 +28,9 @@ const TimerPanel = ({ task }) => {
     const { fontScale } = useWindowDimensions();
     const { timer, totalMinutes } = useTaskTime(task.id);
     const isPaused = timer !== null && !isTimerRunning(timer);
-    const progressText = describeProgress(totalMinutes, task.estimatedMinutes);
+    const progressText = isPaused
+        ? `Paused · ${formatMinutes(totalMinutes)} so far`
+        : describeProgress(totalMinutes, task.estimatedMinutes);
     return (
         <Panel style={styles.panel}>
             <View style={[styles.readout, { flexBasis: MIN_READOUT_WIDTH * fontScale }]}>
@@ -39,9 +41,7 @@ const TimerPanel = ({ task }) => {
                         {formatTimer(0)}
                     </AppText>
                 )}
-                <AppText variant="secondary">
-                    {isPaused ? `Paused · ${progressText}` : progressText}
-                </AppText>
+                <AppText variant="secondary">{progressText}</AppText>
             </View>
             <View style={styles.buttons}>
                 <TimerButtons

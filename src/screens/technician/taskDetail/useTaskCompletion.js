@@ -15,16 +15,17 @@ import { truncateText } from '../../../utils/labelFormat';
 /** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
 const MAX_TOAST_TITLE_LENGTH = 40;
-/** In dp at font scale 1. A narrow window or large text shortens the title in the toast. */
-const WINDOW_WIDTH_PER_TITLE_CHARACTER = 9;
+/** At a font scale of 1. In a narrower window, the title would make the toast too tall. */
+const MIN_WIDTH_FOR_TOAST_TITLE = 360;
 
 /** Names the task, because the toast is still visible when the user opens the next one. */
 function describeCompletion(title, hasCommentDraft, { width, fontScale }) {
-    const fittingLength = Math.floor(width / fontScale / WINDOW_WIDTH_PER_TITLE_CHARACTER);
-    const shortTitle = truncateText(title, Math.min(fittingLength, MAX_TOAST_TITLE_LENGTH));
-    return hasCommentDraft
-        ? `“${shortTitle}” moved to Summary with your draft comment`
-        : `“${shortTitle}” moved to Summary`;
+    const subject =
+        width >= MIN_WIDTH_FOR_TOAST_TITLE * fontScale
+            ? `“${truncateText(title, MAX_TOAST_TITLE_LENGTH)}”`
+            : 'Task';
+    const message = `${subject} moved to Summary`;
+    return hasCommentDraft ? `${message} with your draft comment` : message;
 }
 
 function selectIsStepAnswered(state, taskId, stepId) {
