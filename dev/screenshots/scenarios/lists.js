@@ -145,7 +145,7 @@ export const scenarios = [
             await control.captureScreen('queue-claimed');
             await control.advanceClock(1);
             await control.updateDeviceSettings({ isStorageFull: true });
-            await pressControl(page, 'Assign to me: Find the air leak at the dryer');
+            await pressFirstButton(page, /^Assign to me: /);
         },
     },
     {
@@ -202,7 +202,7 @@ export const scenarios = [
                 await userServices.taskService.completeTask('task-1042-1');
             });
             await reassignUnfinishedTasks(control, 'user-sam');
-            await pressControl(page, 'Dismiss');
+            await pressControl(page, 'Dismiss notice');
             await control.captureScreen('home-empty');
             await openTab(page, 'Upcoming');
             await control.captureScreen('upcoming-empty');

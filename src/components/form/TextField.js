@@ -89,10 +89,12 @@ const TextField = ({
 const createStyles = ({ spacing }) => ({
     input: { flex: 1, paddingHorizontal: spacing.md },
     multilineInput: {
-        minHeight: 92,
-        maxHeight: 180,
-        paddingTop: spacing.md,
-        paddingBottom: spacing.md,
+        minHeight: 76,
+        maxHeight: 164,
+        // Scrolled text passes through padding, and would touch the frame.
+        marginVertical: spacing.sm,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.xs,
         textAlignVertical: 'top',
     },
     suffix: { marginLeft: -spacing.xs, paddingRight: spacing.md },

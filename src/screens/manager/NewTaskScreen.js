@@ -33,9 +33,9 @@ const NewTaskScreen = ({ route }) => {
         return (
             <ScreenContainer header={header}>
                 <EmptyView
-                    icon="clipboard-check-outline"
+                    icon="clipboard-remove-outline"
                     variant="unavailable"
-                    title="Nothing to do here"
+                    title={params.refusedTaskId ? 'Nothing to correct' : 'Report not found'}
                     message={message}
                 >
                     <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />

@@ -6,6 +6,9 @@ import { selectIsManager } from '../../store/selectors/session';
 import ListDetailLayout from '../technician/lists/ListDetailLayout';
 import TeamList from './team/TeamList';
 
+/** The list scrolls through the bottom inset. */
+const LIST_EDGES = ['top', 'right', 'left'];
+
 const TeamScreen = () => {
     const closeScreen = useCloseScreen();
     // The CMMS can change the user's role while the screen is open.
@@ -19,7 +22,7 @@ const TeamScreen = () => {
                     icon="account-lock-outline"
                     variant="unavailable"
                     title="For managers only"
-                    message="Ask your administrator if you need to see the team's work."
+                    message="Ask your administrator if you need access."
                 >
                     <ActionButton label="Go back" variant="secondary" onPress={closeScreen} />
                 </EmptyView>
@@ -30,7 +33,7 @@ const TeamScreen = () => {
         <ListDetailLayout
             isEmbedded={false}
             renderList={(selectionProps) => (
-                <ScreenContainer header={header} isScrollable={false}>
+                <ScreenContainer header={header} edges={LIST_EDGES} isScrollable={false}>
                     <TeamList {...selectionProps} />
                 </ScreenContainer>
             )}

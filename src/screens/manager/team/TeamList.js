@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton, AppRefreshControl, EmptyView, ListRow } from '../../../components/common';
 import { buildTeamItems, TeamItemType } from '../../../domain/teamList';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { selectTeamMembers } from '../../../store/selectors/team';
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormat';
 import { useReportRowCounts } from '../../technician/lists/TwoPaneContext';
 import { useTaskRefresh } from '../../technician/lists/useTaskRefresh';
@@ -23,6 +24,7 @@ function getToggleLabel(hiddenCount) {
 /** Every person with their tasks, in one virtualized list. The props come from ListDetailLayout. */
 const TeamList = ({ selectedTaskId, openTask }) => {
     const styles = useStyles(createStyles);
+    const paddingBottom = useSafeAreaInsets().bottom + useTheme().spacing.lg;
     const members = useShallowSelector(selectTeamMembers);
     const today = useSelector(selectToday);
     const [query, setQuery] = useState('');
@@ -103,7 +105,7 @@ const TeamList = ({ selectedTaskId, openTask }) => {
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, { paddingBottom }]}
             />
             {reassignedTaskId ? (
                 <AssignTaskSheet

@@ -26,7 +26,7 @@ function selectDownloadMessage(state) {
         return 'The download continues after you sign in again.';
     }
     if (!selectIsOnline(state)) {
-        return 'The download continues when you are back online.';
+        return 'The download continues once you are online.';
     }
     const { loadedCount, totalCount } = download;
     return totalCount === null

@@ -40,6 +40,7 @@ const TaskList = ({
     emptyView,
     hasFloatingButton,
     onOpenSearch,
+    onScroll,
 }) => {
     const { runAction: refreshTasks, isRunning: isRefreshing } = useTaskRefresh();
     const styles = useStyles(createStyles);
@@ -91,6 +92,7 @@ const TaskList = ({
             keyExtractor={getItemKey}
             getItemType={getItemType}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
+            onScroll={onScroll}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -37,6 +37,7 @@ const TaskListPane = ({
     const list = useTaskList(listName);
     useReportRowCounts(list);
     const [isSearchOpen, setIsSearchOpen] = useState(false);
+    const [isScrolled, setIsScrolled] = useState(false);
     const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
     const [assigningTaskId, setAssigningTaskId] = useState(null);
     const actions = useCardActions({ openTask, openAssignSheet: setAssigningTaskId });
@@ -52,8 +53,9 @@ const TaskListPane = ({
     const { height, fontScale } = useWindowDimensions();
     const isToolbarFixed = height >= MIN_FIXED_TOOLBAR_HEIGHT * fontScale && !isOverviewVisible;
     const hasCustomSettings = list.filterCount > 0 || list.settings.sort !== null;
+    const fixedToolbarStyle = [styles.fixedToolbar, isScrolled && styles.divider];
     const toolbar = (
-        <View style={isToolbarFixed ? styles.fixedToolbar : styles.toolbar}>
+        <View style={isToolbarFixed ? fixedToolbarStyle : styles.toolbar}>
             {isOverviewVisible ? (
                 overview
             ) : (
@@ -82,6 +84,7 @@ const TaskListPane = ({
                 emptyView={list.totalCount === 0 ? emptyView : <NoResultsView list={list} />}
                 hasFloatingButton={Boolean(floatingButton)}
                 onOpenSearch={isOverviewVisible ? openSearch : undefined}
+                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             />
             {isFilterSheetOpen ? (
                 <FilterSheet list={list} onClose={() => setIsFilterSheetOpen(false)} />
@@ -96,9 +99,16 @@ const TaskListPane = ({
     );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ colors, spacing }) => ({
     toolbar: { gap: spacing.sm, paddingTop: spacing.md },
-    fixedToolbar: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+    fixedToolbar: {
+        gap: spacing.sm,
+        padding: spacing.lg,
+        paddingBottom: spacing.xs,
+        borderBottomWidth: 1,
+        borderColor: 'transparent',
+    },
+    divider: { borderColor: colors.border },
 });
 
 export default TaskListPane;
