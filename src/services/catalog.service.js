@@ -4,6 +4,7 @@ import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { buildChangesQuery, buildDownloadQuery } from '../domain/queries';
 import { CatalogDatabase } from '../store/CatalogDatabase';
 import { DOWNLOADED_COLLECTIONS, LocalTable } from '../store/initialState';
+import { cacheQueueRows } from '../store/selectors/taskLists';
 import { createSerialQueue } from '../utils/concurrency';
 import { buildInitialFeed } from './changeFeed.service';
 
@@ -129,7 +130,7 @@ export class CatalogService {
 
     async loadCollection(collection) {
         const { feed, isIntact } = await this.database.loadTable(collection, (records) =>
-            this.snapshotService.storeDocuments(collection, records)
+            this.loadChunk(collection, records)
         );
         if (!isIntact) {
             const message = `The catalog has an unreadable chunk of ${collection}`;
@@ -140,6 +141,13 @@ export class CatalogService {
             ...feed,
             download: feed && isIntact ? feed.download : INITIAL_DOWNLOAD,
         });
+    }
+
+    async loadChunk(collection, records) {
+        await this.snapshotService.storeDocuments(collection, records);
+        if (collection === Collection.TASKS) {
+            cacheQueueRows(this.store.getState(), records);
+        }
     }
 
     async downloadNextPage(collection) {

@@ -6,7 +6,7 @@ import {
     INDEXED_COLLECTIONS,
 } from '../domain/catalogIndex';
 import { selectIsDownloadComplete } from '../store/selectors/catalog';
-import { prepareQueueRows, selectLoadedQueueRows } from '../store/selectors/taskLists';
+import { prepareQueueRows } from '../store/selectors/taskLists';
 import { coalesceCalls } from '../utils/concurrency';
 
 /** During a download, the pages of this interval share one build. */
@@ -49,15 +49,9 @@ export class CatalogSearchService {
     }
 
     handleStateChange(state, previousState) {
-        if (state.isCatalogLoaded) {
-            this.scheduleUpdate(state, previousState);
-        } else if (state.tasks !== previousState.tasks) {
-            // Caches the rows of each loaded chunk, so that no step has to build them all.
-            selectLoadedQueueRows(state);
+        if (!state.isCatalogLoaded) {
+            return;
         }
-    }
-
-    scheduleUpdate(state, previousState) {
         const changedCollections = INDEXED_COLLECTIONS.filter(
             (collection) =>
                 state[collection] !== previousState[collection] ||

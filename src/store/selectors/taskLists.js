@@ -68,7 +68,7 @@ function createRowsSelector(selectTasks, selectAssigneeId) {
 
 export const selectOwnTaskRows = createRowsSelector(selectOwnTasks, (state) => state.profile.id);
 
-export const selectLoadedQueueRows = createRowsSelector(selectQueuedTasks, () => null);
+const selectLoadedQueueRows = createRowsSelector(selectQueuedTasks, () => null);
 
 /** The download progress of the site's tasks. Undefined while stored tasks or assets are loading. */
 export function selectTaskDownload({ downloadProgress }) {
@@ -78,6 +78,13 @@ export function selectTaskDownload({ downloadProgress }) {
 /** Empty while the stored catalog loads, since each of its chunks would sort the queue again. */
 export function selectQueuedTaskRows(state) {
     return selectTaskDownload(state) === undefined ? NO_RECORDS : selectLoadedQueueRows(state);
+}
+
+/** Caches the row of each queued task of `tasks`, so that the queue need not build all at once. */
+export function cacheQueueRows(state, tasks) {
+    tasks
+        .filter((task) => task.assigneeId === null)
+        .forEach((task) => getTaskRow(task, selectLoggedMinutes(state, task.id), state));
 }
 
 /** Caches the queue's rows and their search texts in slices, before the user opens the queue. */
