@@ -1,8 +1,11 @@
 import { deburr } from 'es-toolkit';
 
-const NON_ASCII_PATTERN = /[^\t\n\r -~]/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 /** Whitespace, and the punctuation and symbols of the ASCII, Latin-1, general and CJK blocks. */
-const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u2212\u3001-\u3003]+/;
+const SEPARATORS = '\\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u2212\u3001-\u3003';
+const SEPARATOR_PATTERN = new RegExp(`[${SEPARATORS}]+`);
+/** Words with one space between them. Each match is slow on Hermes, so it takes all that it can. */
+const PHRASE_PATTERN = new RegExp(`[^${SEPARATORS}]+(?: [^${SEPARATORS}]+)*`, 'g');
 const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 function foldCharacter(character) {
@@ -17,6 +20,11 @@ export function foldText(text) {
 /** Returns the folded words of `text`: "6205-2RS" gives ["6205", "2rs"]. */
 export function tokenizeText(text) {
     return foldText(text).split(SEPARATOR_PATTERN).filter(Boolean);
+}
+
+/** A faster `tokenizeText(text).join(' ')`. */
+export function normalizeText(text) {
+    return foldText(text).match(PHRASE_PATTERN)?.join(' ') ?? '';
 }
 
 /** In both Arabic-Indic blocks, a digit's value is the last hexadecimal digit of its code point. */

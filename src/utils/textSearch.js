@@ -1,10 +1,12 @@
 // The matching rule of every search box. Case, accents and punctuation are ignored. It uses string
 // methods where it can, because Hermes runs a regular expression many times slower.
-import { tokenizeText } from './textNormalization';
+import { normalizeText, tokenizeText } from './textNormalization';
 
 /** Characters of a query beyond this length are ignored. */
 export const MAX_QUERY_LENGTH = 200;
-export const FIELD_END = '|';
+/** The ASCII unit separator. It is not punctuation, so `normalizeText` keeps it as a word. */
+export const FIELD_END = '\u001f';
+const FIELD_SUFFIX = ` ${FIELD_END} `;
 
 /**
  * One whitespace-delimited part of a query.
@@ -17,9 +19,9 @@ export const FIELD_END = '|';
  * @property {RegExp|null} wordsPattern Matches several `words`, with or without spaces between them.
  */
 
-/** Puts a space before each word and FIELD_END after each field: " 6205 2rs| ball bearing|". */
+/** Puts a space before each word and FIELD_END after each field: " 6205 2rs ␟ ball bearing ␟". */
 export function buildSearchText(fields) {
-    return fields.map((field) => ` ${tokenizeText(field ?? '').join(' ')}${FIELD_END}`).join('');
+    return ` ${normalizeText(fields.join(FIELD_SUFFIX) + FIELD_SUFFIX)}`;
 }
 
 /** `words` come from `tokenizeText`, so they contain no regular expression syntax. */

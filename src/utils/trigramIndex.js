@@ -2,14 +2,15 @@
 // characters, spaces skipped, to its postings: the indexes of the texts that contain them. Further
 // trigrams mark positions: each text starts with "^^" and ends with a space, and each word adds a
 // space followed by its first two characters. A hash collision adds candidates and removes none.
-import { minBy, range } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import { mapInSlices, processInSlices, startNextSlice } from './slicedIteration';
+import { FIELD_END } from './textSearch';
 
 export const TEXT_START = '^^';
 export const TRIGRAM_LENGTH = 3;
 
 /** A character's symbol is its index here. A hash is three symbols as one number. */
-const ALPHABET = ' ^|0123456789abcdefghijklmnopqrstuvwxyz';
+const ALPHABET = ` ^${FIELD_END}0123456789abcdefghijklmnopqrstuvwxyz`;
 const SYMBOL_COUNT = ALPHABET.length;
 const HASH_COUNT = SYMBOL_COUNT ** TRIGRAM_LENGTH;
 const SPACE_SYMBOL = ALPHABET.indexOf(' ');
@@ -120,8 +121,11 @@ export async function buildTrigramIndex(texts) {
 
 /** Returns the trigrams of `text`, or `text` itself if it is shorter. */
 export function listGrams(text) {
-    const gramCount = Math.max(1, text.length - TRIGRAM_LENGTH + 1);
-    return range(gramCount).map((index) => text.slice(index, index + TRIGRAM_LENGTH));
+    const grams = [text.slice(0, TRIGRAM_LENGTH)];
+    for (let index = 1; index + TRIGRAM_LENGTH <= text.length; index += 1) {
+        grams.push(text.slice(index, index + TRIGRAM_LENGTH));
+    }
+    return grams;
 }
 
 /** The trigrams that start with a shorter `gram` have consecutive hashes, and so one range. */
