@@ -7,3 +7,9 @@ export function useIsShortWindow() {
     const { height, fontScale } = useWindowDimensions();
     return height < SIZES.shortWindowHeight * fontScale;
 }
+
+/** True on a phone in landscape, and with large text on a small phone. */
+export function useIsVeryShortWindow() {
+    const { height, fontScale } = useWindowDimensions();
+    return height < SIZES.veryShortWindowHeight * fontScale;
+}

@@ -97,6 +97,7 @@ export const SIZES = {
     wideLayoutWidth: 840,
     narrowWindowWidth: 300,
     shortWindowHeight: 700,
+    veryShortWindowHeight: 480,
     floatingButtonClearance: 88,
 };
 

@@ -16,7 +16,7 @@ function emitLayout(element, height) {
 
 afterEach(() => resizeWindow(DEFAULT_WINDOW));
 
-test('large text shortens the title in the completion toast', async () => {
+test('with large text the completion toast omits the task title', async () => {
     await resizeWindow({ width: 320, height: 568, fontScale: 1.5 });
     const device = await createTaskDevice({
         description: 'Replace the drive-end bearing and seal',
@@ -26,7 +26,7 @@ test('large text shortens the title in the completion toast', async () => {
 
     await pressButton('Complete');
 
-    expect(screen.getByText('“Replace the drive-end b…” moved to Summary')).toBeOnTheScreen();
+    expect(screen.getByText('Task moved to Summary')).toBeOnTheScreen();
 });
 
 describe.each([

@@ -145,7 +145,7 @@ export const scenarios = [
             await control.captureScreen('queue-claimed');
             await control.advanceClock(1);
             await control.updateDeviceSettings({ isStorageFull: true });
-            await pressFirstButton(page, /^Assign to me: /);
+            await pressControl(page, 'Assign to me: Find the air leak at the dryer');
         },
     },
     {

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow, useIsVeryShortWindow } from '../../hooks/useIsShortWindow';
 import { useStyles } from '../../theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -17,6 +17,8 @@ const EmptyView = ({ icon, variant = 'empty', title, message, children, style })
     const styles = useStyles(createStyles);
     const isCompact = useIsShortWindow();
     const buttons = Children.toArray(children);
+    // The icon would push the buttons out of a very short window.
+    const hasIcon = !useIsVeryShortWindow() || buttons.length === 0;
     const renderButton = (button) => (
         <View
             key={button.key}
@@ -27,13 +29,15 @@ const EmptyView = ({ icon, variant = 'empty', title, message, children, style })
     );
     return (
         <View style={[styles.container, isCompact && styles.compactContainer, style]}>
-            <View style={[styles.circle, styles[variant], isCompact && styles.compactCircle]}>
-                <AppIcon
-                    name={icon}
-                    size={isCompact ? 28 : 34}
-                    tone={ICON_TONE_BY_VARIANT[variant]}
-                />
-            </View>
+            {hasIcon ? (
+                <View style={[styles.circle, styles[variant], isCompact && styles.compactCircle]}>
+                    <AppIcon
+                        name={icon}
+                        size={isCompact ? 28 : 34}
+                        tone={ICON_TONE_BY_VARIANT[variant]}
+                    />
+                </View>
+            ) : null}
             <AppText variant="title" role="heading" isCentered>
                 {title}
             </AppText>

@@ -56,7 +56,7 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
     },
     body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
     message: { flex: 1 },
-    action: { maxWidth: '40%', paddingHorizontal: spacing.lg },
+    action: { maxWidth: '40%', paddingRight: spacing.lg },
 });
 
 export default ToastCard;

@@ -6,6 +6,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { MetricBar, PageHeading } from '../../../components/common';
 import { buildDayTimeline } from '../../../domain/dayTimeline';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsVeryShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectOwnEntriesOfType } from '../../../store/selectors/entries';
 import { selectProfile, selectToday } from '../../../store/selectors/session';
@@ -41,6 +42,8 @@ const DayOverview = () => {
     const completionTimes = useShallowSelector(selectCompletionTimes);
     const entries = useSelector(selectOwnEntriesOfType, EntryType.TIME_ENTRY);
     const timer = useSelector((state) => state.timer);
+    // The greeting would push the first card out of a very short window.
+    const hasGreeting = !useIsVeryShortWindow();
 
     const { segments, totalMinutes } = buildDayTimeline({ entries, timer, now });
     const shiftStart = Math.min(startOfDay(now).getTime(), segments[0]?.start ?? now);
@@ -48,10 +51,12 @@ const DayOverview = () => {
 
     return (
         <>
-            <PageHeading
-                title={`${getGreeting(now)}, ${getFirstName(displayName)}`}
-                subtitle={`${formatDateHeading(today)} · ${siteName}`}
-            />
+            {hasGreeting ? (
+                <PageHeading
+                    title={`${getGreeting(now)}, ${getFirstName(displayName)}`}
+                    subtitle={`${formatDateHeading(today)} · ${siteName}`}
+                />
+            ) : null}
             <MetricBar
                 metrics={[
                     { label: 'To do', value: formatNumber(todoCount) },

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ScreenContainer } from '../../../components/common';
 import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useIsVeryShortWindow } from '../../../hooks/useIsShortWindow';
 import { useStyles } from '../../../theme';
 import AssignTaskSheet from '../../manager/AssignTaskSheet';
 import ActiveFilterChips from './ActiveFilterChips';
@@ -15,9 +16,6 @@ import TaskList from './TaskList';
 import { useReportRowCounts } from './TwoPaneContext';
 import { useCardActions } from './useCardActions';
 import { useTaskList } from './useTaskList';
-
-/** Below this window height, in dp at font scale 1, the toolbar scrolls with the list. */
-const MIN_FIXED_TOOLBAR_HEIGHT = 480;
 
 /**
  * A task list with its search, filters and sheets. An `overview` node replaces the search
@@ -50,8 +48,7 @@ const TaskListPane = ({
     useBackHandler(closeSearch, useIsFocused() && isSearchOpen);
 
     const isOverviewVisible = Boolean(overview) && !isSearchOpen;
-    const { height, fontScale } = useWindowDimensions();
-    const isToolbarFixed = height >= MIN_FIXED_TOOLBAR_HEIGHT * fontScale && !isOverviewVisible;
+    const isToolbarFixed = !useIsVeryShortWindow() && !isOverviewVisible;
     const hasCustomSettings = list.filterCount > 0 || list.settings.sort !== null;
     const fixedToolbarStyle = [styles.fixedToolbar, isScrolled && styles.divider];
     const toolbar = (
