@@ -50,17 +50,24 @@ function buildEqualCodeCriterion(terms) {
     return buildCodePrefixCriterion(terms, FIELD_END);
 }
 
+/** Users add a term to narrow the results, so the last term rejects the most records. */
+function orderTermsForTesting(terms) {
+    return terms.slice().reverse();
+}
+
 function buildWordPrefixCriterion(terms) {
+    const orderedTerms = orderTermsForTesting(terms);
     return {
         grams: terms.flatMap(({ text }) => listGrams(text).concat(` ${text.slice(0, 2)}`)),
-        isMatch: (searchText) => terms.every((term) => matchesWordPrefix(searchText, term)),
+        isMatch: (searchText) => orderedTerms.every((term) => matchesWordPrefix(searchText, term)),
     };
 }
 
 function buildSubstringCriterion(terms) {
+    const orderedTerms = orderTermsForTesting(terms);
     return {
         grams: terms.flatMap(({ text }) => listGrams(text)),
-        isMatch: (searchText) => matchesSearchTerms(searchText, terms),
+        isMatch: (searchText) => matchesSearchTerms(searchText, orderedTerms),
     };
 }
 
