@@ -1,11 +1,15 @@
 import { deburr } from 'es-toolkit';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
-/** Whitespace, and the punctuation and symbols of the ASCII, Latin-1, general and CJK blocks. */
-const SEPARATORS = '\\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u2212\u3001-\u3003';
-const SEPARATOR_PATTERN = new RegExp(`[${SEPARATORS}]+`);
+/**
+ * The characters of a folded word. The gaps are whitespace, and the punctuation and symbols of the
+ * ASCII, Latin-1, general and CJK blocks. U+001F is the FIELD_END of textSearch.js.
+ */
+const WORD_CHARACTERS =
+    '\u001f0-9a-z\u00c0-\u1fff\u2070-\u2211\u2213-\u2fff\u3004-\ufefe\uff00-\uffff';
+const SEPARATOR_PATTERN = new RegExp(`[^${WORD_CHARACTERS}]+`);
 /** Words with one space between them. Each match is slow on Hermes, so it takes all that it can. */
-const PHRASE_PATTERN = new RegExp(`[^${SEPARATORS}]+(?: [^${SEPARATORS}]+)*`, 'g');
+const PHRASE_PATTERN = new RegExp(`[${WORD_CHARACTERS}]+(?: [${WORD_CHARACTERS}]+)*`, 'g');
 const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 function foldCharacter(character) {

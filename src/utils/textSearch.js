@@ -4,7 +4,7 @@ import { normalizeText, tokenizeText } from './textNormalization';
 
 /** Characters of a query beyond this length are ignored. */
 export const MAX_QUERY_LENGTH = 200;
-/** The ASCII unit separator. It is not punctuation, so `normalizeText` keeps it as a word. */
+/** The ASCII unit separator. `normalizeText` keeps it as a word. */
 export const FIELD_END = '\u001f';
 const FIELD_SUFFIX = ` ${FIELD_END} `;
 
