@@ -107,6 +107,21 @@ test('the page does not scroll during a stroke', async () => {
     expect(getPage().props.scrollEnabled).toBe(true);
 });
 
+test.each([
+    ['shrinks to fit a narrower', { width: 200, height: 300 }, { x: 196, y: 50 }],
+    ['shrinks to fit a lower', { width: 500, height: 54 }, { x: 196, y: 50 }],
+    ['keeps its size on a larger', { width: 500, height: 300 }, { x: 392, y: 100 }],
+])('a drawing %s pad', async (_, layout, expectedPoint) => {
+    await openTaskRoute(RouteName.SIGNATURE);
+    await fireCanvasEvent('strokesChange', [{ points: [{ x: 392, y: 100 }] }]);
+
+    await runAndSettle(() =>
+        fireEvent(screen.getByLabelText('Signature pad'), 'layout', { nativeEvent: { layout } })
+    );
+
+    expect(getCanvas()).toHaveProp('strokes', [{ points: [expectedPoint] }]);
+});
+
 test('the dark theme keeps the ink and paper of the light theme', async () => {
     await device.preferenceService.updatePreferences({ appearance: 'dark' });
 

@@ -4,7 +4,7 @@ import './views.css';
 
 const PIXEL_RATIO = 2;
 
-const getPoint = ({ nativeEvent }) => [nativeEvent.offsetX, nativeEvent.offsetY];
+const getPoint = ({ nativeEvent }) => ({ x: nativeEvent.offsetX, y: nativeEvent.offsetY });
 
 function drawStrokes(canvas, strokes, { penColor, penWidth, backgroundColor }) {
     canvas.width = canvas.clientWidth * PIXEL_RATIO;
@@ -18,9 +18,9 @@ function drawStrokes(canvas, strokes, { penColor, penWidth, backgroundColor }) {
     });
     context.fillRect(0, 0, canvas.width, canvas.height);
     context.scale(PIXEL_RATIO, PIXEL_RATIO);
-    for (const points of strokes) {
-        context.moveTo(...points[0]);
-        points.forEach((point) => context.lineTo(...point));
+    for (const { points } of strokes) {
+        context.moveTo(points[0].x, points[0].y);
+        points.forEach(({ x, y }) => context.lineTo(x, y));
     }
     context.stroke();
 }
@@ -61,14 +61,14 @@ const SignatureCanvas = ({
 
     const startStroke = (event) => {
         event.target.setPointerCapture(event.pointerId);
-        activeStrokeRef.current = [getPoint(event)];
+        activeStrokeRef.current = { points: [getPoint(event)] };
         redrawCanvas();
         onStrokeStart();
     };
 
     const extendStroke = (event) => {
-        if (event.target.hasPointerCapture(event.pointerId)) {
-            activeStrokeRef.current.push(getPoint(event));
+        if (event.isPrimary && activeStrokeRef.current !== null) {
+            activeStrokeRef.current.points.push(getPoint(event));
             redrawCanvas();
         }
     };
@@ -85,7 +85,7 @@ const SignatureCanvas = ({
             className="signature-canvas"
             onPointerDown={(event) => event.isPrimary && startStroke(event)}
             onPointerMove={extendStroke}
-            onLostPointerCapture={endStroke}
+            onLostPointerCapture={(event) => event.isPrimary && endStroke()}
         />
     );
 };

@@ -23,6 +23,7 @@ function typeQuery(page, query) {
 async function addPart(page, buttonName) {
     await pressButton(page, buttonName);
     await page.getByRole('alert').filter({ hasText: 'Added' }).click();
+    await page.getByLabel('Quantity').waitFor({ state: 'detached' });
 }
 
 /** @type {import('../loadScenarios.js').Scenario[]} */

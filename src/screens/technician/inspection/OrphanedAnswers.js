@@ -23,7 +23,7 @@ const OrphanedAnswers = ({ taskId }) => {
                     <ListRow
                         icon="information-outline"
                         titleVariant="secondary"
-                        title="These steps were changed or removed after they were answered. The answers stay with the task."
+                        title="These steps were later changed or removed. Their answers stay with the task."
                     />
                     {answers.map((answer) => (
                         <OrphanedAnswerRow key={answer.id} answer={answer} />

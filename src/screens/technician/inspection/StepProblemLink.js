@@ -32,7 +32,9 @@ const StepProblemLink = ({ task, item, style }) => {
                 onPress={report ? openReport : openReportForm}
             />
             {item.isOutOfRange ? (
-                <Badge label="Out of range" tone="danger" style={styles.badge} />
+                <View style={styles.badge}>
+                    <Badge label="Out of range" tone="danger" />
+                </View>
             ) : null}
         </View>
     );

@@ -6,6 +6,7 @@ import { SectionHeader } from '../../../components/common';
 import { FormField } from '../../../components/form';
 import { useServices } from '../../../context/ServicesContext';
 import { useStyles, useTheme } from '../../../theme';
+import { fitStrokes } from './signatureStrokes';
 
 /** A tablet has a larger pad, so its lines need more width to stay visible in a thumbnail. */
 const PEN_WIDTH = { phone: 4, tablet: 6 };
@@ -30,6 +31,7 @@ const SignatureField = ({
     const windowSize = useWindowDimensions();
     const isTablet = Math.min(windowSize.width, windowSize.height) >= MIN_TABLET_SIZE;
     const [errorHeight, setErrorHeight] = useState(0);
+    const [canvasKey, setCanvasKey] = useState(0);
     const startDrawing = () => onDrawingChange(true);
     const stopDrawing = () => onDrawingChange(false);
 
@@ -37,6 +39,15 @@ const SignatureField = ({
     function storeErrorHeight({ nativeEvent: { layout } }) {
         if (error) {
             setErrorHeight(Math.floor(layout.height - height));
+        }
+    }
+
+    // A rotation would otherwise crop the signature. A new canvas draws the scaled strokes.
+    function fitStrokesToPad({ nativeEvent: { layout } }) {
+        const fittedStrokes = fitStrokes(strokes, layout);
+        if (layout.width > 0 && fittedStrokes !== strokes) {
+            onStrokesChange(fittedStrokes);
+            setCanvasKey(canvasKey + 1);
         }
     }
 
@@ -53,12 +64,14 @@ const SignatureField = ({
                     {/* Touch events arrive before the canvas, a WebView, can report its stroke. */}
                     <View
                         aria-label="Signature pad"
+                        onLayout={fitStrokesToPad}
                         onTouchStart={startDrawing}
                         onTouchEnd={stopDrawing}
                         onTouchCancel={stopDrawing}
                         style={[styles.pad, { height }, error && styles.invalidPad]}
                     >
                         <views.SignatureCanvas
+                            key={canvasKey}
                             ref={ref}
                             penColor={colors.signatureInk}
                             penWidth={isTablet ? PEN_WIDTH.tablet : PEN_WIDTH.phone}
