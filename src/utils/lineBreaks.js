@@ -2,10 +2,14 @@
 // display only: it no longer equals the text that is stored, searched, copied or sent.
 
 const NO_BREAK_SPACE = '\u00a0';
-const WORD_JOINER = '\u2060';
+/** An ordinary hyphen and a word joiner. Not every font has a glyph for U+2011. */
+const NO_BREAK_HYPHEN = '-\u2060';
 
 /** A word with a digit, such as "P-101". One of over 16 characters may need more than a line. */
 const SHORT_CODE_PATTERN = /(?<!\S)(?=\S*\d)\S{1,16}(?!\S)/g;
+
+/** The hyphen of "O-ring" and "re-apply". */
+const SHORT_PREFIX_HYPHEN_PATTERN = /(?<=\b[A-Za-z]{1,2})-(?=[a-z])/g;
 
 /** The end of "P-101 · Pump house", which moves to the next line as a whole. */
 const SHORT_LAST_DETAIL_PATTERN = /(?<=· )[^·\n]{1,15}$/;
@@ -26,7 +30,7 @@ export function preventValueBreaks(text) {
     for (const pattern of INNER_SPACE_PATTERNS) {
         displayText = displayText.replace(pattern, NO_BREAK_SPACE);
     }
-    return displayText.replace(SHORT_CODE_PATTERN, (code) =>
-        code.replaceAll('-', `-${WORD_JOINER}`)
-    );
+    return displayText
+        .replace(SHORT_CODE_PATTERN, (code) => code.replaceAll('-', NO_BREAK_HYPHEN))
+        .replace(SHORT_PREFIX_HYPHEN_PATTERN, NO_BREAK_HYPHEN);
 }

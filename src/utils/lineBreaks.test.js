@@ -2,6 +2,7 @@ import { preventValueBreaks } from './lineBreaks';
 
 test.each([
     ['a code', 'Cooling pump P-101', 'Cooling pump P-\u2060101'],
+    ['a short prefix', 'Nitrile O-ring', 'Nitrile O-\u2060ring'],
     ['a time', 'Synced 12:33 AM', 'Synced 12:33\u00a0AM'],
     ['a quantity', 'Shaft seal, 35 mm', 'Shaft seal, 35\u00a0mm'],
     ['a duration', '1h 05m logged', '1h\u00a005m logged'],

@@ -155,7 +155,7 @@ describe('sign-out', () => {
         await pressButton('Sign out');
 
         expect(screen.getByText(/2 changes waiting to send/)).toBeOnTheScreen();
-        expect(screen.getByText(/1 completed task not uploaded/)).toBeOnTheScreen();
+        expect(screen.getByText(/1 task not uploaded/)).toBeOnTheScreen();
     });
 
     test('leads to an empty sign-in form without an error', async () => {

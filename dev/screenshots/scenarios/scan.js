@@ -27,7 +27,7 @@ export const scenarios = [
             await control.captureScreen('scan-not-found');
             await searchBox.fill('flux capacitor');
             await control.captureScreen('scan-no-matches');
-            await searchBox.fill('motor');
+            await searchBox.fill('seal');
             await control.captureScreen('scan-search-parts');
             await searchBox.fill('pump');
             await control.captureScreen('scan-search');

@@ -53,6 +53,7 @@ async function handOverTimedTask(control) {
     await control.answerFunction('releaseTask', ({ submissionId }) => ({
         receipt: {
             submissionId,
+            kind: 'handover',
             entryIds: ['time-entry'],
             receiptNumber: 'R-20483',
             acceptedAt,

@@ -4,7 +4,10 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStyles } from '../../theme';
 import { AppIcon, AppText } from '../common';
 
-/** Below this height, in dp at font scale 1, the icon is omitted to keep the button in view. */
+/**
+ * Below this height, in dp at font scale 1, the icon is omitted, and so is a message that
+ * would push a button out of view.
+ */
 const MIN_HEIGHT_FOR_ICON = 200;
 
 /** Replaces the camera image and says why. `children` are its buttons. */
@@ -26,7 +29,7 @@ const CameraNotice = ({ title, message, children }) => {
             <AppText variant="title" tone="onInverse" role="heading" isCentered>
                 {title}
             </AppText>
-            {message ? (
+            {message && !(isCompact && children) ? (
                 <AppText
                     variant="secondary"
                     tone="onInverseSecondary"

@@ -39,7 +39,7 @@ function getStartHint({ hasWorkingSet, isPaused }) {
     if (!hasWorkingSet) {
         return 'You can start once your tasks are in.';
     }
-    return isPaused ? 'The rest can download later.' : 'The rest downloads while you work.';
+    return isPaused ? null : 'The rest downloads while you work.';
 }
 
 const FirstDownloadScreen = () => {
@@ -64,6 +64,7 @@ const FirstDownloadScreen = () => {
     }
 
     const isPaused = !isOnline || syncError !== null;
+    const startHint = getStartHint({ hasWorkingSet, isPaused });
     const footer = (
         <>
             <FooterActions>
@@ -81,9 +82,11 @@ const FirstDownloadScreen = () => {
                     onPress={startWorking}
                 />
             </FooterActions>
-            <AppText variant="secondary" isCentered>
-                {getStartHint({ hasWorkingSet, isPaused })}
-            </AppText>
+            {startHint ? (
+                <AppText variant="secondary" isCentered>
+                    {startHint}
+                </AppText>
+            ) : null}
         </>
     );
     return (

@@ -12,7 +12,7 @@ function selectUnsentWorkLines(state) {
     const attentionCount = selectAttentionCount(state);
     return [
         waitingCount > 0 && `${formatCount(waitingCount, 'change')} waiting to send`,
-        completedCount > 0 && `${formatCount(completedCount, 'completed task')} not uploaded`,
+        completedCount > 0 && `${formatCount(completedCount, 'task')} not uploaded`,
         attentionCount > 0 && `${formatCount(attentionCount, 'item')} to review`,
     ].filter(Boolean);
 }

@@ -10,15 +10,17 @@ import { describeIncompleteDownload } from './downloadText';
 
 const MAX_DISPLAYED_CODE_LENGTH = 60;
 
-function formatCode(scannedText) {
-    return truncateText(cleanScannedText(scannedText), MAX_DISPLAYED_CODE_LENGTH);
+function describeUnknownCode(scannedText, collections) {
+    // The ellipsis of a long code replaces the period.
+    const codeText = truncateText(`${cleanScannedText(scannedText)}.`, MAX_DISPLAYED_CODE_LENGTH);
+    return `No ${describeCollections(collections)} has the code ${codeText}`;
 }
 
 const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, style }) => {
     const styles = useStyles(createStyles);
     const { noun, notFoundTitle } = CATALOG_DISPLAY[collections[0]];
     const downloadText = useShallowSelector(describeIncompleteDownload, collections);
-    const resultText = `No ${describeCollections(collections)} has the code ${formatCode(scannedText)}.`;
+    const resultText = describeUnknownCode(scannedText, collections);
     const bannerProps = downloadText
         ? {
               tone: 'warning',

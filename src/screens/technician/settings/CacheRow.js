@@ -58,8 +58,7 @@ const ClearCacheDialog = ({ onClose }) => {
                 />
             )}
             <AppText tone="secondary">
-                The queue, assets, parts, history and photos download again. Your tasks and unsent
-                work stay.
+                Site data and photos download again. Your tasks and unsent work stay.
             </AppText>
         </ConfirmDialog>
     );

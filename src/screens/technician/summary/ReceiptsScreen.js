@@ -36,7 +36,7 @@ const ReceiptsScreen = () => {
                 <EmptyView
                     icon="receipt-text-check-outline"
                     title="No recent uploads"
-                    message="Each task you upload or return to the queue leaves a receipt here for 24 hours."
+                    message="Work that reaches the maintenance system leaves a receipt here for 24 hours."
                 />
             ) : (
                 <ListSection title="Last 24 hours">

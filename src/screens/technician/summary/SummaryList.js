@@ -43,7 +43,8 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const attentionCount = useSelector(selectAttentionCount);
     // In a short window, "Your day" would push the tasks out of view.
     const isTimelineFirst = !useIsShortWindow();
-    const hasFixedFooter = useWindowDimensions().height >= MIN_FIXED_FOOTER_HEIGHT;
+    const { height, fontScale } = useWindowDimensions();
+    const hasFixedFooter = height >= MIN_FIXED_FOOTER_HEIGHT * fontScale;
     useReportRowCounts({ totalCount: tasks.length });
 
     const hasTasks = tasks.length > 0;

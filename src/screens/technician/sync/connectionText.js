@@ -43,7 +43,7 @@ export function describeConnection(state, status) {
         case SyncStatus.BLOCKED:
             return {
                 title: 'Waiting for your decision',
-                message: `${savedText} Sending continues once you retry or discard the refused change.`,
+                message: `${savedText} Sending continues once you decide on the items below.`,
             };
         case SyncStatus.FAILED:
             return { title: 'The last sync did not finish', message: getUserSentence(syncError) };
