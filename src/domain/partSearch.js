@@ -38,45 +38,26 @@ async function buildSearchIndex(records, getFields) {
 
 // A criterion is `{ grams, isMatch }`. Every text that passes `isMatch` has all of the `grams`.
 
-function buildCodePrefixCriterion(terms, suffix = '') {
-    const prefix = terms.map((term) => term.text).join('') + suffix;
+function buildCodePrefixCriterion(prefix) {
     return {
         grams: listGrams(TEXT_START + prefix),
         isMatch: (searchText) => matchesAtIndex(searchText, prefix, 0),
     };
 }
 
-function buildEqualCodeCriterion(terms) {
-    return buildCodePrefixCriterion(terms, FIELD_END);
-}
-
-/** Users add a term to narrow the results, so the last term rejects the most records. */
-function orderTermsForTesting(terms) {
-    return terms.slice().reverse();
-}
-
 function buildWordPrefixCriterion(terms) {
-    const orderedTerms = orderTermsForTesting(terms);
     return {
         grams: terms.flatMap(({ text }) => listGrams(text).concat(` ${text.slice(0, 2)}`)),
-        isMatch: (searchText) => orderedTerms.every((term) => matchesWordPrefix(searchText, term)),
+        isMatch: (searchText) => terms.every((term) => matchesWordPrefix(searchText, term)),
     };
 }
 
 function buildSubstringCriterion(terms) {
-    const orderedTerms = orderTermsForTesting(terms);
     return {
         grams: terms.flatMap(({ text }) => listGrams(text)),
-        isMatch: (searchText) => matchesSearchTerms(searchText, orderedTerms),
+        isMatch: (searchText) => matchesSearchTerms(searchText, terms),
     };
 }
-
-const CRITERION_BUILDERS_BY_RANK = [
-    buildEqualCodeCriterion,
-    buildCodePrefixCriterion,
-    buildWordPrefixCriterion,
-    buildSubstringCriterion,
-];
 
 /** Adds the index of each record that meets `criterion` to the Set, until it has `limit` indexes. */
 function addMatches({ searchTexts, trigramIndex }, criterion, recordIndexes, limit) {
@@ -95,10 +76,17 @@ function addMatches({ searchTexts, trigramIndex }, criterion, recordIndexes, lim
 }
 
 function findRankedRecords(searchIndex, terms, limit) {
+    const code = terms.map((term) => term.text).join('');
+    const criterionBuildersByRank = [
+        () => buildCodePrefixCriterion(code + FIELD_END),
+        () => buildCodePrefixCriterion(code),
+        () => buildWordPrefixCriterion(terms),
+        () => buildSubstringCriterion(terms),
+    ];
     const recordIndexes = new Set();
-    CRITERION_BUILDERS_BY_RANK.forEach((buildCriterion) => {
+    criterionBuildersByRank.forEach((buildCriterion) => {
         if (recordIndexes.size < limit) {
-            addMatches(searchIndex, buildCriterion(terms), recordIndexes, limit);
+            addMatches(searchIndex, buildCriterion(), recordIndexes, limit);
         }
     });
     const records = [];
