@@ -10,7 +10,6 @@ import { RouteName } from '../../src/config/routeNames';
 import { formatDayMonth } from '../../src/utils/dateFormat';
 import {
     ALEX,
-    buildEntry,
     buildSnapshot,
     buildTimeEntry,
     DEFAULT_ASSET,
@@ -28,7 +27,6 @@ import {
 import { createTaskDevice, getTask, TASK_ID } from '../support/createTaskDevice';
 import { getEntries } from '../support/mediaEntries';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
-import { receiveChange } from '../support/syncControls';
 
 let device;
 

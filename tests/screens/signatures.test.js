@@ -108,8 +108,8 @@ test('the page does not scroll during a stroke', async () => {
 });
 
 test.each([
-    ['shrinks to fit a narrower', { width: 200, height: 300 }, { x: 196, y: 50 }],
-    ['shrinks to fit a lower', { width: 500, height: 54 }, { x: 196, y: 50 }],
+    ['shrinks to fit a narrower', { width: 204, height: 300 }, { x: 196, y: 50 }],
+    ['shrinks to fit a lower', { width: 500, height: 58 }, { x: 196, y: 50 }],
     ['keeps its size on a larger', { width: 500, height: 300 }, { x: 392, y: 100 }],
 ])('a drawing %s pad', async (_, layout, expectedPoint) => {
     await openTaskRoute(RouteName.SIGNATURE);

@@ -12,7 +12,7 @@ export function fitStrokes(strokes, { width, height }) {
     if (maxX <= width && maxY <= height) {
         return strokes;
     }
-    const scale = Math.min(width / (maxX + PAD_MARGIN), height / (maxY + PAD_MARGIN));
+    const scale = Math.min((width - PAD_MARGIN) / maxX, (height - PAD_MARGIN) / maxY);
     const scalePoint = (point) => ({ ...point, x: point.x * scale, y: point.y * scale });
     return strokes.map((stroke) => ({ ...stroke, points: stroke.points.map(scalePoint) }));
 }
