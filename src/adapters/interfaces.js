@@ -129,10 +129,10 @@
  *     onUnavailable(), called when the device has no working camera.
  * @property {Function} CameraView Props: isActive, isTorchOn, onUnavailable(), and a ref with
  *     capturePhoto(), which resolves to the URI of a temporary file.
- * @property {Function} SignatureCanvas Props: penColor, penWidth, backgroundColor, strokes (a JSON
- *     array in the canvas's format; an empty one clears it), onStrokesChange(strokes),
- *     onStrokeStart(), onStrokeEnd(), and a ref with readSignature(), which resolves to the base64
- *     of an opaque PNG, or null when nothing is drawn.
+ * @property {Function} SignatureCanvas Props: penColor, penWidth, backgroundColor, strokes (each a
+ *     `{ points: [{ x, y }] }` in dp; drawn on mount, and an empty array clears the canvas),
+ *     onStrokesChange(strokes), onStrokeStart(), onStrokeEnd(), and a ref with readSignature(),
+ *     which resolves to the base64 of an opaque PNG, or null when nothing is drawn.
  * @property {Function} DatePicker Shown while mounted: a dialog on Android, an inline calendar
  *     elsewhere. Props: value, minimumDate, maximumDate (local Date objects), colorScheme,
  *     accentColor, onSelect(date), onDismiss().
