@@ -21,7 +21,8 @@
     opacity: 0;
 }
 
-/* React Navigation asks for `system-ui`, which differs between desktops. */
+/* Pickers and React Navigation use the system font, which differs between desktops. */
+#root select,
 [style*='font-family: system-ui'] {
     font-family: Roboto, sans-serif !important;
 }
