@@ -64,24 +64,28 @@ function addMatches({ searchTexts, trigramIndex }, criterion, recordIndexes, lim
     const candidates = findCandidates(trigramIndex, criterion.grams);
     const isFullScan = candidates === null;
     const candidateCount = isFullScan ? searchTexts.length : candidates.length;
+    let previousRecordIndex = null;
     for (let index = 0; index < candidateCount; index += 1) {
         const recordIndex = isFullScan ? index : candidates[index];
-        if (criterion.isMatch(searchTexts[recordIndex])) {
+        if (recordIndex !== previousRecordIndex && criterion.isMatch(searchTexts[recordIndex])) {
             recordIndexes.add(recordIndex);
             if (recordIndexes.size >= limit) {
                 return;
             }
         }
+        previousRecordIndex = recordIndex;
     }
 }
 
 function findRankedRecords(searchIndex, terms, limit) {
     const code = terms.map((term) => term.text).join('');
+    // Users add a term to narrow the results, so the last one rejects the most records.
+    const reversedTerms = terms.slice().reverse();
     const criterionBuildersByRank = [
         () => buildCodePrefixCriterion(code + FIELD_END),
         () => buildCodePrefixCriterion(code),
-        () => buildWordPrefixCriterion(terms),
-        () => buildSubstringCriterion(terms),
+        () => buildWordPrefixCriterion(reversedTerms),
+        () => buildSubstringCriterion(reversedTerms),
     ];
     const recordIndexes = new Set();
     criterionBuildersByRank.forEach((buildCriterion) => {
