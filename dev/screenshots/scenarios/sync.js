@@ -168,9 +168,6 @@ export const scenarios = [
             await addComment(control, refusedTaskId, 'The old guard is cracked.');
             await page.getByText('Waiting for your decision').waitFor();
             await control.captureScreen('sync-refused');
-            await pressButton(page, /^Discard:/);
-            await control.captureScreen('sync-discard');
-            await pressButton(page, 'Keep');
             await simulateCmmsOutage(control);
             await control.runInApp(
                 async ({ userServices }, [taskId, otherTaskId]) => {
@@ -194,6 +191,9 @@ export const scenarios = [
                 userServices.store.setState({ unreadableRecordCount: 2 })
             );
             await control.captureScreen('sync-session-ended');
+            await pressButton(page, /^Discard:/);
+            await control.captureScreen('sync-discard');
+            await pressButton(page, 'Keep');
             await pressButton(page, 'Back');
         },
     },

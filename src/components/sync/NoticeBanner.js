@@ -22,7 +22,7 @@ const NoticeBanner = ({ title, lines, actionLabel, onAction, onDismiss }) => {
                         {lines.map((line, index) => (
                             <AppText
                                 key={index}
-                                style={styles.line}
+                                style={isWide && styles.fill}
                                 variant="secondary"
                                 numberOfLines={lines.length > 1 ? 1 : 2}
                             >
@@ -58,8 +58,7 @@ const createStyles = ({ spacing, tones }) => ({
     text: { gap: 2, paddingVertical: spacing.md },
     lineColumn: { gap: 2 },
     // One row leaves a phone in landscape the height that its navigation rail needs.
-    lineRow: { flexDirection: 'row', gap: spacing.xl },
-    line: { flexShrink: 1 },
+    lineRow: { flexDirection: 'row', gap: spacing.md },
     fill: { flex: 1 },
     action: { alignSelf: 'flex-start', maxWidth: '100%' },
     stackedAction: { marginTop: -spacing.md },

@@ -43,9 +43,11 @@ const AuthHeading = ({ title, subtitle, isContentTall }) => {
             <AppText variant="heading" isCentered>
                 {title}
             </AppText>
-            <AppText tone="secondary" isCentered>
-                {subtitle}
-            </AppText>
+            {height >= MIN_HEIGHT_FOR_HEADING ? (
+                <AppText tone="secondary" isCentered>
+                    {subtitle}
+                </AppText>
+            ) : null}
         </View>
     );
 };

@@ -22,7 +22,7 @@ import { useIsLandscape } from './useIsLandscape';
 const EMPTY_DETAIL_PROPS = {
     icon: 'engine-outline',
     title: 'Nothing open',
-    message: 'When you open an asset or a part, it appears here.',
+    message: 'Choose an asset or a part to see it here.',
 };
 
 /** Returns the `[routeName, params]` that open the record. */

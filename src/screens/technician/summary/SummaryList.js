@@ -43,8 +43,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const attentionCount = useSelector(selectAttentionCount);
     // In a short window, "Your day" would push the tasks out of view.
     const isTimelineFirst = !useIsShortWindow();
-    const { height, fontScale } = useWindowDimensions();
-    const hasFixedFooter = height >= MIN_FIXED_FOOTER_HEIGHT * fontScale;
+    const hasFixedFooter = useWindowDimensions().height >= MIN_FIXED_FOOTER_HEIGHT;
     useReportRowCounts({ totalCount: tasks.length });
 
     const hasTasks = tasks.length > 0;
