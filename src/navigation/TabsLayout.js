@@ -10,9 +10,8 @@ import TabBar from './TabBar';
 import TopBar from './TopBar';
 
 /**
- * The bars around the tab screens. It takes every safe-area inset but the bottom one, which it
- * leaves to `children` while no bar is under them. They keep their position in the tree in both
- * layouts, so rotating the device remounts no screen.
+ * The bars around the tab screens, which receive the safe-area insets that no bar covers. `children`
+ * keep their position in the tree in both layouts, so rotating the device remounts no screen.
  */
 const TabsLayout = ({ tabState, navigation, isTopBarHidden, children }) => {
     const { isDark } = useTheme();
@@ -20,11 +19,17 @@ const TabsLayout = ({ tabState, navigation, isTopBarHidden, children }) => {
     const insets = useSafeAreaInsets();
     const isWideLayout = useIsWideLayout();
     const hasTimer = useSelector((state) => state.timer !== null);
-    const sidePadding = { paddingLeft: isWideLayout ? 0 : insets.left, paddingRight: insets.right };
+    const leftInset = isWideLayout ? 0 : insets.left;
+    const sidePadding = { paddingLeft: leftInset, paddingRight: insets.right };
     const bottomInset = isWideLayout ? insets.bottom : 0;
     const screenInsets = useMemo(
-        () => ({ top: 0, right: 0, bottom: hasTimer ? 0 : bottomInset, left: 0 }),
-        [bottomInset, hasTimer]
+        () => ({
+            top: 0,
+            right: insets.right,
+            bottom: hasTimer ? 0 : bottomInset,
+            left: leftInset,
+        }),
+        [bottomInset, hasTimer, insets.right, leftInset]
     );
     return (
         <View style={[styles.layout, { paddingTop: insets.top }]}>
@@ -35,12 +40,12 @@ const TabsLayout = ({ tabState, navigation, isTopBarHidden, children }) => {
                     <TabBar tabState={tabState} navigation={navigation} isRail />
                 ) : null}
                 <View style={styles.fill}>
-                    <View style={[styles.fill, sidePadding]}>
+                    <View style={[styles.sessionBanner, sidePadding]}>
                         <SessionBanner />
-                        <SafeAreaInsetsContext.Provider value={screenInsets}>
-                            {children}
-                        </SafeAreaInsetsContext.Provider>
                     </View>
+                    <SafeAreaInsetsContext.Provider value={screenInsets}>
+                        {children}
+                    </SafeAreaInsetsContext.Provider>
                     {hasTimer ? (
                         <View
                             style={[styles.timerBar, sidePadding, { paddingBottom: bottomInset }]}
@@ -59,6 +64,7 @@ const createStyles = ({ colors }) => ({
     layout: { flex: 1, backgroundColor: colors.surface },
     body: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
     fill: { flex: 1 },
+    sessionBanner: { backgroundColor: colors.warningTint },
     timerBar: { backgroundColor: colors.inverseSurface },
 });
 

@@ -9,6 +9,9 @@ import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
 
 const ALL_EDGES = ['top', 'right', 'bottom', 'left'];
 
+/** The `edges` of a screen whose list scrolls through the bottom inset and pads its own end. */
+export const LIST_EDGES = ['top', 'right', 'left'];
+
 /**
  * The frame of a screen: header, content and fixed footer, clear of the system bars and keyboard.
  * `edges` lists the sides whose safe-area inset it applies; the content handles the others.

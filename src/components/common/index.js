@@ -25,7 +25,7 @@ export { default as PageHeading } from './PageHeading';
 export { default as Panel } from './Panel';
 export { default as ProgressMeter } from './ProgressMeter';
 export { default as RadioRow } from './RadioRow';
-export { default as ScreenContainer } from './ScreenContainer';
+export { default as ScreenContainer, LIST_EDGES } from './ScreenContainer';
 export { default as ScreenHeader } from './ScreenHeader';
 export { default as SectionHeader } from './SectionHeader';
 export { default as SegmentedControl } from './SegmentedControl';

@@ -3,14 +3,7 @@ import FieldFrame from './FieldFrame';
 import FormField from './FormField';
 import OptionPicker from './OptionPicker';
 
-const DropdownPickerField = ({
-    options,
-    value,
-    onChange,
-    placeholder,
-    isDisabled,
-    ...fieldProps
-}) => {
+const DropdownPickerField = ({ options, value, onChange, placeholder, ...fieldProps }) => {
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
     // A dropdown always displays an item, so an unset value needs one of its own.
@@ -18,14 +11,13 @@ const DropdownPickerField = ({
     const items = hasSelection ? options : [{ value, label: placeholder }, ...options];
     return (
         <FormField {...fieldProps}>
-            <FieldFrame isInvalid={Boolean(fieldProps.error)} isDisabled={isDisabled}>
+            <FieldFrame isInvalid={Boolean(fieldProps.error)}>
                 <OptionPicker
                     mode="dropdown"
                     accessibilityLabel={fieldProps.label}
                     options={items}
                     selectedIndex={items.findIndex((item) => item.value === value)}
                     onSelectIndex={(index) => onChange(items[index].value)}
-                    enabled={!isDisabled}
                     dropdownIconColor={colors.textTertiary}
                     style={styles.picker}
                 />

@@ -4,7 +4,7 @@ import { ActionButton, BottomSheet } from '../common';
 import LookupField from './LookupField';
 import OptionPicker from './OptionPicker';
 
-const WheelPickerField = ({ options, value, onChange, isDisabled, ...fieldProps }) => {
+const WheelPickerField = ({ options, value, onChange, ...fieldProps }) => {
     // The option under the wheel's indicator, or null while the sheet is closed.
     const [draftOption, setDraftOption] = useState(null);
     const selectedOption = options.find((option) => option.value === value);
@@ -18,7 +18,7 @@ const WheelPickerField = ({ options, value, onChange, isDisabled, ...fieldProps 
         <>
             <LookupField
                 value={selectedOption?.label}
-                isDisabled={isDisabled || options.length === 0}
+                isDisabled={options.length === 0}
                 onPress={() => setDraftOption(selectedOption ?? options[0])}
                 {...fieldProps}
             />

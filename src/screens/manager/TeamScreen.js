@@ -1,13 +1,16 @@
 // Team: each person's load and tasks, for managers. On a tablet a task opens beside the list.
-import { ActionButton, EmptyView, ScreenContainer, ScreenHeader } from '../../components/common';
+import {
+    ActionButton,
+    EmptyView,
+    LIST_EDGES,
+    ScreenContainer,
+    ScreenHeader,
+} from '../../components/common';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSelector } from '../../hooks/useSelector';
 import { selectIsManager } from '../../store/selectors/session';
 import ListDetailLayout from '../technician/lists/ListDetailLayout';
 import TeamList from './team/TeamList';
-
-/** The list scrolls through the bottom inset. */
-const LIST_EDGES = ['top', 'right', 'left'];
 
 const TeamScreen = () => {
     const closeScreen = useCloseScreen();

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { ScreenContainer } from '../../../components/common';
+import { LIST_EDGES, ScreenContainer } from '../../../components/common';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useIsVeryShortWindow } from '../../../hooks/useIsShortWindow';
 import { useStyles } from '../../../theme';
@@ -65,7 +65,7 @@ const TaskListPane = ({
     );
 
     return (
-        <ScreenContainer edges={[]} isScrollable={false} overlay={floatingButton}>
+        <ScreenContainer edges={LIST_EDGES} isScrollable={false} overlay={floatingButton}>
             {isToolbarFixed ? toolbar : null}
             <TaskList
                 list={list}
