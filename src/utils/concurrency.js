@@ -1,9 +1,11 @@
+import { noop } from 'es-toolkit';
+
 /** Returns `runExclusive(callback)`, which runs its callbacks one at a time, in call order. */
 export function createSerialQueue() {
     let queueTail = Promise.resolve();
     return function runExclusive(callback) {
         const result = queueTail.then(callback);
-        queueTail = Promise.allSettled([result]);
+        queueTail = result.then(noop, noop);
         return result;
     };
 }
