@@ -1,6 +1,5 @@
 // Ranked catalog search. utils/textSearch.js defines what matches, and utils/trigramIndex.js selects
 // the records that are worth testing.
-import { maxBy } from 'es-toolkit';
 import { mapInSlices } from '../utils/slicedIteration';
 import { listSpellingVariants } from '../utils/spelling';
 import {
@@ -36,32 +35,33 @@ async function buildSearchIndex(records, getFields) {
     return { records, searchTexts, trigramIndex: await buildTrigramIndex(searchTexts) };
 }
 
-// A criterion is `{ grams, isMatch }`. Every text that passes `isMatch` has all of the `grams`.
+// A criterion is `{ gramLists, isMatch }`, with a list of grams for each term. Every text that passes
+// `isMatch` has all of those grams.
 
 function buildCodePrefixCriterion(prefix) {
     return {
-        grams: listGrams(TEXT_START + prefix),
+        gramLists: [listGrams(TEXT_START + prefix)],
         isMatch: (searchText) => matchesAtIndex(searchText, prefix, 0),
     };
 }
 
 function buildWordPrefixCriterion(terms) {
     return {
-        grams: terms.flatMap(({ text }) => listGrams(text).concat(` ${text.slice(0, 2)}`)),
+        gramLists: terms.map(({ text }) => listGrams(text).concat(` ${text.slice(0, 2)}`)),
         isMatch: (searchText) => terms.every((term) => matchesWordPrefix(searchText, term)),
     };
 }
 
 function buildSubstringCriterion(terms) {
     return {
-        grams: terms.flatMap(({ text }) => listGrams(text)),
+        gramLists: terms.map(({ text }) => listGrams(text)),
         isMatch: (searchText) => matchesSearchTerms(searchText, terms),
     };
 }
 
 /** Adds the index of each record that meets `criterion` to the Set, until it has `limit` indexes. */
 function addMatches({ searchTexts, trigramIndex }, criterion, recordIndexes, limit) {
-    const candidates = findCandidates(trigramIndex, criterion.grams);
+    const candidates = findCandidates(trigramIndex, criterion.gramLists);
     const isFullScan = candidates === null;
     const candidateCount = isFullScan ? searchTexts.length : candidates.length;
     let previousRecordIndex = null;
@@ -99,10 +99,6 @@ function findRankedRecords(searchIndex, terms, limit) {
 }
 
 function hasWordWithPrefix(searchIndex, prefix) {
-    // Rejects most spelling variants without testing a record.
-    if (listGrams(prefix).some((gram) => countPostings(searchIndex.trigramIndex, gram) === 0)) {
-        return false;
-    }
     const criterion = buildWordPrefixCriterion([buildSearchTerm([prefix])]);
     const recordIndexes = new Set();
     addMatches(searchIndex, criterion, recordIndexes, 1);
@@ -117,10 +113,12 @@ function correctSpelling(searchIndex, term) {
     const countGram = (gram) => countPostings(searchIndex.trigramIndex, gram);
     const isPossiblePrefix = (prefix) => countGram(` ${prefix}`.slice(-TRIGRAM_LENGTH)) > 0;
     const estimateFrequency = (text) => Math.min(...listGrams(text).map(countGram));
-    const variants = listSpellingVariants(term.text, isPossiblePrefix).filter((variant) =>
-        hasWordWithPrefix(searchIndex, variant)
-    );
-    return variants.length > 0 ? buildSearchTerm([maxBy(variants, estimateFrequency)]) : term;
+    const correction = listSpellingVariants(term.text, isPossiblePrefix)
+        .filter((text) => listGrams(text).every((gram) => countGram(gram) > 0))
+        .map((text) => ({ text, frequency: estimateFrequency(text) }))
+        .sort((first, second) => second.frequency - first.frequency)
+        .find(({ text }) => hasWordWithPrefix(searchIndex, text));
+    return correction === undefined ? term : buildSearchTerm([correction.text]);
 }
 
 /**

@@ -140,11 +140,8 @@ export function countPostings(trigramIndex, gram) {
     return end - start;
 }
 
-/**
- * Returns the ascending indexes, possibly repeated, of the texts that can contain all of `grams`.
- * Returns null if the caller should scan every text instead.
- */
-export function findCandidates(trigramIndex, grams) {
+/** Returns the ascending postings of the rarest of `grams`, or null if a scan would be faster. */
+function findRarestPostings(trigramIndex, grams) {
     const { postings, textCount } = trigramIndex;
     const getCost = (gram) => {
         const count = countPostings(trigramIndex, gram);
@@ -160,4 +157,26 @@ export function findCandidates(trigramIndex, grams) {
     return rarestGram.length === TRIGRAM_LENGTH
         ? postings.subarray(start, end)
         : postings.slice(start, end).sort();
+}
+
+function intersectPostings(postings, otherPostings) {
+    let otherIndex = 0;
+    return postings.filter((textIndex) => {
+        while (otherPostings[otherIndex] < textIndex) {
+            otherIndex += 1;
+        }
+        return otherPostings[otherIndex] === textIndex;
+    });
+}
+
+/**
+ * Returns the ascending indexes, possibly repeated, of the texts that have the rarest gram of each
+ * of `gramLists`. Returns null if the caller should scan every text instead.
+ */
+export function findCandidates(trigramIndex, gramLists) {
+    const postingLists = gramLists
+        .map((grams) => findRarestPostings(trigramIndex, grams))
+        .filter((postings) => postings !== null)
+        .sort((first, second) => first.length - second.length);
+    return postingLists.length === 0 ? null : postingLists.reduce(intersectPostings);
 }
