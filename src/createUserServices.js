@@ -75,6 +75,9 @@ export function createUserServices(adapters, store) {
         async startServices({ hasJustSignedIn }) {
             lockService.startService({ hasJustSignedIn });
             await checklistService.saveValidDrafts();
+            if (hasJustSignedIn) {
+                await services.conflictService.retryOtherSiteReports();
+            }
             alertService.startService();
             await schedulerService.startService();
         },

@@ -84,6 +84,7 @@ export const ErrorCode = Object.freeze({
     // Problem reports
     REPORT_NOT_FOUND: 'REPORT_NOT_FOUND',
     REPORT_ALREADY_RESOLVED: 'REPORT_ALREADY_RESOLVED',
+    REPORT_ON_OTHER_SITE: 'REPORT_ON_OTHER_SITE',
 });
 
 export class AppError extends Error {

@@ -3,6 +3,7 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { canChangeStatus } from '@shiftwrench/functions/shared/statusTransitions';
 import { canApplyClaim, isClaimItem, isItemDelivered } from './outbox';
+import { isOnOtherSite } from './site';
 import { getTaskConflictCode } from './task';
 
 const SESSION_CODES = [ErrorCode.SESSION_EXPIRED, ErrorCode.ACCOUNT_DISABLED, ErrorCode.SIGNED_OUT];
@@ -83,9 +84,12 @@ function getTaskDenialCode(item, task, userId) {
  * Returns the reason that the rules denied `item`, inferred from its `document` as the server has it
  * now (null if missing). Returns null when an earlier attempt had already succeeded.
  */
-export function getDenialCode(item, document, { userId, deviceId }) {
+export function getDenialCode(item, document, { userId, deviceId, siteId }) {
     if (isItemDelivered(item, document, deviceId)) {
         return null;
+    }
+    if (isOnOtherSite(item.payload, siteId)) {
+        return ErrorCode.REPORT_ON_OTHER_SITE;
     }
     if (isClaimItem(item)) {
         return getClaimDenialCode(item, document, userId);

@@ -1,5 +1,6 @@
 import { TaskStatus } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
+import { isOnOtherSite } from './site';
 
 const UNSUBMITTABLE_CONFLICT_CODES = [
     ErrorCode.TASK_DELETED,
@@ -30,17 +31,12 @@ export function getTaskConflictCode(task, userId) {
     return task.assigneeId === userId ? null : ErrorCode.TASK_REASSIGNED;
 }
 
-/** A task whose creation is unsent has no `siteId`. */
-export function isTaskOnOtherSite(task, siteId) {
-    return task?.siteId !== undefined && task.siteId !== siteId;
-}
-
 /**
  * Like getTaskConflictCode, for the signed-in `profile`. The rules deny the tasks of a user's
  * previous site, so their snapshots are marked as deleted although the tasks exist.
  */
 export function getProfileConflictCode(task, profile) {
-    return task?.isDeleted && isTaskOnOtherSite(task, profile.siteId)
+    return task?.isDeleted && isOnOtherSite(task, profile.siteId)
         ? ErrorCode.TASK_ON_OTHER_SITE
         : getTaskConflictCode(task, profile.id);
 }

@@ -17,6 +17,7 @@ import { acquireTask } from '../store/changes/taskChanges';
 import { stopTaskTimer } from '../store/changes/timerChanges';
 import { LocalTable } from '../store/initialState';
 import { selectEntries } from '../store/selectors/entries';
+import { selectRefusedItems } from '../store/selectors/sync';
 import { selectTaskConflictCode } from '../store/selectors/tasks';
 
 /** Keeps a transaction under the storage limit of 500 keys a call. */
@@ -107,6 +108,15 @@ export class ConflictService {
             }
             transaction.putRecord(LocalTable.OUTBOX, retriedItem);
         });
+    }
+
+    /** Call it after a sign-in, which can have moved the user back to the site of these reports. */
+    async retryOtherSiteReports() {
+        for (const { id, lastError } of selectRefusedItems(this.store.getState())) {
+            if (lastError.code === ErrorCode.REPORT_ON_OTHER_SITE) {
+                await this.retryItem(id);
+            }
+        }
     }
 
     discardItem(itemId) {

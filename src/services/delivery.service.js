@@ -82,7 +82,8 @@ export class DeliveryService {
             );
             return;
         }
-        const code = getDenialCode(item, document, { userId: profile.id, deviceId: device.id });
+        const sender = { userId: profile.id, deviceId: device.id, siteId: profile.siteId };
+        const code = getDenialCode(item, document, sender);
         if (code !== null) {
             throw new AppError(code, `The write to ${item.entity}/${item.entityId} was denied`);
         }

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Collection, FunctionName, ReportStatus } from '@shiftwrench/functions/shared/constants';
+import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { parseInput } from '@shiftwrench/functions/shared/fieldSchemas';
 import {
     dismissProblemReportSchema,
@@ -7,6 +8,7 @@ import {
 } from '@shiftwrench/functions/shared/requestSchemas';
 import { Operation, Transport } from '../domain/outbox';
 import { buildReportPhotosQuery } from '../domain/queries';
+import { isOnOtherSite } from '../domain/site';
 import { removeDraft } from '../store/changes/draftChanges';
 import { deleteEntry } from '../store/changes/entryChanges';
 import { selectEntries } from '../store/selectors/entries';
@@ -18,6 +20,18 @@ import { assertAssetExists, assertManager, assertReportOpen } from './planningCh
 /** The delay before the first attempt to resume a conversion, and between attempts. */
 const RESUME_DELAY_MS = 10 * millisecondsInMinute;
 
+function assertAssetOnSite(state, assetId, draftSiteId) {
+    // The assets of a previous site are usually not loaded.
+    const asset = state.assets.get(assetId) ?? { siteId: draftSiteId };
+    if (isOnOtherSite(asset, state.profile.siteId)) {
+        throw new AppError(
+            ErrorCode.REPORT_ON_OTHER_SITE,
+            `Asset ${assetId} is on site ${asset.siteId}`,
+            { details: { field: 'assetId' } }
+        );
+    }
+}
+
 /** Problem reports. A manager converts one with AssignmentService.createTask. */
 export class ProblemReportService {
     constructor({ store, clock, serverService, snapshotService }) {
@@ -28,8 +42,11 @@ export class ProblemReportService {
         this.lastResumedAt = 0;
     }
 
-    /** The form chooses `reportId`, because its photos are saved as entries before the report. */
-    createReport({ reportId, draftId, ...input }) {
+    /**
+     * The form chooses `reportId`, because its photos are saved as entries before the report.
+     * `draftSiteId` is the site on which the form was first opened.
+     */
+    createReport({ reportId, draftId, draftSiteId, ...input }) {
         return this.store.runTransaction((transaction) => {
             const { state, now } = transaction;
             removeDraft(transaction, draftId);
@@ -38,6 +55,7 @@ export class ProblemReportService {
             }
             const fields = parseInput(problemReportSchema, input);
             assertAssetExists(state, fields.assetId);
+            assertAssetOnSite(state, fields.assetId, draftSiteId);
             transaction.enqueueItem({
                 entity: Collection.PROBLEM_REPORTS,
                 entityId: reportId,
@@ -45,6 +63,8 @@ export class ProblemReportService {
                 op: Operation.CREATE,
                 payload: {
                     ...fields,
+                    // The rules then deny the write if the user has moved to another site.
+                    siteId: state.profile.siteId,
                     authorId: state.profile.id,
                     createdAt: now,
                     isDeleted: false,

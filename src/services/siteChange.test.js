@@ -1,20 +1,26 @@
 // The user's unsubmitted work after the CMMS has moved their account to another site.
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
-import { buildTask, SAM } from '../../tests/support/builders';
+import { buildAsset, buildTask, SAM } from '../../tests/support/builders';
 import { createTaskDevice, TASK_ID } from '../../tests/support/createTaskDevice';
-import { buildPhoto } from '../../tests/support/mediaEntries';
+import { addPhoto, buildPhoto } from '../../tests/support/mediaEntries';
 import { getOutboxItems } from '../../tests/support/outboxItems';
+import { buildReportInput } from '../../tests/support/planning';
 import { acceptSignIn, CREDENTIALS } from '../../tests/support/sessionControls';
 import { buildError, logTime } from '../../tests/support/syncControls';
-import { selectEntryConflictCode } from '../store/selectors/sync';
+import { selectEntryConflictCode, selectRefusedItems } from '../store/selectors/sync';
 import { selectNextNotices, selectSyncStatus, SyncStatus } from '../store/selectors/syncStatus';
 
 const MOVED_USER = { ...SAM, siteId: 'harbor' };
+const REPORT_ID = 'report-leak';
 
-/** Signs `user` in to a backend that denies every request about another site, as the rules do. */
+/**
+ * Signs `user` in to a backend that denies every request about another site, as the rules do.
+ * Resolves to the array to which the backend adds each write that it commits.
+ */
 async function signInOnSite(device, user) {
     const { backend } = device;
+    const committedWrites = [];
     await device.sessionService.signOut();
     backend.queryDocuments.mockResolvedValue([]);
     backend.callFunction.mockRejectedValue(buildError(ErrorCode.TASK_DELETED));
@@ -31,10 +37,12 @@ async function signInOnSite(device, user) {
         if (writes.some((write) => write.fields.siteId !== user.siteId)) {
             throw buildError(ErrorCode.PERMISSION_DENIED);
         }
+        committedWrites.push(...writes);
     });
     device.clock.advanceSeconds(1);
     acceptSignIn(device, user);
     await device.signIn(CREDENTIALS);
+    return committedWrites;
 }
 
 describe('an unsent entry', () => {
@@ -103,4 +111,83 @@ test('discarding a sent photo with an unsent edit leaves no outbox item', async 
     await device.syncService.runSync();
 
     expect(getOutboxItems(device)).toEqual([]);
+});
+
+describe('an unsent problem report with a photo', () => {
+    let device;
+    let photoId;
+    let newSiteWrites;
+
+    beforeEach(async () => {
+        device = await createTaskDevice();
+        photoId = await addPhoto(device, { taskId: null, reportId: REPORT_ID });
+        await device.problemReportService.createReport(buildReportInput({ reportId: REPORT_ID }));
+        newSiteWrites = await signInOnSite(device, MOVED_USER);
+    });
+
+    test('is not created on the new site', () => {
+        expect(newSiteWrites).toEqual([]);
+    });
+
+    test('needs attention as one item, with REPORT_ON_OTHER_SITE', () => {
+        expect(selectRefusedItems(device.getState())).toMatchObject([
+            { entityId: REPORT_ID, lastError: { code: ErrorCode.REPORT_ON_OTHER_SITE } },
+        ]);
+    });
+
+    test('is created on its own site after the user is moved back', async () => {
+        const writes = await signInOnSite(device, SAM);
+
+        expect(writes).toMatchObject([
+            { id: photoId, fields: { siteId: SAM.siteId } },
+            { id: REPORT_ID, fields: { siteId: SAM.siteId } },
+        ]);
+    });
+
+    describe('once discarded', () => {
+        beforeEach(async () => {
+            const [item] = selectRefusedItems(device.getState());
+            await device.conflictService.discardItem(item.id);
+            await device.syncService.runSync();
+        });
+
+        test('leaves no outbox item', () => {
+            expect(getOutboxItems(device)).toEqual([]);
+        });
+
+        test('has written nothing to the new site', () => {
+            expect(newSiteWrites).toEqual([]);
+        });
+    });
+});
+
+describe('the draft of a problem report', () => {
+    let device;
+
+    function saveReport(assetId) {
+        return device.problemReportService.createReport(
+            buildReportInput({ reportId: REPORT_ID, draftSiteId: SAM.siteId, assetId })
+        );
+    }
+
+    beforeEach(async () => {
+        device = await createTaskDevice();
+        await signInOnSite(device, MOVED_USER);
+    });
+
+    test('cannot be saved with an asset of the previous site', async () => {
+        await expect(saveReport('asset-of-previous-site')).rejects.toMatchObject({
+            code: ErrorCode.REPORT_ON_OTHER_SITE,
+            details: { field: 'assetId' },
+        });
+    });
+
+    test('is saved for the new site with an asset of that site', async () => {
+        const asset = buildAsset({ siteId: MOVED_USER.siteId });
+        await device.snapshotService.storeDocuments(Collection.ASSETS, [asset]);
+
+        await saveReport(asset.id);
+
+        expect(device.getState().problemReports.get(REPORT_ID).siteId).toBe(MOVED_USER.siteId);
+    });
 });

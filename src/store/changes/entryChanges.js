@@ -45,6 +45,8 @@ export function createEntry(transaction, { id = generateUuid(), type, taskId, fi
         isDeleted: false,
         submissionId: null,
         isSubmitted: false,
+        // Any other entry has a task, which identifies its site.
+        ...(type === EntryType.REPORT_PHOTO && { siteId: transaction.state.profile.siteId }),
     };
     const entry = { ...payload, id };
     enqueueEntryItem(transaction, entry, { op: Operation.CREATE, payload });

@@ -3,7 +3,7 @@ import { createSelector } from 'reselect';
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { findSendableItems } from '../../domain/outbox';
-import { isTaskOnOtherSite } from '../../domain/task';
+import { isOnOtherSite } from '../../domain/site';
 import { selectUnsubmittedEntries, selectUnsubmittedTaskEntries } from './entries';
 import {
     selectCompletedTasks,
@@ -32,17 +32,26 @@ export function selectWaitingCount(state) {
     return state.outbox.countGroups('waitingChangeId');
 }
 
+/** Whether `item` is of an undeleted entry on a previous site's task or unsent problem report. */
+function selectIsOtherSiteEntryItem(state, { entity, entityId, taskId, reportId }) {
+    const parentRecord = state.outbox.hasGroup('entityId', reportId)
+        ? state.problemReports.get(reportId)
+        : selectTask(state, taskId);
+    return (
+        entity === Collection.TASK_ENTRIES &&
+        isOnOtherSite(parentRecord, state.profile.siteId) &&
+        !state.taskEntries.get(entityId)?.isDeleted
+    );
+}
+
 /**
- * Omits the undeleted entries on a previous site's tasks. Created on the current site, they could
- * never be submitted, so they wait until the user is moved back or discards them. A new array on
- * each call.
+ * Omits the entries of a previous site, which wait until the user is moved back or discards them. A
+ * new array on each call.
  */
 export function selectSendableItems(state) {
-    const isOtherSiteEntry = ({ entity, entityId, taskId }) =>
-        entity === Collection.TASK_ENTRIES &&
-        isTaskOnOtherSite(selectTask(state, taskId), state.profile.siteId) &&
-        !state.taskEntries.get(entityId)?.isDeleted;
-    return findSendableItems(state.outbox.getAll().filter((item) => !isOtherSiteEntry(item)));
+    return findSendableItems(
+        state.outbox.getAll().filter((item) => !selectIsOtherSiteEntryItem(state, item))
+    );
 }
 
 /** The items that are refused or wait for a retry. */
