@@ -40,10 +40,10 @@ export class PullService {
         }
         await this.workingSetService.pullRelatedDocuments();
         await this.catalogService.pullChanges(Collection.PROBLEM_REPORTS);
-        for (const collection of periodicCollections.filter((name) =>
-            this.dueCollections.has(name)
-        )) {
-            await this.pullPeriodicCollection(collection);
+        for (const collection of periodicCollections) {
+            if (this.dueCollections.has(collection)) {
+                await this.pullPeriodicCollection(collection);
+            }
         }
     }
 
