@@ -18,7 +18,7 @@ function appendCause(message, cause) {
 const MESSAGE_BY_CODE = {
     [ErrorCode.INVALID_CREDENTIALS]: 'Invalid credentials',
     [ErrorCode.ACCOUNT_DISABLED]: 'Account disabled, contact your administrator',
-    [ErrorCode.TOO_MANY_ATTEMPTS]: 'Too many attempts. Wait a few minutes, then try again.',
+    [ErrorCode.TOO_MANY_ATTEMPTS]: 'Too many attempts. Try again in a few minutes.',
     [ErrorCode.FIRST_SIGN_IN_OFFLINE]: 'No network — first sign-in needs a connection',
     [ErrorCode.SESSION_EXPIRED]: 'Your session has ended. Sign in again to send your work.',
     [ErrorCode.SIGNED_OUT]: 'You are signed out.',
@@ -108,6 +108,8 @@ const MESSAGE_BY_CODE = {
 
     [ErrorCode.REPORT_NOT_FOUND]: 'This report no longer exists.',
     [ErrorCode.REPORT_ALREADY_RESOLVED]: 'Another manager has already handled this report.',
+    [ErrorCode.REPORT_ON_OTHER_SITE]:
+        'This report is for your previous site. To send it, ask your administrator to move you back.',
 };
 
 /** `error` is an AppError, a stored `{ code, details }` or an unexpected error. */

@@ -22,6 +22,7 @@ export function useReportForm({ assetId = null, sourceTaskId = null, description
         // ReportDraftsSection reopens the form with these.
         routeParams,
         reportId: newReportId,
+        draftSiteId: store.getState().profile.siteId,
         assetId,
         description,
         priority: Priority.NORMAL,

@@ -1,9 +1,15 @@
 // The user's wording for entries and outbox items. A description is `{ icon, title, detail }`.
-import { Collection, EntryType, FunctionName } from '@shiftwrench/functions/shared/constants';
+import { Collection, EntryType } from '@shiftwrench/functions/shared/constants';
 
 import { ENTRY_ICONS, HOLD_REASON_LABELS, STATUS_DISPLAY } from '../../../config/labels';
 import { isAnswerCleared } from '../../../domain/checklist';
-import { isMediaItem, isReleaseItem, Operation, Transport } from '../../../domain/outbox';
+import {
+    isAssignmentItem,
+    isClaimItem,
+    isMediaItem,
+    isReleaseItem,
+    Operation,
+} from '../../../domain/outbox';
 import { selectColleagueName, selectTaskCaption } from '../../../store/selectors/displayNames';
 import { formatTimeRange, formatTimestamp, formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatMinutesInWords } from '../../../utils/durationFormat';
@@ -84,10 +90,7 @@ function describeTaskChange(state, item) {
     if (isReleaseItem(item) || assigneeId === null) {
         return { icon: 'tray-arrow-down', title: 'Returned to the queue', detail };
     }
-    if (
-        item.transport === Transport.CLAIM ||
-        item.call?.functionName === FunctionName.ASSIGN_TASK
-    ) {
+    if (isClaimItem(item) || isAssignmentItem(item)) {
         const name = selectColleagueName(state, assigneeId) ?? 'you';
         return { icon: 'account-arrow-left-outline', title: `Assigned to ${name}` };
     }
