@@ -44,13 +44,15 @@ export function parseDecimal(text) {
             `Parameter "text" is not a decimal number of at most ${MAX_TEXT_LENGTH} characters`
         );
     }
+    const [, integerPart, fraction = ''] = pattern.exec(unsignedText);
+    const magnitude = Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
+    const value = normalizedText.startsWith('-') && magnitude > 0 ? -magnitude : magnitude;
     if (isAmbiguous(unsignedText)) {
         throw new AppError(
             ErrorCode.NUMBER_AMBIGUOUS,
-            'The separator in parameter "text" may be a decimal or a thousands separator'
+            'The separator in parameter "text" may be a decimal or a thousands separator',
+            { details: { groupedValue: Math.round(value * 1000), decimalValue: value } }
         );
     }
-    const [, integerPart, fraction = ''] = pattern.exec(unsignedText);
-    const magnitude = Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
-    return normalizedText.startsWith('-') && magnitude > 0 ? -magnitude : magnitude;
+    return value;
 }

@@ -46,4 +46,11 @@ describe.each([
     ])('"%s" fails with %s', (text, code) => {
         expect(() => parseDecimal(text)).toThrow(expect.objectContaining({ code }));
     });
+
+    test.each([
+        [`18${groupSeparator}300`, { groupedValue: 18300, decimalValue: 18.3 }],
+        [`-1${decimalSeparator}000`, { groupedValue: -1000, decimalValue: -1 }],
+    ])('the error for "%s" has both possible values', (text, details) => {
+        expect(() => parseDecimal(text)).toThrow(expect.objectContaining({ details }));
+    });
 });
