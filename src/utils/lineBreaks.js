@@ -5,32 +5,49 @@ const NO_BREAK_SPACE = '\u00a0';
 /** An ordinary hyphen and a word joiner. Not every font has a glyph for U+2011. */
 const NO_BREAK_HYPHEN = '-\u2060';
 
-/** A word with a digit, such as "P-101". One of over 16 characters may need more than a line. */
-const SHORT_CODE_PATTERN = /(?<!\S)(?=\S*\d)\S{1,16}(?!\S)/g;
+// A longer value may be wider than its line, and would then break at an arbitrary character.
+const MAX_SPACED_VALUE_LENGTH = 18;
+const MAX_HYPHENATED_VALUE_LENGTH = 16;
 
-/** The hyphen of "O-ring" and "re-apply". */
-const SHORT_PREFIX_HYPHEN_PATTERN = /(?<=\b[A-Za-z]{1,2})-(?=[a-z])/g;
+/** In these scripts, a no-break space between two numbers reverses their displayed order. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
-/** The end of "P-101 · Pump house", which moves to the next line as a whole. */
-const SHORT_LAST_DETAIL_PATTERN = /(?<=· )[^·\n]{1,15}$/;
-
-const INNER_SPACE_PATTERNS = [
-    /(?<=\d) (?=[A-Za-zµ°%]{1,3}(?![A-Za-z]))/g, // "25 mm", "12:33 AM"
-    /(?<=\dh) (?=\d\dm)/g, // "1h 05m"
-    /(?<=\b[A-Z][a-z]{2}) (?=[A-Z-]*\d)/g, // "Oct 14", "Bin A-14"
-    /(?<=\d) (?=×)|(?<=×) (?=\d)/g, // "25 × 52"
-    / (?=\d{1,3}(?:$| ·))/g, // "Packing line 2"
-    / (?=·)/g, // A separator never starts a line.
+/** The spaces in a match of these patterns do not break. */
+const SPACED_VALUE_PATTERNS = [
+    /(?<=· )[^·\n]{1,15}$/g, // The short last detail of "P-101 · Pump house"
+    /\d [A-Za-zµ°%]{1,3}(?![A-Za-z])/g, // "25 mm", "12:33 AM"
+    /\dh \d\dm/g, // "1h 05m"
+    /\d × (?=\d)/g, // "25 × 52"
+    /\b[A-Z][a-z]{2} [A-Z-]*\d/g, // "Oct 14", "Bin A-14"
+    / \d{1,3}(?=$| ·)/g, // The final number of "Packing line 2"
 ];
 
-export function preventValueBreaks(text) {
-    let displayText = text.replace(SHORT_LAST_DETAIL_PATTERN, (detail) =>
-        detail.replaceAll(' ', NO_BREAK_SPACE)
-    );
-    for (const pattern of INNER_SPACE_PATTERNS) {
-        displayText = displayText.replace(pattern, NO_BREAK_SPACE);
+/** A word with a digit ("P-101") or a short prefix ("O-ring", "re-apply"). */
+const HYPHENATED_VALUE_PATTERN = /\d|\b[A-Za-z]{1,2}-/;
+
+function preventSpaceBreaks(text) {
+    let joinedText = text;
+    for (const pattern of SPACED_VALUE_PATTERNS) {
+        joinedText = joinedText.replace(pattern, (value) => value.replaceAll(' ', NO_BREAK_SPACE));
     }
-    return displayText
-        .replace(SHORT_CODE_PATTERN, (code) => code.replaceAll('-', NO_BREAK_HYPHEN))
-        .replace(SHORT_PREFIX_HYPHEN_PATTERN, NO_BREAK_HYPHEN);
+    // Adjacent matches, as in "Row 1 Bay 2 Bin 3", form one value of any length.
+    return joinedText.replace(/[^ \n]+/g, (value) =>
+        value.length > MAX_SPACED_VALUE_LENGTH ? value.replaceAll(NO_BREAK_SPACE, ' ') : value
+    );
+}
+
+function preventHyphenBreaks(text) {
+    return text.replace(/\S+/g, (word) =>
+        word.length <= MAX_HYPHENATED_VALUE_LENGTH && HYPHENATED_VALUE_PATTERN.test(word)
+            ? word.replaceAll('-', NO_BREAK_HYPHEN)
+            : word
+    );
+}
+
+/** Changes only the spaces and hyphens of `text`. A " · " separator never starts a line. */
+export function preventValueBreaks(text) {
+    if (RIGHT_TO_LEFT_PATTERN.test(text)) {
+        return text;
+    }
+    return preventHyphenBreaks(preventSpaceBreaks(text)).replaceAll(' · ', `${NO_BREAK_SPACE}· `);
 }

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { preventValueBreaks } from './lineBreaks';
 
 test.each([
@@ -11,6 +13,7 @@ test.each([
     ['a final number', 'Packing line 2', 'Packing line\u00a02'],
     ['a short last detail', 'Mixer · Pump house', 'Mixer\u00a0· Pump\u00a0house'],
     ['a bin', 'Bin A-14-2', 'Bin\u00a0A-\u206014-\u20602'],
+    ['a Cyrillic code', 'Насос Н-101', 'Насос Н-\u2060101'],
 ])('%s cannot wrap', (_, text, expectedText) => {
     expect(preventValueBreaks(text)).toBe(expectedText);
 });
@@ -23,6 +26,29 @@ test.each([
     ['a code of over 16 characters', 'SKF-6205-2RSH-C3-GJN'],
     ['a hyphenated word', 'closed-loop cooling'],
     ['a count before a long word', '2 bearings'],
+    ['a long word before a final number', 'Kühlwasserpumpenhaus 2'],
+    ['a long sequence of values', 'Row 1 Bay 2 Bin 3 Lot 4'],
+    ['a long sequence of short prefixes', 'a-b-c-d-e-f-g-h-i-j'],
 ])('%s can still wrap', (_, text) => {
     expect(preventValueBreaks(text)).toBe(text);
+});
+
+test.each([
+    ['Hebrew', 'מדף 3 12'],
+    ['Arabic', 'مضخة · رف ٣ ١٢'],
+])('%s text is unchanged', (_, text) => {
+    expect(preventValueBreaks(text)).toBe(text);
+});
+
+test('any text keeps its visible characters', () => {
+    const unit = fc.constantFrom(...'  -·×1aAя水🔧\u0301\n', 'Oct', 'mm');
+    fc.assert(
+        fc.property(fc.string({ unit, size: 'medium' }), (text) => {
+            const visibleText = preventValueBreaks(text)
+                .replaceAll('\u00a0', ' ')
+                .replaceAll('\u2060', '');
+
+            expect(visibleText).toBe(text);
+        })
+    );
 });
