@@ -1,4 +1,3 @@
-import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import SignaturePad from 'react-native-signature-canvas';
@@ -16,6 +15,11 @@ const PAGE_STYLE = `
     .m-signature-pad--footer { display: none; }
 `;
 
+/** The pad draws a new stroke of two points as a dot, but omits that stroke when it redraws. */
+function normalizeDotStroke(stroke) {
+    return stroke.points.length === 2 ? { ...stroke, points: [stroke.points[0]] } : stroke;
+}
+
 /** The pad is a WebView. It runs commands in order, and replies to each with a message. */
 const SignatureCanvas = ({
     ref,
@@ -29,6 +33,7 @@ const SignatureCanvas = ({
 }) => {
     const padRef = useRef(null);
     const isPageLoadedRef = useRef(false);
+    /** Null unless readSignature() is waiting for the PNG. */
     const exportHandlerRef = useRef(null);
     const handleExport = (dataUrl) => exportHandlerRef.current?.(dataUrl);
     const requestStrokes = () => padRef.current.getData();
@@ -39,10 +44,24 @@ const SignatureCanvas = ({
         }
     }, [strokes.length]);
 
-    // The page also loads again, empty, after iOS has terminated its process.
+    function reloadPage() {
+        isPageLoadedRef.current = false;
+        padRef.current?.reinitialize();
+    }
+
+    // An empty pad loses its background color when it is laid out, which would make the PNG
+    // transparent. Redrawing the strokes paints the background again.
+    function requestExport() {
+        padRef.current.fromData(strokes);
+        padRef.current.readSignature();
+    }
+
+    // The page also loads again, empty, after the system has terminated its process.
     function handlePageLoad() {
         isPageLoadedRef.current = true;
-        if (strokes.length > 0) {
+        if (exportHandlerRef.current) {
+            requestExport();
+        } else if (strokes.length > 0) {
             padRef.current.fromData(strokes);
         }
     }
@@ -54,7 +73,7 @@ const SignatureCanvas = ({
 
     // fromData() also replies with the strokes, which are then unchanged.
     function handleStrokesReply(json) {
-        const padStrokes = JSON.parse(json);
+        const padStrokes = JSON.parse(json).map(normalizeDotStroke);
         if (!isEqual(padStrokes, strokes)) {
             onStrokesChange(padStrokes);
         }
@@ -63,17 +82,18 @@ const SignatureCanvas = ({
     const readSignature = () =>
         new Promise((resolve, reject) => {
             const timeoutId = setTimeout(() => {
-                const message = `Signature pad did not reply within ${REPLY_TIMEOUT_MS} ms`;
-                reject(new AppError(ErrorCode.IMAGE_UNREADABLE, message));
+                exportHandlerRef.current = null;
+                reloadPage();
+                reject(new Error(`Signature pad did not reply within ${REPLY_TIMEOUT_MS} ms`));
             }, REPLY_TIMEOUT_MS);
             exportHandlerRef.current = (dataUrl) => {
+                exportHandlerRef.current = null;
                 clearTimeout(timeoutId);
                 resolve(dataUrl ? dataUrl.split(',')[1] : null);
             };
-            // The pad can lose its background color when it is laid out, which would make the PNG
-            // transparent. Redrawing the strokes paints the background again.
-            padRef.current.fromData(strokes);
-            padRef.current.readSignature();
+            if (isPageLoadedRef.current) {
+                requestExport();
+            }
         });
     useImperativeHandle(ref, () => ({ readSignature }));
 
@@ -90,6 +110,15 @@ const SignatureCanvas = ({
             webviewContainerStyle={{ backgroundColor }}
             // On Android, this keeps an enclosing ScrollView from intercepting vertical strokes.
             nestedScrollEnabled
+            loadingOverlayProps={{ activityIndicatorProps: { color: penColor } }}
+            webviewProps={{
+                // The pad has its own activity indicator.
+                startInLoadingState: false,
+                // The pad recovers from a terminated process only on iOS.
+                onRenderProcessGone: reloadPage,
+                // The page reports no end for a stroke that a system gesture interrupts.
+                onTouchCancel: handleStrokeEnd,
+            }}
             onLoadEnd={handlePageLoad}
             onBegin={onStrokeStart}
             onEnd={handleStrokeEnd}

@@ -1,4 +1,3 @@
-import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { WebView } from 'react-native-webview';
@@ -10,10 +9,12 @@ const STROKES = [{ points: [{ x: 10, y: 20, time: 1 }] }];
 const STROKES_JSON = JSON.stringify(STROKES);
 const PNG_REPLY = { readSignature: 'data:image/png;base64,AAAA' };
 
-/** Loads the canvas over a page that answers each of its functions with the given message. */
-function loadCanvas(strokes, replyByFunctionName = {}) {
-    const getPageProps = () => WebView.mock.lastCall[0];
-    const postMessage = (data) => getPageProps().onMessage({ nativeEvent: { data } });
+const getWebView = () => screen.UNSAFE_getByType(WebView);
+const postMessage = (data) => getWebView().props.onMessage({ nativeEvent: { data } });
+const finishPageLoad = () => act(() => getWebView().props.onLoadEnd());
+
+/** Renders the canvas over a page that answers each of its functions with the given message. */
+function renderCanvas(strokes, replyByFunctionName = {}) {
     const scripts = [];
     function injectJavaScript(script) {
         scripts.push(script);
@@ -33,9 +34,23 @@ function loadCanvas(strokes, replyByFunctionName = {}) {
         onStrokeEnd: jest.fn(),
     };
     render(<SignatureCanvas {...props} strokes={strokes} />);
-    act(() => getPageProps().onLoadEnd());
-    return { canvas: props.ref.current, props, scripts, postMessage };
+    return { canvas: props.ref.current, props, scripts };
 }
+
+function loadCanvas(...args) {
+    const renderResult = renderCanvas(...args);
+    finishPageLoad();
+    return renderResult;
+}
+
+test('replaces a WebView whose process Android has terminated', () => {
+    loadCanvas(STROKES);
+    const terminatedWebView = getWebView();
+
+    act(() => terminatedWebView.props.onRenderProcessGone());
+
+    expect(getWebView()).not.toBe(terminatedWebView);
+});
 
 describe('strokes', () => {
     test('are drawn when the page loads', () => {
@@ -45,11 +60,28 @@ describe('strokes', () => {
     });
 
     test('are reported when a stroke ends', () => {
-        const { props, postMessage } = loadCanvas([], { getData: STROKES_JSON });
+        const { props } = loadCanvas([], { getData: STROKES_JSON });
 
         postMessage('END');
 
         expect(props.onStrokesChange).toHaveBeenCalledWith(STROKES);
+    });
+
+    test('are reported when the touch is cancelled', () => {
+        const { props } = loadCanvas([], { getData: STROKES_JSON });
+
+        getWebView().props.onTouchCancel();
+
+        expect(props.onStrokesChange).toHaveBeenCalledWith(STROKES);
+    });
+
+    test('of two points are reported as dots', () => {
+        const points = [...STROKES[0].points, { x: 16, y: 20, time: 2 }];
+        const { props } = loadCanvas([], { getData: JSON.stringify([{ points }]) });
+
+        postMessage('END');
+
+        expect(props.onStrokesChange).toHaveBeenCalledWith([{ points: [points[0]] }]);
     });
 
     test('are not reported when they are only redrawn', () => {
@@ -68,6 +100,14 @@ describe('strokes', () => {
 });
 
 describe('readSignature', () => {
+    function readUntilTimeout(canvas) {
+        jest.useFakeTimers();
+        const signature = canvas.readSignature();
+        act(() => jest.runOnlyPendingTimers());
+        jest.useRealTimers();
+        return signature;
+    }
+
     test('resolves to the base64 without the data URL prefix', async () => {
         expect(await loadCanvas(STROKES, PNG_REPLY).canvas.readSignature()).toBe('AAAA');
     });
@@ -90,13 +130,28 @@ describe('readSignature', () => {
         expect(await canvas.readSignature()).toBeNull();
     });
 
+    test('waits for a page that is still loading', async () => {
+        const { canvas, scripts } = renderCanvas(STROKES, PNG_REPLY);
+        const signature = canvas.readSignature();
+        expect(scripts).toEqual([]);
+
+        finishPageLoad();
+
+        expect(await signature).toBe('AAAA');
+    });
+
     test('rejects when the page does not reply', async () => {
-        jest.useFakeTimers();
-        const signature = loadCanvas(STROKES).canvas.readSignature();
+        const { canvas } = loadCanvas(STROKES);
 
-        jest.runOnlyPendingTimers();
-        jest.useRealTimers();
+        await expect(readUntilTimeout(canvas)).rejects.toThrow('did not reply within 5000 ms');
+    });
 
-        await expect(signature).rejects.toMatchObject({ code: ErrorCode.IMAGE_UNREADABLE });
+    test('replaces a WebView that does not reply', async () => {
+        const { canvas } = loadCanvas(STROKES);
+        const unresponsiveWebView = getWebView();
+
+        await Promise.allSettled([readUntilTimeout(canvas)]);
+
+        expect(getWebView()).not.toBe(unresponsiveWebView);
     });
 });
