@@ -11,6 +11,9 @@ import { pressButton, renderApp, runAndSettle, typeText } from '../support/rende
 import { receiveChange } from '../support/syncControls';
 
 const STROKE = { points: [{ x: 10, y: 20 }] };
+const WIDE_STROKE = { points: [{ x: 392, y: 100 }] };
+const NARROW_PAD = { width: 204, height: 300 };
+const WIDE_PAD = { width: 500, height: 300 };
 const TIME_ENTRY = buildTimeEntry({ taskId: TASK_ID, minutes: 30 });
 
 let device;
@@ -25,6 +28,12 @@ const addFiveSignatures = () => Promise.all(range(5).map(() => addSignature(devi
 const getCanvas = () => screen.getByTestId('signature-canvas');
 const fireCanvasEvent = (...args) => runAndSettle(() => fireEvent(getCanvas(), ...args));
 const drawStroke = () => fireCanvasEvent('strokesChange', [STROKE]);
+
+function resizePad(layout) {
+    return runAndSettle(() =>
+        fireEvent(screen.getByLabelText('Signature pad'), 'layout', { nativeEvent: { layout } })
+    );
+}
 
 async function submitSignature() {
     await typeText('Signer name', 'Shift lead');
@@ -108,18 +117,36 @@ test('the page does not scroll during a stroke', async () => {
 });
 
 test.each([
-    ['shrinks to fit a narrower', { width: 204, height: 300 }, { x: 196, y: 50 }],
+    ['shrinks to fit a narrower', NARROW_PAD, { x: 196, y: 50 }],
     ['shrinks to fit a lower', { width: 500, height: 58 }, { x: 196, y: 50 }],
-    ['keeps its size on a larger', { width: 500, height: 300 }, { x: 392, y: 100 }],
+    ['keeps its size on a larger', WIDE_PAD, { x: 392, y: 100 }],
 ])('a drawing %s pad', async (_, layout, expectedPoint) => {
     await openTaskRoute(RouteName.SIGNATURE);
-    await fireCanvasEvent('strokesChange', [{ points: [{ x: 392, y: 100 }] }]);
+    await fireCanvasEvent('strokesChange', [WIDE_STROKE]);
 
-    await runAndSettle(() =>
-        fireEvent(screen.getByLabelText('Signature pad'), 'layout', { nativeEvent: { layout } })
-    );
+    await resizePad(layout);
 
     expect(getCanvas()).toHaveProp('strokes', [{ points: [expectedPoint] }]);
+});
+
+describe('a drawing that a rotation has scaled down', () => {
+    beforeEach(async () => {
+        await openTaskRoute(RouteName.SIGNATURE);
+        await fireCanvasEvent('strokesChange', [WIDE_STROKE]);
+        await resizePad(NARROW_PAD);
+    });
+
+    test('regains its size when the pad does', async () => {
+        await resizePad(WIDE_PAD);
+
+        expect(getCanvas()).toHaveProp('strokes', [WIDE_STROKE]);
+    });
+
+    test('is removed by Clear', async () => {
+        await pressButton('Clear');
+
+        expect(getCanvas()).toHaveProp('strokes', []);
+    });
 });
 
 test('the dark theme keeps the ink and paper of the light theme', async () => {
@@ -225,6 +252,19 @@ describe('an unsaved drawing', () => {
 
         expect(getCanvas()).toHaveProp('strokes', []);
         expect(screen.getByText(/^Ask for the signature again/)).toBeOnTheScreen();
+    });
+
+    test('keeps its age when a rotation scales it', async () => {
+        await openTaskRoute(RouteName.SIGNATURE);
+        await fireCanvasEvent('strokesChange', [WIDE_STROKE]);
+        await runAndSettle(() => device.clock.advanceMinutes(15));
+        await resizePad(NARROW_PAD);
+        screen.unmount();
+        await device.restartApp();
+
+        await openTaskRoute(RouteName.SIGNATURE);
+
+        expect(getCanvas()).toHaveProp('strokes', []);
     });
 
     test('does not appear on another task', async () => {

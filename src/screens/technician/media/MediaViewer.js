@@ -1,6 +1,6 @@
 import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
     ConfirmDialog,
@@ -15,6 +15,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanEditMediaEntry } from '../../../store/selectors/media';
 import { formatCountOfTotal } from '../../../utils/labelFormat';
+import { useIsLandscape } from '../scan/useIsLandscape';
 import MediaDetails from './MediaDetails';
 import { isSignature } from './mediaDisplay';
 import MediaPager from './MediaPager';
@@ -23,13 +24,12 @@ import { getMediaTextDraftId } from './mediaTextDraft';
 /** Displays `entry`, and pages through the other entries of its type on the same task or report. */
 const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
     const { mediaService } = useServices();
-    const { width, height } = useWindowDimensions();
+    const isLandscape = useIsLandscape();
     const entries = useSelector(selectEntriesOfType, entry.taskId ?? entry.reportId, entry.type);
     const canEdit = useSelector(selectCanEditMediaEntry, entry);
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
     const index = entries.findIndex(({ id }) => id === entry.id);
     const noun = isSignature(entry) ? 'signature' : 'photo';
-    const isLandscape = width > height;
 
     const selectIndex = (nextIndex) => onSelectEntry(entries[nextIndex].id);
 

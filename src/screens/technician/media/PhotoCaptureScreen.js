@@ -2,7 +2,7 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { MAX_PHOTO_COUNT } from '@shiftwrench/functions/shared/limits';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import CameraGate from '../../../components/camera/CameraGate';
 import { AppText, InlineBanner, ScreenContainer, ScreenHeader } from '../../../components/common';
@@ -12,6 +12,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectPhotos } from '../../../store/selectors/media';
 import { selectProfile } from '../../../store/selectors/session';
 import { ThemeProvider, useStyles } from '../../../theme';
+import { useIsLandscape } from '../scan/useIsLandscape';
 import CaptureControls from './CaptureControls';
 import LastPhotoCaption from './LastPhotoCaption';
 import { formatPhotosTitle } from './mediaDisplay';
@@ -20,7 +21,7 @@ import Viewfinder from './Viewfinder';
 
 const PhotoCaptureScreen = ({ route }) => {
     const styles = useStyles(createStyles);
-    const { width, height } = useWindowDimensions();
+    const isLandscape = useIsLandscape();
     const userId = useSelector(selectProfile).id;
     const photos = useSelector(selectPhotos, route.params);
     const [earlierPhotoIds] = useState(() => photos.map((photo) => photo.id));
@@ -34,7 +35,6 @@ const PhotoCaptureScreen = ({ route }) => {
         .filter((photo) => photo.authorId === userId && !earlierPhotoIds.includes(photo.id))
         .at(-1);
     const isAtLimit = photos.length >= MAX_PHOTO_COUNT;
-    const isLandscape = width > height;
     const closeScreen = useCloseScreen();
 
     const renderCamera = (cameraProps) => (

@@ -32,6 +32,9 @@ const SignatureField = ({
     const isTablet = Math.min(windowSize.width, windowSize.height) >= MIN_TABLET_SIZE;
     const [errorHeight, setErrorHeight] = useState(0);
     const [canvasKey, setCanvasKey] = useState(0);
+    /** `strokes` scaled to the pad. They stay unscaled in the draft until the next stroke. */
+    const [fittedStrokes, setFittedStrokes] = useState(null);
+    const displayedStrokes = fittedStrokes ?? strokes;
     const startDrawing = () => onDrawingChange(true);
     const stopDrawing = () => onDrawingChange(false);
 
@@ -44,11 +47,16 @@ const SignatureField = ({
 
     // A rotation would otherwise crop the signature. A new canvas draws the scaled strokes.
     function fitStrokesToPad({ nativeEvent: { layout } }) {
-        const fittedStrokes = fitStrokes(strokes, layout);
-        if (layout.width > 0 && fittedStrokes !== strokes) {
-            onStrokesChange(fittedStrokes);
+        const nextStrokes = fitStrokes(strokes, layout);
+        if (layout.width > 0 && nextStrokes !== displayedStrokes) {
+            setFittedStrokes(nextStrokes);
             setCanvasKey(canvasKey + 1);
         }
+    }
+
+    function changeStrokes(nextStrokes) {
+        setFittedStrokes(null);
+        onStrokesChange(nextStrokes);
     }
 
     return (
@@ -56,7 +64,7 @@ const SignatureField = ({
             <SectionHeader
                 title="Sign below"
                 actionLabel="Clear"
-                onAction={strokes.length > 0 ? () => onStrokesChange([]) : undefined}
+                onAction={strokes.length > 0 ? () => changeStrokes([]) : undefined}
                 style={styles.header}
             />
             <View onLayout={storeErrorHeight} style={!error && { marginBottom: errorHeight }}>
@@ -76,8 +84,8 @@ const SignatureField = ({
                             penColor={colors.signatureInk}
                             penWidth={isTablet ? PEN_WIDTH.tablet : PEN_WIDTH.phone}
                             backgroundColor={colors.signaturePaper}
-                            strokes={strokes}
-                            onStrokesChange={onStrokesChange}
+                            strokes={displayedStrokes}
+                            onStrokesChange={changeStrokes}
                             onStrokeStart={startDrawing}
                             onStrokeEnd={stopDrawing}
                         />

@@ -109,7 +109,7 @@ const SignatureForm = ({ taskId, header }) => {
                 {draft.wasDrawingStale ? (
                     <InlineBanner
                         tone="warning"
-                        message="Ask for the signature again. The work may have changed since."
+                        message="Ask for the signature again. The unsaved one is out of date."
                     />
                 ) : null}
                 <SignedWorkSummary taskId={taskId} />
