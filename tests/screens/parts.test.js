@@ -149,6 +149,15 @@ describe('scanning a part', () => {
         await scanBarcode('036000291452');
 
         expect(screen.getByText('No part has the code 036000291452.')).toBeOnTheScreen();
+        expect(screen.queryByText(/are on this device/)).toBeNull();
+    });
+
+    test('recognizes an asset tag', async () => {
+        await openAddPart();
+
+        await scanBarcode('P-101');
+
+        expect(screen.getByText("That is an asset tag. Scan a part's barcode.")).toBeOnTheScreen();
     });
 
     test('adds a note to "Part not found" while the download is unfinished', async () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { AppIcon, AppText } from '../common';
@@ -39,7 +39,9 @@ const CameraNotice = ({ title, message, children }) => {
                     {message}
                 </AppText>
             ) : null}
-            {children}
+            {children ? (
+                <View style={[styles.action, !isCompact && styles.spacedAction]}>{children}</View>
+            ) : null}
         </ScrollView>
     );
 };
@@ -49,11 +51,13 @@ const createStyles = ({ spacing }) => ({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: spacing.md,
+        gap: spacing.sm,
         padding: spacing.lg,
     },
-    compactContent: { gap: spacing.sm, paddingVertical: spacing.sm },
+    compactContent: { paddingVertical: spacing.sm },
     message: { maxWidth: 300 },
+    action: { minWidth: 140 },
+    spacedAction: { marginTop: spacing.md },
 });
 
 export default CameraNotice;

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
     ActionButton,
     EmptyView,
+    LIST_EDGES,
     ScreenContainer,
     ScreenHeader,
     SegmentedControl,
@@ -33,7 +34,6 @@ const MODE_OPTIONS = [
 ];
 /** Wide enough for the camera to fill a tablet in portrait. */
 const MAX_SCANNER_WIDTH = 1040;
-const SCANNER_EDGES = ['top', 'right', 'left'];
 
 const AddPartScreen = ({ route }) => {
     const { taskId } = route.params;
@@ -76,7 +76,7 @@ const AddPartScreen = ({ route }) => {
     return (
         <ScreenContainer
             header={header}
-            edges={mode === Mode.SCAN ? SCANNER_EDGES : undefined}
+            edges={LIST_EDGES}
             isScrollable={false}
             maxWidth={mode === Mode.SCAN ? MAX_SCANNER_WIDTH : undefined}
         >

@@ -1,7 +1,7 @@
 // The site's parts, browsed without a task.
 import { useCallback } from 'react';
 
-import { ScreenContainer, ScreenHeader } from '../../../components/common';
+import { LIST_EDGES, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useStyles } from '../../../theme';
@@ -33,6 +33,7 @@ const InventoryScreen = () => {
         >
             <ScreenContainer
                 header={<ScreenHeader title="Parts" onBack={closeScreen} />}
+                edges={LIST_EDGES}
                 isScrollable={false}
                 contentStyle={styles.content}
             >

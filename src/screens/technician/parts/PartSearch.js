@@ -1,5 +1,6 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../../../theme';
 import CatalogList from '../scan/CatalogList';
@@ -8,6 +9,7 @@ import CatalogSearchBar from '../scan/CatalogSearchBar';
 /** The searchable inventory. `children` stand above the list until something is typed. */
 const PartSearch = ({ selectedId, onSelect, children }) => {
     const styles = useStyles(createStyles);
+    const insets = useSafeAreaInsets();
     const [query, setQuery] = useState('');
     const isBrowsing = query.trim() === '';
     return (
@@ -25,6 +27,7 @@ const PartSearch = ({ selectedId, onSelect, children }) => {
                 query={query}
                 selectedId={selectedId}
                 title={isBrowsing ? 'All parts' : undefined}
+                bottomInset={insets.bottom}
                 onSelect={onSelect}
             >
                 {isBrowsing ? children : null}

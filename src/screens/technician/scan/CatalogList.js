@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText, EmptyView, LoadingView, SectionHeader } from '../../../components/common';
 import { DEFAULT_RESULT_LIMIT } from '../../../domain/partSearch';
 import { useCatalogSearch } from '../../../hooks/useCatalogSearch';
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import { useReportRowCounts } from '../lists/TwoPaneContext';
 import { CATALOG_DISPLAY } from './catalogDisplay';
 import CatalogRow from './CatalogRow';
@@ -22,7 +22,8 @@ function getRecordId(record) {
 /**
  * The records of `collection` that match `query`, or all of them for a blank one. `children` stand
  * above them. When they list the matches of other `searchedCollections`, `otherMatchCount` counts
- * those. `selectedId` is the record that is open beside the list.
+ * those. `selectedId` is the record that is open beside the list. `bottomInset` is the safe area
+ * that the list scrolls through.
  */
 const CatalogList = ({
     collection,
@@ -32,9 +33,11 @@ const CatalogList = ({
     hasIcons,
     searchedCollections = [collection],
     otherMatchCount = 0,
+    bottomInset = 0,
     onSelect,
     children,
 }) => {
+    const { spacing } = useTheme();
     const styles = useStyles(createStyles);
     const listRef = useRef(null);
     const deferredQuery = useDeferredValue(query.trim());
@@ -103,13 +106,13 @@ const CatalogList = ({
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + bottomInset }]}
         />
     );
 };
 
 const createStyles = ({ spacing }) => ({
-    content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    content: { paddingHorizontal: spacing.lg },
     header: { gap: spacing.sm },
     footer: { paddingTop: spacing.md },
 });

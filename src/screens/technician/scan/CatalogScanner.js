@@ -1,7 +1,9 @@
+import { difference } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import BarcodeScanner from '../../../components/camera/BarcodeScanner';
+import { INDEXED_COLLECTIONS } from '../../../domain/catalogIndex';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
@@ -26,11 +28,13 @@ const CatalogScanner = ({
     const styles = useStyles(createStyles);
     const isLandscape = useIsLandscape();
     const findMatches = useCodeLookup(collections);
+    const findOtherMatches = useCodeLookup(difference(INDEXED_COLLECTIONS, collections));
     const scannerRef = useRef(null);
     const [unresolvedScan, setUnresolvedScan] = useState(null);
     const hasAllRecords = useSelector((state) =>
         collections.every((collection) => selectIsDownloadComplete(state, collection))
     );
+    const isCameraInset = isLandscape || scannerProps.isInSheet;
     const panelStyle = isLandscape ? styles.sidePanel : styles.bottomPanel;
 
     const restartScanning = useCallback(() => {
@@ -55,7 +59,8 @@ const CatalogScanner = ({
         if (matches.length === 1) {
             selectRecord(matches[0].record, matches[0].collection);
         } else {
-            setUnresolvedScan({ text, matches });
+            const otherCollection = findOtherMatches(text)[0]?.collection;
+            setUnresolvedScan({ text, matches, otherCollection });
         }
     }
 
@@ -68,18 +73,19 @@ const CatalogScanner = ({
         <View
             style={[styles.container, isLandscape && [styles.row, { marginBottom: bottomInset }]]}
         >
-            <View style={[styles.container, isLandscape && styles.insetCamera]}>
+            <View style={[styles.container, isCameraInset && styles.insetCamera]}>
                 <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />
             </View>
             {unresolvedScan?.matches.length === 0 ? (
                 <UnknownCodePanel
                     collections={collections}
                     scannedText={unresolvedScan.text}
+                    otherCollection={unresolvedScan.otherCollection}
                     onScanAgain={restartScanning}
                     onSearch={startSearch}
                     style={[
                         panelStyle,
-                        !isLandscape && [styles.footerBar, { paddingBottom: bottomInset }],
+                        !isCameraInset && [styles.footerBar, { paddingBottom: bottomInset }],
                     ]}
                 />
             ) : (
@@ -99,7 +105,7 @@ const CatalogScanner = ({
 const createStyles = ({ colors, radii, spacing }) => ({
     container: { flex: 1 },
     row: { flexDirection: 'row' },
-    // The safe area keeps a landscape camera off the display's edges, so it is drawn as a panel.
+    // In landscape and in a sheet, the safe area keeps the camera off the display's edges.
     insetCamera: {
         overflow: 'hidden',
         marginHorizontal: spacing.lg,

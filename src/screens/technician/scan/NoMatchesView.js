@@ -6,7 +6,7 @@ const NoMatchesView = ({ collections }) => (
         icon="magnify"
         variant="unavailable"
         title={`No ${describeCollections(collections)} matches`}
-        message="Check the spelling, or try fewer words or a piece of the number."
+        message="Check the spelling, or try fewer words."
     />
 );
 

@@ -16,17 +16,33 @@ function describeUnknownCode(scannedText, collections) {
     return `No ${describeCollections(collections)} has the code ${codeText}`;
 }
 
-const UnknownCodePanel = ({ collections, scannedText, onScanAgain, onSearch, style }) => {
+function describeOtherCode(expectedCollection, otherCollection) {
+    const expectedLabel = CATALOG_DISPLAY[expectedCollection].codeLabel;
+    return `That is ${CATALOG_DISPLAY[otherCollection].codeLabel}. Scan ${expectedLabel}.`;
+}
+
+/** `otherCollection` is set when the code belongs to a record outside `collections`. */
+const UnknownCodePanel = ({
+    collections,
+    scannedText,
+    otherCollection,
+    onScanAgain,
+    onSearch,
+    style,
+}) => {
     const styles = useStyles(createStyles);
     const { noun, notFoundTitle } = CATALOG_DISPLAY[collections[0]];
     const downloadText = useShallowSelector(describeIncompleteDownload, collections);
-    const resultText = describeUnknownCode(scannedText, collections);
-    const bannerProps = downloadText
-        ? {
-              tone: 'warning',
-              message: `${resultText} ${downloadText.title}. ${downloadText.message}`,
-          }
-        : { tone: 'danger', message: resultText };
+    const resultText = otherCollection
+        ? describeOtherCode(collections[0], otherCollection)
+        : describeUnknownCode(scannedText, collections);
+    const bannerProps =
+        downloadText && !otherCollection
+            ? {
+                  tone: 'warning',
+                  message: `${resultText} ${downloadText.title}. ${downloadText.message}`,
+              }
+            : { tone: 'danger', message: resultText };
     return (
         <View style={style}>
             <ScrollView

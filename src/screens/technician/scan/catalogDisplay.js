@@ -6,12 +6,14 @@ export const CATALOG_DISPLAY = Object.freeze({
         noun: 'asset',
         pluralLabel: 'Assets',
         notFoundTitle: 'Asset not found',
+        codeLabel: 'an asset tag',
         icon: 'engine-outline',
     },
     [Collection.PARTS]: {
         noun: 'part',
         pluralLabel: 'Parts',
         notFoundTitle: 'Part not found',
+        codeLabel: "a part's barcode",
         icon: 'nut',
     },
     [Collection.WORK_ORDERS]: {
