@@ -1,3 +1,4 @@
+import { AppError, ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { RouteName } from '../../src/config/routeNames';
@@ -76,6 +77,16 @@ describe('Asset view', () => {
         await openAsset();
 
         expect(getHeading('History not downloaded')).toBeOnTheScreen();
+    });
+
+    test('says why the history failed to load', async () => {
+        const { device } = await openAsset();
+        const serverError = new AppError(ErrorCode.SERVER_UNAVAILABLE, 'HTTP 500');
+        device.backend.queryDocuments.mockRejectedValue(serverError);
+
+        await runAndSettle(() => device.serverService.setConnected(true));
+
+        expect(screen.getByText('The server has a problem right now.')).toBeOnTheScreen();
     });
 
     test('says when the asset has never been serviced', async () => {

@@ -54,11 +54,11 @@ const LaborChart = ({ bars, note }) => {
     );
 };
 
-const createStyles = ({ colors, spacing }) => ({
+const createStyles = ({ colors, isDark, spacing }) => ({
     panel: { gap: spacing.sm },
     chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
     column: { flex: 1, gap: spacing.xs },
-    bar: { borderRadius: 3, backgroundColor: colors.accentMuted },
+    bar: { borderRadius: 3, backgroundColor: isDark ? colors.accentFill : colors.accentMuted },
     currentBar: { backgroundColor: colors.accent },
 });
 

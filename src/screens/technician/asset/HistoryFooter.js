@@ -1,24 +1,34 @@
 import { View } from 'react-native';
 
 import { ActionButton, EmptyView, LoadingView, Panel } from '../../../components/common';
+import { getUserSentence } from '../../../config/userMessages';
 import { useStyles } from '../../../theme';
 import ConnectionNote from '../workOrder/ConnectionNote';
 
-const MissingHistoryView = ({ canDownload, isRefreshing, reloadAction }) => {
+const NOT_DOWNLOADED_NOTICE = {
+    icon: 'cloud-off-outline',
+    variant: 'unavailable',
+    title: 'History not downloaded',
+    message: 'Connect once, and it stays on this device.',
+};
+
+function buildFailureNotice(error) {
+    return {
+        icon: 'alert-circle-outline',
+        variant: 'error',
+        title: 'The history did not load',
+        message: getUserSentence(error),
+    };
+}
+
+const MissingHistoryView = ({ canDownload, isRefreshing, refreshError, reloadAction }) => {
     if (isRefreshing) {
         return <LoadingView message="Loading the history…" />;
     }
+    const hasFailed = canDownload && refreshError !== null;
+    const notice = hasFailed ? buildFailureNotice(refreshError) : NOT_DOWNLOADED_NOTICE;
     return (
-        <EmptyView
-            icon="cloud-off-outline"
-            variant="unavailable"
-            title="History not downloaded"
-            message={
-                canDownload
-                    ? 'The history could not be loaded just now.'
-                    : 'It needs a connection once. After that it stays on this device.'
-            }
-        >
+        <EmptyView {...notice}>
             <ActionButton
                 label="Try again"
                 icon="refresh"

@@ -15,10 +15,14 @@ export function useAssetDownload(assetId) {
     const download = useSelector(selectAssetDownload, assetId);
     const canDownload = useSelector(selectCanDownload);
 
-    const { runAction: refreshAsset, isRunning: isRefreshing } = useAsyncAction(
-        () => assetService.refreshAssetOverview(assetId),
-        { isErrorInline: true, repeatIntervalMs: 0 }
-    );
+    const {
+        runAction: refreshAsset,
+        isRunning: isRefreshing,
+        error: refreshError,
+    } = useAsyncAction(() => assetService.refreshAssetOverview(assetId), {
+        isErrorInline: true,
+        repeatIntervalMs: 0,
+    });
     const reloadAction = useAsyncAction(() =>
         assetService.refreshAssetOverview(assetId, { shouldDropOlderPages: true })
     );
@@ -32,5 +36,5 @@ export function useAssetDownload(assetId) {
         }
     }, [canDownload, refreshAsset]);
 
-    return { download, canDownload, isRefreshing, reloadAction, olderHistoryAction };
+    return { download, canDownload, isRefreshing, refreshError, reloadAction, olderHistoryAction };
 }
