@@ -95,6 +95,7 @@ export const SIZES = {
     maxContentWidth: 640,
     maxDialogWidth: 400,
     wideLayoutWidth: 840,
+    compactWindowWidth: 360,
     narrowWindowWidth: 300,
     shortWindowHeight: 700,
     veryShortWindowHeight: 480,
