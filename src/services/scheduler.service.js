@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getNextAttemptTime } from '../domain/retrySchedule';
+import { selectIsOnline } from '../store/selectors/session';
 import { toDateString } from '../utils/calendarDate';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -25,11 +26,9 @@ export class SchedulerService {
         this.unsubscribeFunctions = [
             this.connectivity.subscribe((isConnected) => this.handleConnectivity(isConnected)),
             this.appLifecycle.subscribe(() => this.pollServer()),
-            this.store.subscribe((state, previousState) => {
-                if (state.outbox !== previousState.outbox && state.connection.isConnected) {
-                    this.pushChanges();
-                }
-            }),
+            this.store.subscribe((state, previousState) =>
+                this.handleStateChange(state, previousState)
+            ),
         ];
         // The timer lets Home render first.
         this.setTimer('start', () => this.startSync(), 0);
@@ -50,6 +49,15 @@ export class SchedulerService {
         if (isConnected !== this.store.getState().connection.isConnected) {
             this.serverService.setConnected(isConnected);
             this.syncService.syncNow();
+        }
+    }
+
+    handleStateChange(state, previousState) {
+        if (state.outbox !== previousState.outbox && state.connection.isConnected) {
+            this.pushChanges();
+        }
+        if (selectIsOnline(previousState) && !selectIsOnline(state)) {
+            this.syncService.storeSyncTime();
         }
     }
 

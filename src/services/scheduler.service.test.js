@@ -32,3 +32,13 @@ test('the catalog load waits for a timer, so that Home renders first', async () 
 
     expect(device.getState().isCatalogLoaded).toBe(true);
 });
+
+test('the time of the last sync survives a crash while offline', async () => {
+    await device.syncService.runSync();
+    const syncTime = device.clock.getTime();
+
+    device.goOffline();
+    await device.restartApp();
+
+    expect(device.getState().storedSyncTime).toBe(syncTime);
+});

@@ -116,7 +116,7 @@ export function buildInitialState({ profile, today }) {
         /** The ChangeFeed of the user's own entries. */
         entryFeed: null,
         hasStartedWorking: false,
-        /** The value of `lastSyncedAt` when the app last left the foreground. */
+        /** The value of `lastSyncedAt` when the app last left the foreground or went offline. */
         storedSyncTime: null,
 
         // In memory only.
