@@ -210,6 +210,26 @@ describe('checklist', () => {
         await waitFor(() => expect(getAnswers()).toMatchObject([{ value: 'Blue' }]));
     });
 
+    describe('an invalid number whose step the CMMS removes', () => {
+        beforeEach(async () => {
+            await openChecklist();
+            await typeText(NUMBER_STEP.label, '7..3');
+            await receiveTaskChange({ checklist: [CHECK_STEP] });
+        });
+
+        test('stays visible', () => {
+            expect(screen.getByText('Typed but not saved')).toBeOnTheScreen();
+            expect(screen.getByText('7..3')).toBeOnTheScreen();
+        });
+
+        test('is discarded after a confirmation', async () => {
+            await pressButton(`Discard the text for ${NUMBER_STEP.label}`);
+            await pressButton('Discard text');
+
+            expect(screen.queryByText('Typed but not saved')).not.toBeOnTheScreen();
+        });
+    });
+
     test("a colleague's checklist is named and read-only", async () => {
         const taskEntries = [buildAnswer(CHECK_STEP, { value: true, authorId: ALEX.id })];
 

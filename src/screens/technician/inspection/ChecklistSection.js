@@ -6,6 +6,7 @@ import { selectCanWorkOnTask, selectTask } from '../../../store/selectors/tasks'
 import { formatCountOfTotal } from '../../../utils/labelFormat';
 import ChecklistStep from './ChecklistStep';
 import OrphanedAnswers from './OrphanedAnswers';
+import OrphanedDrafts from './OrphanedDrafts';
 
 /** Marks the step with `highlightedStepId`, and attaches `highlightedStepRef` to its View. */
 const ChecklistSection = ({ taskId, highlightedStepId, highlightedStepRef }) => {
@@ -39,6 +40,7 @@ const ChecklistSection = ({ taskId, highlightedStepId, highlightedStepRef }) => 
                 </ListSection>
             ) : null}
             <OrphanedAnswers taskId={taskId} />
+            <OrphanedDrafts taskId={taskId} />
         </>
     );
 };
