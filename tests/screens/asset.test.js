@@ -64,6 +64,25 @@ describe('Asset view', () => {
         expect(getHeading(`History · saved at ${formatTime(TEST_TIME)}`)).toBeOnTheScreen();
     });
 
+    describe('with work on a task that is still open', () => {
+        beforeEach(async () => {
+            const task = buildTask();
+            const handoverItem = buildHistoryItem({ taskId: task.id, date: TEST_DATE });
+            const assetHistory = [...HISTORY_RECORDS.assetHistory, handoverItem];
+            await openAsset({ ...HISTORY_RECORDS, tasks: [task], assetHistory });
+        });
+
+        test('keeps the date of the last finished service', () => {
+            const lastServiceText = formatDayMonth('2026-10-14', TEST_DATE);
+
+            expect(screen.getByLabelText(`Last service: ${lastServiceText}`)).toBeOnTheScreen();
+        });
+
+        test('marks that work in the history', () => {
+            expect(screen.getByText(/not finished/)).toBeOnTheScreen();
+        });
+    });
+
     test('marks a partial history, whose older pages need a connection', async () => {
         const download = buildAssetDownload({ olderHistoryCursor: ['2026-10-14', 'history-1'] });
         await openAsset({ assetHistory: [buildHistoryItem()], assetDownloads: [download] });

@@ -7,7 +7,7 @@ import LaborChart from '../../../components/asset/LaborChart';
 import { MetricBar, PageHeading, SectionHeader } from '../../../components/common';
 import { isLaborChartComplete } from '../../../domain/assetHistory';
 import { buildLaborChart } from '../../../domain/laborChart';
-import { useSelector } from '../../../hooks/useSelector';
+import { useSelector, useShallowSelector } from '../../../hooks/useSelector';
 import { selectToday } from '../../../store/selectors/session';
 import { useStyles } from '../../../theme';
 import { toDateString } from '../../../utils/calendarDate';
@@ -16,16 +16,18 @@ import { formatMinutes } from '../../../utils/durationFormat';
 import { joinDetails } from '../../../utils/labelFormat';
 import { formatNumber } from '../../../utils/numberFormat';
 import MetersSection from '../inspection/MetersSection';
+import { selectAssetServices } from './historySelectors';
 import OpenTasksSection from './OpenTasksSection';
 
-function buildMetrics(history, download, today) {
+function buildMetrics({ history, services, download, today }) {
     // While older pages are missing, the sums are lower bounds.
     const suffix = download.olderHistoryCursor === null ? '' : '+';
     const laborMinutes = sumBy(history, (item) => item.laborMinutes);
+    const lastServiceText = services.length > 0 ? formatDayMonth(services[0].date, today) : 'None';
     return [
-        { label: 'Services', value: `${formatNumber(history.length)}${suffix}` },
+        { label: 'Services', value: `${formatNumber(services.length)}${suffix}` },
         { label: 'Labor', value: `${formatMinutes(laborMinutes)}${suffix}` },
-        { label: 'Last service', value: formatDayMonth(history[0].date, today) },
+        { label: 'Last service', value: lastServiceText },
     ];
 }
 
@@ -37,12 +39,15 @@ function describeSavedAt(savedAt, today) {
 const AssetOverview = ({ asset, history, download }) => {
     const styles = useStyles(createStyles);
     const today = useSelector(selectToday);
+    const services = useShallowSelector(selectAssetServices, asset.id);
     const { bars, totalMinutes } = useMemo(() => buildLaborChart(history, today), [history, today]);
     const hasHistory = download !== undefined && history.length > 0;
     return (
         <View style={styles.overview}>
             <PageHeading title={asset.name} subtitle={joinDetails([asset.code, asset.location])} />
-            {hasHistory ? <MetricBar metrics={buildMetrics(history, download, today)} /> : null}
+            {hasHistory ? (
+                <MetricBar metrics={buildMetrics({ history, services, download, today })} />
+            ) : null}
             <OpenTasksSection assetId={asset.id} />
             <MetersSection assetId={asset.id} />
             {hasHistory && totalMinutes > 0 ? (

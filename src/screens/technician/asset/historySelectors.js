@@ -1,0 +1,20 @@
+import { isTaskUnfinished } from '../../../domain/taskListMembership';
+import { selectAssetHistory } from '../../../store/selectors/catalog';
+import { selectTask } from '../../../store/selectors/tasks';
+
+/** A handover or "Send anyway" adds a history item while its task is still open. */
+export function selectIsUnfinishedWork(state, historyItem) {
+    const task = selectTask(state, historyItem.taskId);
+    return task !== undefined && isTaskUnfinished(task);
+}
+
+/** The asset's history without unfinished work, newest first. Each call returns a new array. */
+export function selectAssetServices(state, assetId) {
+    return selectAssetHistory(state, assetId).filter(
+        (item) => !selectIsUnfinishedWork(state, item)
+    );
+}
+
+export function selectLastServiceDate(state, assetId) {
+    return selectAssetServices(state, assetId)[0]?.date;
+}
