@@ -13,6 +13,13 @@
     field-sizing: content;
 }
 
+/* The arrow of an Android dropdown. */
+#root select {
+    appearance: none;
+    background: url(./dropdownArrow.svg) right center no-repeat;
+    padding-left: 4px;
+}
+
 /* A covered screen keeps its size. Under `display: none`, FlashList measures every row as empty
    and mounts hundreds of them. */
 #root [aria-hidden='true'][style*='display: none'] {

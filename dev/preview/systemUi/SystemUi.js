@@ -8,11 +8,7 @@ import './systemUi.css';
 /** Fills the safe-area insets, so it is invisible in a window that has none. */
 const SystemBars = () => (
     <div aria-hidden>
-        <div className="status-bar">
-            <span>9:41</span>
-            <Icon name="signal-cellular-3" size={14} />
-            <Icon name="battery-80" size={14} />
-        </div>
+        <div className="status-bar" />
         <div className="home-indicator" />
     </div>
 );

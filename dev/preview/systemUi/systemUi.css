@@ -7,33 +7,25 @@
     z-index: 10000;
 }
 
+/* Black over a light screen, and white over a dark one. */
 .status-bar,
 .home-indicator {
-    color: white;
-    mix-blend-mode: difference;
+    backdrop-filter: grayscale(1) invert(1) contrast(100);
     pointer-events: none;
 }
 
 .status-bar {
-    inset: 0 0 auto;
-    display: flex;
-    align-items: center;
-    gap: 4px;
+    inset: 0 24px auto;
     height: env(safe-area-inset-top);
-    padding: 0 24px;
-    overflow: hidden;
-    font-weight: 600;
-    font-size: 13px;
-    & > :first-child {
-        flex: 1;
-    }
+    mask:
+        url(./statusTime.svg) left center no-repeat,
+        url(./statusIcons.svg) right center no-repeat;
 }
 
 .home-indicator {
     inset: auto calc(50% - 64px) 7px;
     height: min(5px, env(safe-area-inset-bottom));
     border-radius: 3px;
-    background: currentColor;
 }
 
 .app-icon {
