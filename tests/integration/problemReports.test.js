@@ -151,6 +151,36 @@ test('a photo whose file is sent after the conversion is attached to the task', 
     expect(await readTaskFiles()).toEqual([PHOTO_BYTES]);
 });
 
+// A CMMS that follows API 1.0.0 can reject the key of a file that it does not have yet.
+describe('a conversion that the CMMS rejects before the file has arrived', () => {
+    async function rejectConversionAndSendFile(faultType) {
+        await setUpReport({ isFileTransferFailing: true });
+        await site.cmms.injectFault({ route: CmmsRoute.TASKS, type: faultType, count: null });
+        await convertOffline(managerDevice);
+        await managerDevice.goOnline();
+        await site.cmms.clearFaults();
+        await samDevice.syncService.syncNow();
+    }
+
+    test('with a refusal creates the task with the photo on Retry', async () => {
+        await rejectConversionAndSendFile(FaultType.REFUSAL);
+        const [item] = selectRefusedItems(managerDevice.getState());
+
+        await managerDevice.conflictService.retryItem(item.id);
+        await managerDevice.syncService.runSync();
+
+        expect(await readTaskFiles()).toEqual([PHOTO_BYTES]);
+    });
+
+    test('with an error status creates the task with the photo on its next attempt', async () => {
+        await rejectConversionAndSendFile(FaultType.ERROR_STATUS);
+
+        await managerDevice.syncService.syncNow();
+
+        expect(await readTaskFiles()).toEqual([PHOTO_BYTES]);
+    });
+});
+
 describe('concurrent conversions by two managers', () => {
     let cmmsTasks;
     let states;
@@ -179,6 +209,36 @@ describe('concurrent conversions by two managers', () => {
         const taskIds = states.map((state) => selectReport(state, reportId).convertedTaskId);
 
         expect(taskIds).toEqual([cmmsTasks[0].id, cmmsTasks[0].id]);
+    });
+});
+
+describe('a report that is unsent when its author moves to another site', () => {
+    let newSite;
+
+    beforeEach(async () => {
+        [site, newSite] = await Promise.all([createTestSite({ tasks: [] }), createTestSite()]);
+        samDevice = await createTestDevice({ user: site.users.sam });
+        reportId = await reportOffline(samDevice);
+        await site.cmms.moveUser(site.users.sam.id, newSite.siteId);
+        await samDevice.goOnline();
+        await samDevice.signIn(site.users.sam);
+    });
+
+    test('is denied by the rules and needs attention', () => {
+        expect(selectRefusedItems(samDevice.getState())).toMatchObject([
+            { entityId: reportId, lastError: { code: ErrorCode.REPORT_ON_OTHER_SITE } },
+        ]);
+    });
+
+    test('becomes a task with its photo after its author has moved back', async () => {
+        await newSite.cmms.moveUser(site.users.sam.id, site.siteId);
+        await samDevice.signIn(site.users.sam);
+        managerDevice = await createTestDevice({ user: site.users.manager });
+
+        await convertOffline(managerDevice);
+        await managerDevice.goOnline();
+
+        expect(await readTaskFiles()).toEqual([PHOTO_BYTES]);
     });
 });
 
