@@ -27,6 +27,7 @@ import {
 import { createTaskDevice, getTask, TASK_ID } from '../support/createTaskDevice';
 import { getEntries } from '../support/mediaEntries';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
+import { connectIdleBackend } from '../support/syncControls';
 
 let device;
 
@@ -267,6 +268,24 @@ describe('meters', () => {
 
         const name = `Add a reading: Dew point, -38 °C, ${formatDayMonth(READ_AT, TEST_DATE)}`;
         expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    });
+
+    test('opening the task online downloads a reading that was uploaded minutes ago', async () => {
+        const serveReadings = (readings) =>
+            device.backend.queryDocuments.mockImplementation(async (_userId, { path }) =>
+                path === Collection.METER_READINGS ? readings : []
+            );
+        const runTime = meterReadings.at(-1);
+        device = await createTaskDevice();
+        await connectIdleBackend(device);
+        serveReadings([runTime]);
+        await device.assetService.refreshAsset(DEFAULT_ASSET.id);
+        serveReadings([{ ...runTime, id: 'new-reading', value: 18300, readAt: TEST_TIME }]);
+        device.clock.advanceMinutes(3);
+
+        await renderTask();
+
+        expect(await screen.findByRole('button', { name: /Run time, 18,300 h/ })).toBeOnTheScreen();
     });
 
     test('only a meter with two readings has a trend', async () => {

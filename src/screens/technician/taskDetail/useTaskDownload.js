@@ -1,10 +1,15 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
+import { selectAssetDownload } from '../../../store/selectors/catalog';
 import { selectIsOnline } from '../../../store/selectors/session';
 import { selectTask } from '../../../store/selectors/tasks';
+import { hasDelayElapsed } from '../../../utils/elapsedTime';
+
+const MAX_ASSET_DOWNLOAD_AGE_MS = millisecondsInMinute;
 
 export const DownloadStatus = Object.freeze({
     LOADING: 'loading',
@@ -13,11 +18,11 @@ export const DownloadStatus = Object.freeze({
 });
 
 /**
- * On mount and on reconnection, pulls colleagues' entries on the task, and also the task and its
- * asset's history if the device lacks them.
+ * On mount and on reconnection, pulls the task if the device lacks it, colleagues' entries on it,
+ * and its asset's meters and history unless they were just downloaded.
  */
 export function useTaskDownload(taskId) {
-    const { store, assetService, snapshotService, syncService } = useServices();
+    const { store, clock, assetService, snapshotService, syncService } = useServices();
     const isOnline = useSelector(selectIsOnline);
     const [downloadStatus, setDownloadStatus] = useState(
         isOnline ? DownloadStatus.LOADING : DownloadStatus.FAILED
@@ -33,12 +38,13 @@ export function useTaskDownload(taskId) {
                 return;
             }
             await snapshotService.pullTaskEntries([taskId]);
-            if (store.getState().assetDownloads.get(task.assetId) === undefined) {
+            const savedAt = selectAssetDownload(store.getState(), task.assetId)?.savedAt ?? 0;
+            if (hasDelayElapsed(savedAt, MAX_ASSET_DOWNLOAD_AGE_MS, clock.getTime())) {
                 await assetService.refreshAsset(task.assetId);
             }
         });
         setDownloadStatus(hasSucceeded ? DownloadStatus.SUCCEEDED : DownloadStatus.FAILED);
-    }, [assetService, snapshotService, store, syncService, taskId]);
+    }, [assetService, clock, snapshotService, store, syncService, taskId]);
 
     useEffect(() => {
         if (isOnline) {
