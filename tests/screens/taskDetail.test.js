@@ -1,4 +1,5 @@
 import { Collection, HoldReason, TaskStatus } from '@shiftwrench/functions/shared/constants';
+import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
@@ -21,8 +22,9 @@ import {
     runTimer,
     TASK_ID,
 } from '../support/createTaskDevice';
+import { refuseLastItem } from '../support/outboxItems';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
-import { connectIdleBackend } from '../support/syncControls';
+import { connectIdleBackend, logTime } from '../support/syncControls';
 
 const IN_PROGRESS = { status: TaskStatus.IN_PROGRESS };
 const NOTE = 'Pump is still locked out.';
@@ -48,6 +50,12 @@ describe('task facts', () => {
         expect(
             screen.getByText(`Pump house · serviced ${formatDayMonth('2026-10-14', TEST_DATE)}`)
         ).toBeOnTheScreen();
+    });
+
+    test("counts only the unfinished one of the work order's two tasks", async () => {
+        await openTask({ status: TaskStatus.COMPLETED });
+
+        expect(screen.getByText('WO-1042 · 1 open task')).toBeOnTheScreen();
     });
 });
 
@@ -133,6 +141,25 @@ describe('status', () => {
         );
 
         expect(getButton('Review your changes')).toBeOnTheScreen();
+    });
+
+    test('a banner names a colleague who has worked on the task', async () => {
+        const taskEntries = [buildTimeEntry({ taskId: TASK_ID, authorId: ALEX.id })];
+
+        await openTask({}, { taskEntries });
+
+        expect(screen.getByText('Worked on by Alex Novak')).toBeOnTheScreen();
+    });
+
+    test('a refused change links to its reason', async () => {
+        const device = await createTaskDevice();
+        await logTime(device, TASK_ID, 30);
+        await refuseLastItem(device, ErrorCode.PERMISSION_DENIED);
+        await renderApp(device, RouteName.TASK_DETAIL, { taskId: TASK_ID });
+
+        await pressButton('See why');
+
+        expect(await screen.findByText(/not allowed to make this change/)).toBeOnTheScreen();
     });
 
     test('a task that is not on the device opens when a sync brings it', async () => {
@@ -374,7 +401,7 @@ describe('hold and handover', () => {
         await pressButton('Put on hold');
 
         await pressButton('Waiting for parts', 'radio');
-        await typeText('Note', NOTE);
+        await typeText('Note (optional)', NOTE);
         await pressButton('Put on hold');
 
         expect(
@@ -385,7 +412,7 @@ describe('hold and handover', () => {
     test('closing the sheet with a typed note asks first', async () => {
         await openTask(IN_PROGRESS);
         await pressButton('Put on hold');
-        await typeText('Note', NOTE);
+        await typeText('Note (optional)', NOTE);
 
         await pressButton('Close sheet');
 

@@ -15,7 +15,7 @@ function renderCommentField(fieldProps) {
     return (
         <TextField
             label="Your comment"
-            placeholder="What did you find, and what did you do?"
+            placeholder="What did you find or do?"
             isMultiline
             characterLimit={MAX_COMMENT_LENGTH}
             {...fieldProps}

@@ -17,9 +17,6 @@ function describeOrigin(task, releaserName) {
 /** The reason and note of a hold or a handover, until work resumes. */
 const HoldNoteBanner = ({ task }) => {
     const releaserName = useSelector(selectColleagueName, task.releasedBy);
-    if (task.holdReason === null && task.holdNote === '') {
-        return null;
-    }
     const titleParts = [describeOrigin(task, releaserName), HOLD_REASON_LABELS[task.holdReason]];
     return (
         <InlineBanner

@@ -9,6 +9,7 @@ import {
     BottomSheet,
     ChipGroup,
     displayToast,
+    InlineBanner,
     ListSection,
     SwitchRow,
 } from '../../../components/common';
@@ -75,18 +76,30 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
 
     const saveAction = useAsyncAction(isRelease ? releaseTask : holdTask, { isErrorInline: true });
 
-    const isAnswerInvalid = saveAction.error?.details?.stepId !== undefined;
+    const unsavedStep = task.checklist.find(({ id }) => id === saveAction.error?.details?.stepId);
     const changeNote = (holdNote) => {
         saveAction.clearError();
         draft.updateValues({ holdNote });
     };
 
+    const footer = (
+        <>
+            {unsavedStep ? (
+                <InlineBanner
+                    tone="danger"
+                    title="A checklist answer is not saved"
+                    message={`${unsavedStep.label}: ${saveAction.errorMessage}`}
+                />
+            ) : null}
+            <ActionButton label={actionLabel} onPress={saveAction.runAction} />
+        </>
+    );
     return (
         <>
             <BottomSheet
                 title={actionLabel}
                 subtitle={timer ? describeTimerStop(timer, now) : taskCaption}
-                footer={<ActionButton label={actionLabel} onPress={saveAction.runAction} />}
+                footer={footer}
                 onClose={requestClose}
             >
                 <FormField label="Reason (optional)">
@@ -98,7 +111,7 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
                     />
                 </FormField>
                 <TextField
-                    label="Note"
+                    label="Note (optional)"
                     placeholder="What is done, and what is left?"
                     hint={
                         isReleaseOnly
@@ -108,11 +121,7 @@ const HoldSheet = ({ task, isReleaseOnly, onReleased, onClose }) => {
                     isMultiline
                     characterLimit={MAX_NOTE_LENGTH}
                     value={draft.values.holdNote}
-                    error={
-                        isAnswerInvalid
-                            ? `A checklist answer is not saved. ${saveAction.errorMessage}`
-                            : saveAction.errorMessage
-                    }
+                    error={unsavedStep ? null : saveAction.errorMessage}
                     onChangeText={changeNote}
                 />
                 {isReleaseOnly ? null : (

@@ -8,6 +8,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectTaskSyncState } from '../../../store/selectors/sync';
 import { selectHasDurationQuestion } from '../../../store/selectors/taskDetail';
 import { SyncState } from '../../../store/selectors/tasks';
+import ColleagueWorkBanner from './ColleagueWorkBanner';
 import HoldNoteBanner from './HoldNoteBanner';
 import TaskStateBanner from './TaskStateBanner';
 
@@ -17,6 +18,7 @@ const TaskBanners = ({ task }) => {
     const syncState = useSelector(selectTaskSyncState, task.id);
     const hasDurationQuestion = useSelector(selectHasDurationQuestion, task.id);
     const askAction = useAsyncAction(() => timerService.askDurationQuestions(task.id));
+    const hasHoldNote = task.holdReason !== null || task.holdNote !== '';
     return (
         <>
             <TaskStateBanner task={task} />
@@ -39,7 +41,7 @@ const TaskBanners = ({ task }) => {
                     onAction={askAction.runAction}
                 />
             ) : null}
-            <HoldNoteBanner task={task} />
+            {hasHoldNote ? <HoldNoteBanner task={task} /> : <ColleagueWorkBanner task={task} />}
         </>
     );
 };

@@ -5,12 +5,13 @@ import { ListRow, ListSection } from '../../../components/common';
 import TaskStatusIndicator from '../../../components/task/TaskStatusIndicator';
 import { getWorkOrderLabel, STATUS_DISPLAY } from '../../../config/labels';
 import { RouteName } from '../../../config/routeNames';
+import { isTaskUnfinished } from '../../../domain/taskListMembership';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectAssetHistory } from '../../../store/selectors/catalog';
 import { selectToday } from '../../../store/selectors/session';
 import { formatDayMonth } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount } from '../../../utils/numberFormat';
+import { selectLastServiceDate } from '../asset/historySelectors';
 
 const NOT_DOWNLOADED_TEXT = 'Not downloaded yet';
 
@@ -22,11 +23,16 @@ function describeAsset(asset, lastServiceDate, today) {
     return joinDetails([asset.location || asset.code, serviceText]);
 }
 
-function describeWorkOrder(task, workOrder, openTaskCount) {
+function selectUnfinishedTaskCount(state, workOrderId) {
+    return state.tasks.getGroup('workOrderId', workOrderId).filter(isTaskUnfinished).length;
+}
+
+function describeWorkOrder(task, workOrder, unfinishedCount) {
     if (workOrder === undefined) {
         return task.isNewWorkOrder ? 'Gets its number once it is sent' : NOT_DOWNLOADED_TEXT;
     }
-    const countText = openTaskCount > 0 ? formatCount(openTaskCount, 'open task') : 'no open tasks';
+    const countText =
+        unfinishedCount > 0 ? formatCount(unfinishedCount, 'open task') : 'no open tasks';
     return `${workOrder.number} · ${task.isWorkOrderClosed ? 'closed' : countText}`;
 }
 
@@ -38,10 +44,8 @@ const TaskFacts = ({ task, onChangeStatus }) => {
     const today = useSelector(selectToday);
     const asset = useSelector((state) => state.assets.get(assetId));
     const workOrder = useSelector((state) => state.workOrders.get(workOrderId));
-    const openTaskCount = useSelector(
-        (state) => state.tasks.getGroup('workOrderId', workOrderId).length
-    );
-    const lastServiceDate = useSelector(selectAssetHistory, assetId)[0]?.date;
+    const unfinishedCount = useSelector(selectUnfinishedTaskCount, workOrderId);
+    const lastServiceDate = useSelector(selectLastServiceDate, assetId);
     // In the detail pane of Work order view, the work order is already open.
     const canOpenWorkOrder = workOrder !== undefined && route.name !== RouteName.WORK_ORDER;
     const openWorkOrder = () => navigation.navigate(RouteName.WORK_ORDER, { workOrderId });
@@ -65,7 +69,7 @@ const TaskFacts = ({ task, onChangeStatus }) => {
             <ListRow
                 icon="clipboard-text-outline"
                 title={workOrder?.title || getWorkOrderLabel(task, workOrder)}
-                subtitle={describeWorkOrder(task, workOrder, openTaskCount)}
+                subtitle={describeWorkOrder(task, workOrder, unfinishedCount)}
                 onPress={canOpenWorkOrder ? openWorkOrder : undefined}
             />
             {reportId ? (

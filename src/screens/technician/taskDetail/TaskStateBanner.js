@@ -43,7 +43,7 @@ const TaskStateBanner = ({ task }) => {
             <InlineBanner
                 icon="cloud-upload-outline"
                 title="Upload in progress"
-                message="The task cannot change until the maintenance system answers. The app keeps asking."
+                message="The task cannot change until the maintenance system answers. The app keeps checking."
             />
         );
     }
@@ -72,7 +72,7 @@ const TaskStateBanner = ({ task }) => {
             <InlineBanner
                 icon="account-outline"
                 title={`Assigned to ${colleagueName}`}
-                message="You can follow this task, but only they can record work on it."
+                message="Only they can record work on this task."
             />
         );
     }

@@ -1,11 +1,11 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, displayToast } from '../../../components/common';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectTaskTitle } from '../../../store/selectors/displayNames';
 import { selectChecklistItems } from '../../../store/selectors/inspection';
@@ -15,15 +15,13 @@ import { truncateText } from '../../../utils/labelFormat';
 /** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
 const MAX_TOAST_TITLE_LENGTH = 40;
-/** At a font scale of 1. In a narrower window, the title would make the toast too tall. */
-const MIN_WIDTH_FOR_TOAST_TITLE = 360;
 
-/** Names the task, because the toast is still visible when the user opens the next one. */
-function describeCompletion(title, hasCommentDraft, { width, fontScale }) {
-    const subject =
-        width >= MIN_WIDTH_FOR_TOAST_TITLE * fontScale
-            ? `“${truncateText(title, MAX_TOAST_TITLE_LENGTH)}”`
-            : 'Task';
+/**
+ * Names the task, because the toast is still visible when the user opens the next one. In a compact
+ * window, the title would make the toast too tall.
+ */
+function describeCompletion({ title, hasCommentDraft, isCompactWindow }) {
+    const subject = isCompactWindow ? 'Task' : `“${truncateText(title, MAX_TOAST_TITLE_LENGTH)}”`;
     const message = `${subject} moved to Summary`;
     return hasCommentDraft ? `${message} with your draft comment` : message;
 }
@@ -44,7 +42,7 @@ export function useTaskCompletion(taskId, onCompleted) {
     const hasCommentDraft = useSelector(selectHasCommentDraft, taskId);
     const [isConfirming, setIsConfirming] = useState(false);
     const isMotionReduced = useReducedMotion();
-    const windowDimensions = useWindowDimensions();
+    const isCompactWindow = useIsCompactWindow();
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
 
@@ -62,7 +60,7 @@ export function useTaskCompletion(taskId, onCompleted) {
                 return;
             }
             displayToast({
-                message: describeCompletion(title, hasCommentDraft, windowDimensions),
+                message: describeCompletion({ title, hasCommentDraft, isCompactWindow }),
                 actionLabel: 'Undo',
                 onAction: undoAction.runAction,
             });

@@ -1,6 +1,7 @@
 import { ChipGroup } from '../../../components/common';
 import { TextField } from '../../../components/form';
 import { formatMinutes } from '../../../utils/durationFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 
 const MAX_DURATION_TEXT_LENGTH = 30;
 const QUICK_OPTIONS = [15, 30, 45, 60, 120]
@@ -12,7 +13,7 @@ const DurationField = ({ value, onChange, error, onSubmit }) => (
     <>
         <TextField
             label="Time worked"
-            hint="Minutes, or hours and minutes: 90, 1:30 or 1.5h"
+            hint={`Minutes, or hours and minutes: 90, 1:30 or ${formatNumber(1.5)}h`}
             value={value}
             error={error}
             onChangeText={onChange}

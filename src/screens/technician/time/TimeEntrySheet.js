@@ -85,7 +85,7 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
                 {timer && !entry ? (
                     <InlineBanner
                         icon="timer-outline"
-                        message="The timer logs its own time. Enter only the time it missed."
+                        message="The timer logs its own time. Add only what it missed."
                     />
                 ) : null}
                 <DurationField
