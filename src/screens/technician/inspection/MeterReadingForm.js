@@ -49,12 +49,14 @@ const MeterReadingForm = ({ name, unit, previousSeries, readAt, fieldProps, onSu
                     <FormField
                         label="Previous"
                         hint={formatWeekdayDate(previousSeries.latestReading.readAt, today)}
-                        style={[
-                            styles.previousColumn,
-                            { flexBasis: MIN_PREVIOUS_WIDTH * fontScale },
-                        ]}
+                        style={styles.previousColumn}
                     >
-                        <View style={styles.previousValue}>
+                        <View
+                            style={[
+                                styles.previousValue,
+                                { minWidth: MIN_PREVIOUS_WIDTH * fontScale },
+                            ]}
+                        >
                             <AppText variant="bodyStrong" tone="secondary" isTabular>
                                 {formatQuantity(previousSeries.latestReading.value, unit)}
                             </AppText>
@@ -84,7 +86,7 @@ const createStyles = ({ colors, radii, spacing, typography }) => ({
         alignItems: 'center',
         justifyContent: 'center',
         minHeight: 58,
-        paddingHorizontal: spacing.xs,
+        paddingHorizontal: spacing.sm,
         borderRadius: radii.control,
         backgroundColor: colors.mutedFill,
     },

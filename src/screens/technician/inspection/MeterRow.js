@@ -67,7 +67,7 @@ const createStyles = ({ spacing }) => ({
     },
     name: { flexGrow: 1, flexShrink: 1 },
     reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-    value: { flexShrink: 1, minWidth: 68, textAlign: 'right' },
+    value: { flexShrink: 1, minWidth: 72, textAlign: 'right' },
 });
 
 export default MeterRow;

@@ -13,7 +13,6 @@ const ReadingField = ({ name, unit, inputStyle, ...fieldProps }) => {
     const signButton = (
         <IconButton
             icon="plus-minus-variant"
-            iconSize={18}
             label={`Plus or minus for ${name}`}
             onPress={() => fieldProps.onChangeText(toggleSign(fieldProps.value))}
             style={styles.signButton}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppIcon, AppText, Panel, Touchable } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
@@ -17,6 +18,8 @@ const ACTIONS = [
 const QuickActions = ({ taskId, onOpenSheet }) => {
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
+    // Five labels of equal width do not fit in a row with larger text.
+    const labelStyle = [styles.label, useWindowDimensions().fontScale <= 1 && styles.equalWidth];
     return (
         <Panel isPadded={false} role="toolbar" aria-label="Add to this task" style={styles.panel}>
             {ACTIONS.map(({ label, icon, sheetName, routeName }) => (
@@ -32,7 +35,7 @@ const QuickActions = ({ taskId, onOpenSheet }) => {
                     style={styles.action}
                 >
                     <AppIcon name={icon} size={24} tone="accent" />
-                    <AppText variant="caption" tone="primary" style={styles.label}>
+                    <AppText variant="caption" tone="primary" style={labelStyle}>
                         {label}
                     </AppText>
                 </Touchable>
@@ -51,6 +54,7 @@ const createStyles = ({ spacing }) => ({
         paddingVertical: 10,
     },
     label: { fontWeight: '500' },
+    equalWidth: { minWidth: 50, textAlign: 'center' },
 });
 
 export default QuickActions;

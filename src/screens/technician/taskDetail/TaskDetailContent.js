@@ -53,7 +53,8 @@ const TaskDetailContent = ({ task, width, hasHeader, onClose }) => {
         onClose
     );
     const isWide = width >= MIN_TWO_COLUMN_WIDTH * useWindowDimensions().fontScale;
-    const hasTwoColumns = isWide && (canWork || hasSecondColumnEntries);
+    const hasChecklist = task.checklist.length > 0;
+    const hasTwoColumns = isWide && (canWork || hasChecklist || hasSecondColumnEntries);
 
     const openTimeSheet = () => {
         dialogProps.onCancel();
@@ -74,6 +75,16 @@ const TaskDetailContent = ({ task, width, hasHeader, onClose }) => {
             />
         </View>
     );
+    // A checklist fills the first column, so these sections then start the second.
+    const details = (
+        <>
+            <TaskFacts
+                task={task}
+                onChangeStatus={canWork ? () => setSheetName(TaskSheetName.STATUS) : undefined}
+            />
+            <MetersSection taskId={taskId} />
+        </>
+    );
     // Both layouts have the same element tree, so a section's open sheet survives rotation.
     const columnStyle = [styles.stack, hasTwoColumns && styles.column];
     return (
@@ -92,15 +103,10 @@ const TaskDetailContent = ({ task, width, hasHeader, onClose }) => {
                     ) : null}
                     {canWork ? <QuickActions taskId={taskId} onOpenSheet={setSheetName} /> : null}
                     <ChecklistSection taskId={taskId} {...checklistProps} />
-                    <TaskFacts
-                        task={task}
-                        onChangeStatus={
-                            canWork ? () => setSheetName(TaskSheetName.STATUS) : undefined
-                        }
-                    />
-                    <MetersSection taskId={taskId} />
+                    {hasChecklist ? null : details}
                 </View>
-                <View style={columnStyle}>
+                <View style={[columnStyle, hasTwoColumns && styles.secondColumn]}>
+                    {hasChecklist ? details : null}
                     <TimeSection taskId={taskId} onAddTime={openTimeSheet} />
                     <PartsSection taskId={taskId} />
                     <PhotosSection taskId={taskId} />
@@ -137,6 +143,8 @@ const createStyles = ({ spacing }) => ({
     stack: { gap: spacing.sm },
     columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
     column: { flex: 1 },
+    // Aligns the first section's title with the badges beside it.
+    secondColumn: { marginTop: -6 },
     wideFooter: { alignSelf: 'flex-end', width: '50%', paddingLeft: spacing.sm },
 });
 
