@@ -29,6 +29,15 @@ test('with large text the completion toast omits the task title', async () => {
     expect(screen.getByText('Task moved to Summary')).toBeOnTheScreen();
 });
 
+test('a card in a window 320 dp wide shows its sync state once', async () => {
+    await resizeWindow({ width: 320, height: 568, fontScale: 1 });
+    await renderApp(await createTaskDevice());
+
+    await pressButton('Start timer for Replace drive-end bearing');
+
+    expect(screen.getAllByText('Pending')).toHaveLength(1);
+});
+
 describe.each([
     { height: 568, expectedCount: 0 },
     { height: 844, expectedCount: 1 },

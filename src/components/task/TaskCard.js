@@ -39,8 +39,8 @@ const TaskCard = ({
     const styles = useStyles(createStyles);
     const { task, title } = row;
     const isQueued = task.assigneeId === null;
-    const bodyInset = isQueued ? 0 : sizes.touchTarget;
-    const headerInset = dragHandle ? 2 * sizes.touchTarget - spacing.lg : bodyInset;
+    const bodyInset = isQueued ? 0 : sizes.touchTarget + spacing.xs;
+    const headerInset = dragHandle ? 2 * sizes.touchTarget - spacing.xl : bodyInset;
 
     return (
         <Panel isPadded={false} testID="task-card" style={isSelected && styles.selected}>

@@ -6,6 +6,7 @@ import { getWorkOrderLabel, HOLD_REASON_LABELS } from '../../config/labels';
 import { getListStatus } from '../../domain/listStatus';
 import { isTaskOverdue } from '../../domain/taskListMembership';
 import { isTimerRunning } from '../../domain/timer';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useStyles } from '../../theme';
 import { formatDueDate } from '../../utils/dateFormat';
 import { formatMinutes } from '../../utils/durationFormat';
@@ -15,6 +16,14 @@ import { LIST_STATUS_DISPLAY } from './listStatusDisplay';
 import PriorityBadge from './PriorityBadge';
 import SyncStateBadge from './SyncStateBadge';
 import TimerText from './TimerText';
+
+function describeAsset(asset, isCompact) {
+    if (!asset) {
+        return 'Asset not downloaded yet';
+    }
+    const details = [asset.name, asset.location];
+    return isCompact ? compact(details).join('\n') : joinDetails(details);
+}
 
 const TimeBadge = ({ row: { task, loggedMinutes }, timer, isEstimateVisible }) => {
     if (timer) {
@@ -79,6 +88,9 @@ const TaskCardContent = ({
 }) => {
     const styles = useStyles(createStyles);
     const { task, workOrder, asset, title } = row;
+    // Beside the controls, neither the sync badge nor the location fits on its usual line.
+    const isCompact = useIsCompactWindow() && bodyInset > 0;
+    const syncBadge = <SyncStateBadge syncState={syncState} />;
     return (
         <>
             <View style={[styles.line, { marginRight: headerInset }]}>
@@ -86,15 +98,13 @@ const TaskCardContent = ({
                     {getWorkOrderLabel(task, workOrder)}
                 </AppText>
                 <PriorityBadge priority={task.priority} />
-                <SyncStateBadge syncState={syncState} />
+                {isCompact ? null : syncBadge}
             </View>
             <View style={{ marginRight: bodyInset }}>
                 <AppText variant="cardTitle" numberOfLines={3} testID="task-card-title">
                     {title}
                 </AppText>
-                <AppText variant="secondary">
-                    {asset ? joinDetails([asset.name, asset.location]) : 'Asset not downloaded yet'}
-                </AppText>
+                <AppText variant="secondary">{describeAsset(asset, isCompact)}</AppText>
             </View>
             <View style={[styles.line, { marginRight: bodyInset }]}>
                 <StatusIndicator {...LIST_STATUS_DISPLAY[getListStatus(task)]} />
@@ -106,6 +116,7 @@ const TaskCardContent = ({
                 </AppText>
                 <TimeBadge row={row} timer={timer} isEstimateVisible={isEstimateVisible} />
                 <ChecklistBadge {...checklistProgress} />
+                {isCompact ? syncBadge : null}
             </View>
             <HoldNote task={task} releasedByName={releasedByName} />
         </>

@@ -2,6 +2,7 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 
 import { Badge, BottomSheet, ListSection, RadioRow } from '../../components/common';
 import SearchableList from '../../components/form/SearchableList';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useSelector, useShallowSelector } from '../../hooks/useSelector';
 import { selectTeamMembers } from '../../store/selectors/team';
 import { formatNumber } from '../../utils/numberFormat';
@@ -28,22 +29,26 @@ function getSearchFields(member) {
 const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sheetProps }) => {
     const members = useShallowSelector(selectCandidates, excludedUserId);
     const userId = useSelector((state) => state.profile.id);
+    const isCompact = useIsCompactWindow();
 
     const renderMember = (member, frameProps) => {
         const { overdueCount } = member.workload;
-        const overdueBadge = (
-            <Badge label={`${formatNumber(overdueCount)} overdue`} tone="danger" />
-        );
+        const overdueBadge =
+            overdueCount > 0 ? (
+                <Badge label={`${formatNumber(overdueCount)} overdue`} tone="danger" />
+            ) : null;
         return (
             <RadioRow
                 key={member.id}
                 title={formatMemberName(member, userId)}
                 subtitle={describeWorkload(member.workload)}
-                trailing={overdueCount > 0 ? overdueBadge : null}
+                trailing={isCompact ? null : overdueBadge}
                 isChecked={member.id === selectedId}
                 onPress={() => onSelect(member.id)}
                 {...frameProps}
-            />
+            >
+                {isCompact ? overdueBadge : null}
+            </RadioRow>
         );
     };
     const queueRow = queueLabel ? (
