@@ -10,6 +10,7 @@ import { DURATIONS_MS, useStyles } from '../../theme';
 import FormScrollView from './FormScrollView';
 import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
 import SheetHeader from './SheetHeader';
+import TextLink from './TextLink';
 
 const BACKDROP_EXIT = FadeOut.duration(DURATIONS_MS.exit);
 const SHEET_EXIT = SlideOutDown.duration(DURATIONS_MS.exit);
@@ -33,6 +34,10 @@ const SheetLayout = ({
 
     // A press that is meant to dismiss the keyboard must not discard the typed text.
     const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+    // A full-height sheet leaves too little of the backdrop to press.
+    const cancelLink = isScrollable ? null : (
+        <TextLink label="Cancel" variant="button" isTrailing onPress={onClose} />
+    );
 
     return (
         <>
@@ -68,7 +73,7 @@ const SheetLayout = ({
                         <SheetHeader
                             title={title}
                             subtitle={subtitle}
-                            action={headerAction}
+                            action={headerAction ?? cancelLink}
                             dragGesture={dragGesture}
                             hasDivider={isScrolled}
                         />

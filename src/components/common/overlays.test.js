@@ -60,6 +60,15 @@ describe('BottomSheet', () => {
         expect(onClose).toHaveBeenCalledTimes(1);
     });
 
+    test('closes from "Cancel" when it has the full height', () => {
+        const onClose = jest.fn();
+        renderWithTheme(<BottomSheet title="Assign" isScrollable={false} onClose={onClose} />);
+
+        fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+        expect(onClose).toHaveBeenCalledTimes(1);
+    });
+
     test('stays open on a backdrop press while the keyboard is visible', () => {
         const onClose = jest.fn();
         renderWithTheme(<TestScreen onClose={onClose} />);
