@@ -124,12 +124,19 @@ describe('Queue', () => {
         expect(getCard(BEARING)).toHaveTextContent(/From Alex Novak · End of shift: Guard is off/);
     });
 
+    test('a task that was returned without a reason or note reads "Queued"', async () => {
+        await renderQueue({ tasks: [buildTask({ assigneeId: null, releasedBy: ALEX.id })] });
+
+        expect(getCard(BEARING)).toHaveTextContent(/Queued/);
+    });
+
     test.each([
         ['Queued', BEARING],
         ['Handed over', BELT],
     ])('the status filter "%s" keeps "%s"', async (statusLabel, expectedTitle) => {
         const [bearingTask, beltTask] = buildRecords(null).tasks;
-        await renderQueue({ tasks: [bearingTask, { ...beltTask, releasedBy: ALEX.id }] });
+        const handover = { releasedBy: ALEX.id, holdNote: 'Guard is off' };
+        await renderQueue({ tasks: [bearingTask, { ...beltTask, ...handover }] });
 
         await applyFilter(statusLabel);
 
@@ -185,6 +192,20 @@ describe('Queue', () => {
 
         expect(screen.getByText('This is only part of the queue')).toBeOnTheScreen();
         expect(getCardTitles()).toHaveLength(3);
+    });
+
+    test.each([
+        ['with tasks', undefined],
+        ['without tasks', { tasks: [] }],
+    ])('%s, "Try again" syncs after a failed download', async (_, records) => {
+        const device = await renderQueue(records);
+        const refreshSpy = jest.spyOn(device.syncService, 'refreshTasks').mockResolvedValue();
+        await setTaskDownload(device, { loadedCount: 500, totalCount: 5000, isComplete: false });
+        await runAndSettle(() => device.store.setState({ syncError: new Error('Write failed') }));
+
+        await pressButton('Try again');
+
+        expect(refreshSpy).toHaveBeenCalledTimes(1);
     });
 });
 

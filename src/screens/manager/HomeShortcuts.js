@@ -31,7 +31,7 @@ function describeReportCount(count, label) {
 function describeOwnReports({ draftCount, openCount, resolvedCount }) {
     return joinDetails([
         describeReportCount(draftCount, 'unfinished'),
-        describeReportCount(openCount, 'waiting'),
+        describeReportCount(openCount, 'open'),
         describeReportCount(resolvedCount, 'handled'),
     ]);
 }

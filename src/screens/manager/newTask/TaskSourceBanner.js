@@ -11,7 +11,7 @@ function selectRefusalMessage(state, taskId) {
     }
     const nextStep = selectIsConversionObsolete(state, item)
         ? 'Save it only if you need it as a separate task.'
-        : 'Correct it and save it again.';
+        : 'Correct the task and save it again.';
     return `${getUserSentence(item.lastError)} ${nextStep}`;
 }
 

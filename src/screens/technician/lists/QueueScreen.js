@@ -9,6 +9,11 @@ import { useTheme } from '../../../theme';
 import { formatCountOfTotal } from '../../../utils/labelFormat';
 import ListDetailLayout from './ListDetailLayout';
 import TaskListPane from './TaskListPane';
+import { useTaskRefresh } from './useTaskRefresh';
+
+function selectHasSyncFailed(state) {
+    return state.syncError !== null;
+}
 
 /** Returns why the device does not have the whole queue yet, or null if no download is due. */
 function selectDownloadMessage(state) {
@@ -16,8 +21,8 @@ function selectDownloadMessage(state) {
     if (download?.isComplete) {
         return null;
     }
-    if (state.syncError !== null) {
-        return 'The download stopped. Pull down to try again.';
+    if (selectHasSyncFailed(state)) {
+        return 'The download stopped before it finished.';
     }
     if (download === undefined) {
         return null;
@@ -38,11 +43,15 @@ const DownloadBanner = () => {
     const { spacing } = useTheme();
     const message = useSelector(selectDownloadMessage);
     const hasTasks = useSelector((state) => selectQueuedCount(state) > 0);
+    const hasFailed = useSelector(selectHasSyncFailed);
+    const refreshAction = useTaskRefresh();
     return message && hasTasks ? (
         <InlineBanner
             icon="cloud-download-outline"
             title="This is only part of the queue"
             message={message}
+            actionLabel={hasFailed ? 'Try again' : null}
+            onAction={refreshAction.runAction}
             style={{ marginTop: spacing.sm }}
         />
     ) : null;
@@ -51,15 +60,26 @@ const DownloadBanner = () => {
 const QueueEmptyView = ({ onOpenToday }) => {
     const message = useSelector(selectDownloadMessage);
     const isLoading = useSelector((state) => selectTaskDownload(state) === undefined);
-    const hasFailed = useSelector((state) => state.syncError !== null);
+    const hasFailed = useSelector(selectHasSyncFailed);
+    const refreshAction = useTaskRefresh();
     if (message) {
         return (
             <EmptyView
-                icon={hasFailed ? 'alert-circle-outline' : 'cloud-off-outline'}
+                icon={hasFailed ? 'alert-circle-outline' : 'cloud-download-outline'}
                 variant={hasFailed ? 'error' : 'unavailable'}
                 title="Queue not downloaded yet"
                 message={message}
-            />
+            >
+                {hasFailed ? (
+                    <ActionButton
+                        label="Try again"
+                        icon="refresh"
+                        variant="secondary"
+                        isBusy={refreshAction.isRunning}
+                        onPress={refreshAction.runAction}
+                    />
+                ) : null}
+            </EmptyView>
         );
     }
     if (isLoading) {
@@ -71,7 +91,7 @@ const QueueEmptyView = ({ onOpenToday }) => {
             title="The queue is empty"
             message="Every open task has someone on it. Pull down to check for new ones."
         >
-            <ActionButton label="Back to today" variant="secondary" onPress={onOpenToday} />
+            <ActionButton label="Back to Today" variant="secondary" onPress={onOpenToday} />
         </EmptyView>
     );
 };

@@ -8,6 +8,10 @@ import { selectTaskSyncState } from '../../../store/selectors/sync';
 import { selectTaskTimer } from '../../../store/selectors/taskDetail';
 import { selectChecklistProgress } from '../../../store/selectors/taskLists';
 
+function selectUserName(state, userId) {
+    return userId === state.profile.id ? 'you' : state.users.get(userId)?.displayName;
+}
+
 /** Connects a TaskCard to the state of its own task. `actions` comes from useCardActions. */
 const TaskListCard = ({ row, actions, ...cardProps }) => {
     const { id, task } = row;
@@ -16,7 +20,7 @@ const TaskListCard = ({ row, actions, ...cardProps }) => {
     const syncState = useSelector(selectTaskSyncState, id);
     const checklistProgress = useSelector(selectChecklistProgress, task);
     const timer = useSelector(selectTaskTimer, id);
-    const releasedByName = useSelector((state) => state.users.get(task.releasedBy)?.displayName);
+    const releasedByName = useSelector(selectUserName, task.releasedBy);
     const { toggleTimer } = useTimerControls(id);
 
     return (
