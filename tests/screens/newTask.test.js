@@ -184,6 +184,33 @@ describe("a manager's New task", () => {
         expect(screen.getByLabelText('Description')).toHaveDisplayValue(TITLE);
     });
 
+    test.each([
+        {},
+        { assetId: DEFAULT_ASSET.id },
+        { assetId: 'site:7:pump' },
+        { workOrderId: DEFAULT_WORK_ORDER.id },
+    ])('is reopened from Home after the app is killed, with the parameters %j', async (params) => {
+        await renderForm({ params });
+        screen.unmount();
+        await device.restartApp();
+        await renderApp(device);
+
+        await pressButton(TITLE);
+
+        expect(screen.getByLabelText('Description')).toHaveDisplayValue(TITLE);
+    });
+
+    test('closes without a question after the due date is confirmed unchanged', async () => {
+        await createDevice();
+        await renderApp(device, RouteName.NEW_TASK);
+        await pressButton(/^Due date/);
+        await pressButton('Done');
+
+        await pressButton('Close');
+
+        expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+    });
+
     test('is due on the new day when its draft is restored after midnight', async () => {
         await renderForm();
         screen.unmount();

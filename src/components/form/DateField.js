@@ -26,7 +26,9 @@ const DateField = ({ value, onChange, minimumDate, maximumDate, ...fieldProps })
     const closePicker = () => setIsOpen(false);
     const selectDate = (dateString) => {
         closePicker();
-        onChange(dateString);
+        if (dateString !== value) {
+            onChange(dateString);
+        }
     };
 
     const renderPicker = () => {

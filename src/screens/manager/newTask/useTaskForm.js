@@ -10,14 +10,7 @@ import { useDraft } from '../../../hooks/useDraft';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { selectToday } from '../../../store/selectors/session';
 import { describeAssignment } from '../assignmentText';
-
-const SOURCE_PARAM_NAMES = ['refusedTaskId', 'problemReportId', 'workOrderId', 'assetId'];
-
-/** Each source has its own draft. A CMMS can give an asset and a work order the same id. */
-function buildDraftId(params) {
-    const paramName = SOURCE_PARAM_NAMES.find((name) => params[name]);
-    return paramName ? `newTask:${paramName}:${params[paramName]}` : 'newTask';
-}
+import { buildDraftId } from './taskDrafts';
 
 /** The result of useFormSubmission, with `values` and `dialogProps`. `params` are the route's. */
 export function useTaskForm(params, initialValues) {

@@ -6,6 +6,7 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsManager } from '../../../store/selectors/session';
 import HomeShortcuts from '../../manager/HomeShortcuts';
+import TaskDraftRows from '../../manager/TaskDraftRows';
 import NotificationPrompt from '../settings/NotificationPrompt';
 import AttentionBanner from '../sync/AttentionBanner';
 import DayOverview from './DayOverview';
@@ -23,6 +24,7 @@ const HomeScreen = ({ navigation }) => {
             <DayOverview />
             <AttentionBanner />
             <NotificationPrompt />
+            <TaskDraftRows />
             <HomeShortcuts hasNewTaskRow={isShortWindow} />
         </>
     );
