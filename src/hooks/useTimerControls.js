@@ -2,6 +2,7 @@ import { getTaskTitle } from '@shiftwrench/functions/shared/taskDocument';
 
 import { useServices } from '../context/ServicesContext';
 import { isTimerRunning } from '../domain/timer';
+import { selectTimeEntries } from '../store/selectors/entries';
 import { selectTask } from '../store/selectors/tasks';
 import { formatMinutes } from '../utils/durationFormat';
 import { displayToast } from './toast';
@@ -12,13 +13,30 @@ import { useAsyncAction } from './useAsyncAction';
  * timer. Both are stable, and the hook does not subscribe to the store.
  */
 export function useTimerControls(taskId) {
-    const { store, timerService } = useServices();
+    const { store, entryService, timerService } = useServices();
+
+    const { runAction: removeLoggedTime } = useAsyncAction(async (stoppedTimer) => {
+        const entry = selectTimeEntries(store.getState(), stoppedTimer.taskId).find(
+            ({ start }) => start === stoppedTimer.startedAt
+        );
+        // The user may have deleted the entry while its toast was visible.
+        if (entry) {
+            await entryService.deleteEntry({ entryId: entry.id });
+            displayToast({ message: `Removed ${formatMinutes(entry.minutes)}` });
+        }
+    });
 
     function reportLoggedTime(stoppedTimer, loggedMinutes) {
-        if (loggedMinutes !== null) {
-            const title = getTaskTitle(selectTask(store.getState(), stoppedTimer.taskId));
-            displayToast({ message: `Logged ${formatMinutes(loggedMinutes)} on “${title}”` });
+        if (loggedMinutes === null) {
+            return;
         }
+        const title = getTaskTitle(selectTask(store.getState(), stoppedTimer.taskId));
+        displayToast({
+            message: `Logged ${formatMinutes(loggedMinutes)} on “${title}”`,
+            // A timer that was started by mistake still logs the minimum of 1 minute.
+            actionLabel: loggedMinutes === 1 ? 'Remove' : undefined,
+            onAction: () => removeLoggedTime(stoppedTimer),
+        });
     }
 
     const toggleAction = useAsyncAction(async () => {

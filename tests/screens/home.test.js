@@ -119,6 +119,30 @@ describe('the timer button', () => {
         expect(within(getCard(BEARING)).getByLabelText('25m logged')).toBeOnTheScreen();
     });
 
+    async function switchTimerAfter(elapsedSeconds) {
+        const { device } = await renderHome({
+            tasks: [buildTask(), buildTask({ description: BELT })],
+        });
+        await pressButton(`Start timer for ${BEARING}`);
+        await runAndSettle(() => device.clock.advanceSeconds(elapsedSeconds));
+        await pressButton(`Start timer for ${BELT}`);
+    }
+
+    test('the minute that a mistaken start logs is removed from its toast', async () => {
+        await switchTimerAfter(3);
+
+        await pressButton('Remove');
+
+        expect(screen.getByLabelText('Logged: 0m')).toBeOnTheScreen();
+    });
+
+    test('the toast of a longer time has no "Remove"', async () => {
+        await switchTimerAfter(61);
+
+        expect(screen.getByText(`Logged 2m on “${BEARING}”`)).toBeOnTheScreen();
+        expect(screen.queryByText('Remove')).not.toBeOnTheScreen();
+    });
+
     test('pauses a running timer', async () => {
         const { device } = await renderHome({ tasks: [buildTask()] });
         await pressButton(`Start timer for ${BEARING}`);
