@@ -32,4 +32,24 @@ export const scenarios = [
             await page.getByRole('button', { name: /Send .*anyway/ }).waitFor();
         },
     },
+    {
+        name: 'comment-edit-not-saved',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.runInApp(
+                ({ userServices }, input) => userServices.entryService.addEntry(input),
+                { type: 'comment', taskId: TASK_ID, fields: { text: SENTENCE.repeat(4) } }
+            );
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await pressButton(page, /^The outer race/);
+            await page.getByLabel('Your comment').fill(SENTENCE);
+            await control.captureScreen('comment-edit');
+            await pressButton(page, 'Delete');
+            await control.captureScreen('comment-delete');
+            await control.startApp();
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await scrollToHeading(page, /^Comments/);
+        },
+    },
 ];

@@ -1,6 +1,14 @@
-import { scrollToHeading } from '../pageActions.js';
+import { pressButton, pressControl, scrollToHeading } from '../pageActions.js';
 
 const CHECKLIST_TASK_ID = 'task-1058-1';
+const METER_TASK_ID = 'task-1042-1';
+const LONG_READING = {
+    id: 'energy-reading',
+    name: 'Energy used by the main drive motor',
+    unit: 'kWh',
+    value: 1284530.5,
+    isCounter: true,
+};
 const LONG_LABEL_SUFFIX =
     ', as section 4.2 of the operating manual describes, with a second person standing by';
 
@@ -71,12 +79,33 @@ export const scenarios = [
         },
     },
     {
+        name: 'checklist-discard-text',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('TaskDetail', { taskId: CHECKLIST_TASK_ID });
+            await page.getByRole('textbox', { name: 'Steam pressure' }).fill('7..3');
+            await pressControl(page, 'More actions');
+            await pressControl(page, 'Return to the queue', 'menuitem');
+            await pressControl(page, 'Return to the queue');
+            await control.captureScreen('checklist-handover-refused');
+            await pressButton(page, 'Close sheet', { position: { x: 5, y: 5 } });
+
+            const checklist = (await getChecklist(control)).filter(({ unit }) => unit !== 'bar');
+            await control.receiveDocument('tasks', { id: CHECKLIST_TASK_ID, checklist });
+            await page.getByText('What you typed was not saved').click();
+            await scrollToHeading(page, 'Typed but not saved');
+            await control.captureScreen('checklist-unsaved-text');
+            await pressControl(page, 'Discard the text for Steam pressure');
+        },
+    },
+    {
         name: 'meter-edit',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
             const readingField = page.getByRole('textbox', { name: 'Reading' });
-            await control.openRoute('TaskDetail', { taskId: 'task-1042-1' });
+            await control.openRoute('TaskDetail', { taskId: METER_TASK_ID });
             await page.getByRole('button', { name: 'Add a reading: Vibration' }).click();
             await readingField.fill('74');
             await control.captureScreen('meter-warning');
@@ -90,6 +119,23 @@ export const scenarios = [
             await scrollToCenter(readingRow);
             await control.captureScreen('meter-readings');
             await readingRow.click();
+        },
+    },
+    {
+        name: 'meter-counter-decreased',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            const reading = await control.runInApp(({ userServices: { store } }, taskId) => {
+                const { meterReadings, tasks } = store.getState();
+                return meterReadings.getGroup('assetId', tasks.get(taskId).assetId)[0];
+            }, METER_TASK_ID);
+            await control.receiveDocument('meterReadings', { ...reading, ...LONG_READING });
+            await control.openRoute('TaskDetail', { taskId: METER_TASK_ID });
+            await scrollToHeading(page, 'Meter readings');
+            await control.captureScreen('meter-long-text');
+            await pressButton(page, /^Add a reading: Energy/);
+            await page.getByRole('textbox', { name: 'Reading' }).fill('1248530.5');
         },
     },
 ];

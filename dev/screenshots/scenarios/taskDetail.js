@@ -30,6 +30,38 @@ async function recordWork(control) {
     }, TASK_ID);
 }
 
+async function receiveColleagueTime(control) {
+    const timeFields = await control.runInApp(({ adapters, userServices }) => ({
+        createdAt: adapters.clock.getTime(),
+        workDate: userServices.store.getState().today,
+    }));
+    await control.receiveDocument('taskEntries', {
+        id: 'colleague-time',
+        type: 'timeEntry',
+        taskId: TASK_ID,
+        authorId: 'user-alex',
+        submissionId: null,
+        minutes: 26,
+        start: null,
+        end: null,
+        ...timeFields,
+    });
+}
+
+/** Creates a task on a new work order, and resolves to its id. */
+function createOwnTask(control) {
+    return control.runInApp(({ userServices: { assignmentService, store } }, taskId) => {
+        const { profile, tasks, today } = store.getState();
+        return assignmentService.createTask({
+            assetId: tasks.get(taskId).assetId,
+            assigneeId: profile.id,
+            description: 'Replace the cracked belt guard',
+            dueDate: today,
+            priority: 'high',
+        });
+    }, QUEUED_TASK_ID);
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -52,6 +84,9 @@ export const scenarios = [
             await pressControl(page, 'Save time');
             await control.captureScreen('task-time-error');
             await pressControl(page, '45m', 'radio');
+            await pressControl(page, 'Delete');
+            await control.captureScreen('task-time-delete');
+            await pressControl(page, 'Cancel');
             await pressControl(page, 'Save time');
             await control.captureScreen('task-sections');
             await pressControl(page, 'Status: In progress');
@@ -97,6 +132,9 @@ export const scenarios = [
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await pressControl(page, 'Stop timer');
             await control.captureScreen('task-duration-question');
+            await pressControl(page, 'Log no time');
+            await control.captureScreen('task-duration-discard');
+            await pressControl(page, 'Cancel');
             await pressControl(page, 'Later');
             await control.reassignTask(TASK_ID, 'user-alex');
         },
@@ -143,6 +181,15 @@ export const scenarios = [
         },
     },
     {
+        name: 'task-colleague-work',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await receiveColleagueTime(control);
+            await control.openRoute('TaskDetail', { taskId: TASK_ID });
+        },
+    },
+    {
         name: 'task-returning',
         user: 'sam',
         network: 'offline',
@@ -167,6 +214,19 @@ export const scenarios = [
             await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
             await control.captureScreen('task-manager-queued');
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
+        },
+    },
+    {
+        name: 'task-refused',
+        user: 'manager',
+        settings: { isOffline: true },
+        async prepareScreen(page, control) {
+            await control.openRoute('TaskDetail', { taskId: await createOwnTask(control) });
+            await control.captureScreen('task-new-work-order');
+            await control.denyTaskReads();
+            await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED');
+            await control.updateDeviceSettings({ isOffline: false });
+            await page.getByText('A change to this task was refused').last().waitFor();
         },
     },
     {
