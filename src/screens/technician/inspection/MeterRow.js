@@ -11,6 +11,8 @@ import Sparkline from './Sparkline';
 
 /** At a font scale of 1. The reading wraps under a name that would get less. */
 const MIN_NAME_WIDTH = 80;
+/** At a font scale of 1. Aligns the trends of values up to this width. */
+const MIN_VALUE_WIDTH = 72;
 
 /** A meter's latest value, date and trend. With `onAddReading`, the row is a button. */
 const MeterRow = ({ series: { name, unit, readings, latestReading }, onAddReading }) => {
@@ -28,7 +30,11 @@ const MeterRow = ({ series: { name, unit, readings, latestReading }, onAddReadin
             </View>
             <View style={styles.reading}>
                 <Sparkline readings={readings} />
-                <AppText tone="secondary" isTabular style={styles.value}>
+                <AppText
+                    tone="secondary"
+                    isTabular
+                    style={[styles.value, { minWidth: MIN_VALUE_WIDTH * fontScale }]}
+                >
                     {valueText}
                 </AppText>
                 {onAddReading ? <AppIcon name="plus-circle-outline" tone="accent" /> : null}
@@ -67,7 +73,7 @@ const createStyles = ({ spacing }) => ({
     },
     name: { flexGrow: 1, flexShrink: 1 },
     reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-    value: { flexShrink: 1, minWidth: 72, textAlign: 'right' },
+    value: { flexShrink: 1, textAlign: 'right' },
 });
 
 export default MeterRow;

@@ -1,5 +1,6 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, displayToast } from '../../../components/common';
@@ -12,7 +13,7 @@ import { selectChecklistItems } from '../../../store/selectors/inspection';
 import { selectHasCommentDraft } from '../../../store/selectors/taskDetail';
 import { truncateText } from '../../../utils/labelFormat';
 
-/** Keeps the step clear of the toast that explains the scroll. */
+/** At a font scale of 1. Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
 const MAX_TOAST_TITLE_LENGTH = 40;
 
@@ -43,6 +44,7 @@ export function useTaskCompletion(taskId, onCompleted) {
     const [isConfirming, setIsConfirming] = useState(false);
     const isMotionReduced = useReducedMotion();
     const isCompactWindow = useIsCompactWindow();
+    const { fontScale } = useWindowDimensions();
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
 
@@ -76,12 +78,12 @@ export function useTaskCompletion(taskId, onCompleted) {
         if (highlightedStepId !== null) {
             highlightedStepRef.current?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
                 scrollView.scrollTo({
-                    y: Math.max(0, y - STEP_SCROLL_MARGIN),
+                    y: Math.max(0, y - STEP_SCROLL_MARGIN * fontScale),
                     animated: !isMotionReduced,
                 })
             );
         }
-    }, [error, highlightedStepId, isMotionReduced]);
+    }, [error, fontScale, highlightedStepId, isMotionReduced]);
 
     const isStepAnswered = useSelector(selectIsStepAnswered, taskId, highlightedStepId);
     const isErrorResolved = error?.code === ErrorCode.REQUIRED_STEP_OPEN && isStepAnswered;

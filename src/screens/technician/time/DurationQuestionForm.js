@@ -84,7 +84,7 @@ const DurationQuestionForm = ({ question }) => {
                     tone="warning"
                     icon="timer-alert-outline"
                     title={describeCause(question)}
-                    message={`Started ${formatTimestamp(question.startedAt, today)}. Stopped ${formatTimestamp(question.stoppedAt, today)}.`}
+                    message={`Started ${formatTimestamp(question.startedAt, today)}\nStopped ${formatTimestamp(question.stoppedAt, today)}`}
                 />
                 <DurationField
                     value={values.durationText}
