@@ -29,6 +29,10 @@ function changeTask(device, changes, taskId = TASK_ID) {
     );
 }
 
+function moveTaskToOtherSite(device) {
+    return changeTask(device, { siteId: 'harbor', isDeleted: true });
+}
+
 async function openReview(taskFields, prepareDevice) {
     const device = await createTaskDevice(taskFields, { taskEntries: ENTRIES });
     await prepareDevice?.(device);
@@ -117,6 +121,17 @@ describe('the notice of a lost claim', () => {
         expect(screen.getByText('Work order was closed')).toBeOnTheScreen();
     });
 
+    test('opens the review of its own task when another task also needs attention', async () => {
+        await logTime(device, TASK_ID, 30);
+        await logTime(device, OTHER_TASK_ID, 10);
+        await changeTask(device, CLOSED, OTHER_TASK_ID);
+        await renderApp(device);
+
+        await pressButton('Review your changes');
+
+        expect(screen.getByText(/^Someone else took it first/)).toBeOnTheScreen();
+    });
+
     test.each(['Review your changes', 'Review'])(
         'is replaced by Conflict review on "%s"',
         async (buttonName) => {
@@ -168,11 +183,28 @@ test.each([
     expect(screen.queryByText('Send anyway') !== null).toBe(isSendOffered);
 });
 
+test('names the new assignee of a reassigned task', async () => {
+    await openReview(REASSIGNED, (device) => receiveChange(device, Collection.USERS, ALEX, {}));
+
+    expect(
+        screen.getByText(`Now assigned to ${ALEX.displayName}`, { exact: false })
+    ).toBeOnTheScreen();
+});
+
 test('work at a previous site can only be kept or discarded', async () => {
-    await openReview({}, (device) => changeTask(device, { siteId: 'harbor', isDeleted: true }));
+    await openReview({}, moveTaskToOtherSite);
 
     expect(screen.getByText('This task is at your previous site')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Re-apply|Send anyway/ })).toBeNull();
+});
+
+test('"Keep for later" closes the review and keeps the work at a previous site', async () => {
+    const { device, getRouteName } = await openReview({}, moveTaskToOtherSite);
+
+    await pressButton('Keep for later');
+
+    expect(getRouteName()).toBe(RouteName.HOME);
+    expect(getTimeEntries(device)).toHaveLength(ENTRIES.length);
 });
 
 test('no choice is available without a selected entry', async () => {
@@ -330,7 +362,7 @@ describe('Send anyway', () => {
         await pressButton('Send anyway');
 
         expect(screen.getByText('Sending your work')).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: 'Discard' })).toBeDisabled();
+        expect(screen.queryByRole('button', { name: /Discard|Re-apply|Send anyway/ })).toBeNull();
     });
 
     test('needs a connection when offline', async () => {

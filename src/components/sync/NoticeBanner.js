@@ -40,7 +40,13 @@ const NoticeBanner = ({ title, lines, actionLabel, onAction, onDismiss }) => {
                     />
                 ) : null}
             </View>
-            <IconButton icon="close" label="Dismiss notice" iconSize={20} onPress={onDismiss} />
+            <IconButton
+                icon="close"
+                label="Dismiss notice"
+                iconSize={20}
+                onPress={onDismiss}
+                style={styles.dismissButton}
+            />
         </View>
     );
 };
@@ -54,6 +60,7 @@ const createStyles = ({ spacing, tones }) => ({
         backgroundColor: tones.warning.tint,
     },
     icon: { margin: spacing.md, marginLeft: spacing.lg },
+    dismissButton: { marginRight: spacing.xs },
     wideBody: { flexDirection: 'row', gap: spacing.lg },
     text: { gap: 2, paddingVertical: spacing.md },
     lineColumn: { gap: 2 },

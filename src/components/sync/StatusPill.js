@@ -1,17 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useStyles, useTheme } from '../../theme';
 import { formatBadgeCount } from '../../utils/labelFormat';
 import { AppIcon, AppText, Touchable } from '../common';
 
-/** In a narrower window, the top bar has no space for both an icon and a count. */
-const MIN_FULL_LAYOUT_WIDTH = 360;
-
 const StatusPill = ({ text, count = 0, icon, tone, hasAlertDot, ...touchableProps }) => {
     const { tones } = useTheme();
     const styles = useStyles(createStyles);
-    const { width, fontScale } = useWindowDimensions();
-    const hasIcon = count === 0 || width / fontScale >= MIN_FULL_LAYOUT_WIDTH;
+    // In a compact window, the top bar has no space for both an icon and a count.
+    const hasIcon = !useIsCompactWindow() || count === 0;
     return (
         <Touchable style={styles.target} {...touchableProps}>
             <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>

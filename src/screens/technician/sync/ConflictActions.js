@@ -16,7 +16,6 @@ import { formatCount } from '../../../utils/numberFormat';
 const listIds = (entries) => entries.map((entry) => entry.id);
 const formatChangeCount = (entries) => formatCount(entries.length, 'change');
 
-/** `conflictCode` is null while the outcome of "Send anyway" is unknown. */
 const ConflictActions = ({
     taskId,
     conflictCode,
@@ -24,6 +23,7 @@ const ConflictActions = ({
     targetTaskId,
     onChooseTarget,
     onResolved,
+    onClose,
 }) => {
     const { conflictService, uploadService } = useServices();
     // Fixed when the dialog opens, so that an entry that arrives later is not discarded unseen.
@@ -50,7 +50,7 @@ const ConflictActions = ({
 
     const isSendOffered = canSendAnyway(conflictCode);
     const isSendPrimary = isSendOffered && targetTaskId === null;
-    const isDisabled = entries.length === 0 || conflictCode === null || sendAction.isRunning;
+    const isDisabled = entries.length === 0 || sendAction.isRunning;
     const hasCountInLabel = !isSendOffered && movableEntries.length > 0;
     const reapplyLabel = hasCountInLabel
         ? `Re-apply ${formatChangeCount(movableEntries)}`
@@ -71,7 +71,9 @@ const ConflictActions = ({
                         isDisabled={isDisabled || movableEntries.length === 0}
                         onPress={targetTaskId === null ? onChooseTarget : reapplyAction.runAction}
                     />
-                ) : null}
+                ) : (
+                    <ActionButton label="Keep for later" onPress={onClose} />
+                )}
                 {isSendOffered ? (
                     <ActionButton
                         label="Send anyway"

@@ -41,7 +41,7 @@ const ConflictEntryList = ({
     footer,
 }) => {
     const styles = useStyles(createStyles);
-    const isAllChecked = uncheckedIds.length === 0;
+    const isAllChecked = entries.every((entry) => !uncheckedIds.includes(entry.id));
     const toggleAll = () =>
         onUncheckedIdsChange(isAllChecked ? entries.map((entry) => entry.id) : []);
 

@@ -2,7 +2,11 @@
 import { InlineBanner, ListSection, PageHeading } from '../../../components/common';
 import { getUserMessage } from '../../../config/userMessages';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectTaskTitle, selectWorkOrderLabel } from '../../../store/selectors/displayNames';
+import {
+    selectColleagueName,
+    selectTaskTitle,
+    selectWorkOrderLabel,
+} from '../../../store/selectors/displayNames';
 import { selectTask } from '../../../store/selectors/tasks';
 import { joinDetails } from '../../../utils/labelFormat';
 import { CONFLICT_DISPLAY } from './conflictText';
@@ -11,7 +15,9 @@ import DurationQuestionRow from './DurationQuestionRow';
 function selectSubtitle(state, taskId) {
     const task = selectTask(state, taskId);
     const asset = state.assets.get(task?.assetId);
-    return joinDetails([task && selectWorkOrderLabel(state, taskId), asset?.name]);
+    const details = joinDetails([task && selectWorkOrderLabel(state, taskId), asset?.name]);
+    const assigneeName = task?.assigneeId && selectColleagueName(state, task.assigneeId);
+    return assigneeName ? `${details}\nNow assigned to ${assigneeName}` : details;
 }
 
 /** `conflictCode` is null while the outcome of "Send anyway" is unknown. */
@@ -26,7 +32,7 @@ const ConflictHeader = ({ taskId, conflictCode }) => {
                 <InlineBanner
                     icon="cloud-upload-outline"
                     title="Sending your work"
-                    message="The app keeps asking until the maintenance system answers. Nothing is counted twice."
+                    message="The app keeps checking until the maintenance system answers. Nothing is counted twice."
                 />
             ) : (
                 <InlineBanner

@@ -78,7 +78,9 @@ const ConflictReviewScreen = ({ route }) => {
         // The field that shows the choice is under the entries.
         listRef.current.scrollToEnd({ animated: !isMotionReduced });
     };
-    const actions = (
+    const actions = isSending ? (
+        <ActionButton label="Keep working" variant="secondary" onPress={closeScreen} />
+    ) : (
         <ConflictActions
             taskId={taskId}
             conflictCode={conflictCode}
@@ -86,6 +88,7 @@ const ConflictReviewScreen = ({ route }) => {
             targetTaskId={targetTaskId}
             onChooseTarget={() => setIsChoosingTarget(true)}
             onResolved={handleResolution}
+            onClose={closeScreen}
         />
     );
     const targetField = (
@@ -93,7 +96,6 @@ const ConflictReviewScreen = ({ route }) => {
             label="Re-apply to"
             value={targetCaption}
             placeholder="Choose a task"
-            isDisabled={isSending}
             onPress={() => setIsChoosingTarget(true)}
         />
     );
@@ -106,7 +108,7 @@ const ConflictReviewScreen = ({ route }) => {
                 onUncheckedIdsChange={setUncheckedIds}
                 isDisabled={isSending}
                 header={<ConflictHeader taskId={taskId} conflictCode={conflictCode} />}
-                footer={canReapplyEntries(conflictCode) ? targetField : null}
+                footer={!isSending && canReapplyEntries(conflictCode) ? targetField : null}
             />
             {isChoosingTarget ? (
                 <TargetTaskSheet

@@ -30,7 +30,7 @@ const RENDERER_BY_ROW_TYPE = {
     [RowType.UPLOAD]: ({ request }) => (
         <UploadRow
             taskId={request.taskId}
-            detail="The app keeps asking. Nothing is counted twice."
+            detail="The app keeps checking. Nothing is counted twice."
             icon="cloud-question-outline"
         />
     ),

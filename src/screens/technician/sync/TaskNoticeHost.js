@@ -1,9 +1,10 @@
 // Tells the user, above any screen, that they lost a task or that an assignment was refused.
-
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import NoticeBanner from '../../../components/sync/NoticeBanner';
+import { RouteName } from '../../../config/routeNames';
 import { getUserMessage } from '../../../config/userMessages';
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -14,7 +15,6 @@ import { selectEntryConflictCode } from '../../../store/selectors/sync';
 import { selectNextNotices } from '../../../store/selectors/syncStatus';
 import { formatCount } from '../../../utils/numberFormat';
 import { CONFLICT_DISPLAY } from './conflictText';
-import { useAttentionNavigation } from './useAttentionNavigation';
 
 const MAX_NAMED_TASK_COUNT = 3;
 
@@ -30,13 +30,13 @@ function selectTaskLines(state, taskIds) {
 
 /** A notice counts as seen only when the user dismisses it, so that it cannot go unnoticed. */
 const TaskNotice = ({ notices }) => {
+    const navigation = useNavigation();
     const { conflictService } = useServices();
-    const openAttentionItems = useAttentionNavigation();
     const [{ code }] = notices;
     const taskIds = notices.map((notice) => notice.id);
     const lines = useShallowSelector(selectTaskLines, taskIds);
-    const hasWorkToReview = useSelector((state) =>
-        taskIds.some((taskId) => selectEntryConflictCode(state, taskId) !== null)
+    const conflictTaskIds = useShallowSelector((state) =>
+        taskIds.filter((taskId) => selectEntryConflictCode(state, taskId) !== null)
     );
     const dismissAction = useAsyncAction(() => conflictService.markNoticesSeen(taskIds));
 
@@ -45,14 +45,18 @@ const TaskNotice = ({ notices }) => {
 
     const reviewWork = () => {
         dismissAction.runAction();
-        openAttentionItems();
+        if (conflictTaskIds.length === 1) {
+            navigation.navigate(RouteName.CONFLICT_REVIEW, { taskId: conflictTaskIds[0] });
+        } else {
+            navigation.navigate(RouteName.SYNC_STATUS);
+        }
     };
     return (
         <NoticeBanner
             title={title ?? getUserMessage({ code })}
             lines={lines}
             actionLabel="Review your changes"
-            onAction={hasWorkToReview ? reviewWork : undefined}
+            onAction={conflictTaskIds.length > 0 ? reviewWork : undefined}
             onDismiss={dismissAction.runAction}
         />
     );
