@@ -108,11 +108,21 @@ describe('first download', () => {
     });
 
     test("does not let the user start before the user's own tasks are in", async () => {
+        device.serverService.setConnected(true);
         device.store.setState({ workingSetTime: null });
 
         await renderApp(device);
 
         expect(screen.getByRole('button', { name: 'Start working' })).toBeDisabled();
+    });
+
+    test("offers no start when it pauses before the user's own tasks are in", async () => {
+        device.store.setState({ workingSetTime: null });
+
+        await renderApp(device);
+
+        expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+        expect(screen.queryByRole('button', { name: 'Start working' })).toBeNull();
     });
 
     test('sends a new request on "Try again"', async () => {

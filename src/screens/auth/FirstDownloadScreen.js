@@ -35,13 +35,6 @@ const PauseBanner = ({ isOnline, syncError }) =>
         />
     );
 
-function getStartHint({ hasWorkingSet, isPaused }) {
-    if (!hasWorkingSet) {
-        return 'You can start once your tasks are in.';
-    }
-    return isPaused ? null : 'The rest downloads while you work.';
-}
-
 const FirstDownloadScreen = () => {
     const { syncService, workingSetService } = useServices();
     const { siteName } = useSelector(selectProfile);
@@ -64,29 +57,28 @@ const FirstDownloadScreen = () => {
     }
 
     const isPaused = !isOnline || syncError !== null;
-    const startHint = getStartHint({ hasWorkingSet, isPaused });
-    const footer = (
+    const footer = isPaused ? (
+        <FooterActions>
+            <ActionButton
+                label="Try again"
+                variant={hasWorkingSet ? 'secondary' : 'primary'}
+                isBusy={retryAction.isRunning}
+                onPress={retryAction.runAction}
+            />
+            {hasWorkingSet ? <ActionButton label="Start working" onPress={startWorking} /> : null}
+        </FooterActions>
+    ) : (
         <>
-            <FooterActions>
-                {isPaused ? (
-                    <ActionButton
-                        label="Try again"
-                        variant={hasWorkingSet ? 'secondary' : 'primary'}
-                        isBusy={retryAction.isRunning}
-                        onPress={retryAction.runAction}
-                    />
-                ) : null}
-                <ActionButton
-                    label="Start working"
-                    isDisabled={!hasWorkingSet}
-                    onPress={startWorking}
-                />
-            </FooterActions>
-            {startHint ? (
-                <AppText variant="secondary" isCentered>
-                    {startHint}
-                </AppText>
-            ) : null}
+            <ActionButton
+                label="Start working"
+                isDisabled={!hasWorkingSet}
+                onPress={startWorking}
+            />
+            <AppText variant="secondary" isCentered>
+                {hasWorkingSet
+                    ? 'The rest downloads while you work.'
+                    : 'You can start once your tasks are in.'}
+            </AppText>
         </>
     );
     return (

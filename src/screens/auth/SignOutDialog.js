@@ -28,7 +28,7 @@ const SignOutDialog = ({ onClose }) => {
 
     const hasUnsentWork = unsentWorkLines.length > 0;
     const signInText = hasUnsentWork
-        ? 'It stays on this device until you sign in again, which needs a connection.'
+        ? 'Your work stays on this device until you sign in again, which needs a connection.'
         : 'Signing in again needs a connection.';
     return (
         <ConfirmDialog

@@ -10,6 +10,7 @@ const SignOutLink = () => {
             <TextLink
                 label="Sign out"
                 variant="button"
+                tone="danger"
                 onPress={() => setIsDialogVisible(true)}
                 style={styles.link}
             />

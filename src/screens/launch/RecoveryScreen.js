@@ -1,5 +1,11 @@
 // Shown when the stored session cannot be opened, and after a rendering error.
-import { ActionButton, EmptyView, InlineBanner, ScreenContainer } from '../../components/common';
+import {
+    ActionButton,
+    AppText,
+    EmptyView,
+    InlineBanner,
+    ScreenContainer,
+} from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTheme } from '../../theme';
@@ -19,11 +25,16 @@ const RecoveryScreen = ({ title, message, restartLabel, onRecovered }) => {
         <>
             {errorMessage ? <InlineBanner tone="danger" message={errorMessage} /> : null}
             {sessionService.canSignOut() ? (
-                <ActionButton
-                    label="Sign out"
-                    variant="danger"
-                    onPress={() => runRecovery(() => sessionService.signOut())}
-                />
+                <>
+                    <AppText variant="secondary" isCentered>
+                        Signing in again needs a connection.
+                    </AppText>
+                    <ActionButton
+                        label="Sign out"
+                        variant="danger"
+                        onPress={() => runRecovery(() => sessionService.signOut())}
+                    />
+                </>
             ) : null}
             <ActionButton
                 label={restartLabel}
