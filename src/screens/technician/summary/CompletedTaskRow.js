@@ -17,6 +17,9 @@ import { formatMinutes } from '../../../utils/durationFormat';
 import { joinDetails } from '../../../utils/labelFormat';
 import { formatCount, formatNumber } from '../../../utils/numberFormat';
 
+const UPLOADING_BADGE = { icon: 'cloud-upload-outline', label: 'Uploading', tone: 'info' };
+const UNCONFIRMED_BADGE = { icon: 'clock-outline', label: 'Not confirmed', tone: 'warning' };
+
 function selectNeedsAttention(state, taskId) {
     return (
         selectHasDurationQuestion(state, taskId) ||
@@ -37,6 +40,7 @@ const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
     const assetName = useSelector((state) => state.assets.get(task.assetId)?.name);
     const totals = useSelector(selectTaskTotals, task.id);
     const isLocked = useSelector(selectIsTaskLocked, task.id);
+    const isUploading = useSelector((state) => state.uploadRun?.isRunning);
     const needsAttention = useSelector(selectNeedsAttention, task.id);
     const hasCommentDraft = useSelector(selectHasCommentDraft, task.id);
     const hasTime = totals.laborMinutes > 0;
@@ -45,7 +49,7 @@ const CompletedTaskRow = ({ task, isSelected, onOpen }) => {
         buildCountBadge(totals.photoCount, 'photo', 'camera-outline'),
         totals.signatureCount > 0 && { icon: 'draw-pen', label: 'Signed', tone: 'success' },
         hasCommentDraft && { icon: 'comment-edit-outline', label: 'Includes your draft' },
-        isLocked && { icon: 'cloud-upload-outline', label: 'Uploading', tone: 'info' },
+        isLocked && (isUploading ? UPLOADING_BADGE : UNCONFIRMED_BADGE),
         needsAttention && { icon: 'alert-outline', label: 'Needs attention', tone: 'warning' },
     ].filter(Boolean);
 

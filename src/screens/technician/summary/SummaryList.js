@@ -26,6 +26,17 @@ import YourDaySection from './YourDaySection';
 /** In a shorter window, "Upload all" scrolls above the tasks, and the totals follow them. */
 const MIN_FIXED_FOOTER_HEIGHT = 480;
 
+const ALL_UPLOADED_DISPLAY = {
+    icon: 'cloud-check-outline',
+    title: 'Completed tasks are uploaded',
+    message: 'To upload your work on another task, complete that task first.',
+};
+const NO_TASKS_DISPLAY = {
+    icon: 'clipboard-check-outline',
+    title: 'Nothing to upload',
+    message: 'Tasks you complete wait here, so you can check them before you upload.',
+};
+
 function buildMetrics({ taskCount, laborMinutes, partCount, photoCount }) {
     return [
         { label: 'To upload', value: formatNumber(taskCount) },
@@ -49,10 +60,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
     const hasTasks = tasks.length > 0;
     const metricBar = hasTasks ? <MetricBar metrics={buildMetrics(totals)} /> : null;
     const uploadButton = hasTasks ? <UploadButton /> : null;
-    const emptyProps =
-        receiptCount > 0 && attentionCount === 0
-            ? { icon: 'cloud-check-outline', title: 'Everything is uploaded' }
-            : { icon: 'clipboard-check-outline', title: 'Nothing to upload' };
+    const isAllUploaded = receiptCount > 0 && attentionCount === 0;
 
     return (
         <ScreenContainer footer={hasFixedFooter ? uploadButton : null}>
@@ -71,10 +79,7 @@ const SummaryList = ({ selectedTaskId, openTask }) => {
                     ))}
                 </ListSection>
             ) : (
-                <EmptyView
-                    {...emptyProps}
-                    message="Tasks you complete wait here, so you can check them before you upload."
-                >
+                <EmptyView {...(isAllUploaded ? ALL_UPLOADED_DISPLAY : NO_TASKS_DISPLAY)}>
                     <ActionButton
                         label="See today's tasks"
                         variant="secondary"

@@ -37,7 +37,7 @@ const YourDaySection = () => {
                 {segments.length > 0 ? <DayTimelineChart timeline={timeline} /> : null}
                 {pausedMinutes > 0 ? (
                     <AppText variant="secondary">
-                        {`The bars include ${formatMinutes(pausedMinutes)} of pauses. Pauses are not logged.`}
+                        {`The bars include about ${formatMinutes(pausedMinutes)} of pauses, which are not logged.`}
                     </AppText>
                 ) : null}
                 {untimedMinutes > 0 ? (
