@@ -7,7 +7,12 @@ import {
     MAX_SIGNATURE_COUNT,
 } from '@shiftwrench/functions/shared/limits';
 import { formatMinutes } from '../utils/durationFormat';
-import { formatByteSize, formatCount, formatNumber } from '../utils/numberFormat';
+import {
+    formatByteSize,
+    formatCount,
+    formatNumber,
+    formatNumberInput,
+} from '../utils/numberFormat';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Your saved work is safe. Try again.';
 
@@ -62,15 +67,16 @@ const MESSAGE_BY_CODE = {
 
     [ErrorCode.TIME_CONFIRMATION_REQUIRED]: 'No time is logged on this task.',
     [ErrorCode.TIMER_DURATION_REQUIRED]: 'Confirm how long you worked on this task first.',
-    [ErrorCode.DURATION_INVALID]: 'Enter a time such as 90, 1:30 or 1.5h.',
+    [ErrorCode.DURATION_INVALID]: () => `Enter a time such as 90, 1:30 or ${formatNumber(1.5)}h.`,
     [ErrorCode.MINUTES_OUT_OF_RANGE]: 'Enter a time from 1 minute to 24 hours.',
     [ErrorCode.DAILY_MINUTES_EXCEEDED]: ({ remainingMinutes = 0 }) =>
         `A task can have at most 24 hours a day. That day has ${formatMinutes(remainingMinutes)} left.`,
 
     [ErrorCode.NUMBER_EMPTY]: 'Enter a number.',
-    [ErrorCode.NUMBER_INVALID]: 'Use only digits and one decimal mark, such as 12.5.',
-    [ErrorCode.NUMBER_AMBIGUOUS]:
-        'That could be thousands or decimals. Write it like 1250 or 1.25.',
+    [ErrorCode.NUMBER_INVALID]: () =>
+        `Use only digits and one decimal mark, such as ${formatNumber(12.5)}.`,
+    [ErrorCode.NUMBER_AMBIGUOUS]: ({ groupedValue = 1250, decimalValue = 1.25 }) =>
+        `That could be thousands or decimals. Write ${formatNumberInput(groupedValue)} or ${formatNumberInput(decimalValue)}.`,
     [ErrorCode.QUANTITY_NOT_POSITIVE]: 'The quantity must be more than 0.',
     [ErrorCode.QUANTITY_TOO_LARGE]: `The quantity can be at most ${MAX_PART_QUANTITY}.`,
     [ErrorCode.READING_OUT_OF_RANGE]: 'That number is too large for a reading.',

@@ -32,7 +32,7 @@ const MANAGER_TEXT = {
 };
 const TECHNICIAN_TEXT = {
     title: 'Your reports',
-    openTitle: 'Waiting',
+    openTitle: 'Open',
     emptyMessage: 'Problems that you report appear here, with what a manager decided.',
 };
 

@@ -14,12 +14,15 @@ import ReportBadges from './ReportBadges';
 import ReportOutcome from './ReportOutcome';
 import { selectByline } from './reportText';
 
+/** A longer description is a paragraph, and is set as body text. */
+const MAX_TITLE_LENGTH = 100;
+
 function selectSourceTaskCaption(state, taskId) {
     return selectTask(state, taskId) ? selectTaskCaption(state, taskId) : null;
 }
 
 const ReportDetails = ({ report }) => {
-    const { assetId, sourceTaskId } = report;
+    const { assetId, description, sourceTaskId } = report;
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
     const byline = useSelector(selectByline, report.authorId, report.createdAt);
@@ -29,8 +32,11 @@ const ReportDetails = ({ report }) => {
         <>
             <Panel style={styles.summary}>
                 <ReportBadges report={report} />
-                <AppText variant="title" selectable>
-                    {report.description}
+                <AppText
+                    variant={description.length > MAX_TITLE_LENGTH ? 'body' : 'title'}
+                    selectable
+                >
+                    {description}
                 </AppText>
                 <AppText variant="secondary">{`Reported ${byline}`}</AppText>
             </Panel>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { AppText, ListRow } from '../../../components/common';
@@ -18,7 +19,7 @@ const ReportRow = ({ report, ...rowProps }) => {
         <ListRow
             title={report.description}
             titleLineCount={2}
-            subtitle={[assetName, `Reported ${byline}`].filter(Boolean).join('\n')}
+            subtitle={[assetName, upperFirst(byline)].filter(Boolean).join('\n')}
             onPress={() => navigation.push(RouteName.PROBLEM_REPORT, { reportId: report.id })}
             {...rowProps}
         >
