@@ -108,6 +108,19 @@ describe('Asset view', () => {
         expect(screen.getByText('The server has a problem right now.')).toBeOnTheScreen();
     });
 
+    test('refreshes once for reconnections in quick succession', async () => {
+        const { device } = await openAsset();
+        const refreshSpy = jest
+            .spyOn(device.assetService, 'refreshAssetOverview')
+            .mockResolvedValue();
+
+        for (const isConnected of [true, false, true]) {
+            await runAndSettle(() => device.serverService.setConnected(isConnected));
+        }
+
+        expect(refreshSpy).toHaveBeenCalledTimes(1);
+    });
+
     test('says when the asset has never been serviced', async () => {
         await openAsset({ assetDownloads: [buildAssetDownload()] });
 

@@ -1,10 +1,14 @@
-import { useEffect } from 'react';
+import { throttle } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectAssetDownload } from '../../../store/selectors/catalog';
 import { selectCanDownload } from '../../../store/selectors/session';
+
+/** When one query of a refresh fails and the other succeeds, that is itself a reconnection. */
+const MIN_REFRESH_INTERVAL_MS = 5000;
 
 /**
  * Refreshes the asset's history and meters on mount and on each reconnection, without a toast on
@@ -30,11 +34,16 @@ export function useAssetDownload(assetId) {
         repeatIntervalMs: 0,
     });
 
+    const requestRefresh = useMemo(
+        () => throttle(refreshAsset, MIN_REFRESH_INTERVAL_MS),
+        [refreshAsset]
+    );
+    useEffect(() => requestRefresh.cancel, [requestRefresh]);
     useEffect(() => {
         if (canDownload) {
-            refreshAsset();
+            requestRefresh();
         }
-    }, [canDownload, refreshAsset]);
+    }, [canDownload, requestRefresh]);
 
     return { download, canDownload, isRefreshing, refreshError, reloadAction, olderHistoryAction };
 }
