@@ -80,7 +80,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) => ({
     signature: {
         width: '100%',
         height: '100%',
-        maxWidth: sizes.maxContentWidth,
+        maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
         borderRadius: radii.panel,
         backgroundColor: colors.signaturePaper,
     },

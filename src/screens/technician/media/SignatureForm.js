@@ -22,16 +22,16 @@ import SignedWorkSummary from './SignedWorkSummary';
 import { useSignatureDraft } from './useSignatureDraft';
 
 const MIN_PAD_HEIGHT = 136;
-const MAX_PAD_HEIGHT = 400;
+const MAX_PAD_HEIGHT = 340;
 const MIN_PAD_ASPECT_RATIO = 1.4;
 /** The height of everything above and below the pad. */
-const RESERVED_HEIGHT = { portrait: 380, portraitWithBanner: 450, landscape: 220 };
+const RESERVED_HEIGHT = { stacked: 380, stackedWithBanner: 450, columns: 220 };
+/** In a landscape window under this height, the pad is beside the other fields. */
+const MIN_STACKED_HEIGHT = 700;
 
-function getPadHeight({ width, height }, hasBanner) {
-    const portraitHeight = hasBanner
-        ? RESERVED_HEIGHT.portraitWithBanner
-        : RESERVED_HEIGHT.portrait;
-    const reservedHeight = width > height ? RESERVED_HEIGHT.landscape : portraitHeight;
+function getPadHeight({ width, height, hasColumns, hasBanner }) {
+    const stackedHeight = hasBanner ? RESERVED_HEIGHT.stackedWithBanner : RESERVED_HEIGHT.stacked;
+    const reservedHeight = hasColumns ? RESERVED_HEIGHT.columns : stackedHeight;
     const maxHeight = Math.min(MAX_PAD_HEIGHT, width / MIN_PAD_ASPECT_RATIO);
     return clamp(height - reservedHeight, MIN_PAD_HEIGHT, maxHeight);
 }
@@ -56,7 +56,7 @@ const SignatureForm = ({ taskId, header }) => {
     const scrollRef = useRef(null);
     const [isDrawing, setIsDrawing] = useState(false);
     const draft = useSignatureDraft(taskId);
-    const { draftId, signerName } = draft;
+    const { draftId, signerName, wasDrawingStale } = draft;
     const { dialogProps, closeSavedForm } = useScreenDiscardGuard(draft);
 
     const { runAction, error, clearError } = useAsyncAction(
@@ -92,21 +92,21 @@ const SignatureForm = ({ taskId, header }) => {
     }
 
     const errorMessages = getErrorMessages(error);
-    const isLandscape = width > height;
+    const hasColumns = width > height && height < MIN_STACKED_HEIGHT;
     return (
         <ScreenContainer
             header={header}
             footer={<ActionButton label="Save signature" onPress={runAction} />}
-            maxWidth={isLandscape ? 900 : undefined}
+            maxWidth={hasColumns ? 900 : undefined}
             scrollRef={scrollRef}
             isScrollEnabled={!isDrawing}
-            contentStyle={isLandscape && styles.columns}
+            contentStyle={hasColumns && styles.columns}
         >
-            <View style={[styles.fields, isLandscape && styles.fieldsColumn]}>
+            <View style={[styles.fields, hasColumns && styles.fieldsColumn]}>
                 {errorMessages.form ? (
                     <InlineBanner tone="danger" message={errorMessages.form} />
                 ) : null}
-                {draft.wasDrawingStale ? (
+                {wasDrawingStale ? (
                     <InlineBanner
                         tone="warning"
                         message="Ask for the signature again. The unsaved one is out of date."
@@ -127,12 +127,12 @@ const SignatureForm = ({ taskId, header }) => {
             </View>
             <SignatureField
                 ref={canvasRef}
-                height={getPadHeight({ width, height }, draft.wasDrawingStale)}
+                height={getPadHeight({ width, height, hasColumns, hasBanner: wasDrawingStale })}
                 strokes={draft.strokes}
                 error={errorMessages.pad}
                 onDrawingChange={setIsDrawing}
                 onStrokesChange={changeStrokes}
-                style={isLandscape && styles.padColumn}
+                style={hasColumns && styles.padColumn}
             />
             <DiscardDialog {...dialogProps} />
         </ScreenContainer>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import BarcodeScanner from '../../../components/camera/BarcodeScanner';
 import { INDEXED_COLLECTIONS } from '../../../domain/catalogIndex';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectIsDownloadComplete } from '../../../store/selectors/catalog';
 import { useStyles } from '../../../theme';
@@ -27,6 +28,7 @@ const CatalogScanner = ({
 }) => {
     const styles = useStyles(createStyles);
     const isLandscape = useIsLandscape();
+    const isShortWindow = useIsShortWindow();
     const findMatches = useCodeLookup(collections);
     const findOtherMatches = useCodeLookup(difference(INDEXED_COLLECTIONS, collections));
     const scannerRef = useRef(null);
@@ -35,7 +37,9 @@ const CatalogScanner = ({
         collections.every((collection) => selectIsDownloadComplete(state, collection))
     );
     const isCameraInset = isLandscape || scannerProps.isInSheet;
-    const panelStyle = isLandscape ? styles.sidePanel : styles.bottomPanel;
+    // A sheet is wider than it is high only in a short window.
+    const hasSidePanel = isLandscape && (!scannerProps.isInSheet || isShortWindow);
+    const panelStyle = hasSidePanel ? styles.sidePanel : styles.bottomPanel;
 
     const restartScanning = useCallback(() => {
         setUnresolvedScan(null);
@@ -71,7 +75,7 @@ const CatalogScanner = ({
 
     return (
         <View
-            style={[styles.container, isLandscape && [styles.row, { marginBottom: bottomInset }]]}
+            style={[styles.container, hasSidePanel && [styles.row, { marginBottom: bottomInset }]]}
         >
             <View style={[styles.container, isCameraInset && styles.insetCamera]}>
                 <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />

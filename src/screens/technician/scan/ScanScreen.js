@@ -3,8 +3,9 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenContainer } from '../../../components/common';
+import { LIST_EDGES, ScreenContainer } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
 import { INDEXED_COLLECTIONS } from '../../../domain/catalogIndex';
 import { useStyles } from '../../../theme';
@@ -41,6 +42,7 @@ const ResultDetail = ({ assetId, partId, onClose }) =>
 
 const ScanScreen = ({ navigation }) => {
     const styles = useStyles(createStyles);
+    const insets = useSafeAreaInsets();
     const searchBarRef = useRef(null);
     const [query, setQuery] = useState('');
     const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -85,7 +87,11 @@ const ScanScreen = ({ navigation }) => {
             emptyDetailProps={isSearching ? EMPTY_DETAIL_PROPS : null}
             onCloseDetail={closeDetail}
         >
-            <ScreenContainer isScrollable={false} maxWidth={isSearching ? undefined : null}>
+            <ScreenContainer
+                edges={LIST_EDGES}
+                isScrollable={false}
+                maxWidth={isSearching ? undefined : null}
+            >
                 <View style={[styles.searchArea, !isLandscape && styles.column]}>
                     <CatalogSearchBar
                         ref={searchBarRef}
@@ -103,12 +109,14 @@ const ScanScreen = ({ navigation }) => {
                         query={query}
                         selectedAssetId={detailParams?.assetId}
                         selectedPartId={detailParams?.partId}
+                        bottomInset={insets.bottom}
                         onSelect={openResult}
                     />
                 ) : (
                     <CatalogScanner
                         collections={INDEXED_COLLECTIONS}
                         hint="Scan an asset tag or a part"
+                        bottomInset={insets.bottom}
                         isOtherInputFocused={isSearchFocused}
                         onSelect={(record, collection) =>
                             openRecord(record, collection, { isScanned: true })

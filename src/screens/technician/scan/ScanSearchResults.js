@@ -14,7 +14,7 @@ const MIN_ASSET_ROW_COUNT = 4;
 const WINDOW_HEIGHT_PER_ASSET_ROW = 130;
 
 /** The best asset matches of `query`, followed by its part matches. */
-const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, onSelect }) => {
+const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, bottomInset, onSelect }) => {
     const { records: assets } = useCatalogSearch(Collection.ASSETS, useDeferredValue(query));
     const [isListingAssets, setIsListingAssets] = useState(false);
     const { height } = useWindowDimensions();
@@ -39,6 +39,7 @@ const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, onSelect })
                 hasIcons
                 searchedCollections={INDEXED_COLLECTIONS}
                 otherMatchCount={assets.length}
+                bottomInset={bottomInset}
                 onSelect={onSelect}
             >
                 {hasAssets ? (
