@@ -1,6 +1,5 @@
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { dismissToast, displayToast } from '../../../components/common';
@@ -13,7 +12,7 @@ import { selectChecklistItems } from '../../../store/selectors/inspection';
 import { selectHasCommentDraft } from '../../../store/selectors/taskDetail';
 import { truncateText } from '../../../utils/labelFormat';
 
-/** At a font scale of 1. Keeps the step clear of the toast that explains the scroll. */
+/** Keeps the step clear of the toast that explains the scroll. */
 const STEP_SCROLL_MARGIN = 120;
 const MAX_TOAST_TITLE_LENGTH = 40;
 
@@ -44,7 +43,6 @@ export function useTaskCompletion(taskId, onCompleted) {
     const [isConfirming, setIsConfirming] = useState(false);
     const isMotionReduced = useReducedMotion();
     const isCompactWindow = useIsCompactWindow();
-    const { fontScale } = useWindowDimensions();
     const scrollRef = useRef(null);
     const highlightedStepRef = useRef(null);
 
@@ -78,12 +76,12 @@ export function useTaskCompletion(taskId, onCompleted) {
         if (highlightedStepId !== null) {
             highlightedStepRef.current?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
                 scrollView.scrollTo({
-                    y: Math.max(0, y - STEP_SCROLL_MARGIN * fontScale),
+                    y: Math.max(0, y - STEP_SCROLL_MARGIN),
                     animated: !isMotionReduced,
                 })
             );
         }
-    }, [error, fontScale, highlightedStepId, isMotionReduced]);
+    }, [error, highlightedStepId, isMotionReduced]);
 
     const isStepAnswered = useSelector(selectIsStepAnswered, taskId, highlightedStepId);
     const isErrorResolved = error?.code === ErrorCode.REQUIRED_STEP_OPEN && isStepAnswered;
