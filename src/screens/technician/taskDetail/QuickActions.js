@@ -6,6 +6,8 @@ import { RouteName } from '../../../config/routeNames';
 import { useStyles } from '../../../theme';
 import { TaskSheetName } from './taskSheetNames';
 
+/** At a font scale of 1. In a narrower window, the labels of one row would touch. */
+const MIN_SINGLE_ROW_WIDTH = 240;
 /** Each action opens either a sheet or a route. */
 const ACTIONS = [
     { label: 'Time', icon: 'clock-plus-outline', sheetName: TaskSheetName.TIME },
@@ -18,8 +20,10 @@ const ACTIONS = [
 const QuickActions = ({ taskId, onOpenSheet }) => {
     const navigation = useNavigation();
     const styles = useStyles(createStyles);
+    const { width, fontScale } = useWindowDimensions();
+    const hasTwoRows = width < MIN_SINGLE_ROW_WIDTH * fontScale;
     // Five labels of equal width do not fit in a row with larger text.
-    const labelStyle = [styles.label, useWindowDimensions().fontScale <= 1 && styles.equalWidth];
+    const labelStyle = [styles.label, fontScale <= 1 && styles.equalWidth];
     return (
         <Panel isPadded={false} role="toolbar" aria-label="Add to this task" style={styles.panel}>
             {ACTIONS.map(({ label, icon, sheetName, routeName }) => (
@@ -32,7 +36,7 @@ const QuickActions = ({ taskId, onOpenSheet }) => {
                             ? onOpenSheet(sheetName)
                             : navigation.navigate(routeName, { taskId })
                     }
-                    style={styles.action}
+                    style={[styles.action, hasTwoRows && styles.thirdWidth]}
                 >
                     <AppIcon name={icon} size={24} tone="accent" />
                     <AppText variant="caption" tone="primary" style={labelStyle}>
@@ -45,7 +49,7 @@ const QuickActions = ({ taskId, onOpenSheet }) => {
 };
 
 const createStyles = ({ spacing }) => ({
-    panel: { flexDirection: 'row', flexWrap: 'wrap' },
+    panel: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
     action: {
         flexGrow: 1,
         alignItems: 'center',
@@ -53,6 +57,7 @@ const createStyles = ({ spacing }) => ({
         paddingHorizontal: 2,
         paddingVertical: 10,
     },
+    thirdWidth: { flexGrow: 0, minWidth: '33%' },
     label: { fontWeight: '500' },
     equalWidth: { minWidth: 50, textAlign: 'center' },
 });
