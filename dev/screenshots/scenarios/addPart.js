@@ -123,6 +123,11 @@ export const scenarios = [
             await page.getByRole('heading', { name: 'No camera available' }).waitFor();
             await page.keyboard.type(`${UNKNOWN_BARCODE}\n`);
             await control.captureScreen('add-part-no-camera');
+            await pressButton(page, 'Search parts');
+            await control.captureScreen('add-part-downloading');
+            await control.openRoute('Part', { partId: 'part-not-downloaded' });
+            await control.captureScreen('part-not-downloaded');
+            await pressButton(page, 'Go back');
             await control.receiveDocument('tasks', { id: TASK_ID, submissionId: 'submission-1' });
         },
     },

@@ -22,6 +22,20 @@ async function receiveLongTexts(control) {
     });
 }
 
+function markHistoryAsPartial(control) {
+    return control.runInApp(
+        ({ userServices, adapters }, assetId) =>
+            userServices.catalogService.saveRecords('assetDownloads', [
+                {
+                    id: assetId,
+                    savedAt: adapters.clock.getTime(),
+                    olderHistoryCursor: ['2020-01-01', 'history-1'],
+                },
+            ]),
+        ASSET_ID
+    );
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -33,6 +47,9 @@ export const scenarios = [
             await control.captureScreen('asset');
             await scrollToHeading(page, /^Labor/);
             await control.captureScreen('asset-history');
+            await markHistoryAsPartial(control);
+            await page.getByRole('button', { name: 'Show older history' }).scrollIntoViewIfNeeded();
+            await control.captureScreen('asset-older-history');
             await control.openRoute('Asset', { assetId: 'asset-removed' });
             await control.captureScreen('asset-missing');
             await pressButton(page, 'Go back');
@@ -64,6 +81,24 @@ export const scenarios = [
             await control.setNetwork('pending');
             await control.openRoute('Asset', { assetId: ASSET_ID });
             await scrollToHeading(page, /^History/);
+        },
+    },
+    {
+        name: 'asset-history-failed',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await page.route(/:runQuery/, (route, request) =>
+                request.postData()?.includes('assetHistory')
+                    ? route.fulfill({
+                          status: 503,
+                          json: {},
+                          headers: { 'Access-Control-Allow-Origin': '*' },
+                      })
+                    : route.fallback()
+            );
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+            await page.getByRole('heading', { name: 'The history did not load' }).waitFor();
+            await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
         },
     },
     {

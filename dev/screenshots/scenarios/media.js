@@ -1,6 +1,7 @@
 import { pressButton, scrollToHeading } from '../pageActions.js';
 
 const TASK_ID = 'task-1042-1';
+const LONG_SIGNER_NAME = 'Dana Cole-Vanderbilt, night shift production supervisor';
 const LONG_CAPTION =
     'Scoring on the shaft where the inner race has spun, seen from the motor side. ';
 
@@ -68,6 +69,7 @@ export const scenarios = [
         network: 'offline',
         async prepareScreen(page, control) {
             await control.openRoute('PhotoCapture', { taskId: TASK_ID });
+            await control.captureScreen('photo-capture-first');
             await pressButton(page, 'Take photo');
             await page.getByLabel('Caption for the last photo').waitFor();
             await control.captureScreen('photo-capture');
@@ -163,6 +165,10 @@ export const scenarios = [
             );
             await restartOnSignature();
             await control.captureScreen('signature-restored');
+            await control.updateDeviceSettings({ isStorageFull: true });
+            await pressButton(page, 'Save signature');
+            await control.captureScreen('signature-save-failed');
+            await control.updateDeviceSettings({ isStorageFull: false });
             await control.advanceClock(60);
             await restartOnSignature();
         },
@@ -188,6 +194,11 @@ export const scenarios = [
             await control.captureScreen('signature-row');
             await pressButton(page, /Dana Cole/);
             await control.captureScreen('signature-viewer');
+            await pressButton(page, 'Change name');
+            await page.getByRole('textbox', { name: 'Signer name' }).fill(LONG_SIGNER_NAME);
+            await control.captureScreen('signature-name-sheet');
+            await pressButton(page, 'Save name');
+            await control.captureScreen('signature-viewer-long-name');
             await pressButton(page, 'Close');
             await control.runInApp(async ({ userServices }, taskId) => {
                 const fields = { signerName: 'Lee Park', remoteKey: null, signedAt: Date.now() };

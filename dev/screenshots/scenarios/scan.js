@@ -36,6 +36,8 @@ export const scenarios = [
             await control.captureScreen('asset-picker');
             await pressButton(page, 'Scan');
             await control.captureScreen('asset-picker-scanner');
+            await control.scanBarcode(BEARING_BARCODE);
+            await control.captureScreen('asset-picker-part-barcode');
             await control.scanBarcode('P-101');
         },
     },
