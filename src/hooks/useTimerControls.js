@@ -5,8 +5,11 @@ import { isTimerRunning } from '../domain/timer';
 import { selectTimeEntries } from '../store/selectors/entries';
 import { selectTask } from '../store/selectors/tasks';
 import { formatMinutes } from '../utils/durationFormat';
+import { truncateText } from '../utils/labelFormat';
 import { displayToast } from './toast';
 import { useAsyncAction } from './useAsyncAction';
+
+const MAX_TOAST_TITLE_LENGTH = 30;
 
 /**
  * `toggleTimer` starts, pauses or resumes the timer of `taskId`, and `stopTimer` stops the user's
@@ -30,7 +33,8 @@ export function useTimerControls(taskId) {
         if (loggedMinutes === null) {
             return;
         }
-        const title = getTaskTitle(selectTask(store.getState(), stoppedTimer.taskId));
+        const task = selectTask(store.getState(), stoppedTimer.taskId);
+        const title = truncateText(getTaskTitle(task), MAX_TOAST_TITLE_LENGTH);
         displayToast({
             message: `Logged ${formatMinutes(loggedMinutes)} on “${title}”`,
             // A timer that was started by mistake still logs the minimum of 1 minute.

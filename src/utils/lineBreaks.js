@@ -14,12 +14,12 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
 /** The spaces in a match of these patterns do not break. */
 const SPACED_VALUE_PATTERNS = [
-    /(?<=· )[^·\n]{1,15}$/g, // The short last detail of "P-101 · Pump house"
+    /(?<=· )[^·\n]{1,15}$/gm, // The short last detail of "P-101 · Pump house"
     /\d [A-Za-zµ°%]{1,3}(?![A-Za-z])/g, // "25 mm", "12:33 AM"
     /\dh \d\dm/g, // "1h 05m"
     /\d × (?=\d)/g, // "25 × 52"
     /\b[A-Z][a-z]{2} [A-Z-]*\d/g, // "Oct 14", "Bin A-14"
-    / \d{1,3}(?=$| ·)/g, // The final number of "Packing line 2"
+    / \d{1,3}(?=$| ·)/gm, // The final number of "Packing line 2"
 ];
 
 /** A word with a digit ("P-101") or a short prefix ("O-ring", "re-apply"). */

@@ -11,6 +11,7 @@ test.each([
     ['a date', 'serviced Oct 14', 'serviced Oct\u00a014'],
     ['a size', 'sealed, 25 × 52', 'sealed, 25\u00a0×\u00a052'],
     ['a final number', 'Packing line 2', 'Packing line\u00a02'],
+    ['the final number of a line', 'Valve 12\nOpen', 'Valve\u00a012\nOpen'],
     ['a short last detail', 'Mixer · Pump house', 'Mixer\u00a0· Pump\u00a0house'],
     ['a bin', 'Bin A-14-2', 'Bin\u00a0A-\u206014-\u20602'],
     ['a Cyrillic code', 'Насос Н-101', 'Насос Н-\u2060101'],

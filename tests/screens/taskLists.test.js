@@ -373,7 +373,7 @@ describe('search, filters and sort', () => {
 });
 
 describe('the detail pane without a selection', () => {
-    const PLACEHOLDER_TITLE = 'No task open';
+    const PLACEHOLDER_TITLE = 'No task selected';
 
     beforeEach(() => resizeWindow(TABLET_LANDSCAPE));
     afterEach(() => resizeWindow(DEFAULT_WINDOW));

@@ -147,7 +147,7 @@ describe('a task opened on a tablet', () => {
     test('has a Close button that empties its pane', async () => {
         await pressButton('Close');
 
-        expect(screen.getByText('No task open')).toBeOnTheScreen();
+        expect(screen.getByText('No task selected')).toBeOnTheScreen();
     });
 
     test('has the only header after a rotation to portrait', async () => {

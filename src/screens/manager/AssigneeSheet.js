@@ -1,4 +1,5 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, BottomSheet, ListSection, RadioRow } from '../../components/common';
 import SearchableList from '../../components/form/SearchableList';
@@ -35,7 +36,9 @@ const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sh
         const { overdueCount } = member.workload;
         const overdueBadge =
             overdueCount > 0 ? (
-                <Badge label={`${formatNumber(overdueCount)} overdue`} tone="danger" />
+                <View style={styles.badge}>
+                    <Badge label={`${formatNumber(overdueCount)} overdue`} tone="danger" />
+                </View>
             ) : null;
         return (
             <RadioRow
@@ -88,5 +91,9 @@ const AssigneeSheet = ({ selectedId, excludedUserId, queueLabel, onSelect, ...sh
         </BottomSheet>
     );
 };
+
+const styles = StyleSheet.create({
+    badge: { alignItems: 'flex-start' },
+});
 
 export default AssigneeSheet;

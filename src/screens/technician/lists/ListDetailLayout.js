@@ -7,7 +7,7 @@ import { useDetailPane } from './useDetailPane';
 
 const EMPTY_DETAIL_PROPS = {
     icon: 'clipboard-text-outline',
-    title: 'No task open',
+    title: 'No task selected',
     message: 'Choose a task from the list to see it here.',
 };
 
