@@ -125,7 +125,33 @@ export const scenarios = [
         },
     },
     {
-        name: 'queue-assign',
+        name: 'home-sorted-by-labor',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.receiveDocument('tasks', { id: 'task-987-1', assetId: 'asset-missing' });
+            await control.runInApp(async ({ userServices, advanceClock }) => {
+                const { store, timerService } = userServices;
+                await timerService.startTimer('task-987-1');
+                await advanceClock(12);
+                await timerService.pauseTimer();
+                await store.runTransaction((transaction) =>
+                    transaction.putRecord('outbox', {
+                        ...transaction.state.outbox.getAll()[0],
+                        lastError: { code: 'PERMISSION_DENIED', details: {} },
+                        isRefused: true,
+                    })
+                );
+            });
+            await control.captureScreen('home-change-refused');
+            await pressControl(page, 'Search and filter');
+            await pressControl(page, 'Filters');
+            await page.getByTestId('picker').selectOption({ label: 'Labor' });
+            await pressControl(page, /^Show \d/);
+        },
+    },
+    {
+        name: 'queue-assign-failed',
         user: 'manager',
         async prepareScreen(page, control) {
             await control.captureScreen('home-manager');
@@ -133,6 +159,9 @@ export const scenarios = [
             await control.captureScreen('queue-manager');
             await pressFirstButton(page, /^Assign: /);
             await pressControl(page, /^Jo /, 'radio');
+            await control.captureScreen('queue-assign');
+            await control.updateDeviceSettings({ isStorageFull: true });
+            await pressControl(page, /^Assign to Jo /);
         },
     },
     {
@@ -182,6 +211,10 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await receiveLongNames(control);
             await control.captureScreen('home-long-text');
+            await pressFirstButton(page, /^Start timer/);
+            await pressControl(page, /^Stop timer/);
+            await control.captureScreen('home-time-logged');
+            await page.getByRole('alert').click();
             await openTab(page, 'Queue');
             await pressControl(page, 'Filters');
             await pressControl(page, /^Work order/);

@@ -6,18 +6,24 @@ const OVERLONG_DESCRIPTION = ''.padEnd(MAX_DESCRIPTION_LENGTH + 1, 'The guard is
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
-        name: 'new-task-offline',
+        name: 'home-task-draft',
         user: 'manager',
         network: 'offline',
         async prepareScreen(page, control) {
             await control.openRoute('WorkOrder', { workOrderId: 'wo-1042' });
             await control.captureScreen('work-order-offline');
+            await control.openRoute('NewTask', { workOrderId: 'wo-1042' });
+            await control.captureScreen('add-task-offline');
+            await pressControl(page, 'Close');
             await control.openRoute('NewTask');
             await pressControl(page, 'Save task');
             await control.captureScreen('new-task-missing-asset');
             await pressControl(page, 'Close');
             await control.openRoute('NewTask', { assetId: 'asset-P-101' });
             await page.getByLabel('Description').last().fill('Guard is loose on the motor side');
+            await control.captureScreen('new-task-offline');
+            await control.startApp();
+            await page.getByText('Task not saved yet').waitFor();
         },
     },
     {
@@ -50,9 +56,12 @@ export const scenarios = [
             await control.captureScreen('work-order-picker');
             await page.getByRole('searchbox').last().fill('turbine');
             await control.captureScreen('work-order-picker-no-results');
-            await pressControl(page, 'Clear search');
-            await pressControl(page, /^Pump overhaul/);
+            await pressControl(page, 'Cancel');
             await page.getByLabel('Description').fill('Guard is loose on the motor side');
+            await pressControl(page, 'Save task');
+            await control.captureScreen('new-task-missing-work-order');
+            await pressControl(page, 'Choose a work order');
+            await pressControl(page, /^Pump overhaul/);
             await pressControl(page, /^Assign to:/);
             await control.captureScreen('new-task-assignee');
             await pressControl(page, /^Jo /, 'radio');
@@ -73,6 +82,9 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await control.openRoute('WorkOrder', { workOrderId: 'wo-deleted' });
             await control.captureScreen('work-order-not-found');
+            await control.openRoute('NewTask', { refusedTaskId: 'task-deleted' });
+            await control.captureScreen('new-task-nothing-to-correct');
+            await pressControl(page, 'Close');
             await control.openRoute('NewTask', { problemReportId: 'report-deleted' });
         },
     },

@@ -1,4 +1,4 @@
-import { pressButton } from '../pageActions.js';
+import { pressButton, pressControl } from '../pageActions.js';
 
 const EXTRA_NAMES = ['Ana Ruiz', 'Bo Chen', 'Ines Castellanos-Montgomery', 'Ravi Rao', 'Uma Vik'];
 
@@ -61,6 +61,22 @@ export const scenarios = [
             await control.openRoute('Team');
             await control.captureScreen('team-offline-long-name');
             await pressButton(page, /Waiting for parts/);
+        },
+    },
+    {
+        name: 'team-downloading',
+        user: 'manager',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('Team');
+            await pressControl(page, 'Overdue', 'radio');
+            await control.captureScreen('team-filtered');
+            await control.runInApp(({ userServices: { store } }) => {
+                const tasks = { loadedCount: 500, totalCount: 5000, isComplete: false };
+                store.setState({
+                    downloadProgress: { ...store.getState().downloadProgress, tasks },
+                });
+            });
         },
     },
     {
