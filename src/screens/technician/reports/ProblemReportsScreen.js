@@ -103,6 +103,7 @@ const ProblemReportsScreen = ({ navigation }) => {
                         <ReportDraftsSection />
                     </>
                 }
+                ListHeaderComponentStyle={hasAllReports ? null : styles.headerWithNotice}
                 refreshControl={
                     <AppRefreshControl
                         refreshing={refreshAction.isRunning}
@@ -118,6 +119,7 @@ const ProblemReportsScreen = ({ navigation }) => {
 
 const createStyles = ({ spacing }) => ({
     content: { padding: spacing.lg, paddingTop: spacing.sm },
+    headerWithNotice: { paddingTop: spacing.sm },
     sectionHeader: { paddingTop: spacing.lg },
 });
 

@@ -25,7 +25,10 @@ const UploadResultsScreen = ({ navigation }) => {
 
     if (uploadRun === null) {
         return (
-            <ScreenContainer header={header}>
+            <ScreenContainer
+                header={header}
+                footer={<ActionButton label="Done" onPress={closeScreen} />}
+            >
                 <EmptyView
                     icon="cloud-upload-outline"
                     title="No upload to show"

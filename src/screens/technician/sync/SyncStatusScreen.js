@@ -30,8 +30,9 @@ const RENDERER_BY_ROW_TYPE = {
     [RowType.UPLOAD]: ({ request }) => (
         <UploadRow
             taskId={request.taskId}
-            detail="The app keeps checking. Nothing is counted twice."
-            icon="cloud-question-outline"
+            detail="Not confirmed yet"
+            icon="clock"
+            iconTone="warning"
         />
     ),
     [RowType.DOWNLOAD]: (collection) => <DownloadRow collection={collection} />,

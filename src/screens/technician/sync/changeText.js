@@ -13,9 +13,11 @@ import {
 import { selectColleagueName, selectTaskCaption } from '../../../store/selectors/displayNames';
 import { formatTimeRange, formatTimestamp, formatWeekdayDate } from '../../../utils/dateFormat';
 import { formatMinutesInWords } from '../../../utils/durationFormat';
+import { truncateText } from '../../../utils/labelFormat';
 import { formatQuantity } from '../../../utils/numberFormat';
 import { formatAnswer } from '../inspection/checklistText';
 
+const MAX_REPORT_CAPTION_LENGTH = 80;
 const UNREADABLE_ENTRY_DESCRIPTION = {
     icon: 'file-question-outline',
     title: 'Change to your work',
@@ -108,10 +110,11 @@ function describeTaskChange(state, item) {
 }
 
 function describeReportChange(state, { op, entityId }) {
+    const description = state.problemReports.get(entityId)?.description ?? '';
     return {
         icon: 'alert-outline',
         title: op === Operation.CREATE ? 'Reported a problem' : 'Dismissed a problem',
-        detail: state.problemReports.get(entityId)?.description,
+        caption: truncateText(description, MAX_REPORT_CAPTION_LENGTH),
     };
 }
 
@@ -124,7 +127,7 @@ const DESCRIBER_BY_COLLECTION = {
 /** The description also has `caption`, which names what the change belongs to. */
 export function describeOutboxItem(state, item) {
     const caption = item.taskId === null ? 'Problem report' : selectTaskCaption(state, item.taskId);
-    return { ...DESCRIBER_BY_COLLECTION[item.entity](state, item), caption };
+    return { caption, ...DESCRIBER_BY_COLLECTION[item.entity](state, item) };
 }
 
 /** What the user loses by discarding the refused `item`. */
