@@ -25,7 +25,7 @@ const REPORTS = [
         authorId: 'user-alex',
         priority: 'normal',
         description:
-            'Coupling guard rattles at full speed. Two of its four bolts are missing and the bracket is cracked along the weld.',
+            'Coupling guard rattles at full speed. Two of its four bolts are missing and the bracket is cracked along the weld. It started after the night shift restarted the pump.\n\nI tied the guard back with wire, but it still touches the coupling when the standby pump cuts in.',
     },
     {
         id: 'report-bearing',
@@ -81,6 +81,16 @@ function addDraftPhotos(control) {
     });
 }
 
+/** The rules deny every request for a report that is missing or on another site. */
+function denyReportRequests(page) {
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    return page.route(/:(batchGet|commit)/, (route, request) =>
+        request.postData()?.includes('/documents/problemReports/')
+            ? route.fulfill({ status: 403, json: {}, headers })
+            : route.fallback()
+    );
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -93,7 +103,9 @@ export const scenarios = [
             await control.openRoute('ProblemReport', { reportId: 'report-missing' });
             await control.captureScreen('report-not-downloaded');
             await pressButton(page, 'Go back');
+            await pressButton(page, 'Back');
             await receiveReports(control);
+            await control.openRoute('ProblemReports');
             await control.captureScreen('reports-manager');
             await pressButton(page, /^Coupling guard/);
             await control.captureScreen('report-long-text');
@@ -116,6 +128,60 @@ export const scenarios = [
         async prepareScreen(_page, control) {
             await control.runInApp(({ userServices }) => userServices.syncService.runSync());
             await control.openRoute('ProblemReport', { reportId: 'report-missing' });
+        },
+    },
+    {
+        name: 'reports-downloading',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await denyReportRequests(page);
+            await control.denyTaskReads();
+            await control.openRoute('ProblemReport', { reportId: 'report-missing' });
+            await page.getByText('Report not found').waitFor();
+            await control.captureScreen('report-not-found');
+            await pressButton(page, 'Go back');
+
+            await receiveReports(control);
+            await control.rejectFunction('createWorkOrderTask', 'CMMS_REFUSED', {
+                reason: 'The cost center is locked.',
+            });
+            await control.openRoute('ProblemReport', { reportId: 'report-belt' });
+            await pressButton(page, 'Create task');
+            await pressButton(page, 'Save task');
+            await page.getByRole('button', { name: 'Correct task' }).waitFor();
+            await page.getByText('Task is in the queue').waitFor({ state: 'hidden' });
+            await control.captureScreen('report-conversion-refused');
+
+            await control.updateDeviceSettings({ isOffline: true });
+            await control.runInApp(({ userServices }) =>
+                userServices.catalogService.clearCatalog()
+            );
+            await control.openRoute('ProblemReports');
+        },
+    },
+    {
+        name: 'report-other-site',
+        user: 'sam',
+        settings: { isOffline: true },
+        async prepareScreen(page, control) {
+            await denyReportRequests(page);
+            await control.runInApp(
+                async ({ userServices: { store } }, payload) => {
+                    await store.runTransaction((transaction) =>
+                        transaction.enqueueItem({
+                            entity: 'problemReports',
+                            entityId: payload.id,
+                            taskId: null,
+                            op: 'create',
+                            payload,
+                        })
+                    );
+                },
+                { ...REPORT_DEFAULTS, ...REPORTS[0], siteId: 'harbor', createdAt: Date.now() }
+            );
+            await control.updateDeviceSettings({ isOffline: false });
+            await control.openRoute('SyncStatus');
+            await page.getByText('Needs your attention', { exact: true }).waitFor();
         },
     },
     {
@@ -142,7 +208,7 @@ export const scenarios = [
             await control.captureScreen('reports-technician');
             await pressButton(page, /^Belt edge/);
             await pressButton(page, 'Send report');
-            await pressButton(page, /^Belt edge.*Reported by you/);
+            await pressButton(page, /^Belt edge.*By you/);
             await page.getByText(/^Report saved/).waitFor({ state: 'hidden' });
         },
     },

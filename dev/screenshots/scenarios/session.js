@@ -30,6 +30,10 @@ export const scenarios = [
             await pressButton(page, 'Sign in');
             await page.getByText('Too many attempts').waitFor();
             await control.captureScreen('sign-in-too-many-attempts');
+            control.rejectFunction('exchangeCredentials', 'ACCOUNT_DISABLED');
+            await pressButton(page, 'Sign in');
+            await page.getByText('Account disabled').waitFor();
+            await control.captureScreen('sign-in-account-disabled');
             await control.updateDeviceSettings({ isOffline: true });
             await pressButton(page, 'Sign in');
             await control.captureScreen('sign-in-offline');
@@ -77,7 +81,12 @@ export const scenarios = [
             await control.captureScreen('first-download');
             await setUserState(control, { syncError: { code: 'STORAGE_WRITE_FAILED' } });
             await control.captureScreen('first-download-failed');
-            await setUserState(control, { workingSetTime: null, downloadProgress: {} });
+            await setUserState(control, {
+                workingSetTime: null,
+                downloadProgress: {},
+                syncError: null,
+            });
+            await control.captureScreen('first-download-starting');
             await control.updateDeviceSettings({ isOffline: true });
         },
     },
@@ -92,6 +101,12 @@ export const scenarios = [
                 await timerService.startTimer('task-1042-1');
             });
             await control.captureScreen('tabs-with-all-bars');
+            await control.runInApp(({ userServices }) =>
+                userServices.serverService.updateConnection({
+                    sessionErrorCode: 'ACCOUNT_DISABLED',
+                })
+            );
+            await control.captureScreen('session-account-disabled');
             await control.openRoute('SessionRenewal');
         },
     },

@@ -26,13 +26,24 @@ export const scenarios = [
         },
     },
     {
-        name: 'settings-unavailable',
+        name: 'settings-sign-out-all-sent',
         user: 'manager',
         settings: { biometrics: 'notEnrolled', notificationsPermission: 'requestable' },
         async prepareScreen(page, control) {
             await control.captureScreen('notification-prompt');
             await control.updateDeviceSettings({ notificationsPermission: 'blocked' });
             await pressButton(page, 'Settings');
+            await control.runInApp(({ userServices: { store } }) =>
+                store.setState({
+                    profile: {
+                        ...store.getState().profile,
+                        displayName: 'Maria Guadalupe Fernández de la Torre',
+                        siteName: 'Riverside bottling and distribution center, north campus',
+                    },
+                })
+            );
+            await control.captureScreen('settings-unavailable');
+            await pressButton(page, 'Sign out');
         },
     },
 ];

@@ -75,6 +75,9 @@ export const scenarios = [
             await control.openRoute('Receipts');
             await control.captureScreen('summary-no-receipts');
             await pressButton(page, 'Back');
+            await control.openRoute('UploadResults');
+            await control.captureScreen('summary-no-upload');
+            await pressButton(page, 'Close');
             await openSummary(control);
             await control.captureScreen('summary-empty');
             await completeTasks(control);
@@ -100,7 +103,7 @@ export const scenarios = [
         },
     },
     {
-        name: 'summary-invalid-answer',
+        name: 'summary-manual-time',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
@@ -116,6 +119,13 @@ export const scenarios = [
             await pressButton(page, 'Back');
             await page.getByText('What you typed was not saved').click();
             await openSummary(control);
+            await control.captureScreen('summary-invalid-answer');
+            await control.runInApp(async ({ userServices, captureScene }, id) => {
+                const { entryService, mediaService, store } = userServices;
+                const workDate = store.getState().today;
+                await entryService.addManualTime({ taskId: id, minutes: 45, workDate });
+                await mediaService.addPhoto({ taskId: id, uri: await captureScene(0) });
+            }, taskId);
         },
     },
     {
@@ -167,7 +177,7 @@ export const scenarios = [
         },
     },
     {
-        name: 'summary-unconfirmed-tasks',
+        name: 'sync-failed',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
@@ -178,15 +188,26 @@ export const scenarios = [
             await page.getByText('Not confirmed yet').waitFor();
             await control.captureScreen('summary-upload-unconfirmed');
             await pressButton(page, 'Done');
+            await control.captureScreen('summary-unconfirmed-tasks');
+            await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
+            await control.openRoute('SyncStatus');
         },
     },
     {
-        name: 'summary-uploading',
+        name: 'sync-sending',
         user: 'sam',
         async prepareScreen(page, control) {
+            // The captures can take longer than the timeout of the pending writes.
+            await control.runInApp(({ adapters }) => {
+                adapters.backend.requestTimeoutMs = 600_000;
+            });
             await completeTasks(control);
             await openSummary(control);
             await pressButton(page, 'Upload all');
+            await control.captureScreen('summary-uploading');
+            await pressButton(page, 'Keep working');
+            await control.captureScreen('summary-upload-running');
+            await control.openRoute('SyncStatus');
         },
     },
 ];

@@ -98,11 +98,16 @@ export const scenarios = [
             await control.captureScreen('conflict-taken');
             await pressButton(page, 'Back');
             await control.closeTaskWorkOrder(TASK_ID);
-            await pressButton(page, 'Review your changes');
+            await pressButton(page, 'Dismiss notice');
+            await control.openRoute('SyncStatus');
             await control.captureScreen('sync-offline');
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
             await pressButton(page, 'Re-apply 4 changes');
             await control.captureScreen('conflict-target');
+            const searchBox = page.getByPlaceholder('Task, work order or asset').last();
+            await searchBox.fill('hydraulic press');
+            await control.captureScreen('conflict-target-no-results');
+            await searchBox.clear();
             await page.getByRole('radio').first().click();
             await control.captureScreen('conflict-closed');
             await pressButton(page, 'Discard');
@@ -153,6 +158,21 @@ export const scenarios = [
                 siteId: 'harbor',
                 isDeleted: true,
             });
+            await control.openRoute('ConflictReview', { taskId: TASK_ID });
+        },
+    },
+    {
+        name: 'conflict-duration-question',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(_page, control) {
+            await addComment(control, TASK_ID, 'The new bearing is on order.');
+            await control.runInApp(
+                ({ userServices }, taskId) => userServices.timerService.startTimer(taskId),
+                TASK_ID
+            );
+            await control.advanceClock(13 * 60);
+            await control.receiveDocument('tasks', { id: TASK_ID, isDeleted: true });
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
         },
     },
