@@ -26,7 +26,7 @@ test('check 8: "Upload all", two taps from Home, uploads 3 tasks and empties Sum
 
     expect(await screen.findByText('3 of 3 uploaded')).toBeOnTheScreen();
     await pressButton('Done');
-    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+    expect(await screen.findByText('Completed tasks are uploaded')).toBeOnTheScreen();
     expect(taskIds.map((taskId) => getTask(device, taskId).status)).toEqual(
         Array(3).fill(TaskStatus.UPLOADED)
     );

@@ -48,7 +48,7 @@ describe("a technician's day", () => {
         await pressButton(page, 'Upload all');
         await page.getByRole('heading', { name: '3 of 3 uploaded' }).waitFor();
         await pressButton(page, 'Done');
-        await page.getByText('Everything is uploaded').waitFor();
+        await page.getByText('Completed tasks are uploaded').waitFor();
 
         expect(sortBy(await site.cmms.getSubmittedEntries(), ['taskId'])).toMatchObject(
             site.tasks.map((task, index) => ({
