@@ -60,7 +60,8 @@ const profileNames = parseList('devices', options.devices, Object.keys(DEVICE_PR
 const themes = parseList('themes', options.themes, ['light', 'dark']);
 const scale = parsePositiveNumber('scale', options.scale);
 const concurrency = parsePositiveNumber('concurrency', options.concurrency);
-const scenarios = await loadScenarios(options.only?.split(','));
+const selectors = options.only?.split(',');
+const scenarios = await loadScenarios(selectors);
 
 const [{ url, stopServer }, browser] = await Promise.all([startPreviewServer(), launchBrowser()]);
 
@@ -83,7 +84,7 @@ async function captureDevice(profileName) {
     const sheetPaths = await writeContactSheets(browser, {
         screenshots: screenshotsByScenario.flat(),
         deviceProfile: DEVICE_PROFILES[profileName],
-        pathPrefix: `${OUTPUT_DIRECTORY}/contact-sheets/${kebabCase(options.only ?? 'all')}.${profileName}`,
+        pathPrefix: `${OUTPUT_DIRECTORY}/contact-sheets/${kebabCase(selectors?.[0] ?? 'all')}.${profileName}`,
     });
     sheetPaths.forEach((sheetPath) => console.log(`Contact sheet: ${sheetPath}`));
 }
