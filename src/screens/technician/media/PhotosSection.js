@@ -76,10 +76,13 @@ const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
             </ListSection>
         ) : null;
     }
+    const title = canEdit
+        ? formatPhotosTitle(photos.length)
+        : `Photos · ${formatNumber(photos.length)}`;
     return (
         <View>
             <SectionHeader
-                title={formatPhotosTitle(photos.length)}
+                title={title}
                 actionLabel="Add"
                 actionAriaLabel="Add more photos"
                 onAction={canAdd ? openCamera : undefined}

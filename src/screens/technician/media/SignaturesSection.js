@@ -8,13 +8,14 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectEntriesOfType } from '../../../store/selectors/entries';
 import { selectCanWorkOnTask } from '../../../store/selectors/tasks';
 import { formatCountOfTotal } from '../../../utils/labelFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 import SignatureRow from './SignatureRow';
 
 const SignaturesSection = ({ taskId }) => {
     const navigation = useNavigation();
     const signatures = useSelector(selectEntriesOfType, taskId, EntryType.SIGNATURE);
-    const canAdd =
-        useSelector(selectCanWorkOnTask, taskId) && signatures.length < MAX_SIGNATURE_COUNT;
+    const canWork = useSelector(selectCanWorkOnTask, taskId);
+    const canAdd = canWork && signatures.length < MAX_SIGNATURE_COUNT;
     const openSignaturePad = () => navigation.navigate(RouteName.SIGNATURE, { taskId });
 
     if (signatures.length === 0) {
@@ -30,9 +31,12 @@ const SignaturesSection = ({ taskId }) => {
             </ListSection>
         ) : null;
     }
+    const countText = canWork
+        ? formatCountOfTotal(signatures.length, MAX_SIGNATURE_COUNT)
+        : formatNumber(signatures.length);
     return (
         <ListSection
-            title={`Signatures · ${formatCountOfTotal(signatures.length, MAX_SIGNATURE_COUNT)}`}
+            title={`Signatures · ${countText}`}
             actionLabel="Add"
             actionAriaLabel="Collect a signature"
             onAction={canAdd ? openSignaturePad : undefined}

@@ -12,7 +12,7 @@ import PartView from './PartView';
 
 const EMPTY_DETAIL_PROPS = {
     icon: 'nut',
-    title: 'No part open',
+    title: 'No part selected',
     message: 'Choose a part to see its stock and bin.',
 };
 

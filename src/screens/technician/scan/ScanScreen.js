@@ -22,7 +22,7 @@ import { useIsLandscape } from './useIsLandscape';
 
 const EMPTY_DETAIL_PROPS = {
     icon: 'engine-outline',
-    title: 'Nothing open',
+    title: 'Nothing selected',
     message: 'Choose an asset or a part to see it here.',
 };
 
