@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { buildPart } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';
-import { storePartsPage } from '../../tests/support/partBuilders';
+import { storePartsPage } from '../../tests/support/catalogBuilders';
 import { receiveChange } from '../../tests/support/syncControls';
 import { searchCatalogIndex } from '../domain/catalogIndex';
 

@@ -11,13 +11,8 @@ import {
 import { addPhoto } from '../../tests/support/mediaEntries';
 import { getOutboxItems } from '../../tests/support/outboxItems';
 import { acceptSignIn, CREDENTIALS } from '../../tests/support/sessionControls';
-import {
-    buildError,
-    connectIdleBackend,
-    createDeferred,
-    flushPromises,
-    logTime,
-} from '../../tests/support/syncControls';
+import { createDeferred, flushPromises } from '../../tests/support/promises';
+import { buildError, connectIdleBackend, logTime } from '../../tests/support/syncControls';
 import { selectTaskSyncState } from '../store/selectors/sync';
 import { selectNextNotices } from '../store/selectors/syncStatus';
 import { SyncState } from '../store/selectors/tasks';

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../tests/support/createTestServices';
-import { connectIdleBackend, flushPromises } from '../../tests/support/syncControls';
+import { flushPromises } from '../../tests/support/promises';
+import { connectIdleBackend } from '../../tests/support/syncControls';
 
 let device;
 

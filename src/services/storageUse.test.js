@@ -3,7 +3,8 @@ import { Buffer } from 'node:buffer';
 import { range, sumBy } from 'es-toolkit';
 import { buildPart, buildTask, SAM } from '../../tests/support/builders';
 import { createTestServices } from '../../tests/support/createTestServices';
-import { createDeferred, logTime } from '../../tests/support/syncControls';
+import { createDeferred } from '../../tests/support/promises';
+import { logTime } from '../../tests/support/syncControls';
 import { selectOwnTaskRows } from '../store/selectors/taskLists';
 
 const MAX_EDIT_BYTES = 2000;

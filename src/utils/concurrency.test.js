@@ -1,4 +1,4 @@
-import { createDeferred, flushPromises } from '../../tests/support/syncControls';
+import { createDeferred, flushPromises } from '../../tests/support/promises';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 
 describe('createSerialQueue', () => {

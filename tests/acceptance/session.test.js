@@ -6,7 +6,7 @@ import { createTestServices } from '../support/createTestServices';
 import { buildPhoto, storeRemoteFile } from '../support/mediaEntries';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { suspendApp } from '../support/sessionControls';
-import { createDeferred } from '../support/syncControls';
+import { createDeferred } from '../support/promises';
 import { createTestSite } from '../support/testSite';
 
 const TASK_TITLE = 'Replace drive-end bearing';

@@ -11,7 +11,7 @@ import {
 } from '../support/createTaskDevice';
 import { createTestDevice } from '../support/createTestDevice';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
-import { createDeferred } from '../support/syncControls';
+import { createDeferred } from '../support/promises';
 import { createTestSite } from '../support/testSite';
 
 async function signInWithTasks(taskCount) {

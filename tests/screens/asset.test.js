@@ -14,7 +14,7 @@ import {
 } from '../support/builders';
 import { getButton } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import { buildAssetDownload, buildHistoryItem } from '../support/partBuilders';
+import { buildAssetDownload, buildHistoryItem } from '../support/catalogBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { scanBarcode } from '../support/scanning';
 import { receiveChange } from '../support/syncControls';

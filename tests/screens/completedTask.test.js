@@ -4,9 +4,10 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry, buildPart, TEST_TIME } from '../support/builders';
 import { createTaskDevice, TASK_ID } from '../support/createTaskDevice';
 import { addPhoto, addSignature, getEntries } from '../support/mediaEntries';
-import { buildPartEntry } from '../support/partBuilders';
+import { buildPartEntry } from '../support/catalogBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
-import { connectIdleBackend, createDeferred } from '../support/syncControls';
+import { createDeferred } from '../support/promises';
+import { connectIdleBackend } from '../support/syncControls';
 
 const TASK_TITLE = /Replace drive-end bearing/;
 const BEARING = buildPart();

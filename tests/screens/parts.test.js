@@ -4,7 +4,7 @@ import { selectPartEntries } from '../../src/store/selectors/partUsage';
 import { ALEX, buildPart, buildTask } from '../support/builders';
 import { getButton, pressButtonTwice } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import { buildHistoryItem, buildPartEntry, storePartsPage } from '../support/partBuilders';
+import { buildHistoryItem, buildPartEntry, storePartsPage } from '../support/catalogBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import { scanBarcode, typeWithHardwareScanner } from '../support/scanning';
 import { receiveChange } from '../support/syncControls';

@@ -5,7 +5,7 @@ import { ALEX, buildPart, buildTimeEntry, DEFAULT_ASSET } from '../support/build
 import { getButton } from '../support/buttons';
 import { createTaskDevice, TASK_ID } from '../support/createTaskDevice';
 import { createTestServices } from '../support/createTestServices';
-import { buildAssetDownload, buildHistoryItem } from '../support/partBuilders';
+import { buildAssetDownload, buildHistoryItem } from '../support/catalogBuilders';
 import { pressButton, renderApp } from '../support/renderApp';
 
 describe('Task detail', () => {

@@ -5,7 +5,7 @@ import { selectPartEntries } from '../../src/store/selectors/partUsage';
 import { ALEX, buildAsset, buildPart, buildTask, DEFAULT_ASSET } from '../support/builders';
 import { getButton } from '../support/buttons';
 import { createTestServices } from '../support/createTestServices';
-import { buildAssetDownload, buildHistoryItem, storePartsPage } from '../support/partBuilders';
+import { buildAssetDownload, buildHistoryItem, storePartsPage } from '../support/catalogBuilders';
 import { pressButton, renderApp, runAndSettle, typeText } from '../support/renderApp';
 import {
     findCameraScanner,

@@ -19,10 +19,11 @@ import {
 } from '../support/createTaskDevice';
 import { addPhoto } from '../support/mediaEntries';
 import { refuseLastItem } from '../support/outboxItems';
-import { storePartsPage } from '../support/partBuilders';
+import { storePartsPage } from '../support/catalogBuilders';
 import { buildTaskInput } from '../support/planning';
 import { pressButton, renderApp, runAndSettle } from '../support/renderApp';
-import { buildError, connectIdleBackend, createDeferred, logTime } from '../support/syncControls';
+import { createDeferred } from '../support/promises';
+import { buildError, connectIdleBackend, logTime } from '../support/syncControls';
 
 const openSyncStatus = (device) => renderApp(device, RouteName.SYNC_STATUS);
 

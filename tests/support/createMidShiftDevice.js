@@ -18,7 +18,7 @@ import { TASK_ID } from './createTaskDevice';
 import { createTestServices } from './createTestServices';
 import { addPhoto, addSignature } from './mediaEntries';
 import { refuseLastItem } from './outboxItems';
-import { buildAssetDownload, buildHistoryItem, buildPartEntry } from './partBuilders';
+import { buildAssetDownload, buildHistoryItem, buildPartEntry } from './catalogBuilders';
 import { buildReport, buildTaskInput } from './planning';
 
 export const PART = buildPart();

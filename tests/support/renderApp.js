@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../src/App';
 import { createTestViews } from './createTestViews';
-import { flushPromises } from './syncControls';
+import { flushPromises } from './promises';
 
 configure({ asyncUtilTimeout: 60_000 });
 

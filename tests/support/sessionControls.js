@@ -1,6 +1,6 @@
 // Drives the session and the app state of a TestDevice.
 import { millisecondsInHour } from 'date-fns/constants';
-import { flushPromises } from './syncControls';
+import { flushPromises } from './promises';
 
 export const SESSION_DURATION_MS = 16 * millisecondsInHour;
 export const CREDENTIALS = Object.freeze({ username: 'sam', password: 'correct password' });

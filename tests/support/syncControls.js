@@ -40,19 +40,6 @@ export async function getSubmittedLabor(site) {
     return entries.map(({ taskId, userId, minutes }) => ({ taskId, userId, minutes }));
 }
 
-/** Returns `{ promise, resolve }`. */
-export function createDeferred() {
-    const deferred = {};
-    deferred.promise = new Promise((resolve) => {
-        deferred.resolve = resolve;
-    });
-    return deferred;
-}
-
-export function flushPromises() {
-    return new Promise((resolve) => setImmediate(resolve));
-}
-
 /** Applies a change to `record` as a sync does. */
 export function receiveChange(device, collection, record, changes) {
     const document = { ...record, ...changes, updatedAtMicros: record.updatedAtMicros + 1 };

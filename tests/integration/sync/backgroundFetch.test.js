@@ -1,7 +1,8 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { addPhoto } from '../../support/mediaEntries';
 import { getOutboxItems } from '../../support/outboxItems';
-import { createDeferred, flushPromises, logTime } from '../../support/syncControls';
+import { createDeferred, flushPromises } from '../../support/promises';
+import { logTime } from '../../support/syncControls';
 import { startShift } from './startShift';
 
 function runBackgroundFetch(device) {

@@ -3,12 +3,8 @@ import { Collection } from '@shiftwrench/functions/shared/constants';
 import { selectHasUnsentWork } from '../../../src/store/selectors/sync';
 import { selectOwnTasks } from '../../../src/store/selectors/tasks';
 import { addPhoto } from '../../support/mediaEntries';
-import {
-    completeAndUpload,
-    createDeferred,
-    getSubmittedLabor,
-    logTime,
-} from '../../support/syncControls';
+import { createDeferred } from '../../support/promises';
+import { completeAndUpload, getSubmittedLabor, logTime } from '../../support/syncControls';
 import { startShift } from './startShift';
 
 async function switchUser(device, user) {

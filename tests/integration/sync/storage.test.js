@@ -4,7 +4,7 @@ import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { buildPart } from '../../support/builders';
 import { getTask } from '../../support/createTaskDevice';
 import { createTestServices } from '../../support/createTestServices';
-import { storePartsPage } from '../../support/partBuilders';
+import { storePartsPage } from '../../support/catalogBuilders';
 import { completeAndUpload, getSubmittedLabor, logTime } from '../../support/syncControls';
 import { startShift } from './startShift';
 

@@ -5,10 +5,10 @@ import { selectOwnTasks } from '../../../src/store/selectors/tasks';
 import { getTask, getTimeEntries } from '../../support/createTaskDevice';
 import { createTestDevice } from '../../support/createTestDevice';
 import { getOutboxItems } from '../../support/outboxItems';
+import { createDeferred } from '../../support/promises';
 import {
     buildError,
     completeAndUpload,
-    createDeferred,
     getSubmittedLabor,
     logTime,
 } from '../../support/syncControls';
