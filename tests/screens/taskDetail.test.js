@@ -464,3 +464,14 @@ describe('hold and handover', () => {
         expect(screen.getByText(NOTE)).toBeOnTheScreen();
     });
 });
+
+test('downloads once for reconnections in quick succession', async () => {
+    const device = await openTask();
+    const pullSpy = jest.spyOn(device.snapshotService, 'pullTaskEntries');
+
+    for (const isConnected of [true, false, true]) {
+        await runAndSettle(() => device.serverService.setConnected(isConnected));
+    }
+
+    expect(pullSpy).toHaveBeenCalledTimes(1);
+});

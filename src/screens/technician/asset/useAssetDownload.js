@@ -1,14 +1,9 @@
-import { throttle } from 'es-toolkit';
-import { useEffect, useMemo } from 'react';
-
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSelector } from '../../../hooks/useSelector';
+import { useThrottledRefresh } from '../../../hooks/useThrottledRefresh';
 import { selectAssetDownload } from '../../../store/selectors/catalog';
 import { selectCanDownload } from '../../../store/selectors/session';
-
-/** When one query of a refresh fails and the other succeeds, that is itself a reconnection. */
-const MIN_REFRESH_INTERVAL_MS = 5000;
 
 /**
  * Refreshes the asset's history and meters on mount and on each reconnection, without a toast on
@@ -34,16 +29,7 @@ export function useAssetDownload(assetId) {
         repeatIntervalMs: 0,
     });
 
-    const requestRefresh = useMemo(
-        () => throttle(refreshAsset, MIN_REFRESH_INTERVAL_MS),
-        [refreshAsset]
-    );
-    useEffect(() => requestRefresh.cancel, [requestRefresh]);
-    useEffect(() => {
-        if (canDownload) {
-            requestRefresh();
-        }
-    }, [canDownload, requestRefresh]);
+    useThrottledRefresh(refreshAsset, canDownload);
 
     return { download, canDownload, isRefreshing, refreshError, reloadAction, olderHistoryAction };
 }

@@ -1,9 +1,10 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
+import { useThrottledRefresh } from '../../../hooks/useThrottledRefresh';
 import { selectAssetDownload } from '../../../store/selectors/catalog';
 import { selectIsOnline } from '../../../store/selectors/session';
 import { selectTask } from '../../../store/selectors/tasks';
@@ -46,11 +47,7 @@ export function useTaskDownload(taskId) {
         setDownloadStatus(hasSucceeded ? DownloadStatus.SUCCEEDED : DownloadStatus.FAILED);
     }, [assetService, clock, snapshotService, store, syncService, taskId]);
 
-    useEffect(() => {
-        if (isOnline) {
-            downloadTask();
-        }
-    }, [downloadTask, isOnline]);
+    useThrottledRefresh(downloadTask, isOnline);
 
     return { downloadStatus, downloadTask };
 }
