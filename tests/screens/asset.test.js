@@ -83,6 +83,14 @@ describe('Asset view', () => {
         });
     });
 
+    test('counts a task that was handed over and then finished as one service', async () => {
+        const assetHistory = range(2).map(() => buildHistoryItem({ taskId: 'task-finished' }));
+
+        await openAsset({ ...HISTORY_RECORDS, assetHistory });
+
+        expect(screen.getByLabelText('Services: 1')).toBeOnTheScreen();
+    });
+
     test('marks a partial history, whose older pages need a connection', async () => {
         const download = buildAssetDownload({ olderHistoryCursor: ['2026-10-14', 'history-1'] });
         await openAsset({ assetHistory: [buildHistoryItem()], assetDownloads: [download] });

@@ -16,7 +16,7 @@ export function buildPartEntry(part, fields) {
 export function buildHistoryItem(fields) {
     return buildSnapshot('history', {
         assetId: DEFAULT_ASSET.id,
-        taskId: 'past-task',
+        taskId: null,
         date: '2026-10-14',
         summary: 'Replaced the mechanical seal',
         laborMinutes: 60,

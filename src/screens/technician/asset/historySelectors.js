@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import { isTaskUnfinished } from '../../../domain/taskListMembership';
 import { selectAssetHistory } from '../../../store/selectors/catalog';
 import { selectTask } from '../../../store/selectors/tasks';
@@ -8,11 +10,12 @@ export function selectIsUnfinishedWork(state, historyItem) {
     return task !== undefined && isTaskUnfinished(task);
 }
 
-/** The asset's history without unfinished work, newest first. Each call returns a new array. */
+/** The newest history item of each finished task, newest first. Each call returns a new array. */
 export function selectAssetServices(state, assetId) {
-    return selectAssetHistory(state, assetId).filter(
+    const finishedItems = selectAssetHistory(state, assetId).filter(
         (item) => !selectIsUnfinishedWork(state, item)
     );
+    return uniqBy(finishedItems, (item) => item.taskId ?? item.id);
 }
 
 export function selectLastServiceDate(state, assetId) {
