@@ -225,16 +225,28 @@ describe('a report', () => {
         expect(selectTaskCreations(device.getState())).toEqual([]);
     });
 
-    test('offers to correct its refused task in place of creating another', async () => {
-        await renderReport();
-        await runAndSettle(async () => {
-            await device.assignmentService.createTask(buildTaskInput({ problemReportId: LEAK.id }));
-            await refuseNextCall(device, ErrorCode.CMMS_REFUSED);
+    describe('whose task was refused', () => {
+        const description = 'Replace the shaft seal';
+
+        beforeEach(async () => {
+            await renderReport();
+            await runAndSettle(async () => {
+                await device.assignmentService.createTask(
+                    buildTaskInput({ problemReportId: LEAK.id, description })
+                );
+                await refuseNextCall(device, ErrorCode.CMMS_REFUSED);
+            });
         });
 
-        await pressButton('Correct task');
+        test('offers to correct that task instead of creating another', async () => {
+            await pressButton('Correct task');
 
-        expect(screen.getByDisplayValue(buildTaskInput().description)).toBeOnTheScreen();
+            expect(screen.getByDisplayValue(description)).toBeOnTheScreen();
+        });
+
+        test('does not list that task as a possible duplicate', () => {
+            expect(screen.queryByText(description)).toBeNull();
+        });
     });
 
     test('is not dismissed without a reason', async () => {

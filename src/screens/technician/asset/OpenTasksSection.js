@@ -13,10 +13,11 @@ import TaskListRow from './TaskListRow';
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 20;
 
-const OpenTasksSection = ({ assetId, title = 'Open tasks' }) => {
-    const tasks = useSelector(selectUnfinishedAssetTasks, assetId);
+const OpenTasksSection = ({ assetId, excludedTaskId, title = 'Open tasks' }) => {
+    const assetTasks = useSelector(selectUnfinishedAssetTasks, assetId);
     const hasAllTasks = useSelector(selectIsDownloadComplete, Collection.TASKS);
     const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+    const tasks = assetTasks.filter((task) => task.id !== excludedTaskId);
     const hasTasks = tasks.length > 0;
     return (
         <ListSection title={hasTasks ? `${title} · ${formatNumber(tasks.length)}` : title}>
