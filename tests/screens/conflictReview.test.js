@@ -384,3 +384,14 @@ test('a notice moves the open screen down without remounting it', async () => {
     expect(screen.getByRole('button', { name: 'Dismiss notice' })).toBeOnTheScreen();
     expect(taskDetail).toBeOnTheScreen();
 });
+
+test("an open task's banner waits until its notice is dismissed", async () => {
+    const device = await createTaskDevice();
+    await renderApp(device, RouteName.TASK_DETAIL, { taskId: TASK_ID });
+    await runAndSettle(() => changeTask(device, REASSIGNED));
+    expect(screen.queryByText('Assigned to Alex Novak')).toBeNull();
+
+    await pressButton('Dismiss notice');
+
+    expect(screen.getByText('Assigned to Alex Novak')).toBeOnTheScreen();
+});

@@ -137,6 +137,8 @@ export const scenarios = [
             await pressControl(page, 'Cancel');
             await pressControl(page, 'Later');
             await control.reassignTask(TASK_ID, 'user-alex');
+            await control.captureScreen('task-reassigned-notice');
+            await pressControl(page, 'Dismiss notice');
         },
     },
     {
@@ -178,6 +180,7 @@ export const scenarios = [
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
             await control.captureScreen('task-uploading');
             await receiveTask({ status: 'uploaded', uploadedAt: now, submissionId: null });
+            await pressControl(page, 'Dismiss notice');
         },
     },
     {

@@ -70,6 +70,10 @@ export const selectNextNotices = createSelector([(state) => state.notices], (not
     return unseenNotices.filter((notice) => notice.code === unseenNotices[0].code);
 });
 
+export function selectHasVisibleNotice(state, taskId) {
+    return selectNextNotices(state).some((notice) => notice.id === taskId);
+}
+
 /** The tasks that can take the entries of `taskId`, itself included if queued. A new array. */
 export function selectReapplyTargets(state, taskId) {
     const ownTasks = selectOwnTasks(state).filter(({ id }) => !selectIsTaskLocked(state, id));

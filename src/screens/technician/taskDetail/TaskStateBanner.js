@@ -9,6 +9,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectToday } from '../../../store/selectors/session';
 import { selectEntryConflictCode } from '../../../store/selectors/sync';
+import { selectHasVisibleNotice } from '../../../store/selectors/syncStatus';
 import {
     selectIsReleasePending,
     selectIsTaskLocked,
@@ -24,9 +25,14 @@ const TaskStateBanner = ({ task }) => {
     const isLocked = useSelector(selectIsTaskLocked, task.id);
     const isReleasePending = useSelector(selectIsReleasePending, task.id);
     const colleagueName = useSelector(selectColleagueName, task.assigneeId);
+    const hasVisibleNotice = useSelector(selectHasVisibleNotice, task.id);
     const appendTime = (label, time) =>
         time ? `${label} · ${formatTimestamp(time, today)}` : label;
 
+    // The notice above the screen states the same cause until it is dismissed.
+    if (hasVisibleNotice) {
+        return null;
+    }
     if (entryConflictCode !== null) {
         return (
             <InlineBanner
