@@ -68,7 +68,7 @@ const ConfirmDialog = ({
                             {cancelButton}
                         </>
                     ) : (
-                        <FooterActions hasMainAction={!isDestructive}>
+                        <FooterActions hasMainAction={!isDestructive} style={styles.buttonPair}>
                             {cancelButton}
                             {confirmButton}
                         </FooterActions>
@@ -92,6 +92,8 @@ const createStyles = ({ colors, radii, spacing }) => ({
     },
     body: { gap: spacing.md },
     actions: { gap: spacing.sm },
+    // When the pair stacks, the cancel button is last, as it is in a stack of three.
+    buttonPair: { flexWrap: 'wrap-reverse' },
 });
 
 export default ConfirmDialog;
