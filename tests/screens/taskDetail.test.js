@@ -173,6 +173,35 @@ describe('status', () => {
     });
 });
 
+describe('a task that is not on the device, after the session has expired', () => {
+    const task = buildTask({ description: 'Repack the gland' });
+    let device;
+    let navigationRef;
+
+    beforeEach(async () => {
+        device = await createTaskDevice();
+        await connectIdleBackend(device);
+        device.serverService.updateConnection({ sessionErrorCode: ErrorCode.SESSION_EXPIRED });
+        ({ navigationRef } = await renderApp(device, RouteName.TASK_DETAIL, { taskId: task.id }));
+    });
+
+    test('leads to sign-in', async () => {
+        await pressButton('Sign in');
+
+        expect(navigationRef.getCurrentRoute().name).toBe(RouteName.SESSION_RENEWAL);
+    });
+
+    test('opens when the session is renewed', async () => {
+        device.backend.getDocument.mockImplementation(async (_userId, collection, id) =>
+            id === task.id ? task : device.store.getSnapshot(collection, id)
+        );
+
+        await runAndSettle(() => device.serverService.renewSession(device.getState().profile));
+
+        expect(screen.getByRole('heading', { name: 'Repack the gland' })).toBeOnTheScreen();
+    });
+});
+
 describe('footer', () => {
     test.each([
         ['Assign to me', 'Assigned', { assigneeId: null }],

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ActionButton, EmptyView, LoadingView } from '../../../components/common';
-import { getUserMessage } from '../../../config/userMessages';
+import { RouteName } from '../../../config/routeNames';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectSessionErrorCode } from '../../../store/selectors/session';
 import { DownloadStatus } from './useTaskDownload';
 
 /** The content for a task that the device does not have, such as one opened from a notification. */
 const MissingTaskView = ({ downloadStatus, onRetry, onClose }) => {
-    const sessionErrorCode = useSelector(selectSessionErrorCode);
+    const navigation = useNavigation();
+    const hasSessionEnded = useSelector(selectSessionErrorCode) !== null;
     const isCatalogLoaded = useSelector((state) => state.isCatalogLoaded);
 
     if (downloadStatus === DownloadStatus.LOADING || !isCatalogLoaded) {
@@ -30,12 +33,24 @@ const MissingTaskView = ({ downloadStatus, onRetry, onClose }) => {
             variant="unavailable"
             title="This task is not on this device yet"
             message={
-                sessionErrorCode === null
-                    ? 'It opens as soon as the connection is back.'
-                    : getUserMessage({ code: sessionErrorCode })
+                hasSessionEnded
+                    ? 'It opens after you sign in again.'
+                    : 'It opens as soon as the connection is back.'
             }
         >
-            <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={onRetry} />
+            {hasSessionEnded ? (
+                <ActionButton
+                    label="Sign in"
+                    onPress={() => navigation.navigate(RouteName.SESSION_RENEWAL)}
+                />
+            ) : (
+                <ActionButton
+                    label="Try again"
+                    icon="refresh"
+                    variant="secondary"
+                    onPress={onRetry}
+                />
+            )}
         </EmptyView>
     );
 };

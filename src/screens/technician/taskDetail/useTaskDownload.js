@@ -6,7 +6,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSelector } from '../../../hooks/useSelector';
 import { useThrottledRefresh } from '../../../hooks/useThrottledRefresh';
 import { selectAssetDownload } from '../../../store/selectors/catalog';
-import { selectIsOnline } from '../../../store/selectors/session';
+import { selectCanDownload } from '../../../store/selectors/session';
 import { selectTask } from '../../../store/selectors/tasks';
 import { hasDelayElapsed } from '../../../utils/elapsedTime';
 
@@ -19,14 +19,14 @@ export const DownloadStatus = Object.freeze({
 });
 
 /**
- * On mount and on reconnection, pulls the task if the device lacks it, colleagues' entries on it,
- * and its asset's meters and history unless they were just downloaded.
+ * On mount, reconnection and session renewal, pulls the task if the device lacks it, colleagues'
+ * entries on it, and its asset's meters and history unless they were just downloaded.
  */
 export function useTaskDownload(taskId) {
     const { store, clock, assetService, snapshotService, syncService } = useServices();
-    const isOnline = useSelector(selectIsOnline);
+    const canDownload = useSelector(selectCanDownload);
     const [downloadStatus, setDownloadStatus] = useState(
-        isOnline ? DownloadStatus.LOADING : DownloadStatus.FAILED
+        canDownload ? DownloadStatus.LOADING : DownloadStatus.FAILED
     );
 
     const downloadTask = useCallback(async () => {
@@ -47,7 +47,7 @@ export function useTaskDownload(taskId) {
         setDownloadStatus(hasSucceeded ? DownloadStatus.SUCCEEDED : DownloadStatus.FAILED);
     }, [assetService, clock, snapshotService, store, syncService, taskId]);
 
-    useThrottledRefresh(downloadTask, isOnline);
+    useThrottledRefresh(downloadTask, canDownload);
 
     return { downloadStatus, downloadTask };
 }
