@@ -342,7 +342,7 @@ describe('manual time', () => {
         return device;
     }
 
-    test('saves a quick chip once on a double tap', async () => {
+    test('saves a preset duration once on a double tap', async () => {
         const device = await openTask();
         await pressButton('Time');
         await pressButton('45m', 'radio');

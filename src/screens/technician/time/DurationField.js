@@ -1,4 +1,4 @@
-import { ChipGroup } from '../../../components/common';
+import { SegmentedControl } from '../../../components/common';
 import { TextField } from '../../../components/form';
 import { formatMinutes } from '../../../utils/durationFormat';
 import { formatNumber } from '../../../utils/numberFormat';
@@ -8,7 +8,7 @@ const QUICK_OPTIONS = [15, 30, 45, 60, 120]
     .map(formatMinutes)
     .map((text) => ({ value: text, label: text }));
 
-/** `value` is text for parseDuration, typed or set by a chip. */
+/** `value` is text for parseDuration, typed or selected from QUICK_OPTIONS. */
 const DurationField = ({ value, onChange, error, onSubmit }) => (
     <>
         <TextField
@@ -25,11 +25,11 @@ const DurationField = ({ value, onChange, error, onSubmit }) => (
             maxLength={MAX_DURATION_TEXT_LENGTH}
             selectTextOnFocus
         />
-        <ChipGroup
+        <SegmentedControl
             label="Common times"
             options={QUICK_OPTIONS}
             value={value}
-            onChange={(text) => onChange(text ?? '')}
+            onChange={onChange}
         />
     </>
 );
