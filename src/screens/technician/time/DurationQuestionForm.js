@@ -96,7 +96,7 @@ const DurationQuestionForm = ({ question }) => {
             <ConfirmDialog
                 isVisible={isConfirmingDiscard}
                 title="Discard this timer?"
-                message="None of its time is logged. Other time on the task stays."
+                message="None of its time will be logged. Other time on the task stays."
                 confirmLabel="Discard timer"
                 isDestructive
                 onConfirm={discardAction.runAction}

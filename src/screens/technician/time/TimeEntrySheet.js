@@ -66,7 +66,7 @@ const TimeEntrySheet = ({ taskId, entry, onClose }) => {
                     entryId={entry.id}
                     draftId={draftId}
                     title={`Delete ${formatMinutesInWords(entry.minutes)}?`}
-                    message="This time is removed from the task."
+                    message="This time will be removed from the task."
                     confirmLabel="Delete time"
                     onDeleted={onClose}
                 />
