@@ -43,6 +43,11 @@ export const scenarios = [
             await numberField.blur();
             await scrollToCenter(numberField);
             await control.captureScreen('checklist-problems');
+            await pressControl(page, 'Report this problem: Steam pressure');
+            await pressControl(page, 'Send report');
+            await page.getByText(/^Report saved/).click();
+            await scrollToCenter(numberField);
+            await control.captureScreen('checklist-problem-reported');
             await page
                 .getByRole('textbox', { name: 'Flame color' })
                 .fill('Blue and steady, with a slight lift at high fire.');
@@ -100,7 +105,7 @@ export const scenarios = [
         },
     },
     {
-        name: 'meter-edit',
+        name: 'meter-delete',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
@@ -119,6 +124,8 @@ export const scenarios = [
             await scrollToCenter(readingRow);
             await control.captureScreen('meter-readings');
             await readingRow.click();
+            await control.captureScreen('meter-edit');
+            await pressControl(page, 'Delete');
         },
     },
     {

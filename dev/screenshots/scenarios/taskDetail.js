@@ -184,12 +184,21 @@ export const scenarios = [
         },
     },
     {
-        name: 'task-colleague-work',
+        name: 'task-clock-changed',
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
+            await control.advanceClock(9 * 60);
             await receiveColleagueTime(control);
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await control.captureScreen('task-colleague-work');
+            await pressControl(page, 'Status: Assigned');
+            await control.captureScreen('task-status-not-started');
+            await pressControl(page, /Assigned/, 'radio');
+            await pressControl(page, 'Start');
+            await page.getByRole('timer').waitFor();
+            await control.advanceClock(-60);
+            await pressControl(page, 'Stop timer');
         },
     },
     {
@@ -210,13 +219,15 @@ export const scenarios = [
         },
     },
     {
-        name: 'task-manager-assigned',
+        name: 'task-deleted',
         user: 'manager',
         network: 'offline',
         async prepareScreen(page, control) {
             await control.openRoute('TaskDetail', { taskId: QUEUED_TASK_ID });
             await control.captureScreen('task-manager-queued');
             await control.openRoute('TaskDetail', { taskId: TASK_ID });
+            await control.captureScreen('task-manager-assigned');
+            await control.receiveDocument('tasks', { id: TASK_ID, isDeleted: true });
         },
     },
     {
@@ -233,12 +244,16 @@ export const scenarios = [
         },
     },
     {
-        name: 'task-not-found',
+        name: 'task-session-ended',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.denyTaskReads();
             await control.openRoute('TaskDetail', { taskId: 'task-deleted' });
             await page.getByText('Task not found').waitFor();
+            await control.captureScreen('task-not-found');
+            await pressControl(page, 'Back to your tasks');
+            await control.expireSession();
+            await control.openRoute('TaskDetail', { taskId: 'task-not-downloaded' });
         },
     },
     {
