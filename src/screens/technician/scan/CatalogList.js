@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AppText, EmptyView, LoadingView, SectionHeader } from '../../../components/common';
@@ -40,16 +40,17 @@ const CatalogList = ({
     const { spacing } = useTheme();
     const styles = useStyles(createStyles);
     const listRef = useRef(null);
-    const deferredQuery = useDeferredValue(query.trim());
-    const { records, isIndexReady } = useCatalogSearch(collection, deferredQuery);
+    // Not deferred: FlashList crashes if a render with new data is interrupted.
+    const trimmedQuery = query.trim();
+    const { records, isIndexReady } = useCatalogSearch(collection, trimmedQuery);
     const { noun, icon } = CATALOG_DISPLAY[collection];
     const recordCount = records.length;
-    const isTruncated = deferredQuery !== '' && recordCount >= DEFAULT_RESULT_LIMIT;
+    const isTruncated = trimmedQuery !== '' && recordCount >= DEFAULT_RESULT_LIMIT;
 
     useReportRowCounts({ matchCount: recordCount + otherMatchCount });
     useEffect(() => {
         listRef.current.scrollToTop({ animated: false });
-    }, [deferredQuery]);
+    }, [trimmedQuery]);
 
     const renderRecord = useCallback(
         ({ item, index }) => (
@@ -70,7 +71,7 @@ const CatalogList = ({
         if (!isIndexReady) {
             return <LoadingView message={`Loading the ${noun}s…`} />;
         }
-        if (deferredQuery !== '') {
+        if (trimmedQuery !== '') {
             return otherMatchCount > 0 ? null : <NoMatchesView collections={searchedCollections} />;
         }
         return (
@@ -84,7 +85,7 @@ const CatalogList = ({
 
     const header = (
         <View style={styles.header}>
-            <DownloadNotice collections={[collection]} />
+            {isIndexReady ? <DownloadNotice collections={[collection]} /> : null}
             {children}
             {title && recordCount > 0 ? <SectionHeader title={title} /> : <View />}
         </View>
@@ -112,7 +113,7 @@ const CatalogList = ({
 };
 
 const createStyles = ({ spacing }) => ({
-    content: { paddingHorizontal: spacing.lg },
+    content: { flexGrow: 1, paddingHorizontal: spacing.lg },
     header: { gap: spacing.sm },
     footer: { paddingTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ListSection } from '../../../components/common';
@@ -15,7 +15,7 @@ const WINDOW_HEIGHT_PER_ASSET_ROW = 130;
 
 /** The best asset matches of `query`, followed by its part matches. */
 const ScanSearchResults = ({ query, selectedAssetId, selectedPartId, bottomInset, onSelect }) => {
-    const { records: assets } = useCatalogSearch(Collection.ASSETS, useDeferredValue(query));
+    const { records: assets } = useCatalogSearch(Collection.ASSETS, query);
     const [isListingAssets, setIsListingAssets] = useState(false);
     const { height } = useWindowDimensions();
     const assetRowCount = Math.max(
