@@ -253,7 +253,7 @@ describe('searching for a part', () => {
 
         await searchParts('sprocket');
 
-        expect(screen.getByText('No part matches')).toBeOnTheScreen();
+        expect(screen.getByText('No matching parts')).toBeOnTheScreen();
     });
 
     test('shows a stock change in the open results', async () => {

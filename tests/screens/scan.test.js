@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { RouteName } from '../../src/config/routeNames';
+import DetailPlaceholder from '../../src/screens/technician/lists/DetailPlaceholder';
 import { selectPartEntries } from '../../src/store/selectors/partUsage';
 import { ALEX, buildAsset, buildPart, buildTask, DEFAULT_ASSET } from '../support/builders';
 import { getButton } from '../support/buttons';
@@ -140,6 +141,14 @@ describe('the Scan tab', () => {
         expect(getButton('Álamos well')).toBeOnTheScreen();
     });
 
+    test('names both assets and parts when nothing matches', async () => {
+        await openScanTab();
+
+        await typeText(SEARCH_LABEL, 'sprocket');
+
+        expect(getHeading('No matching assets or parts')).toBeOnTheScreen();
+    });
+
     test('lists the remaining asset matches under "More assets"', async () => {
         const assets = range(1, 13).map((number) => buildAsset({ name: `Fan ${number}` }));
         await openScanTab({ assets });
@@ -149,6 +158,17 @@ describe('the Scan tab', () => {
         await pressButton('Fan 12');
 
         expect(getHeading('Fan 12')).toBeOnTheScreen();
+    });
+
+    test('"Cancel" closes the list of "More assets"', async () => {
+        const assets = range(1, 13).map((number) => buildAsset({ name: `Fan ${number}` }));
+        await openScanTab({ assets });
+        await typeText(SEARCH_LABEL, 'fan');
+        await pressButton('More assets');
+
+        await pressButton('Cancel');
+
+        expect(screen.queryByText('Choose an asset')).toBeNull();
     });
 
     test('opens a code that is typed into the search box and ends with Enter', async () => {
@@ -248,6 +268,13 @@ describe('on a tablet', () => {
 
         expect(screen.getByText('WO-1042 · 1 open task')).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: /1 open task/ })).toBeNull();
+    });
+
+    test('an empty inventory has no detail pane', async () => {
+        await renderApp(await createDevice({ parts: [] }), RouteName.INVENTORY);
+
+        expect(getHeading('No parts yet')).toBeOnTheScreen();
+        expect(screen.UNSAFE_queryByType(DetailPlaceholder)).toBeNull();
     });
 
     test('a part opens beside the inventory', async () => {

@@ -1,7 +1,13 @@
 import { Collection } from '@shiftwrench/functions/shared/constants';
 import { useState } from 'react';
 
-import { BottomSheet, ListRow, ListSection, TextLink } from '../../../components/common';
+import {
+    BottomSheet,
+    IconButton,
+    ListRow,
+    ListSection,
+    TextLink,
+} from '../../../components/common';
 import { useStyles } from '../../../theme';
 import CatalogList from '../scan/CatalogList';
 import CatalogScanner from '../scan/CatalogScanner';
@@ -24,19 +30,21 @@ const AssetPickerSheet = ({
     const [query, setQuery] = useState(initialQuery);
     const [isScanning, setIsScanning] = useState(isInitiallyScanning);
 
-    const modeLink = (
-        <TextLink
-            label={isScanning ? 'Search' : 'Scan'}
-            icon={isScanning ? 'magnify' : 'barcode-scan'}
-            variant="button"
-            isTrailing
-            onPress={() => setIsScanning(!isScanning)}
-        />
+    const headerActions = (
+        <>
+            <IconButton
+                label={isScanning ? 'Search' : 'Scan'}
+                icon={isScanning ? 'magnify' : 'barcode-scan'}
+                tone="accent"
+                onPress={() => setIsScanning(!isScanning)}
+            />
+            <TextLink label="Cancel" variant="button" isTrailing onPress={onClose} />
+        </>
     );
     return (
         <BottomSheet
             title="Choose an asset"
-            headerAction={modeLink}
+            headerAction={headerActions}
             isScrollable={false}
             onClose={onClose}
         >

@@ -23,6 +23,7 @@ import {
 } from '../../../store/selectors/tasks';
 import { useStyles } from '../../../theme';
 import CatalogScanner from '../scan/CatalogScanner';
+import { useIsLandscape } from '../scan/useIsLandscape';
 import AddPartSheet from './AddPartSheet';
 import PartSearch from './PartSearch';
 import UsedPartsSection from './UsedPartsSection';
@@ -32,14 +33,13 @@ const MODE_OPTIONS = [
     { value: Mode.SCAN, label: 'Scan' },
     { value: Mode.SEARCH, label: 'Search' },
 ];
-/** Wide enough for the camera to fill a tablet in portrait. */
-const MAX_SCANNER_WIDTH = 1040;
 
 const AddPartScreen = ({ route }) => {
     const { taskId } = route.params;
     const closeScreen = useCloseScreen();
     const styles = useStyles(createStyles);
     const insets = useSafeAreaInsets();
+    const isLandscape = useIsLandscape();
     const assetId = useSelector((state) => selectTask(state, taskId)?.assetId);
     const canWork = useSelector(selectCanWorkOnTask, taskId);
     const conflictCode = useSelector(selectTaskConflictCode, taskId);
@@ -78,7 +78,7 @@ const AddPartScreen = ({ route }) => {
             header={header}
             edges={LIST_EDGES}
             isScrollable={false}
-            maxWidth={mode === Mode.SCAN ? MAX_SCANNER_WIDTH : undefined}
+            maxWidth={mode === Mode.SCAN && !isLandscape ? null : undefined}
         >
             <View style={styles.modeBar}>
                 <SegmentedControl
@@ -122,8 +122,8 @@ const createStyles = ({ sizes, spacing }) => ({
         alignSelf: 'center',
         width: '100%',
         maxWidth: sizes.maxContentWidth,
-        paddingHorizontal: spacing.lg,
-        paddingVertical: spacing.md,
+        padding: spacing.lg,
+        paddingBottom: spacing.md,
     },
 });
 

@@ -1,8 +1,10 @@
 // The site's parts, browsed without a task.
+import { Collection } from '@shiftwrench/functions/shared/constants';
 import { useCallback } from 'react';
 
 import { LIST_EDGES, ScreenContainer, ScreenHeader } from '../../../components/common';
 import { RouteName } from '../../../config/routeNames';
+import { useCatalogIndex } from '../../../hooks/useCatalogSearch';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useStyles } from '../../../theme';
 import TwoPaneLayout from '../lists/TwoPaneLayout';
@@ -20,6 +22,7 @@ const InventoryScreen = () => {
     const closeScreen = useCloseScreen();
     const styles = useStyles(createStyles);
     const { detailParams, openDetail, closeDetail } = useDetailPane();
+    const isEmpty = useCatalogIndex(Collection.PARTS)?.records.length === 0;
     const partId = detailParams?.partId;
     const openPart = useCallback(
         (part) => openDetail(RouteName.PART, { partId: part.id }),
@@ -28,7 +31,7 @@ const InventoryScreen = () => {
     return (
         <TwoPaneLayout
             detail={partId ? <PartView key={partId} partId={partId} onClose={closeDetail} /> : null}
-            emptyDetailProps={EMPTY_DETAIL_PROPS}
+            emptyDetailProps={isEmpty ? null : EMPTY_DETAIL_PROPS}
             onCloseDetail={closeDetail}
         >
             <ScreenContainer
@@ -44,7 +47,7 @@ const InventoryScreen = () => {
 };
 
 const createStyles = ({ spacing }) => ({
-    content: { paddingTop: spacing.md },
+    content: { paddingTop: spacing.lg },
 });
 
 export default InventoryScreen;

@@ -16,7 +16,7 @@ const StockLevel = ({ part, isColumn }) => {
                     {formatQuantity(part.qtyOnHand, part.unit)}
                 </AppText>
             ) : (
-                <AppText variant="label" tone="warning" style={textStyle}>
+                <AppText variant="label" tone="warning" style={[styles.warning, textStyle]}>
                     {describeStock(part)}
                 </AppText>
             )}
@@ -29,9 +29,10 @@ const StockLevel = ({ part, isColumn }) => {
     );
 };
 
-const createStyles = ({ spacing }) => ({
+const createStyles = ({ spacing, typography }) => ({
     column: { maxWidth: '40%' },
     columnText: { textAlign: 'right' },
+    warning: { lineHeight: typography.body.lineHeight },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
 });
 

@@ -37,8 +37,8 @@ const CatalogScanner = ({
         collections.every((collection) => selectIsDownloadComplete(state, collection))
     );
     const isCameraInset = isLandscape || scannerProps.isInSheet;
-    // A sheet is wider than it is high only in a short window.
-    const hasSidePanel = isLandscape && (!scannerProps.isInSheet || isShortWindow);
+    // Without children, a message stands under the camera if the window is high enough.
+    const hasSidePanel = isLandscape && (Boolean(children) || isShortWindow);
     const panelStyle = hasSidePanel ? styles.sidePanel : styles.bottomPanel;
 
     const restartScanning = useCallback(() => {
@@ -75,7 +75,11 @@ const CatalogScanner = ({
 
     return (
         <View
-            style={[styles.container, hasSidePanel && [styles.row, { marginBottom: bottomInset }]]}
+            style={[
+                styles.container,
+                hasSidePanel && styles.row,
+                isCameraInset && { marginBottom: bottomInset },
+            ]}
         >
             <View style={[styles.container, isCameraInset && styles.insetCamera]}>
                 <BarcodeScanner ref={scannerRef} onScan={handleScan} {...scannerProps} />

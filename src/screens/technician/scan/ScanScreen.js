@@ -136,7 +136,7 @@ const ScanScreen = ({ navigation }) => {
 
 const createStyles = ({ sizes, spacing }) => ({
     column: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-    searchArea: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    searchArea: { padding: spacing.lg, paddingBottom: spacing.md },
 });
 
 export default ScanScreen;

@@ -5,15 +5,16 @@ import { cleanScannedText } from '../../../domain/barcode';
 import { useShallowSelector } from '../../../hooks/useSelector';
 import { useStyles } from '../../../theme';
 import { truncateText } from '../../../utils/labelFormat';
-import { CATALOG_DISPLAY, describeCollections } from './catalogDisplay';
+import { CATALOG_DISPLAY } from './catalogDisplay';
 import { describeIncompleteDownload } from './downloadText';
 
 const MAX_DISPLAYED_CODE_LENGTH = 60;
 
 function describeUnknownCode(scannedText, collections) {
+    const nouns = collections.map((collection) => CATALOG_DISPLAY[collection].noun);
     // The ellipsis of a long code replaces the period.
     const codeText = truncateText(`${cleanScannedText(scannedText)}.`, MAX_DISPLAYED_CODE_LENGTH);
-    return `No ${describeCollections(collections)} has the code ${codeText}`;
+    return `No ${nouns.join(' or ')} has the code ${codeText}`;
 }
 
 function describeOtherCode(expectedCollection, otherCollection) {

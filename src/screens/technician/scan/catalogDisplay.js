@@ -26,8 +26,3 @@ export const CATALOG_DISPLAY = Object.freeze({
     [Collection.USERS]: { pluralLabel: 'People' },
     [Collection.PROBLEM_REPORTS]: { pluralLabel: 'Reports' },
 });
-
-/** "part", "asset or part" */
-export function describeCollections(collections) {
-    return collections.map((collection) => CATALOG_DISPLAY[collection].noun).join(' or ');
-}
