@@ -131,4 +131,25 @@ export const scenarios = [
             await control.receiveDocument('tasks', { id: TASK_ID, submissionId: 'submission-1' });
         },
     },
+    {
+        name: 'inventory-loading',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await control.openRoute('Inventory');
+            await typeQuery(page, 'mm');
+            await page.getByText(/^These are the best matches/).scrollIntoViewIfNeeded();
+            await control.captureScreen('inventory-best-matches');
+            await typeQuery(page, '');
+            await control.runInApp(async ({ userServices }) => {
+                await userServices.catalogService.clearCatalog();
+                await userServices.catalogSearchService.requestUpdate();
+            });
+            await control.captureScreen('inventory-empty');
+            await control.runInApp(({ userServices: { store, catalogSearchService } }) => {
+                store.setState({ isCatalogLoaded: false });
+                catalogSearchService.indexStore.setState({ parts: undefined });
+            });
+        },
+    },
 ];

@@ -2,6 +2,7 @@ import { pressButton, scrollToHeading } from '../pageActions.js';
 
 const ASSET_ID = 'asset-P-101';
 const WORK_ORDER_ID = 'wo-1042';
+const QUEUED_TASK_DESCRIPTIONS = ['Check the guard', 'Clean the strainer', 'Repaint the base'];
 
 async function receiveLongTexts(control) {
     await control.receiveDocument('assets', {
@@ -36,6 +37,38 @@ function markHistoryAsPartial(control) {
     );
 }
 
+async function receiveQueuedTasks(control) {
+    const queuedTask = await control.runInApp(({ userServices }) =>
+        userServices.store.getSnapshot('tasks', 'task-1042-2')
+    );
+    for (const [index, description] of QUEUED_TASK_DESCRIPTIONS.entries()) {
+        await control.receiveDocument('tasks', {
+            ...queuedTask,
+            id: `task-queued-${index}`,
+            description,
+        });
+    }
+}
+
+function saveHandoverHistory(control) {
+    return control.runInApp(
+        ({ userServices: { store, catalogService } }, assetId) =>
+            catalogService.saveRecords('assetHistory', [
+                {
+                    id: 'history-handover',
+                    assetId,
+                    taskId: 'task-1042-2',
+                    date: store.getState().today,
+                    summary: 'Repack the gland',
+                    technicianName: 'Alex Novak',
+                    laborMinutes: 95,
+                    parts: [],
+                },
+            ]),
+        ASSET_ID
+    );
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -63,6 +96,24 @@ export const scenarios = [
             await control.openRoute('NewTask', { workOrderId: WORK_ORDER_ID });
             await control.captureScreen('add-task-long-text');
             await control.openRoute('Asset', { assetId: ASSET_ID });
+        },
+    },
+    {
+        name: 'asset-unfinished-work',
+        user: 'sam',
+        network: 'offline',
+        async prepareScreen(page, control) {
+            await receiveQueuedTasks(control);
+            await saveHandoverHistory(control);
+            await control.runInApp(({ userServices }) =>
+                userServices.catalogService.storePage('tasks', [], {
+                    download: { loadedCount: 500, totalCount: 5000, isComplete: false },
+                })
+            );
+            await control.openRoute('Asset', { assetId: ASSET_ID });
+            await page.getByText('More may appear here.').scrollIntoViewIfNeeded();
+            await control.captureScreen('asset-tasks-downloading');
+            await scrollToHeading(page, /^Labor/);
         },
     },
     {
