@@ -117,7 +117,7 @@ const PhotosSection = ({ taskId, reportId, isEditable = false }) => {
 };
 
 const createStyles = ({ colors, radii, spacing }) => ({
-    panel: { padding: spacing.sm },
+    panel: { padding: spacing.md },
     grid: { flexDirection: 'row', flexWrap: 'wrap' },
     cell: { padding: spacing.xs },
     addTile: {
@@ -127,7 +127,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
         borderRadius: radii.control,
         backgroundColor: colors.accentTint,
     },
-    summary: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+    summary: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
 });
 
 export default PhotosSection;
