@@ -172,6 +172,12 @@ test('closing with a drawing asks first', async () => {
     expect(navigationRef.getCurrentRoute().name).toBe(RouteName.SIGNATURE);
 });
 
+test('the viewer says who collected a signature', async () => {
+    await renderApp(device, RouteName.MEDIA_VIEWER, { entryId: await addSignature(device) });
+
+    expect(screen.getByText(/^Collected by you/)).toBeOnTheScreen();
+});
+
 test('the signer can be renamed', async () => {
     await renderApp(device, RouteName.MEDIA_VIEWER, { entryId: await addSignature(device) });
 

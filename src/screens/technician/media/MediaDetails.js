@@ -7,6 +7,7 @@ import { selectColleagueName } from '../../../store/selectors/displayNames';
 import { selectSendError, selectSendState } from '../../../store/selectors/media';
 import { useStyles } from '../../../theme';
 import { useEntryByline } from '../entries/useEntryByline';
+import { selectByline } from '../reports/reportText';
 import { getEditLabel, isSignature, SEND_STATE_DISPLAY } from './mediaDisplay';
 import MediaTextSheet from './MediaTextSheet';
 import SendFailureRow from './SendFailureRow';
@@ -14,12 +15,14 @@ import SendFailureRow from './SendFailureRow';
 /** The viewer's text, author, send state and paging. A button without a callback is disabled. */
 const MediaDetails = ({ entry, canEdit, isBeside, onPrevious, onNext }) => {
     const styles = useStyles(createStyles);
-    const byline = useEntryByline(entry);
+    const photoByline = useEntryByline(entry);
+    const collectorByline = useSelector(selectByline, entry.authorId, entry.createdAt);
     const sendState = useSelector(selectSendState, entry);
     const sendError = useSelector(selectSendError, entry);
     const isOwnEntry = useSelector(selectColleagueName, entry.authorId) === null;
     const [isEditing, setIsEditing] = useState(false);
     const text = isSignature(entry) ? entry.signerName : entry.caption;
+    const byline = isSignature(entry) ? `Collected ${collectorByline}` : photoByline;
 
     const renderPagingButton = (label, icon, onPress) =>
         onPrevious || onNext ? (

@@ -69,12 +69,12 @@ const SignatureForm = ({ taskId, header }) => {
         { isErrorInline: true }
     );
 
-    // In a short window, the message can be out of view: under the pad, or above it.
+    // In a short window, the message can be out of view, or can cover the end of the pad.
     useEffect(() => {
-        if (error?.code === ErrorCode.SIGNATURE_EMPTY) {
-            scrollRef.current.scrollToEnd({ animated: false });
-        } else if (error !== null) {
+        if (error?.details?.field === 'signerName') {
             scrollRef.current.scrollTo({ y: 0, animated: false });
+        } else if (error !== null) {
+            scrollRef.current.scrollToEnd({ animated: false });
         }
     }, [error]);
 
@@ -93,19 +93,24 @@ const SignatureForm = ({ taskId, header }) => {
 
     const errorMessages = getErrorMessages(error);
     const hasColumns = width > height && height < MIN_STACKED_HEIGHT;
+    const footer = (
+        <>
+            {errorMessages.form ? (
+                <InlineBanner tone="danger" message={errorMessages.form} />
+            ) : null}
+            <ActionButton label="Save signature" onPress={runAction} />
+        </>
+    );
     return (
         <ScreenContainer
             header={header}
-            footer={<ActionButton label="Save signature" onPress={runAction} />}
+            footer={footer}
             maxWidth={hasColumns ? 900 : undefined}
             scrollRef={scrollRef}
             isScrollEnabled={!isDrawing}
             contentStyle={hasColumns && styles.columns}
         >
             <View style={[styles.fields, hasColumns && styles.fieldsColumn]}>
-                {errorMessages.form ? (
-                    <InlineBanner tone="danger" message={errorMessages.form} />
-                ) : null}
                 {wasDrawingStale ? (
                     <InlineBanner
                         tone="warning"
