@@ -27,7 +27,7 @@ const RecoveryScreen = ({ title, message, restartLabel, onRecovered }) => {
             {sessionService.canSignOut() ? (
                 <>
                     <AppText variant="secondary" isCentered>
-                        Signing in again needs a connection.
+                        If you sign out, signing in needs a connection.
                     </AppText>
                     <ActionButton
                         label="Sign out"
