@@ -165,6 +165,9 @@ export const scenarios = [
             );
             await restartOnSignature();
             await control.captureScreen('signature-restored');
+            await pressButton(page, 'Close');
+            await control.captureScreen('signature-discard');
+            await pressButton(page, 'Keep editing');
             await control.updateDeviceSettings({ isStorageFull: true });
             await pressButton(page, 'Save signature');
             await control.captureScreen('signature-save-failed');
@@ -206,6 +209,8 @@ export const scenarios = [
                     await userServices.entryService.addEntry({ type: 'signature', taskId, fields });
                 }
             }, TASK_ID);
+            await scrollToHeading(page, /^Signatures/);
+            await control.captureScreen('signature-rows-limit');
             await control.openRoute('Signature', { taskId: TASK_ID });
         },
     },

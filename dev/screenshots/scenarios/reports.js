@@ -189,6 +189,12 @@ export const scenarios = [
         user: 'sam',
         network: 'offline',
         async prepareScreen(page, control) {
+            await control.openRoute('ProblemReports');
+            await control.captureScreen('reports-technician-empty');
+            await pressButton(page, 'Report a problem');
+            await pressButton(page, 'Send report');
+            await control.captureScreen('report-form-no-asset');
+            await pressButton(page, 'Close');
             await receiveReports(control);
             await control.openRoute('ProblemReport', { reportId: 'report-drip' });
             await control.captureScreen('report-dismissed');
@@ -200,6 +206,10 @@ export const scenarios = [
             await page.getByLabel('What is wrong?').fill('Belt edge is fraying at the splice');
             await addDraftPhotos(control);
             await control.captureScreen('report-form');
+            await control.updateDeviceSettings({ isStorageFull: true });
+            await pressButton(page, 'Send report');
+            await control.captureScreen('report-form-save-failed');
+            await control.updateDeviceSettings({ isStorageFull: false });
 
             await control.startApp();
             await page.getByRole('button', { name: /^Your reports/ }).waitFor();

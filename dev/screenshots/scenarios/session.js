@@ -91,10 +91,10 @@ export const scenarios = [
         },
     },
     {
-        name: 'session-renewal',
+        name: 'session-renewal-offline',
         user: 'sam',
         network: 'offline',
-        async prepareScreen(_page, control) {
+        async prepareScreen(page, control) {
             await control.advanceClock(17 * 60);
             await control.runInApp(async ({ userServices: { taskService, timerService } }) => {
                 await taskService.completeTask('task-1051-1', { isConfirmedWithoutTime: true });
@@ -108,6 +108,9 @@ export const scenarios = [
             );
             await control.captureScreen('session-account-disabled');
             await control.openRoute('SessionRenewal');
+            await control.captureScreen('session-renewal');
+            await page.getByLabel('Password', { exact: true }).fill('any password');
+            await pressButton(page, 'Sign in');
         },
     },
     {
