@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memoize } from 'es-toolkit';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useStyles } from '../../theme';
 import { processInSlices } from '../../utils/slicedIteration';
@@ -22,7 +22,6 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
     const styles = useStyles(createStyles);
     const listRef = useRef(null);
     const [query, setQuery] = useState('');
-    const deferredQuery = useDeferredValue(query);
     const getSearchText = useMemo(
         () => memoize((item) => buildSearchText(getSearchFields(item))),
         [getSearchFields]
@@ -31,7 +30,8 @@ const SearchableList = ({ items, placeholder, getSearchFields, renderRow, header
         // Otherwise the first keystroke would normalize every item at once.
         processInSlices(items, getSearchText);
     }, [getSearchText, items]);
-    const terms = useMemo(() => parseSearchQuery(deferredQuery), [deferredQuery]);
+    // The query is not deferred: FlashList throws if a render with new data is interrupted.
+    const terms = useMemo(() => parseSearchQuery(query), [query]);
     const isSearching = terms.length > 0;
     const matches = useMemo(
         () =>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { buildTaskList, TaskListName } from '../../../domain/taskList';
@@ -26,7 +26,8 @@ export function useTaskList(listName) {
     const today = useSelector(selectToday);
     const settings = useSelector(selectListSettings, listName);
     const [query, setQuery] = useState('');
-    const appliedQuery = useDeferredValue(query.trim());
+    // The query is not deferred: FlashList throws if a render with new data is interrupted.
+    const appliedQuery = query.trim();
 
     const result = useMemo(
         () => buildTaskList({ listName, rows, userId, today, query: appliedQuery, ...settings }),
