@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
-import { DURATIONS_MS, useStyles } from '../../theme';
+import { DURATIONS_MS, useStyles, useTheme } from '../../theme';
 import FormScrollView from './FormScrollView';
 import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
 import SheetHeader from './SheetHeader';
@@ -25,19 +25,23 @@ const SheetLayout = ({
     onClose,
     children,
 }) => {
+    const { sizes } = useTheme();
     const styles = useStyles(createStyles);
     const { top, right, bottom, left } = useSafeAreaInsets();
     const { dragGesture, backdropStyle, sheetStyle } = useSheetMotion(onClose);
     const [isScrolled, setIsScrolled] = useState(false);
+    const [isFullHeight, setIsFullHeight] = useState(!isScrollable);
     useBackHandler(onClose);
     useAnnouncement(title);
 
     // A press that is meant to dismiss the keyboard must not discard the typed text.
     const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
-    // A full-height sheet leaves too little of the backdrop to press.
-    const cancelLink = isScrollable ? null : (
+    // A full-height sheet leaves less than a touch target of the backdrop, so it needs "Cancel".
+    const handleSheetLayout = ({ nativeEvent }) =>
+        setIsFullHeight(nativeEvent.layout.y < sizes.touchTarget);
+    const cancelLink = isFullHeight ? (
         <TextLink label="Cancel" variant="button" isTrailing onPress={onClose} />
-    );
+    ) : null;
 
     return (
         <>
@@ -63,6 +67,7 @@ const SheetLayout = ({
                         role="dialog"
                         aria-label={title}
                         onAccessibilityEscape={onClose}
+                        onLayout={handleSheetLayout}
                         style={[
                             styles.sheet,
                             !isScrollable && styles.fill,

@@ -24,6 +24,10 @@ const TestScreen = ({ isSheetVisible = true, isDialogVisible = false, onClose = 
     </ScreenContainer>
 );
 
+function fireSheetLayout(layout) {
+    fireEvent(screen.getByLabelText('Put on hold'), 'layout', { nativeEvent: { layout } });
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -67,6 +71,22 @@ describe('BottomSheet', () => {
         fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
         expect(onClose).toHaveBeenCalledTimes(1);
+    });
+
+    test('offers "Cancel" when its content leaves 47 dp of the backdrop', () => {
+        renderWithTheme(<TestScreen />);
+
+        fireSheetLayout({ y: 47 });
+
+        expect(screen.getByRole('button', { name: 'Cancel' })).toBeVisible();
+    });
+
+    test('has no "Cancel" when its content leaves 48 dp of the backdrop', () => {
+        renderWithTheme(<TestScreen />);
+
+        fireSheetLayout({ y: 48 });
+
+        expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
     });
 
     test('stays open on a backdrop press while the keyboard is visible', () => {
