@@ -38,7 +38,7 @@ const TimeBadge = ({ row: { task, loggedMinutes }, timer, isEstimateVisible }) =
         return <Badge icon="timer-outline" label={label} aria-label={`${label} logged`} />;
     }
     return isEstimateVisible && task.estimatedMinutes ? (
-        <Badge label={`${formatMinutes(task.estimatedMinutes)} planned`} />
+        <Badge label={`${formatMinutes(task.estimatedMinutes)} estimated`} />
     ) : null;
 };
 
