@@ -218,6 +218,7 @@ export const scenarios = [
             await openTab(page, 'Queue');
             await pressControl(page, 'Filters');
             await pressControl(page, /^Work order/);
+            await control.captureScreen('work-order-picker-filter');
             await pressControl(page, /^Annual overhaul/);
             await control.captureScreen('filter-sheet-work-order');
             await pressControl(page, /^Show \d/);
@@ -246,11 +247,12 @@ export const scenarios = [
                 isComplete: false,
             });
             await control.captureScreen('queue-partial');
-            await reassignUnfinishedTasks(control, null);
-            await control.captureScreen('queue-not-downloaded');
             await setSyncError(control, { code: 'STORAGE_WRITE_FAILED' });
+            await control.captureScreen('queue-partial-failed');
+            await reassignUnfinishedTasks(control, null);
             await control.captureScreen('queue-download-failed');
             await setSyncError(control, null);
+            await control.captureScreen('queue-not-downloaded');
             await setTaskDownload(control, undefined);
             await control.captureScreen('queue-loading');
             await setTaskDownload(control, { loadedCount: 0, totalCount: 0, isComplete: true });

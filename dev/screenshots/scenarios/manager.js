@@ -3,6 +3,15 @@ import { pressControl } from '../pageActions.js';
 
 const OVERLONG_DESCRIPTION = ''.padEnd(MAX_DESCRIPTION_LENGTH + 1, 'The guard is loose. ');
 
+async function closeAllWorkOrders(control) {
+    const workOrders = await control.runInApp(({ userServices }) =>
+        userServices.store.getState().workOrders.getAll()
+    );
+    for (const { id } of workOrders) {
+        await control.receiveDocument('workOrders', { id, status: 'closed' });
+    }
+}
+
 /** @type {import('../loadScenarios.js').Scenario[]} */
 export const scenarios = [
     {
@@ -86,6 +95,15 @@ export const scenarios = [
             await control.captureScreen('new-task-nothing-to-correct');
             await pressControl(page, 'Close');
             await control.openRoute('NewTask', { problemReportId: 'report-deleted' });
+        },
+    },
+    {
+        name: 'work-order-picker-empty',
+        user: 'manager',
+        async prepareScreen(page, control) {
+            await closeAllWorkOrders(control);
+            await control.openRoute('NewTask', { assetId: 'asset-P-101' });
+            await pressControl(page, 'Existing', 'radio');
         },
     },
     {
