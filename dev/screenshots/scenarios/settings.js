@@ -22,6 +22,9 @@ export const scenarios = [
             await pressButton(page, /^Cache size/);
             await control.captureScreen('settings-clear-cache');
             await pressButton(page, 'Cancel');
+            await control.closeTaskWorkOrder('task-1042-1');
+            await pressButton(page, 'Dismiss notice');
+            await control.captureScreen('settings-needs-attention');
             await pressButton(page, /^Appearance/);
         },
     },

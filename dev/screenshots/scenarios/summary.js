@@ -164,7 +164,7 @@ export const scenarios = [
         },
     },
     {
-        name: 'summary-session-expired',
+        name: 'summary-selected-task',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
@@ -174,10 +174,12 @@ export const scenarios = [
             await pressButton(page, /^Dismiss/);
             await control.captureScreen('summary-needs-attention');
             await control.expireSession();
+            await control.captureScreen('summary-session-expired');
+            await pressButton(page, /^Change intake filters/);
         },
     },
     {
-        name: 'sync-failed',
+        name: 'summary-upload-session-expired',
         user: 'sam',
         async prepareScreen(page, control) {
             await control.acceptWrites();
@@ -191,6 +193,9 @@ export const scenarios = [
             await control.captureScreen('summary-unconfirmed-tasks');
             await control.runInApp(({ userServices }) => userServices.syncService.refreshTasks());
             await control.openRoute('SyncStatus');
+            await control.captureScreen('sync-failed');
+            await control.expireSession();
+            await control.openRoute('UploadResults');
         },
     },
     {

@@ -96,6 +96,9 @@ export const scenarios = [
             await control.captureScreen('sync-task-taken');
             await pressButton(page, 'Review your changes');
             await control.captureScreen('conflict-taken');
+            await pressButton(page, 'Re-apply');
+            await page.getByRole('radio').first().click();
+            await control.captureScreen('conflict-taken-with-target');
             await pressButton(page, 'Back');
             await control.closeTaskWorkOrder(TASK_ID);
             await pressButton(page, 'Dismiss notice');
@@ -175,6 +178,12 @@ export const scenarios = [
             await control.receiveDocument('tasks', { id: TASK_ID, isDeleted: true });
             await control.openRoute('ConflictReview', { taskId: TASK_ID });
         },
+    },
+    {
+        name: 'sync-connecting',
+        user: 'sam',
+        network: 'pending',
+        prepareScreen: (_page, control) => control.openRoute('SyncStatus'),
     },
     {
         name: 'sync-session-banner',

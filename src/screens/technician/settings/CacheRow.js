@@ -54,11 +54,11 @@ const ClearCacheDialog = ({ onClose }) => {
                 <InlineBanner
                     tone="warning"
                     icon="cloud-off-outline"
-                    message="You cannot scan or look up assets and parts until the next sync."
+                    message="After clearing, you cannot scan or look up assets and parts until the next sync."
                 />
             )}
             <AppText tone="secondary">
-                Site data and photos download again. Your tasks and unsent work stay.
+                Site data and photos will download again. Your tasks and unsent work stay.
             </AppText>
         </ConfirmDialog>
     );

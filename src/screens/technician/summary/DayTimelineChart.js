@@ -45,7 +45,7 @@ const DayTimelineChart = ({ timeline }) => {
                 aria-label={`Timed work: ${rangesText}`}
                 style={styles.chart}
             >
-                <View style={[styles.track, styles.gap]}>
+                <View style={styles.track}>
                     {segments.map((segment) => (
                         <View
                             key={segment.id}
@@ -81,7 +81,12 @@ const DayTimelineChart = ({ timeline }) => {
 
 const createStyles = ({ colors, radii, spacing }) => ({
     chart: { gap: spacing.xs },
-    track: { height: 22, overflow: 'hidden', borderRadius: radii.badge },
+    track: {
+        height: 22,
+        overflow: 'hidden',
+        borderRadius: radii.badge,
+        backgroundColor: colors.mutedFill,
+    },
     span: {
         position: 'absolute',
         height: '100%',
@@ -92,8 +97,9 @@ const createStyles = ({ colors, radii, spacing }) => ({
     },
     logged: { backgroundColor: colors.accentFill },
     running: { backgroundColor: colors.success },
-    paused: { backgroundColor: colors.accentMuted },
-    gap: { backgroundColor: colors.mutedFill },
+    // The paused and gap fills have under 3:1 contrast, so they need an outline.
+    paused: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentMuted },
+    gap: { borderWidth: 1, borderColor: colors.textTertiary, backgroundColor: colors.mutedFill },
     overlap: { backgroundColor: colors.warning },
     axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
     tick: { flexShrink: 1 },

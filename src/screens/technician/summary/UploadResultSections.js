@@ -19,7 +19,7 @@ const RESULT_SECTIONS = [
     {
         outcome: SubmissionOutcome.UNKNOWN,
         title: 'Not confirmed yet',
-        note: 'The app keeps checking. Nothing is counted twice.',
+        note: 'The app checks again at each sync. Nothing is counted twice.',
         iconProps: { icon: 'clock', iconTone: 'warning' },
         describeResult: ({ error }) => getUserSentence(error),
     },

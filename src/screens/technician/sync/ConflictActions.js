@@ -50,6 +50,7 @@ const ConflictActions = ({
 
     const isSendOffered = canSendAnyway(conflictCode);
     const isSendPrimary = isSendOffered && targetTaskId === null;
+    const isLastButtonPrimary = isSendPrimary || !isSendOffered;
     const isDisabled = entries.length === 0 || sendAction.isRunning;
     const hasCountInLabel = !isSendOffered && movableEntries.length > 0;
     const reapplyLabel = hasCountInLabel
@@ -57,7 +58,7 @@ const ConflictActions = ({
         : 'Re-apply';
     return (
         <>
-            <FooterActions>
+            <FooterActions hasMainAction={isLastButtonPrimary}>
                 <ActionButton
                     label="Discard"
                     variant="danger"
@@ -87,7 +88,7 @@ const ConflictActions = ({
             <ConfirmDialog
                 isVisible={entriesToDiscard.length > 0}
                 title={`Discard ${formatChangeCount(entriesToDiscard)}?`}
-                message="This work is deleted and never reaches the maintenance system. This cannot be undone."
+                message="This work will be deleted and will not reach the maintenance system. This cannot be undone."
                 confirmLabel="Discard work"
                 cancelLabel="Keep"
                 isDestructive

@@ -133,12 +133,12 @@ export function describeOutboxItem(state, item) {
 /** What the user loses by discarding the refused `item`. */
 export function describeDiscardEffect(item) {
     if (item.op !== Operation.CREATE) {
-        return 'The change is not sent, and everything stays as it was before it.';
+        return 'The change will not be sent. Everything stays as it was before it.';
     }
     if (isMediaItem(item)) {
-        return 'The image is deleted. This cannot be undone.';
+        return 'The image will be deleted. This cannot be undone.';
     }
     return item.entity === Collection.TASKS
-        ? 'The task is not created. Work you recorded on it is kept for you to re-apply.'
-        : 'It exists only on this device and is deleted. This cannot be undone.';
+        ? 'The task will not be created. Work you recorded on it is kept for you to re-apply.'
+        : 'It exists only on this device and will be deleted. This cannot be undone.';
 }
