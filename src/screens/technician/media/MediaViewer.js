@@ -79,7 +79,7 @@ const MediaViewer = ({ entry, onSelectEntry, onClose }) => {
                 isVisible={isConfirmingDeletion}
                 isDestructive
                 title={`Delete this ${noun}?`}
-                message="It is removed for everyone. This cannot be undone."
+                message="It will be removed for everyone. This cannot be undone."
                 confirmLabel={`Delete ${noun}`}
                 onConfirm={deleteAction.runAction}
                 onCancel={() => setIsConfirmingDeletion(false)}
