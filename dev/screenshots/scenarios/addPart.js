@@ -138,7 +138,11 @@ export const scenarios = [
         async prepareScreen(page, control) {
             await control.openRoute('Inventory');
             await typeQuery(page, 'mm');
-            await page.getByText(/^These are the best matches/).scrollIntoViewIfNeeded();
+            const footer = page.getByText(/^These are the best matches/);
+            await footer.scrollIntoViewIfNeeded();
+            // The footer moves when FlashList has measured the last rows.
+            await page.getByRole('button', { name: /^CYL/ }).last().waitFor();
+            await footer.evaluate((element) => element.scrollIntoView());
             await control.captureScreen('inventory-best-matches');
             await typeQuery(page, '');
             await control.runInApp(async ({ userServices }) => {
