@@ -214,7 +214,7 @@ export const scenarios = [
             await pressFirstButton(page, /^Start timer/);
             await pressControl(page, /^Stop timer/);
             await control.captureScreen('home-time-logged');
-            await page.getByRole('alert').click();
+            await page.getByRole('alert').waitFor({ state: 'detached' });
             await openTab(page, 'Queue');
             await pressControl(page, 'Filters');
             await pressControl(page, /^Work order/);
