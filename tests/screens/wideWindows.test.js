@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { RouteName } from '../../src/config/routeNames';
 import { createTaskDevice } from '../support/createTaskDevice';
+import { createTestServices } from '../support/createTestServices';
+import { buildReport } from '../support/planning';
 import { pressButton, renderApp } from '../support/renderApp';
 import { DEFAULT_WINDOW, resizeWindow, TABLET_LANDSCAPE } from '../support/windowSize';
 
@@ -42,6 +44,18 @@ test.each([
 
     expect(screen.getByTestId('task-detail')).toBeOnTheScreen();
     expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test('a problem report opens beside its list on a tablet', async () => {
+    await resizeWindow(TABLET_LANDSCAPE);
+    const problemReports = [buildReport({ description: 'Motor is noisy' })];
+    const device = await createTestServices({ problemReports });
+    const { navigationRef } = await renderApp(device, RouteName.PROBLEM_REPORTS);
+
+    await pressButton(/^Motor is noisy/);
+
+    expect(screen.getByRole('heading', { name: 'Problem report' })).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute().name).toBe(RouteName.PROBLEM_REPORTS);
 });
 
 test('a form on a tablet is at most 640 dp wide', async () => {

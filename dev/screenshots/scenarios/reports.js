@@ -109,7 +109,7 @@ export const scenarios = [
             await control.captureScreen('reports-manager');
             await pressButton(page, /^Coupling guard/);
             await control.captureScreen('report-long-text');
-            await pressButton(page, 'Back');
+            await pressButton(page, /^(Back|Close)$/);
             await pressButton(page, /^Belt jammed/);
             await control.captureScreen('report-open');
             await pressButton(page, 'Dismiss');
