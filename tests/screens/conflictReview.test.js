@@ -368,9 +368,8 @@ describe('Send anyway', () => {
     test('needs a connection when offline', async () => {
         await openReview(REASSIGNED);
 
-        await pressButton('Send anyway');
-
-        expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Send anyway' })).toBeDisabled();
+        expect(screen.getByText('Sending needs a connection')).toBeOnTheScreen();
     });
 });
 

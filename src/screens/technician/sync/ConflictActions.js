@@ -11,7 +11,9 @@ import { useServices } from '../../../context/ServicesContext';
 import { canMoveEntry } from '../../../domain/entries';
 import { canReapplyEntries, canSendAnyway } from '../../../domain/task';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSelector } from '../../../hooks/useSelector';
 import { formatCount } from '../../../utils/numberFormat';
+import ConnectionNote from '../workOrder/ConnectionNote';
 
 const listIds = (entries) => entries.map((entry) => entry.id);
 const formatChangeCount = (entries) => formatCount(entries.length, 'change');
@@ -26,6 +28,7 @@ const ConflictActions = ({
     onClose,
 }) => {
     const { conflictService, uploadService } = useServices();
+    const isConnected = useSelector((state) => state.connection.isConnected);
     // Fixed when the dialog opens, so that an entry that arrives later is not discarded unseen.
     const [entriesToDiscard, setEntriesToDiscard] = useState([]);
     const movableEntries = targetTaskId === taskId ? entries : entries.filter(canMoveEntry);
@@ -58,6 +61,9 @@ const ConflictActions = ({
         : 'Re-apply';
     return (
         <>
+            {isSendOffered && !isConnected ? (
+                <ConnectionNote text="Sending needs a connection" />
+            ) : null}
             <FooterActions hasMainAction={isLastButtonPrimary}>
                 <ActionButton
                     label="Discard"
@@ -79,7 +85,7 @@ const ConflictActions = ({
                     <ActionButton
                         label="Send anyway"
                         variant={isSendPrimary ? 'primary' : 'secondary'}
-                        isDisabled={isDisabled}
+                        isDisabled={isDisabled || !isConnected}
                         isBusy={sendAction.isRunning}
                         onPress={sendAction.runAction}
                     />

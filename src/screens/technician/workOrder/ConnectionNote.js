@@ -6,13 +6,13 @@ import { getUserMessage } from '../../../config/userMessages';
 import { useStyles } from '../../../theme';
 
 /** Says why a control beside it is disabled offline. */
-const ConnectionNote = ({ style }) => {
+const ConnectionNote = ({ text, style }) => {
     const styles = useStyles(createStyles);
     return (
         <View style={[styles.note, style]}>
             <AppIcon name="cloud-off-outline" size={16} />
             <AppText variant="secondary">
-                {getUserMessage({ code: ErrorCode.CONNECTION_REQUIRED })}
+                {text ?? getUserMessage({ code: ErrorCode.CONNECTION_REQUIRED })}
             </AppText>
         </View>
     );
