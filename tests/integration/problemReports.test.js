@@ -162,7 +162,7 @@ describe('a conversion that the CMMS rejects before the file has arrived', () =>
         await samDevice.syncService.syncNow();
     }
 
-    test('with a refusal creates the task with the photo on Retry', async () => {
+    test('with a refusal creates the task with the photo on a retry', async () => {
         await rejectConversionAndSendFile(FaultType.REFUSAL);
         const [item] = selectRefusedItems(managerDevice.getState());
 

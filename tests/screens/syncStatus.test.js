@@ -238,11 +238,11 @@ describe('a refused change', () => {
         expectTexts('Needs your attention', 'Edited: 50 minutes', /^This was already uploaded/);
     });
 
-    test('is sent by Retry', async () => {
+    test('is sent by "Try again"', async () => {
         const device = await createDeviceAfterFailure(ErrorCode.INVALID_INPUT);
         await openSyncStatus(device);
 
-        await pressButton('Retry: 30 minutes');
+        await pressButton('Try again: 30 minutes');
 
         expectTexts('Nothing waiting to send');
         expect(getTimeEntries(device)).toHaveLength(1);

@@ -32,7 +32,7 @@ const ConflictHeader = ({ taskId, conflictCode }) => {
                 <InlineBanner
                     icon="cloud-upload-outline"
                     title="Sending your work"
-                    message="The app keeps checking until the maintenance system answers. Nothing is counted twice."
+                    message="The app checks at each sync until the maintenance system answers. Nothing is counted twice."
                 />
             ) : (
                 <InlineBanner

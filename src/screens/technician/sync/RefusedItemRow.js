@@ -55,8 +55,8 @@ const RefusedItemRow = ({ item }) => {
                         onPress={() => setConfirmingItemId(item.id)}
                     />
                     <ActionButton
-                        label="Retry"
-                        aria-label={`Retry: ${title}`}
+                        label="Try again"
+                        aria-label={`Try again: ${title}`}
                         variant={isTaskCreation ? 'secondary' : 'tonal'}
                         onPress={retryAction.runAction}
                     />

@@ -49,7 +49,7 @@ const TaskStateBanner = ({ task }) => {
             <InlineBanner
                 icon="cloud-upload-outline"
                 title="Upload in progress"
-                message="The task cannot change until the maintenance system answers. The app keeps checking."
+                message="The task cannot change until the maintenance system answers. The app checks again at each sync."
             />
         );
     }
