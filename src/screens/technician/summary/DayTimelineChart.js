@@ -1,17 +1,30 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/common';
 import { SegmentKind } from '../../../domain/dayTimeline';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { formatHour, formatTimeRange } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
 
 const { LOGGED, RUNNING, PAUSED } = SegmentKind;
-/** With larger text, only every second tick has the space for its label. */
-const MAX_ALL_TICKS_FONT_SCALE = 1.3;
 
 function getSpanPosition({ offsetRatio, widthRatio }) {
     return { left: `${offsetRatio * 100}%`, width: `${widthRatio * 100}%` };
+}
+
+/** Centers a label on its time. The first and last labels end at the chart's edges. */
+function getTickPosition(index, tickCount) {
+    const widthPercent = 100 / (tickCount - 1);
+    const width = `${widthPercent}%`;
+    const overlapMargin = `${-widthPercent / 2}%`;
+    if (index === 0) {
+        return { width, marginRight: overlapMargin, textAlign: 'left' };
+    }
+    if (index === tickCount - 1) {
+        return { width, marginLeft: overlapMargin, textAlign: 'right' };
+    }
+    return { width, textAlign: 'center' };
 }
 
 /** `kind` names the style of an item's swatch. */
@@ -34,7 +47,7 @@ function buildLegendItems({ segments, totalMinutes, untimedMinutes, gapMinutes, 
 const DayTimelineChart = ({ timeline }) => {
     const styles = useStyles(createStyles);
     const { segments, overlaps, ticks } = timeline;
-    const tickStep = useWindowDimensions().fontScale > MAX_ALL_TICKS_FONT_SCALE ? 2 : 1;
+    const tickStep = useIsNarrowWindow() ? 2 : 1;
     const labeledTicks = ticks.filter((_tick, index) => index % tickStep === 0);
     const rangesText = segments.map(({ start, end }) => formatTimeRange(start, end)).join(', ');
     return (
@@ -60,8 +73,13 @@ const DayTimelineChart = ({ timeline }) => {
                     ))}
                 </View>
                 <View style={styles.axis}>
-                    {labeledTicks.map((tick) => (
-                        <AppText key={tick} variant="caption" isTabular style={styles.tick}>
+                    {labeledTicks.map((tick, index) => (
+                        <AppText
+                            key={tick}
+                            variant="caption"
+                            isTabular
+                            style={getTickPosition(index, labeledTicks.length)}
+                        >
                             {formatHour(tick)}
                         </AppText>
                     ))}
@@ -101,8 +119,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     paused: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentMuted },
     gap: { borderWidth: 1, borderColor: colors.textTertiary, backgroundColor: colors.mutedFill },
     overlap: { backgroundColor: colors.warning },
-    axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
-    tick: { flexShrink: 1 },
+    axis: { flexDirection: 'row' },
     legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
     legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     swatch: { width: 10, height: 10, borderRadius: 3 },
