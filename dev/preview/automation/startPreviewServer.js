@@ -7,10 +7,16 @@ export function startPreviewServer() {
     // React logs its warnings only in development builds.
     const env = { ...process.env, NODE_ENV: 'development' };
     const serverProcess = fork(SCRIPT_PATH, { env, execArgv: [] });
+
+    function stopServer() {
+        // Ctrl-C has already ended the whole process group.
+        if (serverProcess.connected) {
+            serverProcess.disconnect();
+        }
+    }
+
     return new Promise((resolve, reject) => {
-        serverProcess.once('message', (url) =>
-            resolve({ url, stopServer: () => serverProcess.disconnect() })
-        );
+        serverProcess.once('message', (url) => resolve({ url, stopServer }));
         serverProcess.once('exit', (exitCode) =>
             reject(new Error(`${SCRIPT_PATH} exited with code ${exitCode} before listening`))
         );
