@@ -31,6 +31,12 @@ const ADAPTER_ONLY_PACKAGES = [
     'react-native-vision-camera*',
 ];
 
+const INTERRUPTIBLE_RENDER_RESTRICTION = {
+    name: 'react',
+    importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+    message: 'FlashList throws after an interrupted render with different data.',
+};
+
 const LOCALE_FORMAT_RESTRICTIONS = [
     'ImportDeclaration[source.value=/^date-fns.(format|lightFormat|intlFormat)/]',
     'MemberExpression[object.name="Intl"]',
@@ -60,7 +66,12 @@ module.exports = {
         {
             files: ['src/**/*.js'],
             excludedFiles: ['src/adapters/**', '*.test.js'],
-            rules: { 'no-restricted-imports': ['error', { patterns: ADAPTER_ONLY_PACKAGES }] },
+            rules: {
+                'no-restricted-imports': [
+                    'error',
+                    { patterns: ADAPTER_ONLY_PACKAGES, paths: [INTERRUPTIBLE_RENDER_RESTRICTION] },
+                ],
+            },
         },
         {
             files: ['src/**/*.js'],

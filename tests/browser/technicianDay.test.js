@@ -1,7 +1,7 @@
 // Every test that needs the preview is in this file, so that they share one build and one Chromium.
 import { ErrorCode } from '@shiftwrench/functions/shared/errors';
 import { sortBy } from 'es-toolkit';
-import { createTestSite } from '../support/testSite';
+import { createDemoTestSite, createTestSite } from '../support/testSite';
 import { setUpBrowser } from './setUpBrowser';
 
 const { startDevice, startPanel } = setUpBrowser();
@@ -57,6 +57,37 @@ describe("a technician's day", () => {
                 minutes: LABOR_MINUTES[index],
             }))
         );
+        expect(consoleProblems).toEqual([]);
+    });
+});
+
+// React's test renderer never interrupts a render, so only a browser can show this.
+describe('holding backspace in a search', () => {
+    /** Runs in the page, so that an input event can arrive during the previous one's render. */
+    async function deleteCharacters(input, intervalMs) {
+        while (input.isConnected && input.value !== '') {
+            document.execCommand('delete');
+            await new Promise((resolve) => setTimeout(resolve, intervalMs));
+        }
+    }
+
+    test('restores the list without an error', async () => {
+        const [site, { page, control, consoleProblems }] = await Promise.all([
+            createDemoTestSite(),
+            startDevice(),
+        ]);
+        await control.signIn(site.users.sam);
+        await control.finishFirstDownload();
+        await page.getByRole('tab', { name: 'Queue' }).click();
+        const searchBox = page.getByRole('searchbox');
+
+        for (const intervalMs of [50, 30, 15, 8]) {
+            await searchBox.fill('repack');
+            await page.getByText(/^1\sof\s/).waitFor();
+            await searchBox.evaluate(deleteCharacters, intervalMs);
+        }
+
+        expect(await searchBox.inputValue()).toBe('');
         expect(consoleProblems).toEqual([]);
     });
 });
