@@ -1,13 +1,14 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common';
 import { SegmentKind } from '../../../domain/dayTimeline';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { formatHour, formatTimeRange } from '../../../utils/dateFormat';
 import { formatMinutes } from '../../../utils/durationFormat';
 
 const { LOGGED, RUNNING, PAUSED } = SegmentKind;
+/** With larger text, only every second tick has the space for its label. */
+const MAX_ALL_TICKS_FONT_SCALE = 1.1;
 
 function getSpanPosition({ offsetRatio, widthRatio }) {
     return { left: `${offsetRatio * 100}%`, width: `${widthRatio * 100}%` };
@@ -47,7 +48,7 @@ function buildLegendItems({ segments, totalMinutes, untimedMinutes, gapMinutes, 
 const DayTimelineChart = ({ timeline }) => {
     const styles = useStyles(createStyles);
     const { segments, overlaps, ticks } = timeline;
-    const tickStep = useIsNarrowWindow() ? 2 : 1;
+    const tickStep = useWindowDimensions().fontScale > MAX_ALL_TICKS_FONT_SCALE ? 2 : 1;
     const labeledTicks = ticks.filter((_tick, index) => index % tickStep === 0);
     const rangesText = segments.map(({ start, end }) => formatTimeRange(start, end)).join(', ');
     return (
