@@ -20,7 +20,7 @@ const EditPartSheet = ({ entry, onClose }) => {
                 entryId={entry.id}
                 draftId={draftId}
                 title={`Delete ${formatQuantity(entry.quantity, entry.unit)} of ${entry.partNumber}?`}
-                message="This quantity is removed from the task."
+                message="This quantity will be removed from the task."
                 confirmLabel="Delete part"
                 onDeleted={onClose}
             />
