@@ -55,8 +55,6 @@ module.exports = {
     testTimeout: 180_000,
     // Jest's default leaves one core idle.
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    // Jest 29 allows a worker 500 ms to exit, and freeing a larger heap takes longer.
-    workerIdleMemoryLimit: '300MB',
     testSequencer: '<rootDir>/tests/support/SlowFirstSequencer.js',
     globalSetup: '<rootDir>/tests/support/startTestCmms.js',
     globalTeardown: '<rootDir>/tests/support/stopTestCmms.js',
